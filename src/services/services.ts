@@ -1,0 +1,86 @@
+export type Unsubscribe = () => void;
+
+/** Secure storage for the bearer token. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqliteConnection {
+  /** Runs one statement and returns each row as an array in column order. */
+  execute(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}
+
+export interface SqliteDriver {
+  /** Creates the file if it does not exist. */
+  openDatabase(fileName: string): Promise<SqliteConnection>;
+  /** The database must be closed first. */
+  deleteDatabase(fileName: string): Promise<void>;
+}
+
+export interface FileStore {
+  /** Writes `content` as UTF-8 and returns the URI of the file. */
+  writeExportFile(fileName: string, content: string): Promise<string>;
+  /**
+   * Stores the image at `url` in a persistent directory. Rejects, and leaves no
+   * file, unless the response is complete, has status 200 and an `image/*` type.
+   */
+  downloadImage(url: string, fileName: string): Promise<void>;
+  /** Returns the URI of a downloaded image, or null if there is no such file. */
+  findImageUri(fileName: string): Promise<string | null>;
+}
+
+export interface SharedFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+}
+
+export interface SharedText {
+  subject: string;
+  message: string;
+}
+
+/** Both methods also resolve when the user dismisses the sheet. */
+export interface ShareSheet {
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: SharedText): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and then on every change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface LinkingService {
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  /** Returns the deep link that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  /** Calls `listener` with each deep link that arrives while the app runs. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+/** Everything that depends on the device. The entry point supplies it. */
+export interface Services {
+  /** Origin of the API, with no trailing slash. */
+  apiBaseUrl: string;
+  tokenStore: TokenStore;
+  keyValueStore: KeyValueStore;
+  sqliteDriver: SqliteDriver;
+  fileStore: FileStore;
+  shareSheet: ShareSheet;
+  networkMonitor: NetworkMonitor;
+  linking: LinkingService;
+  generateUuid(): string;
+}
