@@ -1,0 +1,72 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import CurrentUser
+from fairplanner.auth.schemas import CodeRequest, CodeVerification, SignInResponse
+from fairplanner.auth.sign_in_codes import consume_sign_in_code, send_sign_in_code
+from fairplanner.auth.tokens import create_token
+from fairplanner.core.database import SessionDep
+from fairplanner.core.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
+from fairplanner.core.settings import Settings, SettingsDep
+from fairplanner.users.models import User
+from fairplanner.users.service import assign_default_role, build_user_public, get_or_create_user
+
+# These are per e-mail address, because a whole venue shares one IP address.
+CODES_PER_HOUR = RateLimit("sign-in codes", 5)
+FAILURES_PER_HOUR = RateLimit("failed sign-in attempts", 10)
+FAILURES_PER_DAY = RateLimit("failed sign-in attempts", 30, ONE_DAY)
+
+router = APIRouter(prefix="/auth", tags=[ApiTag.APP])
+
+
+async def _build_sign_in_response(
+    session: AsyncSession, settings: Settings, user: User
+) -> SignInResponse:
+    return SignInResponse(
+        token=create_token(settings, user), user=await build_user_public(session, user)
+    )
+
+
+@router.post("/request-code", status_code=HTTPStatus.NO_CONTENT)
+async def request_code(
+    body: CodeRequest,
+    session: SessionDep,
+    settings: SettingsDep,
+    limiter: RateLimiterDep,
+    client_ip: ClientIp,
+) -> None:
+    """E-mail a six-digit code. The answer is the same for known and unknown addresses."""
+    ip_limit = RateLimit("code requests from this network", settings.code_requests_per_ip_per_hour)
+    async with (
+        limiter.count_success(CODES_PER_HOUR, body.email),
+        limiter.count_success(ip_limit, client_ip),
+    ):
+        await send_sign_in_code(session, settings, body.email)
+
+
+@router.post("/verify")
+async def verify_code(
+    body: CodeVerification, session: SessionDep, settings: SettingsDep, limiter: RateLimiterDep
+) -> SignInResponse:
+    """Exchange a code for a token. An invalid invite code leaves the sign-in code usable."""
+    async with (
+        limiter.count_failure(FAILURES_PER_DAY, body.email),
+        limiter.count_failure(FAILURES_PER_HOUR, body.email),
+    ):
+        await consume_sign_in_code(session, settings, body.email, body.code)
+    user = await get_or_create_user(session, body.email)
+    await assign_default_role(session, user)
+    response = await _build_sign_in_response(session, settings, user)
+    await session.commit()
+    return response
+
+
+@router.post("/refresh")
+async def refresh_token(
+    user: CurrentUser, session: SessionDep, settings: SettingsDep
+) -> SignInResponse:
+    """Exchange a valid token for one that lasts another 30 days."""
+    return await _build_sign_in_response(session, settings, user)

@@ -1,0 +1,75 @@
+from collections.abc import AsyncIterator, Mapping
+from typing import Annotated, Any
+
+from fastapi import Depends, Request
+from pydantic import PostgresDsn
+from sqlalchemy import URL, CursorResult, Executable, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+SESSION_POOL_SIZE = 10
+AUTOCOMMIT_POOL_SIZE = 5
+# Both are below the app's 15 s request timeout, so an outage is reported as a 503.
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 8
+
+
+def build_driver_url(database_url: PostgresDsn) -> URL:
+    return make_url(str(database_url)).set(drivername="postgresql+psycopg")
+
+
+def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngine:
+    return create_async_engine(
+        url,
+        isolation_level=isolation_level,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Parameters hold notes and codes, which must not reach the log in a traceback.
+        hide_parameters=True,
+    )
+
+
+class Database:
+    """A worker's connection pools.
+
+    Autocommit statements have a pool of their own. With a shared pool, requests that hold a
+    session and wait for a second connection would deadlock once it is exhausted.
+    """
+
+    def __init__(self, database_url: PostgresDsn) -> None:
+        url = build_driver_url(database_url)
+        self._session_engine = _create_engine(url, SESSION_POOL_SIZE, "READ COMMITTED")
+        self._autocommit_engine = _create_engine(url, AUTOCOMMIT_POOL_SIZE, "AUTOCOMMIT")
+        self.create_session = async_sessionmaker(
+            self._session_engine, class_=AsyncSession, expire_on_commit=False
+        )
+
+    async def execute_autocommit(
+        self, statement: Executable, parameters: Mapping[str, Any] | None = None
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Run `statement` outside any transaction and return its buffered result."""
+        async with self._autocommit_engine.connect() as connection:
+            return await connection.execute(statement, parameters)
+
+    async def close(self) -> None:
+        await self._session_engine.dispose()
+        await self._autocommit_engine.dispose()
+
+
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
+DatabaseDep = Annotated[Database, Depends(get_database)]
+
+
+async def get_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+    async with database.create_session() as session:
+        yield session
+
+
+# The function scope returns the connection before the response body is streamed.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,22 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlmodel import select
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.core.database import DatabaseDep
+from fairplanner.core.models import DatabaseEpoch
+from fairplanner.core.schemas import ApiSchema
+
+router = APIRouter(tags=[ApiTag.APP])
+
+
+class Health(ApiSchema):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/health")
+async def get_health(database: DatabaseDep) -> Health:
+    """Answer 200 when the database does."""
+    await database.execute_autocommit(select(DatabaseEpoch.epoch))
+    return Health()

@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlmodel import Field
+
+from fairplanner.core.clock import get_current_time
+from fairplanner.core.models import STRING_ARRAY, FairContent, build_enum_type
+
+
+class ExhibitorType(StrEnum):
+    PUBLIC = "public"
+    CHARTER = "charter"
+    PRIVATE = "private"
+    DISTRICT = "district"
+    OTHER = "other"
+
+
+class GradeLevel(StrEnum):
+    EARLY_CHILDHOOD = "Early childhood"
+    ELEMENTARY = "Elementary"
+    MIDDLE = "Middle"
+    HIGH_SCHOOL = "High school"
+
+
+class Exhibitor(FairContent, table=True):
+    external_id: str | None = None
+    name: str
+    type: ExhibitorType = Field(default=ExhibitorType.OTHER, sa_type=build_enum_type(ExhibitorType))
+    description: str = ""
+    city: str = ""
+    state: str = ""
+    grade_levels: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
+    subjects: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
+    regions: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
+    incentives: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
+    open_positions: int | None = None
+    starting_salary: int | None = None
+    website: str | None = None
+    application_url: str | None = None
+    contact_email: str | None = None
+    logo_url: str | None = None
+    booth_id: UUID | None = Field(default=None, foreign_key="booth.id")
+    updated_at: datetime = Field(default_factory=get_current_time)

@@ -1,0 +1,40 @@
+"""Changes that organizers make to a fair."""
+
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.errors import InvalidInputError
+from fairplanner.core.revisions import increment_fair_revision
+from fairplanner.fairs.models import Fair
+from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
+from fairplanner.fairs.service import find_fairs, get_fair
+
+
+def _check_time_order(fair: Fair) -> None:
+    if fair.ends_at <= fair.starts_at:
+        message = "endsAt must be later than startsAt."
+        raise InvalidInputError("validation_failed", message, {"endsAt": message})
+
+
+async def _commit_fair(session: AsyncSession, fair: Fair) -> FairPublic:
+    await session.commit()
+    [fair_public] = await find_fairs(session, col(Fair.id) == fair.id)
+    return fair_public
+
+
+async def add_fair(session: AsyncSession, values: FairCreate) -> FairPublic:
+    fair = Fair(**values.model_dump(by_alias=False))
+    _check_time_order(fair)
+    session.add(fair)
+    await session.flush()
+    return await _commit_fair(session, fair)
+
+
+async def edit_fair(session: AsyncSession, fair_id: UUID, changes: FairUpdate) -> FairPublic:
+    await increment_fair_revision(session, fair_id)
+    fair = await get_fair(session, fair_id)
+    fair.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
+    _check_time_order(fair)
+    return await _commit_fair(session, fair)

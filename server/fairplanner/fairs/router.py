@@ -1,0 +1,42 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+from sqlmodel import col
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import require_admin
+from fairplanner.core.database import SessionDep
+from fairplanner.fairs.editing import add_fair, edit_fair
+from fairplanner.fairs.models import Fair
+from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
+from fairplanner.fairs.service import find_fairs
+
+router = APIRouter(tags=[ApiTag.APP])
+admin_router = APIRouter(
+    prefix="/admin/fairs", tags=[ApiTag.FAIRS], dependencies=[Depends(require_admin)]
+)
+
+
+@router.get("/fairs")
+async def list_fairs(session: SessionDep) -> list[FairPublic]:
+    """List the published fairs by start time, past ones included."""
+    return await find_fairs(session, col(Fair.published).is_(True))
+
+
+@admin_router.post("", status_code=HTTPStatus.CREATED)
+async def create_fair(body: FairCreate, session: SessionDep) -> FairPublic:
+    """Create a fair. Nobody sees it until you publish it. The other calls need its `id`."""
+    return await add_fair(session, body)
+
+
+@admin_router.get("")
+async def list_all_fairs(session: SessionDep) -> list[FairPublic]:
+    """List every fair, published or not."""
+    return await find_fairs(session)
+
+
+@admin_router.patch("/{fair_id}")
+async def update_fair(fair_id: UUID, body: FairUpdate, session: SessionDep) -> FairPublic:
+    """Publish, unpublish or correct a fair. Send only the fields that change."""
+    return await edit_fair(session, fair_id, body)

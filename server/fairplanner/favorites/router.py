@@ -1,0 +1,30 @@
+from fastapi import APIRouter
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import CurrentUser
+from fairplanner.core.batches import BatchResponse, parse_items
+from fairplanner.core.database import SessionDep
+from fairplanner.core.deltas import SinceQuery
+from fairplanner.core.schemas import Delta
+from fairplanner.favorites.models import Favorite
+from fairplanner.favorites.schemas import FavoriteBatch, FavoritePublic, FavoriteWrite
+from fairplanner.user_records.service import merge_records, read_record_delta
+
+router = APIRouter(prefix="/favorites", tags=[ApiTag.APP])
+
+
+@router.get("")
+async def list_favorites(
+    user: CurrentUser, session: SessionDep, since: SinceQuery = None
+) -> Delta[FavoritePublic]:
+    """An unstarred exhibitor is an item whose `isFavorite` is false."""
+    return await read_record_delta(session, user.id, since, Favorite, FavoritePublic)
+
+
+@router.put("")
+async def put_favorites(
+    body: FavoriteBatch, user: CurrentUser, session: SessionDep
+) -> BatchResponse[FavoritePublic]:
+    """Merge per exhibitor: the later `updatedAt` wins. A result's `id` is the exhibitor's."""
+    items = parse_items(body.items, FavoriteWrite, "exhibitorId")
+    return await merge_records(session, user.id, items, Favorite, FavoritePublic)

@@ -1,0 +1,16 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Field
+
+from fairplanner.core.clock import get_current_time
+from fairplanner.core.models import Entity
+
+
+class Feedback(Entity, table=True):
+    user_id: UUID | None = Field(
+        default=None, foreign_key="user_account.id", ondelete="CASCADE", index=True
+    )
+    message: str
+    reply_email: str | None = None
+    created_at: datetime = Field(default_factory=get_current_time)

@@ -1,0 +1,29 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from fairplanner.core.fields import Count, Text, Timestamp
+from fairplanner.core.schemas import ApiSchema
+from fairplanner.user_records.schemas import ExhibitorSummary
+
+MAX_NOTE_LENGTH = 4000
+
+
+class NotePublic(ApiSchema):
+    id: UUID
+    exhibitor_id: UUID
+    text: str
+    updated_at: datetime
+    revision: int
+    replaced_texts: list[str] = Field(description="Texts that lost a conflict, oldest first.")
+    exhibitor: ExhibitorSummary
+
+
+class NoteWrite(ApiSchema):
+    text: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
+    updated_at: Timestamp
+    base_revision: Count | None = Field(
+        default=None, description="The `revision` that the editor loaded, if it loaded a note."
+    )

@@ -1,0 +1,62 @@
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.clock import clamp_to_current_time
+from fairplanner.core.revisions import increment_revision
+from fairplanner.notes.models import Note
+from fairplanner.notes.schemas import NotePublic, NoteWrite
+from fairplanner.user_records.service import (
+    ExhibitorNotFoundError,
+    load_exhibitor_summaries,
+    serialize_record,
+)
+
+
+def _keep_losing_text(note: Note, losing_text: str, revision: int) -> None:
+    if losing_text not in note.text and losing_text not in note.replaced_texts:
+        note.replaced_texts = [*note.replaced_texts, losing_text]
+        note.revision = revision
+
+
+def _merge_write(note: Note, write: NoteWrite, revision: int) -> None:
+    updated_at = clamp_to_current_time(write.updated_at)
+    if updated_at <= note.updated_at:
+        _keep_losing_text(note, write.text, revision)
+        return
+
+    # A base revision above the stored one dates from before a restore.
+    has_seen_stored_text = (
+        write.base_revision is not None
+        and note.text_revision <= write.base_revision <= note.revision
+    )
+    stored_text = note.text
+    note.text = write.text
+    note.updated_at = updated_at
+    note.revision = note.text_revision = revision
+    if not has_seen_stored_text:
+        _keep_losing_text(note, stored_text, revision)
+
+
+async def save_note(
+    session: AsyncSession, user_id: UUID, exhibitor_id: UUID, write: NoteWrite
+) -> NotePublic:
+    exhibitors = await load_exhibitor_summaries(session, [exhibitor_id])
+    if exhibitor_id not in exhibitors:
+        raise ExhibitorNotFoundError
+    revision = await increment_revision(session, user_id)
+    note = await session.get(Note, {"user_id": user_id, "exhibitor_id": exhibitor_id})
+    if note is None:
+        note = Note(
+            user_id=user_id,
+            exhibitor_id=exhibitor_id,
+            text=write.text,
+            updated_at=clamp_to_current_time(write.updated_at),
+            revision=revision,
+            text_revision=revision,
+        )
+        session.add(note)
+    else:
+        _merge_write(note, write, revision)
+    await session.commit()
+    return serialize_record(note, exhibitors[exhibitor_id], NotePublic)

@@ -1,0 +1,22 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlmodel import Field
+
+from fairplanner.core.models import FairContent, build_enum_type
+
+
+class TargetType(StrEnum):
+    EXHIBITOR = "exhibitor"
+    TIP = "tip"
+    NONE = "none"
+
+
+class Notification(FairContent, table=True):
+    title: str
+    body: str
+    target_type: TargetType = Field(default=TargetType.NONE, sa_type=build_enum_type(TargetType))
+    target_id: UUID | None = None
+    send_at: datetime
+    sent_at: datetime | None = None

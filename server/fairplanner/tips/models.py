@@ -1,0 +1,21 @@
+from enum import StrEnum
+
+from sqlmodel import Field
+
+from fairplanner.core.models import FairContent, build_enum_type
+
+
+class TipCategory(StrEnum):
+    ATTIRE = "attire"
+    ELEVATOR_PITCH = "elevator_pitch"
+    WHAT_TO_BRING = "what_to_bring"
+    FOLLOW_UP = "follow_up"
+
+
+class TipArticle(FairContent, table=True):
+    __tablename__ = "tip_article"
+
+    category: TipCategory = Field(sa_type=build_enum_type(TipCategory))
+    title: str
+    body_markdown: str
+    order: int

@@ -1,0 +1,109 @@
+"""Pull and push of the rows that a user keeps per exhibitor: favorites, visits and notes."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.batches import BatchResponse, BatchResult, InvalidItem
+from fairplanner.core.clock import clamp_to_current_time
+from fairplanner.core.deltas import read_delta_range
+from fairplanner.core.errors import NotFoundError
+from fairplanner.core.revisions import increment_revision
+from fairplanner.core.schemas import Delta, SchemaT
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.fairs.models import Fair
+from fairplanner.user_records.models import UserRecord
+from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
+
+
+class ExhibitorNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("exhibitor_not_found", "This exhibitor does not exist.")
+
+
+async def load_exhibitor_summaries(
+    session: AsyncSession, exhibitor_ids: Collection[UUID]
+) -> dict[UUID, ExhibitorSummary]:
+    """Return summaries by id, withdrawn exhibitors and unpublished fairs included."""
+    if not exhibitor_ids:
+        return {}
+    result = await session.exec(
+        select(Exhibitor, Fair.name, Fair.starts_at)
+        .join(Fair)
+        .where(col(Exhibitor.id).in_(exhibitor_ids))
+    )
+    return {
+        exhibitor.id: ExhibitorSummary(
+            id=exhibitor.id,
+            name=exhibitor.name,
+            website=exhibitor.website,
+            contact_email=exhibitor.contact_email,
+            fair_id=exhibitor.fair_id,
+            fair_name=fair_name,
+            fair_starts_at=fair_starts_at,
+        )
+        for exhibitor, fair_name, fair_starts_at in result
+    }
+
+
+def serialize_record(
+    record: UserRecord, exhibitor: ExhibitorSummary, schema: type[SchemaT]
+) -> SchemaT:
+    return schema.model_validate({**record.model_dump(), "exhibitor": exhibitor})
+
+
+async def read_record_delta(
+    session: AsyncSession,
+    user_id: UUID,
+    since: str | None,
+    table: type[UserRecord],
+    schema: type[SchemaT],
+) -> Delta[SchemaT]:
+    delta_range = await read_delta_range(session, user_id, since)
+    result = await session.exec(
+        select(table).where(table.user_id == user_id, delta_range.filter_revision(table.revision))
+    )
+    records = result.all()
+    exhibitors = await load_exhibitor_summaries(session, [row.exhibitor_id for row in records])
+    return delta_range.build_delta(
+        serialize_record(record, exhibitors[record.exhibitor_id], schema) for record in records
+    )
+
+
+async def merge_records(
+    session: AsyncSession,
+    user_id: UUID,
+    items: Sequence[UserRecordWrite | InvalidItem],
+    table: type[UserRecord],
+    schema: type[SchemaT],
+) -> BatchResponse[SchemaT]:
+    """Store each of `items` whose `updated_at` is later than the stored row's, and commit."""
+    revision = await increment_revision(session, user_id)
+    exhibitor_ids = {item.exhibitor_id for item in items if not isinstance(item, InvalidItem)}
+    exhibitors = await load_exhibitor_summaries(session, exhibitor_ids)
+    stored_records = await session.exec(
+        select(table).where(table.user_id == user_id, col(table.exhibitor_id).in_(exhibitor_ids))
+    )
+    records = {record.exhibitor_id: record for record in stored_records}
+
+    def merge_item(item: UserRecordWrite | InvalidItem) -> BatchResult[SchemaT]:
+        if isinstance(item, InvalidItem):
+            return BatchResult.reject(item.id, item.error)
+        if item.exhibitor_id not in exhibitors:
+            return BatchResult.reject(item.exhibitor_id, ExhibitorNotFoundError())
+        updated_at = clamp_to_current_time(item.updated_at)
+        values = item.model_dump(by_alias=False) | {"updated_at": updated_at, "revision": revision}
+        record = records.get(item.exhibitor_id)
+        if record is None:
+            record = records[item.exhibitor_id] = table(user_id=user_id, **values)
+            session.add(record)
+        elif updated_at > record.updated_at:
+            record.sqlmodel_update(values)
+        stored_item = serialize_record(record, exhibitors[item.exhibitor_id], schema)
+        return BatchResult.accept(item.exhibitor_id, stored_item)
+
+    results = [merge_item(item) for item in items]
+    await session.commit()
+    return BatchResponse(results=results)

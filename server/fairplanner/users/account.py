@@ -1,0 +1,54 @@
+"""Changes that users make to their own account."""
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.auth.sign_in_codes import delete_sign_in_codes
+from fairplanner.core.errors import ConflictError
+from fairplanner.core.models import RevisionCounter
+from fairplanner.users.models import DeletedAccount, SeekerProfile, User
+from fairplanner.users.schemas import UserUpdate
+from fairplanner.users.service import assign_seeker_role
+
+
+async def _lock_user(session: AsyncSession, user: User) -> None:
+    """Serialize with the user's other account changes, and reload `user`."""
+    await session.exec(
+        select(User)
+        .where(User.id == user.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> None:
+    await _lock_user(session, user)
+    if changes.role is not None:
+        await assign_seeker_role(session, user)
+    if changes.display_name is not None:
+        user.display_name = changes.display_name
+    if changes.profile is not None:
+        profile = await session.get(SeekerProfile, user.id)
+        if profile is None:
+            raise ConflictError("profile_not_found", "Only job seekers have a profile.")
+        profile.sqlmodel_update(
+            changes.profile.model_dump(mode="json", by_alias=False, exclude_unset=True)
+        )
+    await session.commit()
+
+
+async def delete_account(session: AsyncSession, user: User) -> None:
+    """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
+    await _lock_user(session, user)
+    profile = await session.get(SeekerProfile, user.id)
+    await delete_sign_in_codes(session, user.email)
+    await session.exec(
+        insert(DeletedAccount)
+        .values(user_id=user.id, profile_code=profile.profile_code if profile else None)
+        .on_conflict_do_nothing()
+    )
+    await session.exec(delete(RevisionCounter).where(col(RevisionCounter.scope_id) == user.id))
+    await session.exec(delete(User).where(col(User.id) == user.id))
+    await session.commit()

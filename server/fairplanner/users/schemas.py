@@ -1,0 +1,51 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from fairplanner.core.fields import ShortText, WebUrl
+from fairplanner.core.schemas import ApiSchema
+from fairplanner.exhibitors.models import GradeLevel
+from fairplanner.users.models import UserRole
+
+
+class ProfilePublic(ApiSchema):
+    profile_code: str
+    cert_area: str
+    grade_prefs: list[GradeLevel]
+    resume_url: str | None
+
+
+class MembershipPublic(ApiSchema):
+    id: UUID
+    fair_id: UUID
+    fair_name: str
+    fair_time_zone: str
+    exhibitor_id: UUID
+    exhibitor_name: str
+
+
+class UserPublic(ApiSchema):
+    id: UUID
+    auth_subject: str = Field(description="The `sub` claim of the user's tokens.")
+    role: UserRole
+    display_name: str
+    email: str
+    created_at: datetime
+    profile: ProfilePublic | None
+    memberships: list[MembershipPublic]
+
+
+class ProfileUpdate(ApiSchema):
+    """An omitted field keeps its value. A null `resumeUrl` removes the link."""
+
+    cert_area: ShortText = ""
+    grade_prefs: Annotated[list[GradeLevel], Field(max_length=len(GradeLevel))] = []
+    resume_url: WebUrl | None = None
+
+
+class UserUpdate(ApiSchema):
+    display_name: ShortText | None = None
+    role: Literal["seeker"] | None = None
+    profile: ProfileUpdate | None = None

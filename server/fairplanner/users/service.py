@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.errors import ConflictError
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.fairs.models import Fair
+from fairplanner.fairs.service import has_upcoming_recruiter_access
+from fairplanner.invites.models import Membership
+from fairplanner.users.models import SeekerProfile, User, UserRole
+from fairplanner.users.profile_codes import create_profile_if_missing
+from fairplanner.users.schemas import MembershipPublic, ProfilePublic, UserPublic
+
+
+async def get_or_create_user(session: AsyncSession, email: str) -> User:
+    # The no-op update makes RETURNING yield an existing row too.
+    result = await session.exec(
+        insert(User)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[User.email], set_={"role": col(User.role)})
+        .returning(User)
+    )
+    user: User = result.scalar_one()
+    return user
+
+
+async def list_user_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipPublic]:
+    result = await session.exec(
+        select(Membership, Fair, Exhibitor.name)
+        .join(Fair, col(Fair.id) == Membership.fair_id)
+        .join(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
+        .where(Membership.user_id == user_id)
+        .order_by(col(Fair.starts_at))
+    )
+    return [
+        MembershipPublic(
+            id=membership.id,
+            fair_id=fair.id,
+            fair_name=fair.name,
+            fair_time_zone=fair.time_zone,
+            exhibitor_id=membership.exhibitor_id,
+            exhibitor_name=exhibitor_name,
+        )
+        for membership, fair, exhibitor_name in result
+    ]
+
+
+async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
+    profile = await session.get(SeekerProfile, user.id)
+    return UserPublic(
+        id=user.id,
+        auth_subject=str(user.id),
+        role=user.role,
+        display_name=user.display_name,
+        email=user.email,
+        created_at=user.created_at,
+        profile=ProfilePublic.model_validate(profile) if profile else None,
+        memberships=await list_user_memberships(session, user.id),
+    )
+
+
+async def assign_seeker_role(session: AsyncSession, user: User) -> None:
+    if await list_user_memberships(session, user.id):
+        detail = "You are a recruiter for an exhibitor, so you cannot switch to job seeker."
+        raise ConflictError("membership_exists", detail)
+    user.role = UserRole.SEEKER
+    await create_profile_if_missing(session, user.id)
+
+
+async def assign_default_role(session: AsyncSession, user: User) -> None:
+    """Make a user with no role a seeker when no fair offers the recruiter role."""
+    if user.role == UserRole.NONE and not await has_upcoming_recruiter_access(session):
+        await assign_seeker_role(session, user)
