@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../utils/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export type Action = { label: string; onPress: () => void };
+
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger';
+
+type ButtonProps = Action & {
+  variant?: ButtonVariant;
+  size?: 'regular' | 'compact';
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  'aria-label'?: string;
+};
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  text: 'primary',
+  danger: 'onPrimary',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  style,
+  'aria-label': ariaLabel,
+}: ButtonProps): ReactElement {
+  const contentColor = CONTENT_COLORS[variant];
+  const isCompact = size === 'compact' || variant === 'text';
+
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        !isCompact && styles.regular,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[contentColor]} />
+      )}
+      {!isLoading && icon && (
+        <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />
+      )}
+      <AppText
+        variant={isCompact ? 'row' : 'button'}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
+  primary: { backgroundColor: colors.primary, boxShadow: shadows.primary },
+  secondary: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  text: { backgroundColor: 'transparent' },
+  danger: { backgroundColor: colors.danger },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

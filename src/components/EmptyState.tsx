@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  colors,
+  radii,
+  shadows,
+  spacing,
+  tones,
+  type Tone,
+} from '../utils/theme';
+import { AppText } from './AppText';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+  secondaryAction?: Action;
+  /** 1 when no header above supplies the screen's title. */
+  headingLevel?: 1 | 2;
+};
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+  secondaryAction,
+  headingLevel = 2,
+}: EmptyStateProps): ReactElement {
+  const { foreground, background } = tones[tone];
+  const haloColor = tone === 'primary' ? colors.tint : colors[background];
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.halo, { backgroundColor: haloColor }]}>
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} color={foreground} />
+        </View>
+      </View>
+      <AppText variant="figure" align="center" headingLevel={headingLevel}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="secondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  halo: {
+    marginBottom: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  disc: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  message: { maxWidth: 310 },
+  action: { minWidth: 220, marginTop: spacing.md },
+});

@@ -1,0 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+
+import { colors, gradients, shadows, spacing } from '../utils/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const COMPACT_WINDOW_HEIGHT = 720;
+
+type HeroProps = {
+  icon: IconName;
+  title: string;
+  /** The end of the title, in the accent color. */
+  accentTitle: string;
+  children: ReactNode;
+};
+
+/** The emblem, two-tone heading and introduction at the top of the sign-in and invite screens. */
+export function Hero({
+  icon,
+  title,
+  accentTitle,
+  children,
+}: HeroProps): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const emblemSize = isCompact ? 56 : 80;
+
+  return (
+    <View style={styles.hero}>
+      <LinearGradient
+        colors={gradients.logo}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={[
+          styles.emblem,
+          {
+            width: emblemSize,
+            height: emblemSize,
+            borderRadius: emblemSize * 0.3,
+            marginBottom: emblemSize / 8,
+          },
+        ]}
+      >
+        <Icon name={icon} size={emblemSize / 2} color="onPrimary" />
+      </LinearGradient>
+      <AppText
+        variant={isCompact ? 'title' : 'display'}
+        align="center"
+        headingLevel={1}
+        style={styles.text}
+      >
+        {title} <Text style={styles.accent}>{accentTitle}</Text>
+      </AppText>
+      <AppText color="secondary" align="center" style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  emblem: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    boxShadow: shadows.primary,
+  },
+  text: { maxWidth: 320 },
+  accent: { color: colors.accent },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../utils/theme';
+
+type OverlayProps = {
+  isVisible: boolean;
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+  contentStyle: StyleProp<ViewStyle>;
+};
+
+/** The modal layer of sheets and dialogs. The backdrop, Android's back button and VoiceOver's escape gesture close it. */
+export function Overlay({
+  isVisible,
+  label,
+  onClose,
+  children,
+  contentStyle,
+}: OverlayProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      aria-label={label}
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { marginTop: top + spacing.lg },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  RefreshControl,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useBottomInset } from '../hooks/useBottomInset';
+import { colors, spacing } from '../utils/theme';
+
+// Leaves room below the caret for the field's error and the button that follows it.
+const KEYBOARD_CLEARANCE = 96;
+
+export type ScrollContentProps = {
+  children: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  isRefreshing?: boolean;
+  onRefresh?: () => void;
+  /** The height of the screen's pinned footer, if it has one. */
+  footerHeight?: number;
+};
+
+/** The scrolling body of a Screen: page margin, and clear of the keyboard and the tab bar. */
+export function ScrollContent({
+  children,
+  contentStyle,
+  isRefreshing = false,
+  onRefresh,
+  footerHeight,
+}: ScrollContentProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const paddingBottom =
+    spacing.lg + (footerHeight === undefined ? bottomInset : 0);
+
+  return (
+    <KeyboardAwareScrollView
+      tabIndex={0}
+      bottomOffset={KEYBOARD_CLEARANCE + (footerHeight ?? 0)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        )
+      }
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+  },
+});

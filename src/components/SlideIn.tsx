@@ -1,0 +1,38 @@
+import { useEffect, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { durations } from '../utils/theme';
+
+type SlideInProps = ViewProps & {
+  /** The vertical start offset in points; negative slides down from above. */
+  offset: number;
+};
+
+/** Slides to its position when it mounts. Reanimated skips the motion when the user has reduced it. */
+export function SlideIn({
+  offset,
+  style,
+  ...viewProps
+}: SlideInProps): ReactElement {
+  const translateY = useSharedValue(offset);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: translateY.get() }],
+  }));
+
+  useEffect(() => {
+    translateY.set(
+      withTiming(0, {
+        duration: durations.normal,
+        easing: Easing.out(Easing.cubic),
+      }),
+    );
+  }, [translateY]);
+
+  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+}

@@ -1,0 +1,115 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
+import { AppText } from './AppText';
+import type { Action } from './Button';
+import { SlideIn } from './SlideIn';
+import { Touchable } from './Touchable';
+
+const MESSAGE_TIMEOUT_MS = 3500;
+const ACTION_TIMEOUT_MS = 8000;
+// Keeps the snackbar above the tab bar and above a pinned footer.
+const BOTTOM_CLEARANCE = 88;
+
+type SnackbarContent = { message: string; action?: Action };
+type ShowSnackbar = (content: SnackbarContent) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(SnackbarContext);
+  if (!showSnackbar) {
+    throw new Error('useSnackbar requires a SnackbarProvider ancestor.');
+  }
+  return showSnackbar;
+}
+
+export function SnackbarProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+
+  useEffect(() => {
+    if (!content) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setContent(null),
+      content.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  return (
+    <SnackbarContext value={setContent}>
+      {children}
+      {content && <Snackbar {...content} onDismiss={() => setContent(null)} />}
+    </SnackbarContext>
+  );
+}
+
+function Snackbar({
+  message,
+  action,
+  onDismiss,
+}: SnackbarContent & { onDismiss: () => void }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.layer, { bottom: bottom + BOTTOM_CLEARANCE }]}
+    >
+      <SlideIn role="status" offset={spacing.xl} style={styles.snackbar}>
+        <View style={styles.message}>
+          <AppText color="onPrimary">{message}</AppText>
+        </View>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <AppText variant="row" color="inverseAccent">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </SlideIn>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: spacing.page, right: spacing.page },
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  message: {
+    flex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+});

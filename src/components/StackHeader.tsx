@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../utils/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type StackHeaderProps = {
+  title?: string;
+  actions?: ReactNode;
+  onBack?: () => void;
+  children?: ReactNode;
+};
+
+export function StackHeader({
+  title,
+  actions,
+  onBack,
+  children,
+}: StackHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={onBack ?? navigation.goBack}
+        />
+        <View style={styles.title}>
+          {title ? (
+            <AppText
+              variant="section"
+              align="center"
+              headingLevel={1}
+              numberOfLines={2}
+            >
+              {title}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  // As wide as the back button even when empty, which centers the title.
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+  },
+});

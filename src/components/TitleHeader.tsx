@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../utils/theme';
+import { AppText } from './AppText';
+
+// The header does not scroll, so a doubled title would take the space of the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+export type TitleHeaderProps = {
+  title: string;
+  /** Shown above the title. */
+  eyebrow?: ReactNode;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
+
+/** The header of a top-level screen: a large title and no back button. */
+export function TitleHeader({
+  title,
+  eyebrow,
+  actions,
+  children,
+}: TitleHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          {eyebrow}
+          <AppText
+            variant="title"
+            headingLevel={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+});
