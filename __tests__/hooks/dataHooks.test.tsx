@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { updateProfile } from '../../src/db/accountRepository';
+import { saveNote } from '../../src/db/noteRepository';
+import { useCurrentUser } from '../../src/hooks/useCurrentUser';
+import { useFairDownload } from '../../src/hooks/useFairDownload';
+import { useIsOffline } from '../../src/hooks/useIsOffline';
+import { useMediaUri } from '../../src/hooks/useMediaUri';
+import { useNote } from '../../src/hooks/useNote';
+import { buildExhibitor, buildFloorPlan } from '../support/factories';
+import { renderWithSession } from '../support/renderWithSession';
+
+function HookOutput({ useOutput }: { useOutput(): unknown }) {
+  return <Text>{String(useOutput())}</Text>;
+}
+
+function useDownloadStatus() {
+  return useFairDownload().status;
+}
+
+test('a query shows a committed write', async () => {
+  const exhibitor = buildExhibitor();
+  const useNoteText = () => useNote(exhibitor.id).data?.text;
+  const { session } = await renderWithSession(
+    <HookOutput useOutput={useNoteText} />,
+    {
+      catalog: { exhibitors: [exhibitor] },
+    },
+  );
+  const edit = {
+    exhibitorId: exhibitor.id,
+    text: 'Ask about mentoring',
+    baseText: '',
+  };
+
+  await act(() =>
+    session.database.runInTransaction(transaction =>
+      saveNote(transaction, edit, session.clock),
+    ),
+  );
+
+  expect(await screen.findByText('Ask about mentoring')).toBeOnTheScreen();
+});
+
+test('useCurrentUser shows a profile edit made offline', async () => {
+  const useDisplayName = () => useCurrentUser().displayName;
+  const { session } = await renderWithSession(
+    <HookOutput useOutput={useDisplayName} />,
+  );
+
+  await act(() =>
+    session.database.runInTransaction(transaction =>
+      updateProfile(transaction, { displayName: 'José Nguyễn' }),
+    ),
+  );
+
+  expect(await screen.findByText('José Nguyễn')).toBeOnTheScreen();
+});
+
+test('useIsOffline is true when the network is connected and requests fail', async () => {
+  await renderWithSession(<HookOutput useOutput={useIsOffline} />);
+
+  expect(await screen.findByText('true')).toBeOnTheScreen();
+});
+
+test('useFairDownload is ready offline for a downloaded fair', async () => {
+  await renderWithSession(<HookOutput useOutput={useDownloadStatus} />);
+
+  expect(await screen.findByText('ready')).toBeOnTheScreen();
+});
+
+test('useFairDownload is notDownloaded offline for a fair that was never downloaded', async () => {
+  await renderWithSession(<HookOutput useOutput={useDownloadStatus} />, {
+    catalog: null,
+  });
+
+  expect(await screen.findByText('notDownloaded')).toBeOnTheScreen();
+});
+
+test('useFairDownload is error when the server fails during the first download', async () => {
+  const body = { errorCode: 'internal_error', detail: 'The server failed.' };
+
+  await renderWithSession(<HookOutput useOutput={useDownloadStatus} />, {
+    catalog: null,
+    configureApi: api => api.on('POST /auth/refresh', { status: 500, body }),
+  });
+
+  expect(await screen.findByText('error')).toBeOnTheScreen();
+});
+
+test('useMediaUri returns the downloaded file of the hall image', async () => {
+  const floorPlan = buildFloorPlan({ imageUrl: '/media/abc.png' });
+  const useHallUri = () => useMediaUri(floorPlan.imageUrl);
+
+  await renderWithSession(<HookOutput useOutput={useHallUri} />, {
+    catalog: { floorPlan },
+  });
+
+  expect(await screen.findByText('file:///images/abc.png')).toBeOnTheScreen();
+});
+
+test('useMediaUri returns the server URL of an image that is not downloaded', async () => {
+  const useLogoUri = () => useMediaUri('/media/logo.png');
+
+  await renderWithSession(<HookOutput useOutput={useLogoUri} />);
+
+  expect(
+    await screen.findByText('http://127.0.0.1/media/logo.png'),
+  ).toBeOnTheScreen();
+});

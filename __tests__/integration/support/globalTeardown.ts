@@ -1,0 +1,3 @@
+export default async function globalTeardown() {
+  await Reflect.get(globalThis, 'backend').stop();
+}

@@ -1,0 +1,62 @@
+import initSqlJs from 'sql.js';
+
+import {
+  SqlJsDriver,
+  type DatabaseFileStorage,
+} from '../../dev/standIns/SqlJsDriver';
+import type {
+  Booth,
+  Exhibitor,
+  Fair,
+  FloorPlan,
+  Tip,
+} from '../../src/api/types';
+import {
+  buildCatalogCursorKey,
+  CATALOG_ENDPOINTS,
+  catalogDeltaWriters,
+  storeFair,
+} from '../../src/db/catalogRepository';
+import { setCursor } from '../../src/db/cursorRepository';
+import type { Database } from '../../src/db/database';
+import { openUserDatabase } from '../../src/session/userDatabase';
+import { buildSnapshot } from './factories';
+
+export interface Catalog {
+  exhibitors?: Exhibitor[];
+  booths?: Booth[];
+  floorPlan?: FloorPlan;
+  tips?: Tip[];
+}
+
+export async function createSqliteDriver(storage?: DatabaseFileStorage) {
+  return new SqlJsDriver(await initSqlJs(), storage);
+}
+
+export async function openTestDatabase() {
+  return openUserDatabase(await createSqliteDriver(), 'test');
+}
+
+/** Stores `catalog` as a completed download of `fair`. */
+export function storeCatalog(database: Database, fair: Fair, catalog: Catalog) {
+  const { exhibitors = [], booths = [], floorPlan, tips = [] } = catalog;
+  const writers = catalogDeltaWriters;
+  return database.runInTransaction(async transaction => {
+    await storeFair(transaction, fair);
+    await writers.exhibitors(transaction, fair.id, buildSnapshot(exhibitors));
+    await writers.booths(transaction, fair.id, buildSnapshot(booths));
+    await writers.tips(transaction, fair.id, buildSnapshot(tips));
+    await writers['floor-plan'](
+      transaction,
+      fair.id,
+      buildSnapshot(floorPlan ? [floorPlan] : []),
+    );
+    for (const endpoint of CATALOG_ENDPOINTS) {
+      await setCursor(
+        transaction,
+        buildCatalogCursorKey(endpoint, fair.id),
+        'cursor',
+      );
+    }
+  });
+}

@@ -1,0 +1,23 @@
+import type { FileStore } from '../../src/services/services';
+
+/** Records files in memory. A download makes no request. */
+export class FakeFileStore implements FileStore {
+  /** Content by URI. */
+  readonly exportFiles = new Map<string, string>();
+  /** Source URL by file name, in download order. */
+  readonly images = new Map<string, string>();
+
+  async writeExportFile(fileName: string, content: string): Promise<string> {
+    const uri = `file:///exports/${fileName}`;
+    this.exportFiles.set(uri, content);
+    return uri;
+  }
+
+  async downloadImage(url: string, fileName: string): Promise<void> {
+    this.images.set(fileName, url);
+  }
+
+  async findImageUri(fileName: string): Promise<string | null> {
+    return this.images.has(fileName) ? `file:///images/${fileName}` : null;
+  }
+}

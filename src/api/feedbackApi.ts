@@ -1,0 +1,13 @@
+import type { ApiClient } from './apiClient';
+
+export interface FeedbackInput {
+  message: string;
+  replyEmail?: string;
+}
+
+export async function sendFeedback(
+  client: ApiClient,
+  input: FeedbackInput,
+): Promise<void> {
+  await client.post('/feedback', input);
+}

@@ -1,0 +1,44 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type User = Schemas['UserPublic'];
+export type UserUpdate = Schemas['UserUpdate'];
+export type Membership = User['memberships'][number];
+export type SeekerProfile = NonNullable<User['profile']>;
+export type Fair = Schemas['FairPublic'];
+export type Exhibitor = Schemas['ExhibitorPublic'];
+export type GradeLevel = Exhibitor['gradeLevels'][number];
+export type Booth = Schemas['BoothPublic'];
+export type FloorPlan = Schemas['FloorPlanPublic'];
+export type Tip = Schemas['TipPublic'];
+export type Favorite = Schemas['FavoritePublic'];
+export type FavoriteWrite = Schemas['FavoriteWrite'];
+export type Note = Schemas['NotePublic'];
+export type NoteWrite = Schemas['NoteWrite'];
+export type ExhibitorSummary = Note['exhibitor'];
+export type Visit = Schemas['VisitPublic'];
+export type VisitWrite = Schemas['VisitWrite'];
+export type Assessment = Schemas['AssessmentPublic'];
+export type AssessmentInput = Schemas['AssessmentInput'];
+export type Seeker = Schemas['SeekerPublic'];
+export type Notification = Schemas['NotificationPublic'];
+export type NotificationDelta = Schemas['NotificationDelta'];
+export type InviteRequest = Schemas['InviteRequestPublic'];
+
+// OpenAPI has no generics, so the two envelopes are declared here.
+
+export interface Delta<TItem> {
+  items: TItem[];
+  deletedIds: string[];
+  cursor: string;
+  isSnapshot: boolean;
+}
+
+export interface BatchResult<TItem> {
+  id: string;
+  status: 'accepted' | 'rejected';
+  item: TItem | null;
+  errorCode: string | null;
+  detail: string | null;
+}

@@ -1,0 +1,24 @@
+import type { ApiClient } from './apiClient';
+import type { User, UserUpdate } from './types';
+
+export async function fetchCurrentUser(client: ApiClient): Promise<User> {
+  return (await client.get<User>('/me')).data;
+}
+
+export async function updateCurrentUser(
+  client: ApiClient,
+  update: UserUpdate,
+): Promise<User> {
+  return (await client.patch<User>('/me', update)).data;
+}
+
+export async function deleteCurrentUser(client: ApiClient): Promise<void> {
+  await client.delete('/me');
+}
+
+export async function redeemInviteCode(
+  client: ApiClient,
+  inviteCode: string,
+): Promise<User> {
+  return (await client.post<User>('/me/memberships', { inviteCode })).data;
+}

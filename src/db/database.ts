@@ -1,0 +1,79 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type {
+  SqliteConnection,
+  SqlValue,
+  Unsubscribe,
+} from '../services/services';
+
+export type Reader = Pick<
+  SqliteRemoteDatabase,
+  '$count' | '$with' | 'select' | 'selectDistinct' | 'values' | 'with'
+>;
+
+export type Transaction = Reader &
+  Pick<SqliteRemoteDatabase, 'delete' | 'insert' | 'run' | 'update'>;
+
+export type CommitListener = (writtenTableNames: ReadonlySet<string>) => void;
+
+/** Matches the write statements that Drizzle generates. */
+const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+
+function createQueryBuilder(
+  execute: SqliteConnection['execute'],
+): SqliteRemoteDatabase {
+  return drizzle(
+    async (statement, parameters: SqlValue[], method) => {
+      const rows = await execute(statement, parameters);
+      // For `get`, Drizzle expects the first row itself, or undefined.
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+}
+
+/**
+ * One SQLite connection. A connection has no isolation between callers, so a
+ * mutex keeps other statements out of an open transaction.
+ */
+export class Database {
+  /** Waits for open transactions: using it inside one is a deadlock. */
+  readonly reader: Reader;
+  private readonly mutex = new Mutex();
+  private readonly commitListeners = new Set<CommitListener>();
+
+  constructor(private readonly connection: SqliteConnection) {
+    this.reader = createQueryBuilder((statement, parameters) =>
+      this.mutex.runExclusive(() => connection.execute(statement, parameters)),
+    );
+  }
+
+  async runInTransaction<TResult>(
+    callback: (transaction: Transaction) => Promise<TResult>,
+  ): Promise<TResult> {
+    const writtenTableNames = new Set<string>();
+    const queryBuilder = createQueryBuilder((statement, parameters) => {
+      const tableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
+      if (tableName !== undefined) {
+        writtenTableNames.add(tableName);
+      }
+      return this.connection.execute(statement, parameters);
+    });
+    const result = await this.mutex.runExclusive(() =>
+      queryBuilder.transaction(callback),
+    );
+    this.commitListeners.forEach(listener => listener(writtenTableNames));
+    return result;
+  }
+
+  subscribeToCommits(listener: CommitListener): Unsubscribe {
+    this.commitListeners.add(listener);
+    return () => this.commitListeners.delete(listener);
+  }
+
+  /** Closes the connection after the statements that are already queued. */
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.connection.close());
+  }
+}

@@ -1,0 +1,113 @@
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { splitIntoChunks } from '../utils/splitIntoChunks';
+import { ROWS_PER_STATEMENT } from './bulkWrites';
+import type { Reader, Transaction } from './database';
+import { assessmentDrafts, outbox } from './schema';
+
+export type OutboxEntry = typeof outbox.$inferSelect;
+export type OutboxResource = OutboxEntry['resource'];
+
+export type SyncState =
+  | { status: 'synced' | 'pending' }
+  | { status: 'rejected'; errorCode: string; message: string };
+
+/** Selects the entry of one row. Also serves as a join condition. */
+export function matchOutboxEntry(
+  resource: OutboxResource,
+  entityId: SQLiteColumn | string,
+): SQL | undefined {
+  return and(eq(outbox.resource, resource), eq(outbox.entityId, entityId));
+}
+
+export function getSyncState(entry: OutboxEntry | null): SyncState {
+  if (entry === null) {
+    return { status: 'synced' };
+  }
+  const { rejectionCode: errorCode, rejectionMessage: message } = entry;
+  return errorCode === null || message === null
+    ? { status: 'pending' }
+    : { status: 'rejected', errorCode, message };
+}
+
+/** Queues rows for the next push. A rejected row becomes pending again. */
+export async function enqueueWrites(
+  transaction: Transaction,
+  resource: OutboxResource,
+  entityIds: string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(entityIds, ROWS_PER_STATEMENT)) {
+    await transaction
+      .insert(outbox)
+      .values(chunk.map(entityId => ({ resource, entityId, version: 1 })))
+      .onConflictDoUpdate({
+        target: [outbox.resource, outbox.entityId],
+        set: {
+          version: sql`${outbox.version} + 1`,
+          rejectionCode: null,
+          rejectionMessage: null,
+        },
+      });
+  }
+}
+
+/** Returns pending and rejected entries. */
+export function listEntries(
+  reader: Reader,
+  resource: OutboxResource,
+): Promise<OutboxEntry[]> {
+  return reader.select().from(outbox).where(eq(outbox.resource, resource));
+}
+
+/** Returns the ids of the rows that a pull must leave unchanged. */
+export async function listQueuedIds(
+  reader: Reader,
+  resource: OutboxResource,
+): Promise<Set<string>> {
+  const entries = await listEntries(reader, resource);
+  return new Set(entries.map(entry => entry.entityId));
+}
+
+export function listPendingEntries(
+  reader: Reader,
+  resource: OutboxResource,
+): Promise<OutboxEntry[]> {
+  return reader
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.resource, resource), isNull(outbox.rejectionCode)));
+}
+
+export async function deleteEntries(
+  transaction: Transaction,
+  resource: OutboxResource,
+  entityIds: string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(entityIds, ROWS_PER_STATEMENT)) {
+    await transaction
+      .delete(outbox)
+      .where(
+        and(eq(outbox.resource, resource), inArray(outbox.entityId, chunk)),
+      );
+  }
+}
+
+export async function rejectEntry(
+  transaction: Transaction,
+  resource: OutboxResource,
+  entityId: string,
+  rejection: Pick<OutboxEntry, 'rejectionCode' | 'rejectionMessage'>,
+): Promise<void> {
+  await transaction
+    .update(outbox)
+    .set(rejection)
+    .where(matchOutboxEntry(resource, entityId));
+}
+
+/** Counts what exists only on this device: outbox entries and drafts. */
+export async function countUnsentItems(reader: Reader): Promise<number> {
+  return (
+    (await reader.$count(outbox)) + (await reader.$count(assessmentDrafts))
+  );
+}

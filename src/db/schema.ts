@@ -1,0 +1,204 @@
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+
+import type {
+  Assessment,
+  Exhibitor,
+  ExhibitorSummary,
+  FloorPlan,
+  Notification,
+  Tip,
+  User,
+} from '../api/types';
+import type { AssessmentDraftContent } from '../utils/assessmentSchema';
+
+// There are no foreign keys: endpoints are pulled independently, and a user's
+// rows outlive the exhibitor, fair and membership that they refer to.
+
+/** ISO 8601 text, normalized to UTC milliseconds so that it sorts by time. */
+const timestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: value => new Date(value).toISOString(),
+});
+
+/** One row: the owner of the database file. */
+export const account = sqliteTable('account', {
+  id: text().primaryKey(),
+  user: text({ mode: 'json' }).$type<User>().notNull(),
+});
+
+/** Every fair that has been downloaded, whether or not it is still published. */
+export const fairs = sqliteTable('fairs', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  startsAt: timestamp().notNull(),
+  timeZone: text().notNull(),
+});
+
+export const exhibitors = sqliteTable(
+  'exhibitors',
+  {
+    id: text().primaryKey(),
+    fairId: text().notNull(),
+    name: text().notNull(),
+    type: text().$type<Exhibitor['type']>().notNull(),
+    description: text().notNull(),
+    city: text().$type<Exhibitor['city']>().notNull(),
+    state: text().$type<Exhibitor['state']>().notNull(),
+    gradeLevels: text({ mode: 'json' })
+      .$type<Exhibitor['gradeLevels']>()
+      .notNull(),
+    subjects: text({ mode: 'json' }).$type<string[]>().notNull(),
+    regions: text({ mode: 'json' }).$type<string[]>().notNull(),
+    incentives: text({ mode: 'json' }).$type<string[]>().notNull(),
+    openPositions: integer(),
+    startingSalary: integer(),
+    website: text(),
+    applicationUrl: text(),
+    contactEmail: text(),
+    logoUrl: text(),
+    boothId: text(),
+    updatedAt: timestamp().notNull(),
+    searchText: text().notNull(),
+    sortName: text().notNull(),
+  },
+  table => [
+    index('exhibitors_fair_sort_name').on(table.fairId, table.sortName),
+    index('exhibitors_booth').on(table.boothId),
+  ],
+);
+
+export const booths = sqliteTable(
+  'booths',
+  {
+    id: text().primaryKey(),
+    fairId: text().notNull(),
+    label: text().notNull(),
+    x: real(),
+    y: real(),
+    searchText: text().notNull(),
+    sortKey: text().notNull(),
+  },
+  table => [index('booths_fair').on(table.fairId)],
+);
+
+export const floorPlans = sqliteTable('floor_plans', {
+  id: text().primaryKey(),
+  fairId: text().notNull(),
+  imageUrl: text().notNull(),
+  widthPx: integer().notNull(),
+  heightPx: integer().notNull(),
+  version: integer().notNull(),
+  entrancePosition: text({ mode: 'json' }).$type<
+    FloorPlan['entrancePosition']
+  >(),
+});
+
+export const tips = sqliteTable('tips', {
+  id: text().primaryKey(),
+  fairId: text().notNull(),
+  category: text().$type<Tip['category']>().notNull(),
+  title: text().notNull(),
+  bodyMarkdown: text().notNull(),
+  order: integer().notNull(),
+});
+
+export const notifications = sqliteTable('notifications', {
+  id: text().primaryKey(),
+  fairId: text().notNull(),
+  title: text().notNull(),
+  body: text().notNull(),
+  targetType: text().$type<Notification['targetType']>().notNull(),
+  targetId: text(),
+  sentAt: timestamp().notNull(),
+  isRead: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const favorites = sqliteTable('favorites', {
+  exhibitorId: text().primaryKey(),
+  isFavorite: integer({ mode: 'boolean' }).notNull(),
+  updatedAt: timestamp().notNull(),
+});
+
+export const visits = sqliteTable('visits', {
+  exhibitorId: text().primaryKey(),
+  isVisited: integer({ mode: 'boolean' }).notNull(),
+  isFollowedUp: integer({ mode: 'boolean' }).notNull(),
+  updatedAt: timestamp().notNull(),
+  exhibitor: text({ mode: 'json' }).$type<ExhibitorSummary>().notNull(),
+});
+
+export const notes = sqliteTable('notes', {
+  exhibitorId: text().primaryKey(),
+  text: text().notNull(),
+  updatedAt: timestamp().notNull(),
+  /** The server revision that `text` derives from; null if it is unknown. */
+  baseRevision: integer(),
+  replacedTexts: text({ mode: 'json' }).$type<string[]>().notNull(),
+  exhibitor: text({ mode: 'json' }).$type<ExhibitorSummary>().notNull(),
+});
+
+export const assessments = sqliteTable(
+  'assessments',
+  {
+    id: text().primaryKey(),
+    fairId: text().notNull(),
+    exhibitorId: text().notNull(),
+    /** Null after the recruiter has deleted their account. */
+    recruiterId: text(),
+    recruiterName: text().notNull(),
+    seekerCode: text(),
+    walkUpName: text(),
+    walkUpContact: text(),
+    isCodeUnknown: integer({ mode: 'boolean' }).notNull(),
+    seeker: text({ mode: 'json' }).$type<Assessment['seeker']>(),
+    communication: integer(),
+    knowledge: integer(),
+    professionalism: integer(),
+    overall: integer().notNull(),
+    comment: text().notNull(),
+    followUp: text().$type<Assessment['followUp']>().notNull(),
+    createdAt: timestamp().notNull(),
+    updatedAt: timestamp().notNull(),
+    deleted: integer({ mode: 'boolean' }).notNull(),
+  },
+  table => [index('assessments_fair').on(table.fairId)],
+);
+
+export const assessmentDrafts = sqliteTable('assessment_drafts', {
+  /** The id of the assessment that the draft edits or becomes. */
+  id: text().primaryKey(),
+  fairId: text().notNull(),
+  exhibitorId: text().notNull(),
+  content: text({ mode: 'json' }).$type<AssessmentDraftContent>().notNull(),
+  updatedAt: timestamp().notNull(),
+});
+
+/** One entry per local row that the server has not accepted yet. */
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    resource: text({
+      enum: ['assessment', 'favorite', 'note', 'profile', 'visit'],
+    }).notNull(),
+    entityId: text().notNull(),
+    /** Incremented by each local write, to detect one made during a push. */
+    version: integer().notNull(),
+    rejectionCode: text(),
+    rejectionMessage: text(),
+  },
+  table => [primaryKey({ columns: [table.resource, table.entityId] })],
+);
+
+export const cursors = sqliteTable('cursors', {
+  /** Endpoint and scope, such as `exhibitors:<fairId>`. */
+  key: text().primaryKey(),
+  value: text().notNull(),
+});

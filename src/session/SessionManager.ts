@@ -1,0 +1,177 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import { verifySignInCode, type SignInCredentials } from '../api/authApi';
+import { ServerClock } from '../api/ServerClock';
+import type { User } from '../api/types';
+import { deleteCurrentUser } from '../api/usersApi';
+import { findAccount, getAccount, storeAccount } from '../db/accountRepository';
+import type { Database } from '../db/database';
+import type { Services, Unsubscribe } from '../services/services';
+import { Connectivity } from './Connectivity';
+import { FairList } from './FairList';
+import { getTokenSubject } from './SessionToken';
+import { openUserDatabase } from './userDatabase';
+import {
+  UserSession,
+  type DataRetention,
+  type SignOutReason,
+} from './UserSession';
+
+export interface SignOutCause {
+  reason: SignOutReason;
+  email: string;
+}
+
+export type AuthState =
+  | { status: 'restoring' }
+  /** `cause` is null unless the session ended without the user's request. */
+  | { status: 'signedOut'; cause: SignOutCause | null }
+  | { status: 'signedIn'; session: UserSession };
+
+/** Opens and closes sessions, and owns the state that outlives them. */
+export class SessionManager {
+  readonly store = createStore<AuthState>(() => ({ status: 'restoring' }));
+  readonly connectivity = new Connectivity();
+  readonly fairList: FairList;
+  readonly anonymousApiClient: ApiClient;
+  private readonly clock: ServerClock;
+  /** A session must be closed before the next one opens the same file. */
+  private readonly transitionMutex = new Mutex();
+  private unsubscribeFromNetwork: Unsubscribe | undefined;
+
+  constructor(private readonly services: Services) {
+    this.clock = new ServerClock(services.keyValueStore);
+    this.fairList = new FairList(services.keyValueStore);
+    this.anonymousApiClient = createApiClient({
+      baseUrl: services.apiBaseUrl,
+      clock: this.clock,
+      onResponse: () => this.connectivity.setRequestsFailing(false),
+      onConnectionFailure: () => this.connectivity.setRequestsFailing(true),
+    });
+  }
+
+  getSession(): UserSession | null {
+    const state = this.store.getState();
+    return state.status === 'signedIn' ? state.session : null;
+  }
+
+  /** Restores the stored session from the device alone, with no request. */
+  start(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      this.unsubscribeFromNetwork = this.services.networkMonitor.subscribe(
+        isConnected => this.connectivity.setConnected(isConnected),
+      );
+      await Promise.all([
+        this.clock.restoreOffset(),
+        this.fairList.restoreFairs(),
+      ]);
+      await this.restoreSession();
+    });
+  }
+
+  /** Releases the session's resources. The user stays signed in. */
+  stop(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const session = this.getSession();
+      this.unsubscribeFromNetwork?.();
+      this.store.setState({ status: 'restoring' }, true);
+      await session?.close('keep');
+    });
+  }
+
+  async signIn(credentials: SignInCredentials): Promise<void> {
+    const { token, user } = await verifySignInCode(
+      this.anonymousApiClient,
+      credentials,
+    );
+    await this.transitionMutex.runExclusive(async () => {
+      const database = await openUserDatabase(
+        this.services.sqliteDriver,
+        user.authSubject,
+      );
+      await database.runInTransaction(transaction =>
+        storeAccount(transaction, user),
+      );
+      await this.services.tokenStore.setToken(token);
+      await this.openSession(
+        database,
+        await getAccount(database.reader),
+        token,
+      );
+    });
+  }
+
+  signOut(session: UserSession): Promise<void> {
+    return this.endSession(session, 'keepIfUnsent', null);
+  }
+
+  async deleteAccount(session: UserSession): Promise<void> {
+    await deleteCurrentUser(session.apiClient);
+    await this.endSession(session, 'delete', null);
+  }
+
+  private async restoreSession(): Promise<void> {
+    const { sqliteDriver, tokenStore } = this.services;
+    const token = await tokenStore.getToken();
+    if (token !== null) {
+      const database = await openUserDatabase(
+        sqliteDriver,
+        getTokenSubject(token),
+      );
+      const user = await findAccount(database.reader);
+      if (user !== null) {
+        return this.openSession(database, user, token);
+      }
+      // The iOS keychain survives a reinstallation; the database does not.
+      await database.close();
+      await tokenStore.clearToken();
+    }
+    this.store.setState({ status: 'signedOut', cause: null }, true);
+  }
+
+  private async openSession(
+    database: Database,
+    user: User,
+    token: string,
+  ): Promise<void> {
+    const { services, clock, connectivity, fairList } = this;
+    const session: UserSession = new UserSession({
+      services,
+      clock,
+      connectivity,
+      fairList,
+      database,
+      user,
+      token,
+      onTokenInvalid: reason =>
+        this.endSession(session, reason === 'expired' ? 'keep' : 'delete', {
+          reason,
+          email: user.email,
+        }),
+    });
+    await session.activeFair.restoreFair();
+    this.store.setState({ status: 'signedIn', session }, true);
+    session.syncEngine.start();
+  }
+
+  private endSession(
+    session: UserSession,
+    retention: DataRetention,
+    cause: SignOutCause | null,
+  ): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      if (this.getSession() !== session) {
+        return;
+      }
+      this.store.setState({ status: 'signedOut', cause }, true);
+      try {
+        await session.close(retention);
+      } finally {
+        // Last, because a sync in progress can still store a refreshed token.
+        await this.services.tokenStore.clearToken();
+      }
+    });
+  }
+}

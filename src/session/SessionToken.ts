@@ -1,0 +1,51 @@
+import { jwtDecode } from 'jwt-decode';
+
+import { setBearerToken, type ApiClient } from '../api/apiClient';
+import type { ServerClock } from '../api/ServerClock';
+import type { TokenStore } from '../services/services';
+
+/** A process can stay alive for longer than a token lasts. */
+const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+interface TokenClaims {
+  sub: string;
+  exp: number;
+}
+
+export function getTokenSubject(token: string): string {
+  return jwtDecode<TokenClaims>(token).sub;
+}
+
+/** The bearer token of one session's API client. */
+export class SessionToken {
+  private expiryTime = 0;
+  private nextRefreshTime = 0;
+
+  constructor(
+    value: string,
+    private readonly apiClient: ApiClient,
+    private readonly tokenStore: TokenStore,
+    private readonly clock: ServerClock,
+  ) {
+    this.applyValue(value);
+  }
+
+  hasExpired(): boolean {
+    return this.clock.getTime() >= this.expiryTime;
+  }
+
+  isRefreshDue(): boolean {
+    return this.clock.getTime() >= this.nextRefreshTime;
+  }
+
+  async replaceValue(value: string): Promise<void> {
+    this.applyValue(value);
+    await this.tokenStore.setToken(value);
+    this.nextRefreshTime = this.clock.getTime() + REFRESH_INTERVAL_MS;
+  }
+
+  private applyValue(value: string): void {
+    this.expiryTime = jwtDecode<TokenClaims>(value).exp * 1000;
+    setBearerToken(this.apiClient, value);
+  }
+}

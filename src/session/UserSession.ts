@@ -1,0 +1,153 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import { hasErrorCode, type ApiError } from '../api/ApiError';
+import type { ServerClock } from '../api/ServerClock';
+import type { Fair, User } from '../api/types';
+import { getAccount, storeAccount } from '../db/accountRepository';
+import type { Database } from '../db/database';
+import { countUnsentItems } from '../db/outboxRepository';
+import { account } from '../db/schema';
+import type { Services } from '../services/services';
+import { ImageCache } from '../sync/ImageCache';
+import { SyncEngine } from '../sync/SyncEngine';
+import { ActiveFair } from './ActiveFair';
+import type { Connectivity } from './Connectivity';
+import type { FairList } from './FairList';
+import {
+  buildMediaQueryKey,
+  createQueryClient,
+  matchTableQueries,
+  reloadQueries,
+} from './queryCache';
+import { SessionToken } from './SessionToken';
+import { deleteUserDatabase } from './userDatabase';
+
+export type SignOutReason = 'expired' | 'accountDeleted';
+
+export type DataRetention = 'keep' | 'keepIfUnsent' | 'delete';
+
+export interface UserSessionOptions {
+  services: Services;
+  clock: ServerClock;
+  connectivity: Connectivity;
+  fairList: FairList;
+  database: Database;
+  user: User;
+  token: string;
+  onTokenInvalid(reason: SignOutReason): void;
+}
+
+/**
+ * Everything that belongs to one sign-in. Nothing here is shared with the next
+ * one, so a late retry cannot send one user's data with another user's token.
+ */
+export class UserSession {
+  readonly userId: string;
+  readonly userStore: StoreApi<User>;
+  readonly clock: ServerClock;
+  readonly database: Database;
+  readonly queryClient = createQueryClient();
+  readonly apiClient: ApiClient;
+  readonly activeFair: ActiveFair;
+  readonly imageCache: ImageCache;
+  readonly syncEngine: SyncEngine;
+  private readonly token: SessionToken;
+  private readonly abortController = new AbortController();
+
+  constructor(private readonly options: UserSessionOptions) {
+    const { services, clock, connectivity, fairList, database, user } = options;
+    this.userId = user.id;
+    this.userStore = createStore(() => user);
+    this.clock = clock;
+    this.database = database;
+    this.apiClient = createApiClient({
+      baseUrl: services.apiBaseUrl,
+      clock,
+      signal: this.abortController.signal,
+      onResponse: error => this.handleResponse(error),
+      onConnectionFailure: () => connectivity.setRequestsFailing(true),
+    });
+    this.token = new SessionToken(
+      options.token,
+      this.apiClient,
+      services.tokenStore,
+      clock,
+    );
+    this.activeFair = new ActiveFair(services.keyValueStore, user.id);
+    this.imageCache = new ImageCache(services, mediaUrl =>
+      reloadQueries(this.queryClient, {
+        queryKey: buildMediaQueryKey(mediaUrl),
+      }),
+    );
+    const { apiClient, token, activeFair } = this;
+    this.syncEngine = new SyncEngine(
+      { database, apiClient, token, fairList, activeFair },
+      connectivity,
+      this.imageCache,
+    );
+    database.subscribeToCommits(tableNames => this.handleCommit(tableNames));
+  }
+
+  /** Starts the download and does not wait for it. */
+  async selectFair(fair: Fair): Promise<void> {
+    const selection = this.activeFair.selectFair(fair);
+    void this.syncEngine.sync();
+    await selection;
+  }
+
+  /** Stores the response of a request that changed the role or memberships. */
+  async storeChangedUser(user: User): Promise<void> {
+    await this.database.runInTransaction(transaction =>
+      storeAccount(transaction, user),
+    );
+    await this.reloadUser();
+    void this.syncEngine.sync();
+  }
+
+  async close(retention: DataRetention): Promise<void> {
+    this.abortController.abort();
+    await this.syncEngine.stop();
+    // React unmounts the screens before the next macrotask, and an editor
+    // saves its text when it unmounts.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    const shouldDelete =
+      retention === 'delete' ||
+      (retention === 'keepIfUnsent' &&
+        (await countUnsentItems(this.database.reader)) === 0);
+    await this.database.close();
+    this.queryClient.clear();
+    if (shouldDelete) {
+      const { services, user } = this.options;
+      await deleteUserDatabase(services.sqliteDriver, user.authSubject);
+      await this.activeFair.deleteStoredFair();
+    }
+  }
+
+  private handleResponse(error: ApiError | null): void {
+    this.options.connectivity.setRequestsFailing(false);
+    if (hasErrorCode(error, 'account_deleted')) {
+      this.options.onTokenInvalid('accountDeleted');
+    } else if (error?.status === 401 || this.token.hasExpired()) {
+      // Checked only here: without the API there is no way to sign in again.
+      this.options.onTokenInvalid('expired');
+    }
+  }
+
+  private handleCommit(tableNames: ReadonlySet<string>): void {
+    if (this.abortController.signal.aborted) {
+      return;
+    }
+    void reloadQueries(this.queryClient, matchTableQueries(tableNames));
+    if (tableNames.has(getTableName(account))) {
+      void this.reloadUser();
+    }
+  }
+
+  private async reloadUser(): Promise<void> {
+    const user = await getAccount(this.database.reader);
+    this.userStore.setState(previous => replaceEqualDeep(previous, user), true);
+  }
+}

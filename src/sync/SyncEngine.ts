@@ -1,0 +1,122 @@
+import { getTableName } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
+
+import { listImageUrls } from '../db/catalogRepository';
+import { outbox } from '../db/schema';
+import type { Unsubscribe } from '../services/services';
+import type { Connectivity } from '../session/Connectivity';
+import { accountSync } from './accountSync';
+import type { ImageCache } from './ImageCache';
+import { RetryingTask, type TaskOutcome } from './RetryingTask';
+import { settleAll } from './settleAll';
+import type { SyncContext, SyncResource } from './syncResource';
+import { syncResources } from './syncResources';
+
+/** Decides when to sync. What is synced is up to the resources. */
+export class SyncEngine {
+  /** The outcome of the last sync. `sync` resets it; an automatic retry does not. */
+  readonly store = createStore<TaskOutcome>(() => ({ error: null }));
+  private readonly dataTask = new RetryingTask(() => this.syncData());
+  // Separate, so that a slow image never delays the outbox.
+  private readonly imageTask = new RetryingTask(() => this.downloadImages());
+  private subscriptions: Unsubscribe[] = [];
+  private isPullDue = false;
+  private isStopped = false;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly connectivity: Connectivity,
+    private readonly imageCache: ImageCache,
+  ) {}
+
+  start(): void {
+    this.subscriptions = [
+      this.context.database.subscribeToCommits(writtenTableNames => {
+        if (writtenTableNames.has(getTableName(outbox))) {
+          void this.dataTask.requestRun();
+        }
+      }),
+      this.connectivity.store.subscribe((state, previousState) => {
+        const hasReconnected = state.isConnected && !previousState.isConnected;
+        // A response to the running sync must not start another one: that
+        // would bypass the backoff when only some requests fail.
+        const hasRecovered =
+          previousState.areRequestsFailing &&
+          !state.areRequestsFailing &&
+          !this.dataTask.isRunning;
+        if (hasReconnected || hasRecovered) {
+          void this.sync();
+        }
+      }),
+    ];
+    void this.sync();
+  }
+
+  /** Pushes and pulls everything. Never rejects: a failure is in the outcome. */
+  sync(): Promise<TaskOutcome> {
+    this.isPullDue = true;
+    this.store.setState({ error: null });
+    return this.dataTask.requestRun();
+  }
+
+  /** No timer runs in the background; a write made there is still pushed once. */
+  setForeground(isForeground: boolean): void {
+    this.setRetryEnabled(isForeground && !this.isStopped);
+    if (isForeground) {
+      void this.sync();
+    }
+  }
+
+  /** Resolves when no sync uses the database any more. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.setRetryEnabled(false);
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    await this.dataTask.waitUntilIdle();
+  }
+
+  private setRetryEnabled(isRetryEnabled: boolean): void {
+    this.dataTask.setRetryEnabled(isRetryEnabled);
+    this.imageTask.setRetryEnabled(isRetryEnabled);
+  }
+
+  private async syncData(): Promise<void> {
+    if (this.isStopped) {
+      throw new Error('The sync engine is stopped.');
+    }
+    const shouldPull = this.isPullDue;
+    this.isPullDue = false;
+    const syncResource = async (resource: SyncResource): Promise<void> => {
+      await resource.push?.(this.context);
+      if (shouldPull) {
+        await resource.pull(this.context);
+      }
+    };
+    try {
+      // First, because the other resources need the current memberships.
+      await syncResource(accountSync);
+      await settleAll(syncResources.map(syncResource));
+      this.store.setState({ error: null });
+    } catch (error) {
+      this.isPullDue ||= shouldPull;
+      this.store.setState({ error: error as Error });
+      throw error;
+    } finally {
+      if (shouldPull) {
+        void this.imageTask.requestRun();
+      }
+    }
+  }
+
+  private async downloadImages(): Promise<void> {
+    const { activeFair, database } = this.context;
+    const fairId = activeFair.getFair()?.id;
+    if (fairId === undefined || this.isStopped) {
+      return;
+    }
+    await this.imageCache.downloadMissingImages(
+      await listImageUrls(database.reader, fairId),
+      () => !this.isStopped && activeFair.getFair()?.id === fairId,
+    );
+  }
+}

@@ -1,0 +1,22 @@
+import type { Delta } from '../api/types';
+import { getCursor, setCursor } from '../db/cursorRepository';
+import type { Database, Transaction } from '../db/database';
+
+export interface DeltaSource<TItem> {
+  cursorKey: string;
+  fetchDelta(since: string | undefined): Promise<Delta<TItem>>;
+  applyDelta(transaction: Transaction, delta: Delta<TItem>): Promise<void>;
+}
+
+/** Fetches the changes since the stored cursor and commits both together. */
+export async function pullDelta<TItem>(
+  database: Database,
+  source: DeltaSource<TItem>,
+): Promise<void> {
+  const since = await getCursor(database.reader, source.cursorKey);
+  const delta = await source.fetchDelta(since);
+  await database.runInTransaction(async transaction => {
+    await source.applyDelta(transaction, delta);
+    await setCursor(transaction, source.cursorKey, delta.cursor);
+  });
+}

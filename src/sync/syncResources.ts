@@ -1,0 +1,12 @@
+import { catalogSync, fairListSync } from './catalogSync';
+import type { SyncResource } from './syncResource';
+import { favoriteSync, noteSync, visitSync } from './userDataSync';
+
+/** These do not depend on each other, so they sync concurrently. */
+export const syncResources: SyncResource[] = [
+  fairListSync,
+  catalogSync,
+  favoriteSync,
+  noteSync,
+  visitSync,
+];
