@@ -1,0 +1,95 @@
+import { blobUtilFileStore } from '../../../src/services/native/blobUtilFileStore';
+
+const IMAGE_URL = 'https://api.example.org/media/hall.png';
+const IMAGE_RESPONSE = {
+  status: 200,
+  headers: { 'content-type': 'image/png' },
+};
+
+const mockFiles = new Map<string, string>();
+const mockReceiveResponse = jest.fn();
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+
+jest.mock('react-native-blob-util', () => ({
+  fs: {
+    dirs: { DocumentDir: '/app/files', CacheDir: '/app/cache' },
+    exists: async path => mockFiles.has(path),
+    writeFile: async (path, content) => mockFiles.set(path, content),
+    unlink: async path => mockFiles.delete(path),
+    // The iOS behavior; Android overwrites.
+    mv: async (source, target) => {
+      if (mockFiles.has(target)) {
+        throw new Error('An item with the same name already exists.');
+      }
+      mockFiles.set(target, mockFiles.get(source)!);
+      mockFiles.delete(source);
+    },
+  },
+  // The library writes the body and resolves whatever the status is.
+  config: ({ path }) => ({
+    fetch: async () => {
+      mockFiles.set(path, 'body');
+      const responseInfo = await mockReceiveResponse();
+      return { info: () => responseInfo };
+    },
+  }),
+}));
+
+beforeEach(() => mockFiles.clear());
+
+test('writes an export to the cache directory and returns its encoded URI', async () => {
+  const uri = await blobUtilFileStore.writeExportFile('Fair #1 é.csv', 'a,b');
+
+  expect(uri).toBe('file:///app/cache/exports/Fair%20%231%20%C3%A9.csv');
+  expect(mockFiles.get('/app/cache/exports/Fair #1 é.csv')).toBe('a,b');
+});
+
+test('finds no image before it is downloaded', async () => {
+  expect(await blobUtilFileStore.findImageUri('hall.png')).toBeNull();
+});
+
+test.each(['content-type', 'Content-Type'])(
+  'stores an image whose header is spelled %s',
+  async headerName => {
+    mockReceiveResponse.mockResolvedValue({
+      status: 200,
+      headers: { [headerName]: 'image/png' },
+    });
+
+    await blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png');
+
+    expect(await blobUtilFileStore.findImageUri('hall.png')).toBe(
+      'file:///app/files/images/hall.png',
+    );
+  },
+);
+
+test('keeps one file when an image is downloaded twice', async () => {
+  mockReceiveResponse.mockResolvedValue(IMAGE_RESPONSE);
+  await blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png');
+
+  await blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png');
+
+  expect([...mockFiles.keys()]).toEqual(['/app/files/images/hall.png']);
+});
+
+test.each([
+  ['an error status', async () => ({ ...IMAGE_RESPONSE, status: 404 })],
+  [
+    'a captive portal',
+    async () => ({ status: 200, headers: { 'Content-Type': 'text/html' } }),
+  ],
+  [
+    'an interrupted download',
+    () => Promise.reject(new Error('Download interrupted.')),
+  ],
+])('leaves no file after %s', async (_name, receiveResponse) => {
+  mockReceiveResponse.mockImplementation(receiveResponse);
+
+  await expect(
+    blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png'),
+  ).rejects.toThrow();
+
+  expect(mockFiles.size).toBe(0);
+});

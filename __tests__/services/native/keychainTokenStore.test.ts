@@ -1,0 +1,48 @@
+import * as Keychain from 'react-native-keychain';
+
+import { keychainTokenStore } from '../../../src/services/native/keychainTokenStore';
+
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    ACCESSIBLE: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+        'AccessibleAfterFirstUnlockThisDeviceOnly',
+    },
+    setGenericPassword: jest.fn(async (username, password, { service }) => {
+      items.set(service, { username, password });
+      return { service, storage: 'keychain' };
+    }),
+    getGenericPassword: async ({ service }) => items.get(service) ?? false,
+    resetGenericPassword: async ({ service }) => items.delete(service),
+  };
+});
+
+test('returns the stored token', async () => {
+  await keychainTokenStore.setToken('abc');
+
+  expect(await keychainTokenStore.getToken()).toBe('abc');
+});
+
+test('returns null after the token is cleared', async () => {
+  await keychainTokenStore.setToken('abc');
+
+  await keychainTokenStore.clearToken();
+
+  expect(await keychainTokenStore.getToken()).toBeNull();
+});
+
+test('stores the token for this device only', async () => {
+  await keychainTokenStore.setToken('abc');
+
+  const options = jest.mocked(Keychain.setGenericPassword).mock.lastCall?.[2];
+  expect(options?.accessible).toMatch(/ThisDeviceOnly$/);
+});
+
+test('rejects when the keychain reports a failed write as false', async () => {
+  jest.mocked(Keychain.setGenericPassword).mockResolvedValueOnce(false);
+
+  await expect(keychainTokenStore.setToken('abc')).rejects.toThrow(
+    'did not store',
+  );
+});

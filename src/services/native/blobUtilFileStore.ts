@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import ReactNativeBlobUtil, {
+  type ReactNativeBlobUtilResponseInfo,
+} from 'react-native-blob-util';
+
+import type { FileStore } from '../services';
+
+/** The longest pause between two packets, not the duration of the download. */
+const IDLE_TIMEOUT_MS = 15_000;
+
+const { fs } = ReactNativeBlobUtil;
+
+/** AppDelegate.swift excludes this directory from backups by name. */
+function getImagePath(fileName: string): string {
+  return `${fs.dirs.DocumentDir}/images/${fileName}`;
+}
+
+function formatFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** Header names keep the letter case that the server or the platform gave them. */
+function getContentType({ headers }: ReactNativeBlobUtilResponseInfo): string {
+  const header = Object.entries<string>(headers).find(
+    ([name]) => name.toLowerCase() === 'content-type',
+  );
+  return header?.[1] ?? '';
+}
+
+export const blobUtilFileStore: FileStore = {
+  async writeExportFile(fileName, content) {
+    // On Android, react-native-share can read private files only from the cache directory.
+    const path = `${fs.dirs.CacheDir}/exports/${fileName}`;
+    await fs.writeFile(path, content, 'utf8');
+    return formatFileUri(path);
+  },
+
+  async downloadImage(url, fileName) {
+    const path = getImagePath(fileName);
+    // Error pages and interrupted responses are written to disk too.
+    const temporaryPath = getImagePath(`${randomUUID()}.download`);
+    try {
+      const response = await ReactNativeBlobUtil.config({
+        path: temporaryPath,
+        timeout: IDLE_TIMEOUT_MS,
+      }).fetch('GET', url);
+      const { status } = response.info();
+      const contentType = getContentType(response.info());
+      if (status !== 200 || !contentType.startsWith('image/')) {
+        throw new Error(
+          `${url} returned status ${status} with type "${contentType}".`,
+        );
+      }
+      // On iOS, `mv` fails if the target exists. One name always has the same content.
+      if (!(await fs.exists(path))) {
+        await fs.mv(temporaryPath, path);
+      }
+    } finally {
+      if (await fs.exists(temporaryPath)) {
+        await fs.unlink(temporaryPath);
+      }
+    }
+  },
+
+  async findImageUri(fileName) {
+    const path = getImagePath(fileName);
+    return (await fs.exists(path)) ? formatFileUri(path) : null;
+  },
+};
