@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Teacher Fair Planner preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/frame.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview/frame/index.bundle?platform=web&dev=true&hot=false"></script>
+  </body>
+</html>

@@ -1,0 +1,165 @@
+import { expect, type Page, type Route } from '@playwright/test';
+
+import type {
+  Account,
+  BackendClient,
+  Fair,
+} from '../../dev/backend/BackendClient';
+import { formatPreviewPath } from '../../dev/preview/previewControls';
+
+type RouteHandler = (route: Route) => unknown;
+
+export interface SafeAreaInsets {
+  top: number;
+  bottom: number;
+}
+
+const BUNDLE_PATTERN = /\/index\.bundle/;
+
+async function fulfillFromServer(route: Route) {
+  await route.fulfill({ response: await route.fetch() });
+}
+
+/** One phone: a browser context with its own storage and network state. */
+export class Device {
+  /** Uncaught exceptions and console errors. */
+  readonly errors: string[] = [];
+  private readonly apiRoutes: { glob: string; handler: RouteHandler }[] = [];
+  private readonly stalledRoutes: Route[] = [];
+
+  constructor(
+    readonly page: Page,
+    private readonly api: BackendClient,
+  ) {}
+
+  async setUp(safeAreaInsets: SafeAreaInsets) {
+    this.page.on('pageerror', error => this.errors.push(String(error.stack)));
+    this.page.on('console', message => {
+      // Chromium logs failed requests itself; those entries have no arguments.
+      if (message.type() === 'error' && message.args().length > 0) {
+        this.errors.push(message.text());
+      }
+    });
+    // A running Metro would otherwise reload the page when a file changes.
+    await this.page.routeWebSocket(/\/(hot|message)$/, () => {});
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: safeAreaInsets,
+    });
+  }
+
+  /** Cold-starts the app. */
+  async launch(deepLink?: string) {
+    const [bundleResponse] = await Promise.all([
+      this.page.waitForResponse(BUNDLE_PATTERN, { timeout: 0 }),
+      this.page.goto(formatPreviewPath(this.api.connection.apiUrl, deepLink)),
+    ]);
+    if (bundleResponse.status() >= 400) {
+      throw new Error(`Bundling failed: ${await bundleResponse.text()}`);
+    }
+    await this.page.waitForFunction(() => window.previewControls);
+  }
+
+  /** Ends the app without warning and cold-starts it. Stored data persists. */
+  async restart(deepLink?: string) {
+    await this.page.goto('about:blank');
+    await this.launch(deepLink);
+  }
+
+  /** Launches the app and signs in through its screens. */
+  async signIn({ email }: Pick<Account, 'email'>, fair?: Fair) {
+    await this.launch();
+    await this.page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+    const code = await this.api.inbox.captureSignInCode(email, () =>
+      this.page.getByRole('button', { name: 'Send my code' }).click(),
+    );
+    const codeInput = this.page.getByRole('textbox', {
+      name: 'Six-digit code',
+    });
+    await codeInput.fill(code);
+    await expect(codeInput).toBeHidden();
+    if (fair) {
+      await this.selectFair(fair);
+    }
+  }
+
+  async selectFair(fair: Fair) {
+    await this.page.getByRole('button', { name: fair.name }).click();
+    await expect(this.page.getByRole('tab', { name: 'Tips' })).toBeVisible();
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  async openDeepLink(url: string) {
+    await this.page.evaluate(
+      deepLink => window.previewControls!.openDeepLink(deepLink),
+      url,
+    );
+  }
+
+  async setOffline(isOffline: boolean) {
+    const context = this.page.context();
+    // A phone has the bundle and its assets installed, so they stay available.
+    const appFiles = `${process.env.PREVIEW_URL}/**`;
+    if (isOffline) {
+      await context.route(appFiles, fulfillFromServer);
+      await context.setOffline(true);
+    } else {
+      await context.setOffline(false);
+      await context.unroute(appFiles, fulfillFromServer);
+    }
+  }
+
+  /** Holds matching API requests until `restoreRequests`. */
+  async stallRequests(glob: string) {
+    await this.interceptRequests(glob, route => this.stalledRoutes.push(route));
+  }
+
+  async failRequests(glob: string, status = 500) {
+    await this.interceptRequests(glob, route =>
+      route.fulfill({
+        status,
+        json: {
+          errorCode: 'internal_error',
+          detail: 'Something went wrong on the server. Please try again.',
+        },
+      }),
+    );
+  }
+
+  async restoreRequests() {
+    for (const route of this.stalledRoutes.splice(0)) {
+      await route.continue();
+    }
+    for (const { glob, handler } of this.apiRoutes.splice(0)) {
+      await this.page.unroute(glob, handler);
+    }
+  }
+
+  async getSharedFiles() {
+    return (await this.getOutput()).sharedFiles;
+  }
+
+  async getSharedMessages() {
+    return (await this.getOutput()).sharedTexts.map(text => text.message);
+  }
+
+  async getOpenedUrls() {
+    return (await this.getOutput()).openedUrls;
+  }
+
+  private getOutput() {
+    return this.page.evaluate(() => window.previewControls!.getOutput());
+  }
+
+  private async interceptRequests(glob: string, handleRequest: RouteHandler) {
+    const handler: RouteHandler = route =>
+      route.request().url().startsWith(this.api.connection.apiUrl)
+        ? handleRequest(route)
+        : route.fallback();
+    this.apiRoutes.push({ glob, handler });
+    await this.page.route(glob, handler);
+  }
+}

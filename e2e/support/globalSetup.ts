@@ -1,0 +1,11 @@
+import { startStaticPreview } from '../../dev/staticPreview';
+
+/** Serves a production build unless `PREVIEW_URL` names a running Metro. Returns the teardown. */
+export default async function setUpPreview() {
+  if (process.env.PREVIEW_URL) {
+    return undefined;
+  }
+  const preview = await startStaticPreview();
+  process.env.PREVIEW_URL = preview.url;
+  return preview.stop;
+}

@@ -1,0 +1,19 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The preview's SQLite is a WebAssembly asset.
+config.resolver.assetExts.push('wasm');
+
+// These directories are large or change constantly, and hold no app code.
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...['server', 'build', '\\.dev', 'test-results'].map(
+    directory =>
+      new RegExp(
+        `^${__dirname.replace(/\W/g, '\\$&')}[\\\\/]${directory}[\\\\/]`,
+      ),
+  ),
+];
+
+module.exports = config;
