@@ -29,6 +29,8 @@ function createQueryBuilder(
       // For `get`, Drizzle expects the first row itself, or undefined.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // No batch callback. The driver reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
