@@ -1,0 +1,97 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Notification } from '../api/types';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Touchable } from '../components/Touchable';
+import { colors, durations, radii, shadows, spacing } from '../utils/theme';
+
+export const BANNER_DURATION_MS = 8_000;
+
+interface Props {
+  notification: Notification;
+  onPress: () => void;
+  onDismiss: () => void;
+}
+
+export function NotificationBanner({
+  notification: { title, body },
+  onPress,
+  onDismiss,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+    const timer = setTimeout(onDismiss, BANNER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [title, body, onDismiss]);
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeInUp.duration(durations.normal)}
+      exiting={FadeOutUp.duration(durations.fast)}
+      style={[styles.banner, { top: insets.top + spacing.sm }]}
+    >
+      <Touchable onPress={onPress} style={styles.content}>
+        <View style={styles.iconCircle}>
+          <Icon name="megaphone" size={18} color="onPrimary" />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="row" color="onPrimary" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color="inverseSecondary"
+            numberOfLines={3}
+          >
+            {body}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label="Dismiss notification"
+        variant="plain"
+        color="inverseSecondary"
+        onPress={onDismiss}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+  },
+  iconCircle: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.inverseTint,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,38 @@
+import { useEffect, useRef } from 'react';
+import type { Notification } from '../api/types';
+import { useIsAppActive } from '../hooks/useIsAppActive';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useSession } from '../hooks/useSession';
+import { NotificationFeed } from './NotificationFeed';
+
+/** Runs the feed of `fairId` in the foreground. `onNotification` must be stable. */
+export function useNotificationFeed(
+  fairId: string,
+  onNotification: (notification: Notification) => void,
+): void {
+  const session = useSession();
+  const isAppActive = useIsAppActive();
+  const isOffline = useIsOffline();
+  const feedRef = useRef<NotificationFeed | null>(null);
+  const wasOfflineRef = useRef(isOffline);
+
+  useEffect(() => {
+    if (!isAppActive) {
+      return;
+    }
+    const feed = new NotificationFeed(session, fairId, onNotification);
+    feed.start();
+    feedRef.current = feed;
+    return () => {
+      feed.stop();
+      feedRef.current = null;
+    };
+  }, [session, fairId, onNotification, isAppActive]);
+
+  useEffect(() => {
+    if (wasOfflineRef.current && !isOffline) {
+      void feedRef.current?.poll();
+    }
+    wasOfflineRef.current = isOffline;
+  }, [isOffline]);
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Notification } from '../api/types';
+import { useMarkNotificationsRead } from './useNotifications';
+
+type NotificationTarget = Pick<Notification, 'id' | 'targetType' | 'targetId'>;
+
+/** Marks a notification read and opens its exhibitor or tip, or else the inbox. */
+export function useOpenNotification(): (target: NotificationTarget) => void {
+  const navigation = useNavigation();
+  const markNotificationsRead = useMarkNotificationsRead();
+
+  return ({ id, targetType, targetId }) => {
+    void markNotificationsRead([id]);
+    if (targetType === 'exhibitor' && targetId) {
+      navigation.navigate('ExhibitorDetail', { exhibitorId: targetId });
+    } else if (targetType === 'tip' && targetId) {
+      navigation.navigate('TipArticle', { tipId: targetId });
+    } else {
+      navigation.navigate('Notifications');
+    }
+  };
+}
