@@ -1,0 +1,50 @@
+import type { Note } from '../api/types';
+import type { Reader } from './database';
+import { notes, visits } from './schema';
+
+/** An exhibitor that the user visited or wrote a note on. */
+export interface FollowUp {
+  exhibitor: Note['exhibitor'];
+  /** Empty when there is no note. */
+  noteText: string;
+  isVisited: boolean;
+  isFollowedUp: boolean;
+}
+
+const nameCollator = new Intl.Collator('en-US');
+
+function compareFollowUps(
+  { exhibitor: first }: FollowUp,
+  { exhibitor: second }: FollowUp,
+): number {
+  return (
+    Date.parse(second.fairStartsAt) - Date.parse(first.fairStartsAt) ||
+    nameCollator.compare(first.fairId, second.fairId) ||
+    nameCollator.compare(first.name, second.name)
+  );
+}
+
+/** Covers every fair: the latest fair first, and by exhibitor name within a fair. */
+export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
+  const followUpsById = new Map<string, FollowUp>();
+  for (const visit of await reader.select().from(visits)) {
+    followUpsById.set(visit.exhibitorId, {
+      exhibitor: visit.exhibitor,
+      noteText: '',
+      isVisited: visit.isVisited,
+      isFollowedUp: visit.isFollowedUp,
+    });
+  }
+  for (const note of await reader.select().from(notes)) {
+    const visit = followUpsById.get(note.exhibitorId);
+    followUpsById.set(note.exhibitorId, {
+      exhibitor: note.exhibitor,
+      noteText: note.text.trim(),
+      isVisited: visit?.isVisited ?? false,
+      isFollowedUp: visit?.isFollowedUp ?? false,
+    });
+  }
+  return [...followUpsById.values()]
+    .filter(followUp => followUp.isVisited || followUp.noteText !== '')
+    .sort(compareFollowUps);
+}

@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { useSnackbar } from '../components/Snackbar';
+import { useServices } from '../services/ServicesContext';
+
+const ALLOWED_SCHEME_PATTERN = /^(https?:\/\/|mailto:)/i;
+
+/** Opens an http, https or mailto URL, and tells the user when it cannot. */
+export function useOpenLink(): (url: string) => void {
+  const { linking } = useServices();
+  const showSnackbar = useSnackbar();
+
+  return useCallback(
+    url => {
+      if (!ALLOWED_SCHEME_PATTERN.test(url)) {
+        showSnackbar({ message: 'Only web and e-mail links can be opened.' });
+        return;
+      }
+      linking.openUrl(url).catch(() => {
+        showSnackbar({ message: 'No app on this phone can open that link.' });
+      });
+    },
+    [linking, showSnackbar],
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { MenuGroup } from '../../components/MenuGroup';
+import { MenuRow } from '../../components/MenuRow';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useDeleteAccount, useSignOut } from '../../hooks/useAccountActions';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useUnsentCount } from '../../hooks/useUnsentCount';
+import { formatCount } from '../../utils/formatCount';
+
+function formatSignOutMessage(unsentCount: number): string {
+  if (unsentCount === 0) {
+    return 'Everything is synced. Your data leaves this phone, and you need a connection to sign in again.';
+  }
+  return `This phone holds ${formatCount(unsentCount, 'unsent change')}. We keep your data here until you sign in again with this e-mail.`;
+}
+
+export function AccountMenu(): ReactElement {
+  const { email } = useCurrentUser();
+  const { data: unsentCount = 0 } = useUnsentCount();
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
+
+  const closeDialog = (): void => {
+    setDialog(null);
+    signOut.reset();
+    deleteAccount.reset();
+  };
+
+  return (
+    <>
+      <SectionHeading title="Account" />
+      <MenuGroup>
+        <MenuRow
+          icon="log-out-outline"
+          title="Sign out"
+          subtitle={email}
+          onPress={() => setDialog('signOut')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          title="Delete account"
+          tone="danger"
+          onPress={() => setDialog('delete')}
+        />
+      </MenuGroup>
+      <Dialog
+        isVisible={dialog === 'signOut'}
+        icon="log-out-outline"
+        title="Sign out?"
+        message={formatSignOutMessage(unsentCount)}
+        confirmLabel="Sign out"
+        isLoading={signOut.isPending}
+        onConfirm={() => signOut.mutate()}
+        onCancel={closeDialog}
+      >
+        <RequestErrorNotice
+          error={signOut.error}
+          onRetry={() => signOut.mutate()}
+        />
+      </Dialog>
+      <Dialog
+        isVisible={dialog === 'delete'}
+        icon="trash-outline"
+        title="Delete your account?"
+        message="Your profile, favorites and notes are erased from all your phones. Recruiters keep their assessments, without your name. This cannot be undone."
+        confirmLabel="Delete my account"
+        isDestructive
+        isLoading={deleteAccount.isPending}
+        onConfirm={() => deleteAccount.mutate()}
+        onCancel={closeDialog}
+      >
+        <RequestErrorNotice
+          error={deleteAccount.error}
+          onRetry={() => deleteAccount.mutate()}
+        />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { FormTextField } from '../../components/FormTextField';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useSnackbar } from '../../components/Snackbar';
+import { StackHeader } from '../../components/StackHeader';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useUpdateProfile } from '../../hooks/useUpdateProfile';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../utils/theme';
+import { profileSchema } from './profileSchema';
+import { SeekerProfileFields } from './SeekerProfileFields';
+
+export function EditProfileScreen({
+  navigation,
+}: RootScreenProps<'EditProfile'>): ReactElement {
+  const user = useCurrentUser();
+  const isSeeker = user.role === 'seeker';
+  const showSnackbar = useSnackbar();
+  const updateProfile = useMutation({ mutationFn: useUpdateProfile() });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: {
+      displayName: user.displayName,
+      certArea: user.profile?.certArea ?? '',
+      gradePrefs: user.profile?.gradePrefs ?? [],
+      resumeUrl: user.profile?.resumeUrl ?? '',
+    },
+  });
+  const submitProfile = handleSubmit(({ displayName, ...profile }) =>
+    updateProfile.mutate(isSeeker ? { displayName, profile } : { displayName }),
+  );
+
+  // Leaves from an effect, after DiscardChangesDialog has stopped blocking it.
+  useEffect(() => {
+    if (updateProfile.isSuccess) {
+      showSnackbar({ message: 'Profile saved.' });
+      navigation.goBack();
+    }
+  }, [updateProfile.isSuccess, navigation, showSnackbar]);
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Edit profile" />}
+      footer={
+        <Button
+          label="Save"
+          isLoading={updateProfile.isPending}
+          onPress={submitProfile}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      <RequestErrorNotice error={updateProfile.error} onRetry={submitProfile} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Full name"
+        hint={
+          isSeeker
+            ? 'Recruiters see it with your code.'
+            : 'Colleagues see it on your assessments.'
+        }
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      {isSeeker && <SeekerProfileFields control={control} />}
+      <DiscardChangesDialog
+        hasChanges={formState.isDirty && !updateProfile.isSuccess}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

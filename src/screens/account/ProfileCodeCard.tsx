@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import type { SeekerProfile } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { useActiveFair } from '../../hooks/useActiveFair';
+import { buildAssessLink } from '../../utils/profileCode';
+import { colors, spacing } from '../../utils/theme';
+
+const QR_CODE_SIZE = 176;
+
+interface Props {
+  displayName: string;
+  profile: SeekerProfile;
+}
+
+export function ProfileCodeCard({
+  displayName,
+  profile: { profileCode, certArea, gradePrefs },
+}: Props): ReactElement {
+  const fairId = useActiveFair()?.id;
+  const summary = [certArea, gradePrefs.join(', ')].filter(Boolean).join(' · ');
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="headline" align="center" headingLevel={2}>
+          {displayName}
+        </AppText>
+        {summary !== '' && (
+          <AppText variant="secondary" align="center">
+            {summary}
+          </AppText>
+        )}
+      </View>
+      <View accessible role="img" aria-label="QR code of your profile code">
+        <QRCode
+          value={buildAssessLink({ profileCode, name: displayName, fairId })}
+          size={QR_CODE_SIZE}
+          ecl="L"
+          color={colors.heading}
+          backgroundColor={colors.surface}
+        />
+      </View>
+      <View style={styles.text}>
+        <View
+          accessible
+          role="group"
+          aria-label={`Profile code ${[...profileCode].join(' ')}`}
+        >
+          <AppText
+            variant="display"
+            color="primary"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.code}
+          >
+            {profileCode}
+          </AppText>
+        </View>
+        <AppText variant="secondary" align="center">
+          Showing this code to a recruiter shares your profile and e-mail.
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+  text: { alignSelf: 'stretch', gap: spacing.xxs },
+  code: { fontSize: 42, lineHeight: 50, letterSpacing: 6 },
+});

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { GradeLevel } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { FormTextField } from '../../components/FormTextField';
+import { GRADE_LEVELS } from '../../utils/gradeLevels';
+import { suggestSubjects } from '../../utils/profileMatch';
+import { spacing } from '../../utils/theme';
+import { useFairSubjects } from '../exhibitors/useFairSubjects';
+import type { ProfileFormInput, ProfileFormOutput } from './profileSchema';
+
+interface Props {
+  control: Control<ProfileFormInput, unknown, ProfileFormOutput>;
+}
+
+export function SeekerProfileFields({ control }: Props): ReactElement {
+  return (
+    <>
+      <CertAreaField control={control} />
+      <GradePrefsField control={control} />
+      <FormTextField
+        control={control}
+        name="resumeUrl"
+        label="Résumé link"
+        placeholder="example.com/resume"
+        hint="Check that anyone with the link can view it."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+function CertAreaField({ control }: Props): ReactElement {
+  const { field } = useController({ control, name: 'certArea' });
+  const suggestions = suggestSubjects(useFairSubjects(), field.value).filter(
+    subject => subject !== field.value,
+  );
+
+  return (
+    <View style={styles.field}>
+      <FormTextField
+        control={control}
+        name="certArea"
+        label="Certification area"
+        placeholder="Math, Science"
+        hint="Exhibitors that hire for it are marked “Good match”."
+      />
+      {suggestions.length > 0 && (
+        <View
+          role="group"
+          aria-label="Subjects at this fair"
+          style={styles.chips}
+        >
+          {suggestions.map(subject => (
+            <Chip
+              key={subject}
+              label={subject}
+              onPress={() => field.onChange(subject)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function GradePrefsField({ control }: Props): ReactElement {
+  const { field } = useController({ control, name: 'gradePrefs' });
+
+  const toggleGradeLevel = (toggledLevel: GradeLevel): void =>
+    field.onChange(
+      GRADE_LEVELS.filter(level =>
+        level === toggledLevel
+          ? !field.value.includes(level)
+          : field.value.includes(level),
+      ),
+    );
+
+  return (
+    <View role="group" aria-label="Grade preference" style={styles.field}>
+      <AppText variant="label" style={styles.label}>
+        Grade preference
+      </AppText>
+      <View style={styles.chips}>
+        {GRADE_LEVELS.map(level => (
+          <Chip
+            key={level}
+            label={level}
+            icon={field.value.includes(level) ? 'checkmark' : undefined}
+            isSelected={field.value.includes(level)}
+            onPress={() => toggleGradeLevel(level)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  label: { paddingHorizontal: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

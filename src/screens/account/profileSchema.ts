@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { GRADE_LEVELS } from '../../utils/gradeLevels';
+
+const shortText = z.string().trim().max(200, 'Use at most 200 characters.');
+
+/** People type links without a scheme, and the server requires one. */
+function addDefaultScheme(link: string): string {
+  return /^[a-z][a-z\d+.-]*:/i.test(link) ? link : `https://${link}`;
+}
+
+const WEB_URL_PATTERN = /^https?:\/\/[^\s/.]+(\.[^\s/.]+)+(\/\S*)?$/i;
+
+export const profileSchema = z.object({
+  displayName: shortText.min(1, 'Enter your name.'),
+  certArea: shortText,
+  gradePrefs: z.array(z.enum(GRADE_LEVELS)),
+  resumeUrl: z
+    .string()
+    .trim()
+    .transform(link => (link === '' ? null : addDefaultScheme(link)))
+    .pipe(
+      z
+        .string()
+        .max(2_000, 'Use a link of at most 2,000 characters.')
+        .regex(WEB_URL_PATTERN, 'Enter a web link, such as example.com/resume.')
+        .nullable(),
+    ),
+});
+
+export type ProfileFormInput = z.input<typeof profileSchema>;
+export type ProfileFormOutput = z.output<typeof profileSchema>;

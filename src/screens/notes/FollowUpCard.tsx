@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { useSnackbar } from '../../components/Snackbar';
+import { Touchable } from '../../components/Touchable';
+import type { FollowUp } from '../../db/followUpQueries';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useUpdateVisit } from '../../hooks/useUpdateVisit';
+import { colors, spacing } from '../../utils/theme';
+import { NoteSummary } from './NoteSummary';
+import { useSendThankYou } from './useSendThankYou';
+
+interface Props {
+  followUp: FollowUp;
+}
+
+export function FollowUpCard({ followUp }: Props): ReactElement {
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const sendThankYou = useSendThankYou();
+  const showSnackbar = useSnackbar();
+  const updateVisit = useUpdateVisit();
+  const { id: exhibitorId, name, website } = followUp.exhibitor;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('NoteEditor', { exhibitorId })}
+      >
+        <NoteSummary followUp={followUp} />
+      </Touchable>
+      <View style={styles.actions}>
+        <Button
+          label="Thank-you"
+          aria-label={`Thank-you draft for ${name}`}
+          icon="mail-outline"
+          variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
+          size="compact"
+          style={styles.action}
+          onPress={() => sendThankYou(followUp.exhibitor)}
+        />
+        {website !== null && (
+          <Button
+            label="Website"
+            aria-label={`Website of ${name}`}
+            icon="globe-outline"
+            variant="secondary"
+            size="compact"
+            style={styles.action}
+            onPress={() => openLink(website)}
+          />
+        )}
+      </View>
+      <View style={styles.check}>
+        <CheckboxRow
+          label="Followed up"
+          isChecked={followUp.isFollowedUp}
+          onChange={isFollowedUp =>
+            updateVisit({ exhibitorId, isFollowedUp }).catch(() =>
+              showSnackbar({ message: 'That change could not be saved.' }),
+            )
+          }
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 130 },
+  check: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import type { FollowUp } from '../../db/followUpQueries';
+import { spacing } from '../../utils/theme';
+
+interface Props {
+  followUp: FollowUp;
+}
+
+/** The content of a row that opens the note editor. */
+export function NoteSummary({
+  followUp: { exhibitor, noteText },
+}: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Avatar name={exhibitor.name} size={44} />
+      <View style={styles.text}>
+        <AppText variant="row" numberOfLines={2}>
+          {exhibitor.name}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={3}>
+          {noteText || 'Visited. Add a note while you remember.'}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="controlBorder" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+});

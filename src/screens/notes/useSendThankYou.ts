@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSnackbar } from '../../components/Snackbar';
+import type { FollowUp } from '../../db/followUpQueries';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useServices } from '../../services/ServicesContext';
+import { buildMailtoUrl, buildThankYouDraft } from './thankYouDraft';
+
+/**
+ * Opens a thank-you draft in the mail app, or in the share sheet when the
+ * exhibitor has no contact address or the phone has no mail app.
+ */
+export function useSendThankYou(): (exhibitor: FollowUp['exhibitor']) => void {
+  const { linking, shareSheet } = useServices();
+  const { displayName } = useCurrentUser();
+  const showSnackbar = useSnackbar();
+
+  return useMutation({
+    mutationFn: (exhibitor: FollowUp['exhibitor']) => {
+      const draft = buildThankYouDraft(exhibitor, displayName);
+      if (exhibitor.contactEmail === null) {
+        return shareSheet.shareText(draft);
+      }
+      return linking
+        .openUrl(buildMailtoUrl(exhibitor.contactEmail, draft))
+        .catch(() => shareSheet.shareText(draft));
+    },
+    onError: () => showSnackbar({ message: 'The draft could not be opened.' }),
+  }).mutate;
+}

@@ -1,0 +1,125 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Markdown, {
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { colors, fonts, radii, spacing, typography } from '../../utils/theme';
+
+/** The article's title is the level-1 heading, so its own headings start at level 2. */
+function createHeadingRule(level: 2 | 3): RenderFunction {
+  return (node, children) => (
+    <View
+      key={node.key}
+      accessible
+      role="heading"
+      aria-level={level}
+      style={styles.heading}
+    >
+      {children}
+    </View>
+  );
+}
+
+function createRules(openLink: (url: string) => void): RenderRules {
+  return {
+    heading1: createHeadingRule(2),
+    heading2: createHeadingRule(2),
+    heading3: createHeadingRule(3),
+    heading4: createHeadingRule(3),
+    heading5: createHeadingRule(3),
+    heading6: createHeadingRule(3),
+    link: (node, children) => (
+      <Text
+        key={node.key}
+        role="link"
+        style={markdownStyles.link}
+        onPress={() => openLink(node.attributes.href)}
+      >
+        {children}
+      </Text>
+    ),
+    image: node => (
+      <Image
+        key={node.key}
+        source={{ uri: node.attributes.src }}
+        accessibilityLabel={node.content}
+        contentFit="contain"
+        style={styles.image}
+      />
+    ),
+  };
+}
+
+interface Props {
+  markdown: string;
+}
+
+/** Renders Markdown. HTML in `markdown` is shown as text. */
+export function MarkdownArticle({ markdown }: Props): ReactElement {
+  const openLink = useOpenLink();
+  const rules = useMemo(() => createRules(openLink), [openLink]);
+  return (
+    <Markdown
+      rules={rules}
+      style={markdownStyles}
+      onLinkPress={url => {
+        openLink(url);
+        // Returning true would make the library open `url` without a scheme check.
+        return false;
+      }}
+    >
+      {markdown}
+    </Markdown>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.lg },
+  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.md },
+});
+
+const majorHeading = { ...typography.figure, color: colors.heading };
+const minorHeading = { ...typography.section, color: colors.heading };
+const codeBlock = {
+  borderWidth: 0,
+  borderRadius: radii.sm,
+  backgroundColor: colors.neutralBackground,
+};
+
+const markdownStyles = StyleSheet.create({
+  body: { ...typography.article, color: colors.body },
+  heading1: majorHeading,
+  heading2: majorHeading,
+  heading3: minorHeading,
+  heading4: minorHeading,
+  heading5: minorHeading,
+  heading6: minorHeading,
+  paragraph: { marginTop: spacing.sm, marginBottom: spacing.sm },
+  strong: {
+    fontFamily: fonts.semibold,
+    fontWeight: 'normal',
+    color: colors.heading,
+  },
+  link: { color: colors.primary, textDecorationLine: 'underline' },
+  list_item: { marginVertical: spacing.xs },
+  bullet_list_icon: { marginLeft: spacing.xs, color: colors.primary },
+  ordered_list_icon: { marginLeft: spacing.xs, color: colors.primary },
+  blockquote: {
+    marginLeft: 0,
+    marginVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    borderColor: colors.accent,
+    backgroundColor: colors.tintLight,
+  },
+  hr: { marginVertical: spacing.lg, backgroundColor: colors.fieldBorder },
+  table: { marginVertical: spacing.sm, borderColor: colors.fieldBorder },
+  tr: { borderColor: colors.fieldBorder },
+  code_inline: codeBlock,
+  code_block: codeBlock,
+  fence: codeBlock,
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StackHeader } from '../../components/StackHeader';
+import { Tag } from '../../components/Tag';
+import { TagList } from '../../components/TagList';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../utils/theme';
+import { MarkdownArticle } from './MarkdownArticle';
+import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
+import { useTips } from './useTips';
+
+export function TipArticleScreen({
+  navigation,
+  route,
+}: RootScreenProps<'TipArticle'>): ReactElement {
+  const query = useTips();
+  const tip = query.data?.find(({ id }) => id === route.params.tipId);
+
+  if (!tip) {
+    return (
+      <Screen header={<StackHeader title="Tip" />}>
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              icon="bulb"
+              title="This tip is not available."
+              message="The organizer removed it, or it has not reached this phone yet."
+              action={{ label: 'Go back', onPress: navigation.goBack }}
+            />
+          )}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const category = TIP_CATEGORIES[tip.category];
+  return (
+    <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
+      <TagList>
+        <Tag label={category.title} icon={category.icon} tone="primary" />
+        <Tag label={formatReadingTime(tip.bodyMarkdown)} icon="time-outline" />
+      </TagList>
+      <AppText variant="title" headingLevel={1}>
+        {tip.title}
+      </AppText>
+      <MarkdownArticle markdown={tip.bodyMarkdown} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xl },
+});
