@@ -1,3 +1,4 @@
+import { assessmentSync } from './assessmentSync';
 import { catalogSync, fairListSync } from './catalogSync';
 import type { SyncResource } from './syncResource';
 import { favoriteSync, noteSync, visitSync } from './userDataSync';
@@ -9,4 +10,5 @@ export const syncResources: SyncResource[] = [
   favoriteSync,
   noteSync,
   visitSync,
+  assessmentSync,
 ];

@@ -1,0 +1,30 @@
+import type { ApiClient } from './apiClient';
+import type { components } from './schema';
+import type { AssessmentInput, Seeker } from './types';
+
+type AssessmentSyncResponse = components['schemas']['AssessmentSyncResponse'];
+
+type AssessmentSyncRequest = {
+  fairId: string;
+  since?: string;
+  items: AssessmentInput[];
+};
+
+export async function syncAssessments(
+  client: ApiClient,
+  request: AssessmentSyncRequest,
+): Promise<AssessmentSyncResponse> {
+  const response = await client.post<AssessmentSyncResponse>(
+    '/assessments/sync',
+    request,
+  );
+  return response.data;
+}
+
+export async function fetchSeeker(
+  client: ApiClient,
+  profileCode: string,
+): Promise<Seeker> {
+  const response = await client.get<Seeker>(`/seekers/${profileCode}`);
+  return response.data;
+}

@@ -1,0 +1,192 @@
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
+
+import type { Assessment, Delta } from '../api/types';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
+import {
+  type AssessmentRow,
+  OUTBOX_JOIN_CONDITION,
+} from './assessmentRepository';
+import { deleteRows, ROWS_PER_STATEMENT, upsertRows } from './bulkWrites';
+import { deleteCursor } from './cursorRepository';
+import type { Reader, Transaction } from './database';
+import {
+  deleteEntries,
+  enqueueWrites,
+  listQueuedIds,
+  type OutboxEntry,
+} from './outboxRepository';
+import { assessments, outbox } from './schema';
+
+type QueuedAssessment = { assessment: AssessmentRow; entry: OutboxEntry };
+
+/** The recruiter and the exhibitor that a delta was fetched for. */
+type DeltaOwner = { userId: string; exhibitorId: string };
+
+/** Rejections that end when the user has a membership at the exhibitor again. */
+const ACCESS_ERROR_CODES = ['membership_required', 'exhibitor_mismatch'];
+
+export function getAssessmentCursorKey(exhibitorId: string): string {
+  return `assessments:${exhibitorId}`;
+}
+
+/** Lists pending and rejected assessments, soft-deleted ones included. */
+export function listQueuedAssessments(
+  reader: Reader,
+): Promise<QueuedAssessment[]> {
+  return reader
+    .select({ assessment: assessments, entry: outbox })
+    .from(assessments)
+    .innerJoin(outbox, OUTBOX_JOIN_CONDITION);
+}
+
+export function listAssessmentRows(
+  reader: Reader,
+  ids: string[],
+): Promise<AssessmentRow[]> {
+  return reader.select().from(assessments).where(inArray(assessments.id, ids));
+}
+
+export function storeAssessments(
+  transaction: Transaction,
+  items: Assessment[],
+): Promise<void> {
+  return upsertRows(transaction, assessments, assessments.id, items);
+}
+
+/** A rejected deletion has no row in the list from which to correct it. */
+export async function discardRejectedDeletions(
+  transaction: Transaction,
+): Promise<void> {
+  const rejectedIds = (await listQueuedAssessments(transaction))
+    .filter(
+      ({ assessment, entry }) =>
+        assessment.deleted && entry.rejectionCode !== null,
+    )
+    .map(({ assessment }) => assessment.id);
+  await deleteEntries(transaction, 'assessment', rejectedIds);
+}
+
+export async function applyAssessmentDelta(
+  transaction: Transaction,
+  delta: Delta<Assessment>,
+  owner: DeltaOwner,
+): Promise<void> {
+  await requeueAccessRejections(transaction, owner.exhibitorId);
+  if (delta.isSnapshot) {
+    await reconcileSnapshot(transaction, delta.items, owner);
+  }
+  const queuedIds = await listQueuedIds(transaction, 'assessment');
+  await storeAssessments(
+    transaction,
+    delta.items.filter(item => !queuedIds.has(item.id)),
+  );
+  await markDeleted(
+    transaction,
+    delta.deletedIds.filter(id => !queuedIds.has(id)),
+  );
+}
+
+/**
+ * Deletes colleagues' assessments at exhibitors other than `memberExhibitorIds`.
+ * The user's own stay: after a restore that predates the membership, they are
+ * the only copy.
+ */
+export async function purgeFormerColleagues(
+  transaction: Transaction,
+  userId: string,
+  memberExhibitorIds: string[],
+): Promise<void> {
+  const formerRows = await transaction
+    .select({
+      id: assessments.id,
+      exhibitorId: assessments.exhibitorId,
+      recruiterId: assessments.recruiterId,
+    })
+    .from(assessments)
+    .where(notInArray(assessments.exhibitorId, memberExhibitorIds));
+  const purgedRows = formerRows.filter(row => row.recruiterId !== userId);
+  await deleteRows(
+    transaction,
+    assessments,
+    assessments.id,
+    purgedRows.map(row => row.id),
+  );
+  for (const exhibitorId of new Set(purgedRows.map(row => row.exhibitorId))) {
+    await deleteCursor(transaction, getAssessmentCursorKey(exhibitorId));
+  }
+}
+
+async function requeueAccessRejections(
+  transaction: Transaction,
+  exhibitorId: string,
+): Promise<void> {
+  const rows = await transaction
+    .select({ id: assessments.id })
+    .from(assessments)
+    .innerJoin(outbox, OUTBOX_JOIN_CONDITION)
+    .where(
+      and(
+        eq(assessments.exhibitorId, exhibitorId),
+        inArray(outbox.rejectionCode, ACCESS_ERROR_CODES),
+      ),
+    );
+  await enqueueWrites(
+    transaction,
+    'assessment',
+    rows.map(row => row.id),
+  );
+}
+
+/**
+ * A snapshot that lacks the user's row, or has an older version of it, comes
+ * from a restored database, so the row is queued again. A colleague's row that
+ * it lacks is deleted; that colleague's phone sends it.
+ */
+async function reconcileSnapshot(
+  transaction: Transaction,
+  items: Assessment[],
+  { userId, exhibitorId }: DeltaOwner,
+): Promise<void> {
+  const serverTimesById = new Map(
+    items.map(item => [item.id, Date.parse(item.updatedAt)]),
+  );
+  const queuedIds = await listQueuedIds(transaction, 'assessment');
+  const localRows = await transaction
+    .select({
+      id: assessments.id,
+      recruiterId: assessments.recruiterId,
+      updatedAt: assessments.updatedAt,
+    })
+    .from(assessments)
+    .where(eq(assessments.exhibitorId, exhibitorId));
+  const requeuedIds: string[] = [];
+  const removedIds: string[] = [];
+  for (const { id, recruiterId, updatedAt } of localRows.filter(
+    row => !queuedIds.has(row.id),
+  )) {
+    const serverTime = serverTimesById.get(id);
+    if (serverTime === undefined && recruiterId !== userId) {
+      removedIds.push(id);
+    } else if (
+      recruiterId === userId &&
+      (serverTime ?? 0) < Date.parse(updatedAt)
+    ) {
+      requeuedIds.push(id);
+    }
+  }
+  await enqueueWrites(transaction, 'assessment', requeuedIds);
+  await deleteRows(transaction, assessments, assessments.id, removedIds);
+}
+
+/** Keeps the rows, so that Undo still works after the deletion has synced. */
+async function markDeleted(
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
+    await transaction
+      .update(assessments)
+      .set({ deleted: true })
+      .where(inArray(assessments.id, chunk));
+  }
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useRequiredActiveFair } from '../../hooks/useActiveFair';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { TabScreenProps } from '../../navigation/routes';
+import { NotificationBell } from '../../notifications/NotificationBell';
+import { sizes, spacing } from '../../utils/theme';
+import { AssessmentList } from './AssessmentList';
+import { AssessmentSearchField, SearchToggle } from './AssessmentSearch';
+import { MembershipPrompt } from './MembershipPrompt';
+import { useAssessments } from './useAssessmentQueries';
+import { useRecruitingContext } from './useRecruitingContext';
+
+export function AssessmentsScreen({
+  navigation,
+}: TabScreenProps<'Assessments'>): ReactElement {
+  const fair = useRequiredActiveFair();
+  const context = useRecruitingContext(fair.id);
+  const assessmentsQuery = useAssessments(context.scope);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const bottomInset = useBottomInset();
+
+  const header = (
+    <TabHeader
+      title="Assessments"
+      actions={
+        <>
+          {context.membership && (
+            <SearchToggle searchText={searchText} onChange={setSearchText} />
+          )}
+          <NotificationBell />
+        </>
+      }
+    >
+      {context.membership && (
+        <AssessmentSearchField
+          searchText={searchText}
+          onChange={setSearchText}
+        />
+      )}
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <QueryContent query={assessmentsQuery}>
+        {assessments => (
+          <AssessmentList
+            context={context}
+            assessments={assessments}
+            searchText={(context.membership && searchText) ?? ''}
+            noMembershipHeader={<MembershipPrompt fair={fair} />}
+            extraBottomPadding={sizes.control + spacing.sm}
+          />
+        )}
+      </QueryContent>
+      {context.membership && (
+        <Button
+          icon="add"
+          label="New assessment"
+          style={[styles.floatingButton, { bottom: bottomInset + spacing.sm }]}
+          onPress={() => navigation.navigate('NewAssessment')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingButton: { position: 'absolute', right: spacing.page },
+});

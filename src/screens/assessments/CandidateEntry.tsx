@@ -1,0 +1,130 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { Membership } from '../../api/types';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { spacing, typography } from '../../utils/theme';
+import { CandidateContactField, CandidateNameField } from './CandidateFields';
+import { CodeStatusNotice } from './CodeStatusNotice';
+import { ProfileCodeField } from './ProfileCodeField';
+import { useCandidateEntry } from './useCandidateEntry';
+
+const MODE_OPTIONS = [
+  { value: 'code', label: 'Profile code' },
+  { value: 'walkUp', label: 'Walk-up' },
+] as const;
+
+type EntryMode = (typeof MODE_OPTIONS)[number]['value'];
+
+type CandidateEntryProps = {
+  header: ReactNode;
+  membership: Membership;
+  initialCode: string;
+  initialName: string;
+};
+
+export function CandidateEntry({
+  header,
+  membership,
+  initialCode,
+  initialName,
+}: CandidateEntryProps): ReactElement {
+  const [mode, setMode] = useState<EntryMode>('code');
+  const entry = useCandidateEntry(membership, {
+    seekerCode: initialCode,
+    walkUpName: initialName,
+    walkUpContact: '',
+  });
+  const { form, seekerCode, codeStatus, submitCandidate } = entry;
+  const isNameRequired = mode === 'walkUp' || codeStatus === 'unchecked';
+
+  function changeMode(nextMode: EntryMode): void {
+    if (codeStatus === 'incomplete') {
+      form.setValue('seekerCode', '');
+    } else if (codeStatus === 'checking') {
+      entry.cancelCheck();
+    }
+    setMode(nextMode);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        header={header}
+        contentStyle={styles.content}
+        footer={
+          isNameRequired && (
+            <Button
+              label="Start assessment"
+              isLoading={entry.isStarting}
+              onPress={submitCandidate}
+            />
+          )
+        }
+      >
+        <SegmentedControl
+          label="Identify the candidate by"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={changeMode}
+        />
+        {mode === 'code' && (
+          <ProfileCodeField
+            autoFocus
+            value={seekerCode}
+            placeholder="······"
+            style={styles.code}
+            onChangeCode={code => form.setValue('seekerCode', code)}
+          />
+        )}
+        {isNameRequired && (
+          <CandidateNameField
+            key={mode}
+            autoFocus
+            onSubmitEditing={submitCandidate}
+          />
+        )}
+        {mode === 'code' ? (
+          <CodeStatusNotice
+            status={codeStatus}
+            error={entry.checkError}
+            onSkipCheck={entry.cancelCheck}
+            onContinueAsWalkUp={() => changeMode('walkUp')}
+          />
+        ) : (
+          <CandidateContactField onSubmitEditing={submitCandidate} />
+        )}
+        {mode === 'walkUp' && seekerCode !== '' && (
+          <View style={styles.keptCode}>
+            <Chip
+              label={`Code ${seekerCode}`}
+              aria-label={`Remove code ${seekerCode}`}
+              trailingIcon="close"
+              onPress={() => form.setValue('seekerCode', '')}
+            />
+          </View>
+        )}
+        <RequestErrorNotice
+          error={entry.startError}
+          onRetry={submitCandidate}
+        />
+      </ScrollScreen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  code: {
+    ...typography.display,
+    minHeight: 72,
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
+  keptCode: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { MenuGroup } from '../../components/MenuGroup';
+import { MenuRow } from '../../components/MenuRow';
+import type { AssessmentDraft } from '../../db/assessmentDraftRepository';
+import { formatTime } from '../../utils/dateFormat';
+import { getCandidateName, joinDetails } from './assessmentValues';
+
+type DraftListProps = { drafts: AssessmentDraft[]; timeZone: string };
+
+export function DraftList({ drafts, timeZone }: DraftListProps): ReactNode {
+  const navigation = useNavigation();
+
+  if (drafts.length === 0) {
+    return null;
+  }
+  return (
+    <MenuGroup>
+      {drafts.map(({ id, content, updatedAt }) => (
+        <MenuRow
+          key={id}
+          icon="create"
+          tone="warning"
+          title={getCandidateName({ ...content, seeker: null })}
+          subtitle={joinDetails('Unfinished', formatTime(updatedAt, timeZone))}
+          onPress={() =>
+            navigation.navigate('AssessmentEditor', { assessmentId: id })
+          }
+        />
+      ))}
+    </MenuGroup>
+  );
+}

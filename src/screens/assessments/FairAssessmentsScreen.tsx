@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ExportActions } from '../export/ExportActions';
+import { ExportOptionsForm } from '../export/ExportOptionsForm';
+import { useAssessmentExport } from '../export/useAssessmentExport';
+import { AssessmentList } from './AssessmentList';
+import { AssessmentSearchField, SearchToggle } from './AssessmentSearch';
+import { useAssessments } from './useAssessmentQueries';
+import { useRecruitingContext } from './useRecruitingContext';
+
+/** The list and export of any fair, including an unpublished one. */
+export function FairAssessmentsScreen({
+  route,
+}: RootScreenProps<'FairAssessments'>): ReactElement {
+  const context = useRecruitingContext(route.params.fairId);
+  const assessmentsQuery = useAssessments(context.scope);
+  const exportState = useAssessmentExport(context);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isExportVisible, setIsExportVisible] = useState(false);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={context.fairName}
+          actions={
+            <SearchToggle searchText={searchText} onChange={setSearchText} />
+          }
+        >
+          <AssessmentSearchField
+            searchText={searchText}
+            onChange={setSearchText}
+          />
+        </StackHeader>
+      }
+      footer={
+        <Button
+          icon="share-outline"
+          label="Export"
+          onPress={() => setIsExportVisible(true)}
+        />
+      }
+    >
+      <QueryContent query={assessmentsQuery}>
+        {assessments => (
+          <AssessmentList
+            context={context}
+            assessments={assessments}
+            searchText={searchText ?? ''}
+            noMembershipHeader={
+              <Notice
+                title="You no longer have access to this booth."
+                message="Assessments that didn't sync stay on this phone, and you can export them."
+              />
+            }
+          />
+        )}
+      </QueryContent>
+      <BottomSheet
+        isVisible={isExportVisible}
+        title="Export"
+        footer={<ExportActions state={exportState} />}
+        onClose={() => setIsExportVisible(false)}
+      >
+        <ExportOptionsForm state={exportState} />
+      </BottomSheet>
+    </Screen>
+  );
+}

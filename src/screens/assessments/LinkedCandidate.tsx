@@ -1,0 +1,34 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+
+import type { Membership } from '../../api/types';
+import { ErrorState } from '../../components/ErrorState';
+import { EditorSkeleton } from './EditorSkeleton';
+import { useStartAssessment } from './useStartAssessment';
+
+type LinkedCandidateProps = {
+  membership: Membership;
+  seekerCode: string;
+  name: string;
+};
+
+/** Opens the editor for a scanned QR code without waiting for the network. */
+export function LinkedCandidate({
+  membership,
+  seekerCode,
+  name,
+}: LinkedCandidateProps): ReactElement {
+  const { mutate, error } = useStartAssessment(membership);
+
+  function startAssessment(): void {
+    mutate({ seekerCode, walkUpName: name, walkUpContact: '' });
+  }
+
+  const startOnMount = useEffectEvent(startAssessment);
+  useEffect(() => startOnMount(), []);
+
+  return error ? (
+    <ErrorState error={error} onRetry={startAssessment} />
+  ) : (
+    <EditorSkeleton />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StackHeader } from '../../components/StackHeader';
+import { useActiveFair } from '../../hooks/useActiveFair';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { RootScreenProps } from '../../navigation/routes';
+import { parseAssessLinkParams } from '../../utils/profileCode';
+import { CandidateEntry } from './CandidateEntry';
+import { FairSwitchPrompt } from './FairSwitchPrompt';
+import { LinkedCandidate } from './LinkedCandidate';
+import { MembershipPrompt } from './MembershipPrompt';
+
+/** Also the target of the QR code's deep link, which any signed-in user can open. */
+export function NewAssessmentScreen({
+  navigation,
+  route,
+}: RootScreenProps<'NewAssessment'>): ReactElement {
+  const link = parseAssessLinkParams(route.params);
+  const user = useCurrentUser();
+  const activeFair = useActiveFair();
+  const membership = user.memberships.find(
+    item => item.fairId === activeFair?.id,
+  );
+  const header = <StackHeader title="New assessment" />;
+
+  if (user.role !== 'recruiter') {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="qr-code"
+          title="This link is for recruiters."
+          message="Recruiters scan a profile code to record who they met at their booth."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  if (!activeFair || (link.fairId && link.fairId !== activeFair.id)) {
+    return (
+      <ScrollScreen header={header}>
+        <FairSwitchPrompt
+          linkedFairId={link.fairId}
+          activeFair={activeFair}
+          onStay={() => navigation.setParams({ fairId: undefined })}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  if (!membership) {
+    return (
+      <ScrollScreen header={header}>
+        <MembershipPrompt fair={activeFair} />
+      </ScrollScreen>
+    );
+  }
+
+  // The keys restart the flow when another link arrives while this screen is open.
+  if (link.profileCode && link.name) {
+    return (
+      <Screen header={header}>
+        <LinkedCandidate
+          key={link.profileCode}
+          membership={membership}
+          seekerCode={link.profileCode}
+          name={link.name}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <CandidateEntry
+      key={link.profileCode}
+      header={header}
+      membership={membership}
+      initialCode={link.profileCode}
+      initialName={link.name}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Membership } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SummaryFigures } from '../../components/SummaryFigures';
+import type { LocalAssessment } from '../../db/assessmentRepository';
+import { spacing } from '../../utils/theme';
+import { useExhibitorDetail } from '../exhibitors/useExhibitorDetail';
+import { FOLLOW_UP_LABELS } from './assessmentLabels';
+import { joinDetails } from './assessmentValues';
+
+type TotalsCardProps = {
+  membership: Membership;
+  assessments: LocalAssessment[];
+};
+
+export function TotalsCard({
+  membership,
+  assessments,
+}: TotalsCardProps): ReactElement {
+  const boothLabel = useExhibitorDetail(membership.exhibitorId).data
+    ?.boothLabel;
+  const followUpFigures = (['interview', 'maybe'] as const).map(followUp => ({
+    label: FOLLOW_UP_LABELS[followUp],
+    value: assessments.filter(item => item.followUp === followUp).length,
+  }));
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="overline" numberOfLines={2}>
+        {joinDetails(
+          membership.exhibitorName,
+          boothLabel && `Booth ${boothLabel}`,
+        )}
+      </AppText>
+      <SummaryFigures
+        align="start"
+        figures={[
+          { label: 'Met', value: assessments.length, color: 'primary' },
+          ...followUpFigures,
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+});

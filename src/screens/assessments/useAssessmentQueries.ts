@@ -1,0 +1,81 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  type AssessmentDraft,
+  getDraft,
+  listDrafts,
+} from '../../db/assessmentDraftRepository';
+import {
+  type AssessmentKey,
+  type AssessmentScope,
+  getAssessment,
+  listAssessments,
+  type LocalAssessment,
+} from '../../db/assessmentRepository';
+import type { Reader } from '../../db/database';
+import { assessmentDrafts, assessments, outbox } from '../../db/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { AssessmentDraftContent } from '../../utils/assessmentSchema';
+import { convertToDraftContent } from './assessmentValues';
+
+export type StoredAssessment = {
+  key: AssessmentKey;
+  /** Null until the first save. */
+  assessment: LocalAssessment | null;
+  /** The draft's content if there is a draft, else the assessment's. */
+  content: AssessmentDraftContent;
+  hasDraft: boolean;
+};
+
+export function useAssessments(
+  scope: AssessmentScope,
+): UseQueryResult<LocalAssessment[]> {
+  return useDatabaseQuery({
+    queryKey: ['assessments', scope],
+    tables: [assessments, outbox],
+    queryFn: reader => listAssessments(reader, scope),
+  });
+}
+
+export function useDrafts(fairId: string): UseQueryResult<AssessmentDraft[]> {
+  return useDatabaseQuery({
+    queryKey: ['assessmentDrafts', fairId],
+    tables: [assessmentDrafts],
+    queryFn: reader => listDrafts(reader, fairId),
+  });
+}
+
+export function useStoredAssessment(
+  id: string,
+): UseQueryResult<StoredAssessment | null> {
+  return useDatabaseQuery({
+    queryKey: ['assessment', id],
+    tables: [assessments, assessmentDrafts, outbox],
+    queryFn: reader => getStoredAssessment(reader, id),
+    // The editor reads its initial values once, so they must not be stale.
+    gcTime: 0,
+  });
+}
+
+async function getStoredAssessment(
+  reader: Reader,
+  id: string,
+): Promise<StoredAssessment | null> {
+  // The draft is read first: a save between the reads moves it to the assessment.
+  const draft = await getDraft(reader, id);
+  const assessment = await getAssessment(reader, id);
+  const source =
+    draft ??
+    (assessment && {
+      ...assessment,
+      content: convertToDraftContent(assessment),
+    });
+  return (
+    source && {
+      key: { id, fairId: source.fairId, exhibitorId: source.exhibitorId },
+      assessment,
+      content: source.content,
+      hasDraft: draft !== null,
+    }
+  );
+}

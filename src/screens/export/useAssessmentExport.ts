@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import {
+  type LocalAssessment,
+  listAssessments,
+} from '../../db/assessmentRepository';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSession } from '../../hooks/useSession';
+import { useShareCsv } from '../../hooks/useShareCsv';
+import { buildCsvFileName } from '../../utils/csv';
+import { useAssessments } from '../assessments/useAssessmentQueries';
+import type { RecruitingContext } from '../assessments/useRecruitingContext';
+import {
+  buildAssessmentTable,
+  type ExportOptions,
+  selectExportRows,
+} from './assessmentTable';
+
+export type AssessmentExportState = {
+  options: ExportOptions;
+  setOptions: (options: ExportOptions) => void;
+  hasTeam: boolean;
+  fileName: string;
+  /** The rows on this phone that `options` select; undefined while loading. */
+  rowCount: number | undefined;
+  /** True when the server is unreachable or the last sync failed. */
+  isSyncUnavailable: boolean;
+  syncError: Error | null;
+  isSyncing: boolean;
+  isSharing: boolean;
+  hasShareFailed: boolean;
+  syncAndShare: () => void;
+  shareLocalRows: () => void;
+};
+
+const DEFAULT_OPTIONS: ExportOptions = {
+  isFlaggedOnly: false,
+  ownership: 'mine',
+  hasDetailColumns: false,
+};
+
+export function useAssessmentExport({
+  fairName,
+  membership,
+  scope,
+  timeZone,
+}: RecruitingContext): AssessmentExportState {
+  const { database, syncEngine, userId } = useSession();
+  const { data: assessments } = useAssessments(scope);
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const isOffline = useIsOffline();
+  const shareCsv = useShareCsv();
+  const fileName = buildCsvFileName(
+    fairName,
+    membership?.exhibitorName ?? '',
+    'assessments',
+  );
+
+  function selectRows(rows: LocalAssessment[]): LocalAssessment[] {
+    return selectExportRows(rows, options, {
+      userId,
+      exhibitorId: scope.exhibitorId,
+    });
+  }
+
+  const share = useMutation({
+    mutationFn: async () => {
+      // Read from SQLite: the query has not yet refetched what the sync stored.
+      const rows = selectRows(await listAssessments(database.reader, scope));
+      if (rows.length > 0) {
+        const table = buildAssessmentTable(rows, options, timeZone);
+        await shareCsv.mutateAsync({ fileName, table });
+      }
+    },
+  });
+
+  const sync = useMutation({
+    mutationFn: async () => {
+      const { error } = await syncEngine.sync();
+      if (error) {
+        throw error;
+      }
+    },
+  });
+
+  return {
+    options,
+    setOptions,
+    hasTeam: membership !== null,
+    fileName,
+    rowCount: assessments && selectRows(assessments).length,
+    isSyncUnavailable: isOffline || sync.isError,
+    syncError: sync.error,
+    isSyncing: sync.isPending,
+    isSharing: share.isPending,
+    hasShareFailed: share.isError,
+    syncAndShare: () =>
+      sync.mutate(undefined, { onSuccess: () => share.mutate() }),
+    shareLocalRows: () => {
+      // Detaches a pending sync, which would otherwise share a second time.
+      if (sync.isPending) {
+        sync.reset();
+      }
+      share.mutate();
+    },
+  };
+}
