@@ -1,4 +1,11 @@
+import type { SeekerProfile } from '../api/types';
 import { normalizeSearchText } from './searchText';
+
+/** The subjects that fit the seeker's certification area, and their preferred grades. */
+export interface MatchCriteria {
+  subjects: string[];
+  gradeLevels: string[];
+}
 
 const AREA_SEPARATOR = /[,;/&+]|\band\b/;
 const WORD_SEPARATOR = /[\s().:\u2013-]+/;
@@ -64,4 +71,14 @@ export function suggestSubjects(
         matchingSubjects.includes(subject),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+export function buildMatchCriteria(
+  subjects: string[],
+  profile: SeekerProfile | null,
+): MatchCriteria {
+  return {
+    subjects: findMatchingSubjects(subjects, profile?.certArea ?? ''),
+    gradeLevels: profile?.gradePrefs ?? [],
+  };
 }

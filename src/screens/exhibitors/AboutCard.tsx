@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Tag } from '../../components/Tag';
+import { TagList } from '../../components/TagList';
+import type { ExhibitorDetail } from '../../db/exhibitorDetail';
+import { spacing } from '../../utils/theme';
+
+interface TagSectionProps {
+  title: string;
+  values: string[];
+  matchingValues?: string[];
+}
+
+function SectionTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText variant="overline" headingLevel={3}>
+      {title}
+    </AppText>
+  );
+}
+
+function TagSection({
+  title,
+  values,
+  matchingValues = [],
+}: TagSectionProps): ReactNode {
+  if (values.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={title} />
+      <TagList>
+        {values.map(value =>
+          matchingValues.includes(value) ? (
+            <View
+              key={value}
+              accessible
+              role="img"
+              aria-label={`${value}, fits your profile`}
+              style={styles.matchingTag}
+            >
+              <Tag label={value} tone="match" icon="checkmark" />
+            </View>
+          ) : (
+            <Tag key={value} label={value} />
+          ),
+        )}
+      </TagList>
+    </View>
+  );
+}
+
+export function AboutCard({
+  exhibitor,
+}: {
+  exhibitor: ExhibitorDetail;
+}): ReactElement {
+  const { description, incentives, matchCriteria } = exhibitor;
+  return (
+    <Card>
+      <SectionHeading title="About" />
+      <AppText color={description ? 'body' : 'secondary'}>
+        {description || 'No description yet. Ask about them at their booth.'}
+      </AppText>
+      <TagSection
+        title="Grade levels"
+        values={exhibitor.gradeLevels}
+        matchingValues={matchCriteria.gradeLevels}
+      />
+      <TagSection
+        title="Subjects"
+        values={exhibitor.subjects}
+        matchingValues={matchCriteria.subjects}
+      />
+      <TagSection title="Hiring regions" values={exhibitor.regions} />
+      {incentives.length > 0 && (
+        <View style={styles.section}>
+          <SectionTitle title="Incentives" />
+          {incentives.map(incentive => (
+            <View key={incentive} style={styles.incentive}>
+              <Icon name="gift-outline" size={18} />
+              <AppText style={styles.incentiveText}>{incentive}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  matchingTag: { maxWidth: '100%' },
+  incentive: { flexDirection: 'row', gap: spacing.sm },
+  incentiveText: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { Skeleton } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useNote } from '../../hooks/useNote';
+import type { RootScreenProps } from '../../navigation/routes';
+import { radii, sizes, spacing } from '../../utils/theme';
+import { NoteField } from '../notes/NoteField';
+import { AboutCard } from './AboutCard';
+import { ExhibitorActions } from './ExhibitorActions';
+import { DETAIL_AVATAR_SIZE, ExhibitorOverview } from './ExhibitorOverview';
+import { FavoriteButton } from './FavoriteButton';
+import { useExhibitorDetail } from './useExhibitorDetail';
+import { VisitCard } from './VisitCard';
+
+function DetailSkeleton(): ReactElement {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.skeleton}
+    >
+      <Skeleton height={DETAIL_AVATAR_SIZE} width="70%" radius={radii.card} />
+      <Skeleton height={DETAIL_AVATAR_SIZE} radius={radii.card} />
+      <Skeleton height={sizes.touchTarget} radius={radii.pill} />
+      <Skeleton height={220} radius={radii.card} />
+    </View>
+  );
+}
+
+function WithdrawnState({
+  exhibitorId,
+}: {
+  exhibitorId: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const hasNote = !!useNote(exhibitorId).data?.text;
+  const openNote = {
+    label: 'Open my note',
+    onPress: () => navigation.navigate('NoteEditor', { exhibitorId }),
+  };
+  return (
+    <EmptyState
+      icon="school"
+      headingLevel={1}
+      title="This exhibitor is no longer listed."
+      message={
+        hasNote
+          ? 'They may have withdrawn from the fair. Your note is safe under Me.'
+          : 'They may have withdrawn from the fair.'
+      }
+      action={
+        hasNote ? openNote : { label: 'Go back', onPress: navigation.goBack }
+      }
+    />
+  );
+}
+
+export function ExhibitorDetailScreen({
+  route,
+}: RootScreenProps<'ExhibitorDetail'>): ReactElement {
+  const { exhibitorId } = route.params;
+  const isSeeker = useCurrentUser().role === 'seeker';
+  const { data: exhibitor, error, refetch } = useExhibitorDetail(exhibitorId);
+
+  function renderContent(): ReactElement {
+    if (exhibitor === undefined) {
+      return error ? (
+        <ErrorState error={error} onRetry={() => refetch()} />
+      ) : (
+        <DetailSkeleton />
+      );
+    }
+    if (exhibitor === null) {
+      return <WithdrawnState exhibitorId={exhibitorId} />;
+    }
+    return (
+      <>
+        <ExhibitorOverview exhibitor={exhibitor} />
+        <ExhibitorActions exhibitor={exhibitor} />
+        {isSeeker && <VisitCard exhibitor={exhibitor} />}
+        <AboutCard exhibitor={exhibitor} />
+        {isSeeker && <NoteField exhibitorId={exhibitor.id} />}
+      </>
+    );
+  }
+
+  const favoriteButton = isSeeker && exhibitor && (
+    <FavoriteButton exhibitor={exhibitor} variant="raised" />
+  );
+  return (
+    <ScrollScreen header={<StackHeader actions={favoriteButton} />}>
+      {renderContent()}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import type { Facet } from '../../db/exhibitorSearchCriteria';
+import { spacing } from '../../utils/theme';
+import { FACET_LABELS, formatFacetValue } from './exhibitorLabels';
+import type { ExhibitorSearchController } from './useExhibitorSearch';
+import { FACETS } from './useFacets';
+
+interface FilterChipsProps {
+  search: ExhibitorSearchController;
+  onOpenFacet: (facet: Facet) => void;
+}
+
+/** The favorites toggle, a removable chip per selected value, and a chip per filter. */
+export function FilterChips({
+  search: { filters, facetValues, updateFilters, toggleFacetValue },
+  onOpenFacet,
+}: FilterChipsProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <Chip
+        label="Favorites"
+        icon={filters.isFavoritesOnly ? 'star' : 'star-outline'}
+        isSelected={filters.isFavoritesOnly}
+        onPress={() =>
+          updateFilters({ isFavoritesOnly: !filters.isFavoritesOnly })
+        }
+      />
+      {FACETS.flatMap(facet =>
+        filters[facet].map(value => (
+          <Chip
+            key={`${facet}:${value}`}
+            label={formatFacetValue(facet, value)}
+            aria-label={`Remove filter ${formatFacetValue(facet, value)}`}
+            trailingIcon="close"
+            isHighlighted
+            onPress={() => toggleFacetValue(facet, value)}
+          />
+        )),
+      )}
+      {FACETS.filter(facet => facetValues[facet].length > 0).map(facet => (
+        <Chip
+          key={facet}
+          label={FACET_LABELS[facet]}
+          trailingIcon="chevron-down"
+          onPress={() => onOpenFacet(facet)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.page },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.page },
+});

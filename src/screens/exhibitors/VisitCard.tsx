@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { MenuRow } from '../../components/MenuRow';
+import type { ExhibitorDetail } from '../../db/exhibitorDetail';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../utils/theme';
+import { useHall } from '../floorPlan/useHall';
+import { findNextStop, formatProgress } from '../floorPlan/visitStops';
+import { formatBooth } from './exhibitorLabels';
+import { useExhibitorMarks } from './useExhibitorMarks';
+
+/** Marks the exhibitor visited; for a favorite, also shows progress and leads to the next stop. */
+export function VisitCard({
+  exhibitor,
+}: {
+  exhibitor: ExhibitorDetail;
+}): ReactElement {
+  const navigation =
+    useNavigation<RootScreenProps<'ExhibitorDetail'>['navigation']>();
+  const { toggleVisited } = useExhibitorMarks(exhibitor);
+  const stops = useHall(exhibitor.fairId).data?.stops ?? [];
+  const stop = stops.find(({ exhibitors }) =>
+    exhibitors.some(({ id, isFavorite }) => isFavorite && id === exhibitor.id),
+  );
+  const nextStop = stop?.isVisited ? findNextStop(stops, stop) : undefined;
+  const nextExhibitor = nextStop?.exhibitors.find(
+    ({ isFavorite, isVisited }) => isFavorite && !isVisited,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <CheckboxRow
+        label="Visited"
+        description={
+          stop
+            ? `Stop ${stop.stopNumber} · ${formatProgress(stops)}`
+            : 'Adds them to your follow-up list'
+        }
+        isChecked={exhibitor.isVisited}
+        onChange={toggleVisited}
+      />
+      {nextExhibitor && (
+        <MenuRow
+          icon="walk"
+          title={`Next stop: ${formatBooth(nextExhibitor.boothLabel)}`}
+          subtitle={nextExhibitor.name}
+          onPress={() =>
+            navigation.replace('ExhibitorDetail', {
+              exhibitorId: nextExhibitor.id,
+            })
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,71 @@
+import type { Exhibitor } from '../../api/types';
+import type { ExhibitorSort } from '../../db/exhibitorSearch';
+import type { Facet } from '../../db/exhibitorSearchCriteria';
+import type { ExhibitorListing } from '../../db/exhibitorListing';
+
+export const TYPE_LABELS: Record<Exhibitor['type'], string> = {
+  public: 'Public school',
+  charter: 'Charter',
+  private: 'Private',
+  district: 'District',
+  other: 'Other',
+};
+
+export const FACET_LABELS: Record<Facet, string> = {
+  type: 'Type',
+  gradeLevels: 'Grades',
+  subjects: 'Subjects',
+  regions: 'Regions',
+};
+
+export const SORT_LABELS: Record<ExhibitorSort, string> = {
+  name: 'Name',
+  bestMatch: 'Best match',
+  openPositions: 'Open positions',
+  startingSalary: 'Starting salary',
+  booth: 'Booth',
+};
+
+export function formatFacetValue(facet: Facet, value: string): string {
+  return facet === 'type' ? TYPE_LABELS[value as Exhibitor['type']] : value;
+}
+
+export function formatBooth(boothLabel: string | null): string {
+  return boothLabel === null ? 'Booth to be announced' : `Booth ${boothLabel}`;
+}
+
+/** For example "District · Salem, OR". */
+export function formatTypeAndLocation({
+  type,
+  city,
+  state,
+}: ExhibitorListing): string {
+  const location = [city, state].filter(Boolean).join(', ');
+  return [TYPE_LABELS[type], location].filter(Boolean).join(' · ');
+}
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+export function formatSalary(salary: number): string {
+  return `$${formatNumber(salary)}`;
+}
+
+/** For example "1 opening" or "1,265 exhibitors". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** For example "Booth 104 · 24 openings". */
+export function formatBoothAndOpenings({
+  boothLabel,
+  openPositions,
+}: ExhibitorListing): string {
+  const booth = formatBooth(boothLabel);
+  return openPositions === null
+    ? booth
+    : `${booth} · ${formatCount(openPositions, 'opening')}`;
+}

@@ -1,0 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  type ExhibitorDetail,
+  getExhibitorDetail,
+} from '../../db/exhibitorDetail';
+import { LISTING_TABLES } from '../../db/exhibitorListing';
+import { floorPlans } from '../../db/schema';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+
+export function useExhibitorDetail(
+  exhibitorId: string,
+): UseQueryResult<ExhibitorDetail | null> {
+  const { role, profile } = useCurrentUser();
+  // A seeker who became a recruiter still has a profile.
+  const seekerProfile = role === 'seeker' ? profile : null;
+  return useDatabaseQuery({
+    queryKey: ['exhibitorDetail', exhibitorId, seekerProfile],
+    tables: [...LISTING_TABLES, floorPlans],
+    queryFn: reader => getExhibitorDetail(reader, exhibitorId, seekerProfile),
+  });
+}

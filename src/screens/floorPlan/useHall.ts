@@ -1,0 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Reader } from '../../db/database';
+import { LISTING_TABLES } from '../../db/exhibitorListing';
+import {
+  type BoothGroup,
+  getFloorPlan,
+  type HallPlan,
+  listBoothGroups,
+} from '../../db/floorPlanQueries';
+import { floorPlans } from '../../db/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildStops, type Stop } from './visitStops';
+
+export interface Hall {
+  plan: HallPlan | null;
+  boothGroups: BoothGroup[];
+  stops: Stop[];
+}
+
+export async function getHall(reader: Reader, fairId: string): Promise<Hall> {
+  const plan = await getFloorPlan(reader, fairId);
+  const boothGroups = await listBoothGroups(reader, fairId);
+  return { plan, boothGroups, stops: buildStops(boothGroups, plan) };
+}
+
+export function useHall(fairId: string): UseQueryResult<Hall> {
+  return useDatabaseQuery({
+    queryKey: ['hall', fairId],
+    tables: [...LISTING_TABLES, floorPlans],
+    queryFn: reader => getHall(reader, fairId),
+  });
+}
