@@ -38,6 +38,11 @@ export const formatMonth = createFormatter({ month: 'short' });
 /** "13" */
 export const formatDayOfMonth = createFormatter({ day: 'numeric' });
 
+const format24HourTime = createFormatter({
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 const formatYear = createFormatter({ year: 'numeric' });
 const formatMonthNumber = createFormatter({ month: 'numeric' });
 
@@ -89,4 +94,15 @@ export function formatDayHeading(timestamp: string, timeZone: string): string {
     default:
       return formatLongDate(timestamp, timeZone);
   }
+}
+
+/** "2027-04-13 15:42", which spreadsheets read as a date. */
+export function formatSortableDateTime(
+  timestamp: string,
+  timeZone: string,
+): string {
+  const midnight = new Date(
+    getDayIndex(timestamp, timeZone) * MILLISECONDS_PER_DAY,
+  );
+  return `${midnight.toISOString().slice(0, 10)} ${format24HourTime(timestamp, timeZone)}`;
 }

@@ -1,0 +1,115 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { colors, radii, shadows, spacing } from '../utils/theme';
+
+const ICON_SIZE = 22;
+// Five labels share one row, so they barely scale; iOS enlarges them on a long press instead.
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <View
+      role="navigation"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.layer,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const { title = route.name, tabBarIcon } =
+            descriptors[route.key]?.options ?? {};
+          const isFocused = index === state.index;
+          const colorName = isFocused ? 'primary' : 'secondary';
+
+          function selectTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          }
+
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isFocused}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={selectTab}
+              style={[styles.tab, isFocused && styles.focusedTab]}
+            >
+              {tabBarIcon?.({
+                focused: isFocused,
+                color: colors[colorName],
+                size: ICON_SIZE,
+              })}
+              <AppText
+                variant="tab"
+                color={colorName}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.page,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    padding: 5,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 1,
+    paddingHorizontal: 6,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+  },
+  focusedTab: { backgroundColor: colors.tint },
+});

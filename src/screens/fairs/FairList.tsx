@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import type { Fair } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useActiveFair } from '../../hooks/useActiveFair';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { groupFairs } from '../../utils/fairSchedule';
+import { FairCard } from './FairCard';
+
+type FairListProps = {
+  fairs: Fair[];
+  onSelect: (fair: Fair) => void;
+  onRefresh: () => void;
+};
+
+export function FairList({
+  fairs,
+  onSelect,
+  onRefresh,
+}: FairListProps): ReactElement {
+  const { memberships } = useCurrentUser();
+  const activeFair = useActiveFair();
+  const { upcoming, past } = groupFairs(fairs);
+
+  function renderFair(fair: Fair): ReactElement {
+    const membership = memberships.find(({ fairId }) => fairId === fair.id);
+    return (
+      <FairCard
+        key={fair.id}
+        fair={fair}
+        isActive={fair.id === activeFair?.id}
+        exhibitorName={membership?.exhibitorName}
+        onPress={() => onSelect(fair)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {upcoming.length > 0 ? (
+        <SectionHeading title="Upcoming fairs" />
+      ) : (
+        <EmptyState
+          icon="calendar"
+          title="No upcoming fairs yet."
+          message="A fair appears here as soon as its organizer publishes it."
+          action={{ label: 'Check again', onPress: onRefresh }}
+        />
+      )}
+      {upcoming.map(renderFair)}
+      {past.length > 0 && <SectionHeading title="Past fairs" />}
+      {past.map(renderFair)}
+    </>
+  );
+}

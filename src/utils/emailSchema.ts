@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const EMAIL_FORMAT_MESSAGE =
+  'Enter a valid e-mail address, like you@example.edu.';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(
+    z.email({ pattern: z.regexes.unicodeEmail, error: EMAIL_FORMAT_MESSAGE }),
+  );
