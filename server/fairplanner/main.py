@@ -17,9 +17,13 @@ from fairplanner.core.request_log import RequestLogMiddleware
 from fairplanner.core.response_cache import ResponseCache
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.core.settings import Settings
+from fairplanner.exhibitors import router as exhibitors
 from fairplanner.fairs import router as fairs
 from fairplanner.favorites import router as favorites
+from fairplanner.floor_plans import router as floor_plans
+from fairplanner.media import router as media
 from fairplanner.notes import router as notes
+from fairplanner.statistics import router as statistics
 from fairplanner.users import router as users
 from fairplanner.visits import router as visits
 
@@ -31,7 +35,13 @@ ROUTERS = [
     favorites.router,
     notes.router,
     visits.router,
+    exhibitors.router,
+    floor_plans.router,
+    media.router,
     fairs.admin_router,
+    exhibitors.admin_router,
+    floor_plans.admin_router,
+    statistics.admin_router,
 ]
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Container
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -23,7 +24,13 @@ class GradeLevel(StrEnum):
     HIGH_SCHOOL = "High school"
 
 
+def sort_grade_levels(levels: Container[str]) -> list[str]:
+    """Return `levels` without repetitions, youngest first."""
+    return [level.value for level in GradeLevel if level in levels]
+
+
 class Exhibitor(FairContent, table=True):
+    # The value of the imported file's id column.
     external_id: str | None = None
     name: str
     type: ExhibitorType = Field(default=ExhibitorType.OTHER, sa_type=build_enum_type(ExhibitorType))

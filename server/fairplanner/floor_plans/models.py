@@ -1,10 +1,25 @@
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from fairplanner.core.models import FairContent
+
+# Every occurrence of each label key in a PDF's text, as [x, y].
+LabelPositions = dict[str, list[list[float]]]
+
+
+class Point(NamedTuple):
+    """Fractions of the hall image, from its top left corner."""
+
+    x: float
+    y: float
+
+
+def build_point(x: float | None, y: float | None) -> Point | None:
+    return None if x is None or y is None else Point(x, y)
 
 
 class FloorPlan(FairContent, table=True):
@@ -19,13 +34,32 @@ class FloorPlan(FairContent, table=True):
     version: int = 1
     entrance_x: float | None = None
     entrance_y: float | None = None
-    label_positions: dict[str, list[list[float]]] = Field(default_factory=dict, sa_type=JSONB)
+    # Kept for the booths that are created after the upload.
+    label_positions: LabelPositions = Field(default_factory=dict, sa_type=JSONB)
+
+    @property
+    def entrance_position(self) -> Point | None:
+        return build_point(self.entrance_x, self.entrance_y)
 
 
 class Booth(FairContent, table=True):
-    __table_args__ = (UniqueConstraint("fair_id", "label"),)
+    """A booth exists as soon as an exhibitor names it, which may be before there is a plan."""
+
+    __table_args__ = (
+        Index(
+            "uq_booth_label",
+            "fair_id",
+            "label",
+            unique=True,
+            postgresql_where=text("NOT is_deleted"),
+        ),
+    )
 
     floor_plan_id: UUID | None = Field(default=None, foreign_key="floor_plan.id")
     label: str
     x: float | None = None
     y: float | None = None
+
+    @property
+    def position(self) -> Point | None:
+        return build_point(self.x, self.y)

@@ -224,9 +224,15 @@ def upgrade() -> None:
             ["floor_plan_id"], ["floor_plan.id"], name=op.f("fk_booth_floor_plan_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_booth")),
-        sa.UniqueConstraint("fair_id", "label", name=op.f("uq_booth_fair_id_label")),
     )
     op.create_index(op.f("ix_booth_fair_id"), "booth", ["fair_id"], unique=False)
+    op.create_index(
+        "uq_booth_label",
+        "booth",
+        ["fair_id", "label"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_deleted"),
+    )
     op.create_table(
         "exhibitor",
         sa.Column("revision", sa.BigInteger(), nullable=False),

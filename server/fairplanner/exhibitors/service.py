@@ -1,0 +1,122 @@
+"""Changes that organizers make to one exhibitor."""
+
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.clock import get_current_time
+from fairplanner.exhibitors.models import Exhibitor, sort_grade_levels
+from fairplanner.exhibitors.schemas import ExhibitorCreate, ExhibitorUpdate, ExhibitorWithBooth
+from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
+from fairplanner.floor_plans.hall import Hall, lock_hall
+from fairplanner.floor_plans.models import Booth
+from fairplanner.media.images import reencode_image
+from fairplanner.media.storage import store_image
+from fairplanner.media.worker_processes import run_file_parser
+from fairplanner.user_records.service import ExhibitorNotFoundError
+
+MAX_LOGO_BYTES = 2 * 2**20
+MAX_LOGO_SIDE_PX = 512
+
+
+async def find_exhibitors(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[ExhibitorWithBooth]:
+    result = await session.exec(
+        select(Exhibitor, Booth.label)
+        .outerjoin(Booth)
+        .where(~col(Exhibitor.is_deleted), *conditions)
+        .order_by(func.lower(Exhibitor.name), col(Exhibitor.city))
+    )
+    return [
+        ExhibitorWithBooth.model_validate(exhibitor).model_copy(update={"booth_label": label})
+        for exhibitor, label in result
+    ]
+
+
+async def add_exhibitor(
+    session: AsyncSession, fair_id: UUID, values: ExhibitorCreate
+) -> ExhibitorWithBooth:
+    hall = await lock_hall(session, fair_id)
+    exhibitor = Exhibitor(fair_id=fair_id, name=values.name)
+    return await _save_exhibitor(session, hall, exhibitor, values.model_dump(by_alias=False))
+
+
+async def edit_exhibitor(
+    session: AsyncSession, exhibitor_id: UUID, changes: ExhibitorUpdate
+) -> ExhibitorWithBooth:
+    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    values = changes.model_dump(by_alias=False, exclude_unset=True)
+    values["name"] = changes.name or exhibitor.name
+    return await _save_exhibitor(session, hall, exhibitor, values)
+
+
+async def withdraw_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> None:
+    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    exhibitor.is_deleted = True
+    exhibitor.revision, exhibitor.updated_at = hall.revision, get_current_time()
+    await session.commit()
+
+
+async def store_logo(upload_directory: Path, content: bytes) -> str:
+    image = await run_file_parser(reencode_image, content, MAX_LOGO_SIDE_PX)
+    return await store_image(upload_directory, image)
+
+
+async def set_logo_url(
+    session: AsyncSession, exhibitor_id: UUID, logo_url: str | None
+) -> ExhibitorWithBooth:
+    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    return await _save_exhibitor(session, hall, exhibitor, {"logo_url": logo_url})
+
+
+async def _lock_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> tuple[Hall, Exhibitor]:
+    if exhibitor := await session.get(Exhibitor, exhibitor_id):
+        hall = await lock_hall(session, exhibitor.fair_id)
+        # Another writer may have changed the row while this one waited for the lock.
+        await session.refresh(exhibitor)
+        if not exhibitor.is_deleted:
+            return hall, exhibitor
+    raise ExhibitorNotFoundError
+
+
+async def _save_exhibitor(
+    session: AsyncSession, hall: Hall, exhibitor: Exhibitor, changes: Mapping[str, Any]
+) -> ExhibitorWithBooth:
+    values = {**changes, "revision": hall.revision, "updated_at": get_current_time()}
+    previous_booth_id = exhibitor.booth_id
+    if "booth_label" in values:
+        label = values.pop("booth_label")
+        values["booth_id"] = hall.get_or_create_booth(label).id if label else None
+        await session.flush()
+    if "grade_levels" in values:
+        values["grade_levels"] = sort_grade_levels(values["grade_levels"])
+    for attribute in FILTER_ATTRIBUTES:
+        if items := values.get(attribute):
+            stored_items = await _find_other_values(session, exhibitor, attribute)
+            values[attribute] = SpellingIndex(stored_items, items).unify_spellings(items)
+    session.add(exhibitor.sqlmodel_update(values))
+    await session.flush()
+    if previous_booth_id != exhibitor.booth_id:
+        await hall.delete_vacated_booths([previous_booth_id])
+    [saved_exhibitor] = await find_exhibitors(session, col(Exhibitor.id) == exhibitor.id)
+    await session.commit()
+    return saved_exhibitor
+
+
+async def _find_other_values(
+    session: AsyncSession, exhibitor: Exhibitor, attribute: str
+) -> list[str]:
+    """Return the items that the fair's other exhibitors have in the list `attribute`."""
+    result = await session.exec(
+        select(func.unnest(getattr(Exhibitor, attribute)))
+        .where(Exhibitor.fair_id == exhibitor.fair_id, Exhibitor.id != exhibitor.id)
+        .where(~col(Exhibitor.is_deleted))
+        .distinct()
+    )
+    return list(result)

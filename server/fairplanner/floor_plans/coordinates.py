@@ -1,0 +1,113 @@
+"""Reads a table of booth coordinates."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from fairplanner.floor_plans.labels import get_label_key, parse_label
+from fairplanner.floor_plans.models import Point
+from fairplanner.spreadsheets.cells import normalize_code, parse_number
+from fairplanner.spreadsheets.table import Record, TableFormat, read_table
+
+BOOTH_TABLE_FORMAT = TableFormat(
+    required_fields=["label", "x", "y"],
+    header_spellings={
+        "label": ["Label", "Booth", "Booth Label", "Booth No", "Booth Number", "Table"],
+        "x": ["X", "X (px)", "X Position", "X Coordinate"],
+        "y": ["Y", "Y (px)", "Y Position", "Y Coordinate"],
+    },
+)
+
+# "1,234" is not matched: three digits after a comma are a group of thousands.
+_DECIMAL_COMMA = re.compile(r"0,\d+|\d+,(\d{1,2}|\d{4,})")
+_MAX_PERCENTAGE = 100
+
+
+@dataclass(frozen=True)
+class BoothCoordinates:
+    positions: dict[str, Point | None]
+    """Fractions of the image by label. None for a row whose coordinates are empty."""
+    warnings: list[str]
+
+
+@dataclass(frozen=True)
+class _CoordinateRow:
+    record: Record
+    label: str
+    point: Point | None
+
+
+def read_booth_coordinates(
+    content: bytes,
+    column_mapping: Mapping[str, str | None],
+    sheet_name: str,
+    image_size: tuple[int, int] | None,
+) -> BoothCoordinates:
+    """`image_size` is that of the uploaded plan, to which pixel coordinates refer."""
+    table = read_table(content, BOOTH_TABLE_FORMAT, column_mapping, sheet_name)
+    rows_by_key: dict[str, _CoordinateRow] = {}
+    for record in table.records:
+        if record.is_total_row:
+            continue
+        row = _parse_row(record)
+        first_row = rows_by_key.setdefault(get_label_key(row.label), row)
+        if first_row.point != row.point:
+            problem = f"Row {first_row.record.row_number} gives this booth another position."
+            raise record.build_error("label", problem)
+
+    rows = list(rows_by_key.values())
+    points = [row.point for row in rows if row.point]
+    pixel_count = sum(max(point) > 1 for point in points)
+    # The majority decides the unit, so that the error names the row that deviates from it.
+    if pixel_count * 2 <= len(points):
+        return BoothCoordinates({row.label: _check_fractions(row) for row in rows}, [])
+    positions = {row.label: _convert_pixels(row, image_size) for row in rows}
+    if max(map(max, points)) > _MAX_PERCENTAGE:
+        return BoothCoordinates(positions, [])
+    warning = "The coordinates were read as pixels. If they are percentages, add % to each."
+    return BoothCoordinates(positions, [warning])
+
+
+def _parse_row(record: Record) -> _CoordinateRow:
+    label = record.parse_cell("label", parse_label)
+    if label is None:
+        raise record.build_error("label", "Every row needs a booth label.")
+    x, y = (record.parse_cell(axis, _parse_coordinate) for axis in "xy")
+    if x is not None and y is not None:
+        return _CoordinateRow(record, label, Point(x, y))
+    if x is None and y is None:
+        return _CoordinateRow(record, label, None)
+    raise record.build_error("x" if x is None else "y", "Give both coordinates or neither.")
+
+
+def _parse_coordinate(text: str) -> float:
+    code = normalize_code(text).removesuffix("px").strip()
+    number = code.removesuffix("%").strip()
+    value = parse_number(number.replace(",", ".") if _DECIMAL_COMMA.fullmatch(number) else number)
+    if not code.endswith("%"):
+        return float(value)
+    if value > _MAX_PERCENTAGE:
+        raise ValueError("A percentage is at most 100.")
+    return float(value / 100)
+
+
+def _check_fractions(row: _CoordinateRow) -> Point | None:
+    for axis, value in zip("xy", row.point or (), strict=False):
+        if value > 1:
+            raise row.record.build_error(axis, "The other rows hold fractions, from 0 to 1.")
+    return row.point
+
+
+def _convert_pixels(row: _CoordinateRow, image_size: tuple[int, int] | None) -> Point | None:
+    if row.point is None:
+        return None
+    if image_size is None:
+        raise row.record.build_error(
+            "x", "Upload the floor plan before pixel coordinates, or use fractions from 0 to 1."
+        )
+    if 0 < max(row.point) < 1:
+        raise row.record.build_error("x", "This is a fraction, and the other rows hold pixels.")
+    for axis, value, length in zip("xy", row.point, image_size, strict=True):
+        if value > length:
+            raise row.record.build_error(axis, f"The floor plan ends at {length} pixels.")
+    return Point(row.point.x / image_size[0], row.point.y / image_size[1])

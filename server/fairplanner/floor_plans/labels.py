@@ -1,0 +1,49 @@
+"""Booth labels: how they are read, compared and ordered."""
+
+import re
+from decimal import Decimal
+
+from fairplanner.spreadsheets.cells import normalize_code, reject_date
+
+MAX_LABEL_LENGTH = 40
+ENTRANCE_KEYS = ("mainentrance", "entrance")
+
+_LABEL_PREFIX = re.compile(r"^((booth|table)s?(?![a-z])\s*(no\.)?)?[\s#:]*", re.I)
+_LABEL_SEPARATOR = re.compile(r"[,;&\n]|\s/\s|\band\b", re.I)
+# A whole number that a program wrote as a float: 104.0 or 1.04E+02.
+_FLOAT_NOTATION = re.compile(r"\d{1,9}\.0+|\d(\.\d+)?e[+-]\d\d?|\d\.\d+e\d", re.I)
+# The hyphen in "1-12" stays, because it distinguishes that label from "11-2".
+_INSIGNIFICANT_SEPARATOR = re.compile(r"(?<!\d)[\s-]|[\s-](?!\d)")
+
+
+def clean_label(text: str) -> str:
+    """Return the label without decoration: "Booth #104*" and "104.0" both become "104"."""
+    label = _LABEL_PREFIX.sub("", normalize_code(text)).rstrip("* ")
+    if _FLOAT_NOTATION.fullmatch(label):
+        return f"{Decimal(label).normalize():f}"
+    return label
+
+
+def parse_label(text: str) -> str:
+    reject_date(text)
+    label = clean_label(text)
+    if not any(map(str.isalnum, label)) or len(label) > MAX_LABEL_LENGTH:
+        raise ValueError(f"Expected a booth label of at most {MAX_LABEL_LENGTH} characters.")
+    return label
+
+
+def parse_labels(text: str) -> list[str]:
+    """Parse a cell that lists one or more booths."""
+    parts = [part.strip() for part in _LABEL_SEPARATOR.split(text) if part.strip()]
+    return [parse_label(part) for part in parts or [text]]
+
+
+def get_label_key(label: str) -> str:
+    """Return the key under which "A-12", "a 12" and "A12" are the same booth."""
+    return _INSIGNIFICANT_SEPARATOR.sub("", label.casefold())
+
+
+def get_label_sort_key(label: str) -> list[str]:
+    """Return a key for natural order, in which A2 precedes A10."""
+    parts = re.split(r"(\d+)", get_label_key(label))
+    return [part.zfill(MAX_LABEL_LENGTH) if part.isdigit() else part for part in parts]

@@ -1,0 +1,121 @@
+import asyncio
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.floor_plans.hall import (
+    Hall,
+    find_booths,
+    find_floor_plan,
+    find_printed_position,
+    lock_hall,
+    require_floor_plan,
+    sort_booths,
+)
+from fairplanner.floor_plans.labels import ENTRANCE_KEYS
+from fairplanner.floor_plans.models import FloorPlan, LabelPositions, Point
+from fairplanner.floor_plans.plan_file import PlanFile, read_plan_file
+from fairplanner.floor_plans.preview import draw_preview
+from fairplanner.floor_plans.reports import build_position_report, describe_unpositioned_booths
+from fairplanner.floor_plans.schemas import FloorPlanPublic, FloorPlanReport, Position
+from fairplanner.media.storage import get_image_path, store_image
+from fairplanner.media.worker_processes import run_file_parser
+
+
+async def replace_floor_plan(
+    session: AsyncSession, upload_directory: Path, fair_id: UUID, content: bytes, page_number: int
+) -> FloorPlanReport:
+    plan_file = await run_file_parser(read_plan_file, content, page_number)
+    image_url = await store_image(upload_directory, plan_file.image)
+    warnings = []
+    if plan_file.page_count > 1:
+        warnings.append(
+            f"Page {page_number} of {plan_file.page_count} is used. pageNumber selects another."
+        )
+
+    hall = await lock_hall(session, fair_id)
+    previous = hall.plan
+    # Uploading the same file again must not undo the pins that were moved by hand.
+    if previous and (previous.image_url, previous.label_positions) == (
+        image_url,
+        plan_file.label_positions,
+    ):
+        plan = previous
+    else:
+        previous_labels = previous.label_positions if previous else {}
+        plan = await _save_plan(session, hall, plan_file, image_url)
+        kept_labels = _reposition_pins(hall, plan, previous_labels)
+        if previous and kept_labels:
+            warnings.append(
+                "These pins keep their position from the previous plan, so check them in the "
+                f"preview: {', '.join(kept_labels)}."
+            )
+    await session.commit()
+    report = build_position_report(hall, warnings + describe_unpositioned_booths(hall, hall.booths))
+    return FloorPlanReport(**dict(FloorPlanPublic.model_validate(plan)), **dict(report))
+
+
+async def _save_plan(
+    session: AsyncSession, hall: Hall, plan_file: PlanFile, image_url: str
+) -> FloorPlan:
+    image = plan_file.image
+    values: dict[str, Any] = {
+        "image_url": image_url,
+        "width_px": image.size[0],
+        "height_px": image.size[1],
+        "source_width_px": image.source_size[0],
+        "source_height_px": image.source_size[1],
+        "label_positions": plan_file.label_positions,
+        "revision": hall.revision,
+    }
+    if hall.plan:
+        return hall.plan.sqlmodel_update(values | {"version": hall.plan.version + 1})
+    hall.plan = FloorPlan(fair_id=hall.fair_id, **values)
+    session.add(hall.plan)
+    await session.flush()
+    for booth in hall.booths:
+        booth.floor_plan_id, booth.revision = hall.plan.id, hall.revision
+    return hall.plan
+
+
+def _reposition_pins(hall: Hall, plan: FloorPlan, previous_labels: LabelPositions) -> list[str]:
+    """Move each pin to its printed label, and return the labels of pins that stay unconfirmed."""
+    kept_labels = []
+
+    def choose_position(name: str, labels: tuple[str, ...], current: Point | None) -> Point | None:
+        if printed := _find_first_position(plan.label_positions, labels):
+            return printed
+        was_printed = current == _find_first_position(previous_labels, labels)
+        if current is None or (was_printed and plan.label_positions):
+            return None
+        kept_labels.append(name)
+        return current
+
+    for booth in sort_booths(hall.booths):
+        hall.move_booth(booth, choose_position(booth.label, (booth.label,), booth.position))
+    hall.move_entrance(choose_position("Entrance", ENTRANCE_KEYS, plan.entrance_position))
+    return kept_labels
+
+
+def _find_first_position(label_positions: LabelPositions, labels: tuple[str, ...]) -> Point | None:
+    positions = (find_printed_position(label_positions, label) for label in labels)
+    return next(filter(None, positions), None)
+
+
+async def set_entrance(
+    session: AsyncSession, fair_id: UUID, position: Position | None
+) -> FloorPlanPublic:
+    hall = await lock_hall(session, fair_id)
+    hall.move_entrance(Point(position.x, position.y) if position else None)
+    await session.commit()
+    return FloorPlanPublic.model_validate(hall.plan)
+
+
+async def render_preview(session: AsyncSession, upload_directory: Path, fair_id: UUID) -> bytes:
+    plan = require_floor_plan(await find_floor_plan(session, fair_id))
+    booths = await find_booths(session, fair_id)
+    positions = {booth.label: booth.position for booth in booths if booth.position}
+    image_path = get_image_path(upload_directory, plan.image_url)
+    return await asyncio.to_thread(draw_preview, image_path, positions, plan.entrance_position)

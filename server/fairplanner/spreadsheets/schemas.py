@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from fastapi import UploadFile
+from pydantic import Field, TypeAdapter, ValidationError
+
+from fairplanner.core.errors import InvalidInputError
+from fairplanner.core.fields import ShortText
+from fairplanner.core.schemas import AdminRequest
+
+_COLUMN_MAPPING_ADAPTER = TypeAdapter(dict[str, str | None])
+
+
+class SpreadsheetUpload(AdminRequest):
+    file: Annotated[UploadFile, Field(description="A CSV, TSV or XLSX file.")]
+    # The empty defaults keep the interactive page from prefilling the fields with "string".
+    column_mapping: Annotated[
+        str,
+        Field(
+            description="Only for headers that are not recognized: JSON from field to header, "
+            'such as `{"city": "LCITY"}`. `null` in place of a header ignores the field.'
+        ),
+    ] = ""
+    sheet_name: Annotated[
+        ShortText, Field(description="Only for a workbook in which several sheets fit.")
+    ] = ""
+
+    def parse_column_mapping(self) -> dict[str, str | None]:
+        try:
+            return _COLUMN_MAPPING_ADAPTER.validate_json(self.column_mapping.strip() or "{}")
+        except ValidationError as error:
+            raise InvalidInputError(
+                "invalid_column_mapping",
+                'columnMapping must be JSON from field to header, such as {"city": "LCITY"}.',
+            ) from error

@@ -1,0 +1,232 @@
+"""Finds the table in a spreadsheet and maps its columns to fields."""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import TypeVar
+
+from fairplanner.core.errors import InvalidInputError
+from fairplanner.spreadsheets.cells import is_placeholder, normalize_keyword, reject_formula_error
+from fairplanner.spreadsheets.errors import build_cell_error, describe_cell
+from fairplanner.spreadsheets.reader import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
+    Row,
+    Sheet,
+    quote_names,
+    read_sheets,
+)
+
+ValueT = TypeVar("ValueT")
+
+_TOTAL_ROW_LABELS = {"total", "totals", "subtotal", "grandtotal"}
+
+
+@dataclass(frozen=True)
+class TableFormat:
+    header_spellings: Mapping[str, Sequence[str]]
+    """Known headers by field."""
+    required_fields: Sequence[str]
+
+
+@dataclass(frozen=True)
+class Record:
+    """One data row. It holds the cells of mapped columns only."""
+
+    row_number: int
+    cells: Mapping[str, str]
+    """Cell text by field."""
+    headers: Mapping[str, str]
+    """Column header by field."""
+    is_total_row: bool
+
+    def parse_cell(self, field: str, parse: Callable[[str], ValueT]) -> ValueT | None:
+        """Return `parse` applied to the cell of `field`, or None if it is absent or empty."""
+        text = self.cells.get(field, "")
+        if is_placeholder(text):
+            return None
+        try:
+            reject_formula_error(text)
+            return parse(text)
+        except ValueError as error:
+            raise self.build_error(field, str(error)) from error
+
+    def build_error(self, field: str, problem: str) -> InvalidInputError:
+        return build_cell_error(self.row_number, self.headers[field], self.cells[field], problem)
+
+    def build_warning(self, field: str, message: str) -> str:
+        return describe_cell(self.row_number, self.headers[field], self.cells[field], message)
+
+
+@dataclass(frozen=True)
+class Table:
+    column_mapping: dict[str, str]
+    """Column header by field."""
+    ignored_columns: list[str]
+    records: list[Record]
+
+
+def read_table(
+    content: bytes,
+    table_format: TableFormat,
+    column_mapping: Mapping[str, str | None],
+    sheet_name: str,
+) -> Table:
+    """Read the only table of `table_format` in the file.
+
+    `column_mapping` gives headers by field and overrides the known spellings; None unmaps a field.
+    """
+    fields_by_header = _index_headers(table_format, column_mapping)
+    sheets = read_sheets(content, sheet_name)
+    header, rows = _locate_table(sheets, fields_by_header, table_format.required_fields[0])
+    _check_dimensions(header, rows)
+    column_indexes = _map_columns(header, fields_by_header)
+    for field in [*table_format.required_fields, *filter(column_mapping.get, column_mapping)]:
+        if field not in column_indexes:
+            raise _build_missing_column_error(field, header)
+
+    headers = {field: header.cells[index] for field, index in column_indexes.items()}
+    return Table(
+        column_mapping=headers,
+        ignored_columns=[
+            name
+            for index, name in enumerate(header.cells)
+            if name and index not in column_indexes.values()
+        ],
+        records=[_build_record(row, column_indexes, headers) for row in rows],
+    )
+
+
+def _index_headers(
+    table_format: TableFormat, column_mapping: Mapping[str, str | None]
+) -> dict[str, list[str]]:
+    """Return the fields that each normalized header stands for."""
+    known_fields = table_format.header_spellings
+    if unknown_fields := [field for field in column_mapping if field not in known_fields]:
+        raise InvalidInputError(
+            "invalid_column_mapping",
+            f"columnMapping has unknown fields: {quote_names(unknown_fields)}. "
+            f"The fields are {quote_names(known_fields)}.",
+        )
+    mapped_headers: dict[str, list[str]] = {}
+    for field, header in column_mapping.items():
+        if header:
+            mapped_headers.setdefault(_get_header_key(header), []).append(field)
+    known_headers = {
+        _get_header_key(spelling): [field]
+        for field, spellings in known_fields.items()
+        if field not in column_mapping
+        for spelling in spellings
+    }
+    return known_headers | mapped_headers
+
+
+def _get_header_key(header: str) -> str:
+    # A header of punctuation alone, such as "#", must not equal an empty one.
+    return normalize_keyword(header) or header
+
+
+def _get_fields(row: Row, fields_by_header: Mapping[str, list[str]]) -> set[str]:
+    return {
+        field for cell in row.cells for field in fields_by_header.get(_get_header_key(cell), [])
+    }
+
+
+def _find_header_index(
+    sheet: Sheet, fields_by_header: Mapping[str, list[str]], key_field: str
+) -> int | None:
+    """Return the index of the leading row that names `key_field` and the most other fields."""
+    field_counts: dict[int, int] = {}
+    is_below_table_row = False
+    for index, row in enumerate(sheet.rows[:HEADER_SEARCH_ROW_COUNT]):
+        fields = _get_fields(row, fields_by_header)
+        # One match below other multi-cell rows is a data value, such as the type "District".
+        if key_field in fields and (len(fields) > 1 or not is_below_table_row):
+            field_counts[index] = len(fields)
+        is_below_table_row |= sum(map(bool, row.cells)) > 1
+    return max(field_counts, key=field_counts.__getitem__, default=None)
+
+
+def _locate_table(
+    sheets: list[Sheet], fields_by_header: Mapping[str, list[str]], key_field: str
+) -> tuple[Row, list[Row]]:
+    """Return the header row and the data rows of the only sheet with a `key_field` column."""
+    leading_rows = [row for sheet in sheets for row in sheet.rows[:HEADER_SEARCH_ROW_COUNT]]
+    if not leading_rows:
+        raise InvalidInputError("empty_file", "The file has no rows.")
+    candidates = [
+        (sheet, index)
+        for sheet in sheets
+        if (index := _find_header_index(sheet, fields_by_header, key_field)) is not None
+    ]
+    if not candidates:
+        widest_row = max(leading_rows, key=lambda row: sum(map(bool, row.cells)))
+        raise _build_missing_column_error(key_field, widest_row)
+    if len(candidates) > 1:
+        sheet_names = quote_names(str(sheet.name) for sheet, _ in candidates)
+        raise InvalidInputError(
+            "ambiguous_sheet",
+            f"Several sheets have a {key_field} column: {sheet_names}. Choose one with sheetName.",
+        )
+    sheet, index = candidates[0]
+    header = sheet.rows[index]
+    # Concatenated exports repeat the header.
+    return header, [row for row in sheet.rows[index + 1 :] if row.cells != header.cells]
+
+
+def _check_dimensions(header: Row, rows: list[Row]) -> None:
+    if not rows:
+        raise InvalidInputError("empty_file", "The file has column headers but no rows.")
+    if len(rows) > MAX_ROW_COUNT:
+        raise InvalidInputError("too_many_rows", f"The table exceeds {MAX_ROW_COUNT:,} rows.")
+    if any(header.cells[MAX_COLUMN_COUNT:]):
+        raise InvalidInputError(
+            "too_many_columns", f"The table exceeds {MAX_COLUMN_COUNT} columns."
+        )
+    column_count = len(header.cells)
+    for row in rows:
+        if extra_value := next(filter(None, row.cells[column_count:]), None):
+            raise build_cell_error(
+                row.number,
+                f"after {header.cells[-1]}",
+                extra_value,
+                "The row has more cells than the header. "
+                "Put quotation marks around values that contain the separator.",
+            )
+
+
+def _map_columns(header: Row, fields_by_header: Mapping[str, list[str]]) -> dict[str, int]:
+    candidates: dict[str, list[int]] = {}
+    for index, name in enumerate(header.cells):
+        for field in fields_by_header.get(_get_header_key(name), []):
+            candidates.setdefault(field, []).append(index)
+    conflicts = [
+        f"{field} could be any of {quote_names(header.cells[index] for index in indexes)}"
+        for field, indexes in candidates.items()
+        if len(indexes) > 1
+    ]
+    if conflicts:
+        raise InvalidInputError(
+            "ambiguous_columns",
+            f"Several columns fit one field: {'; '.join(conflicts)}. "
+            "Choose with columnMapping, or rename a column.",
+        )
+    return {field: indexes[0] for field, indexes in candidates.items()}
+
+
+def _build_missing_column_error(field: str, header: Row) -> InvalidInputError:
+    names = [name[:40] for name in header.cells[:MAX_COLUMN_COUNT] if name]
+    return InvalidInputError(
+        "column_not_found",
+        f"No column was found for {field}. Row {header.number} has {quote_names(names)}. "
+        f'Name the column in columnMapping, as in {{"{field}": "Its header"}}.',
+    )
+
+
+def _build_record(row: Row, column_indexes: Mapping[str, int], headers: dict[str, str]) -> Record:
+    cells = {
+        field: row.cells[index] if index < len(row.cells) else ""
+        for field, index in column_indexes.items()
+    }
+    first_value = next(filter(None, row.cells))
+    return Record(row.number, cells, headers, normalize_keyword(first_value) in _TOTAL_ROW_LABELS)

@@ -1,0 +1,65 @@
+from collections import Counter
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, union
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.assessments.models import Assessment
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.favorites.models import Favorite
+from fairplanner.invites.models import Membership
+from fairplanner.notes.models import Note
+from fairplanner.statistics.schemas import ExhibitorStatistics, FairStatistics
+from fairplanner.visits.models import Visit
+
+
+async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatistics:
+    """The totals include withdrawn exhibitors' rows; `exhibitors` lists current ones only."""
+    is_in_fair = col(Exhibitor.fair_id) == fair_id
+
+    async def count_by_exhibitor(
+        table: type[Favorite | Visit | Membership | Assessment], *conditions: ColumnElement[bool]
+    ) -> Counter[UUID]:
+        result = await session.exec(
+            select(col(table.exhibitor_id), func.count())
+            .join(Exhibitor)
+            .where(is_in_fair, *conditions)
+            .group_by(col(table.exhibitor_id))
+        )
+        return Counter(dict(result.all()))
+
+    favorites = await count_by_exhibitor(Favorite, col(Favorite.is_favorite).is_(True))
+    visits = await count_by_exhibitor(Visit, col(Visit.is_visited).is_(True))
+    recruiters = await count_by_exhibitor(Membership)
+    assessments = await count_by_exhibitor(Assessment, col(Assessment.deleted).is_(False))
+    names = await session.exec(
+        select(Exhibitor.id, Exhibitor.name).where(is_in_fair, ~col(Exhibitor.is_deleted))
+    )
+    exhibitors = [
+        ExhibitorStatistics(
+            exhibitor_id=exhibitor_id,
+            name=name,
+            favorite_count=favorites[exhibitor_id],
+            visit_count=visits[exhibitor_id],
+            recruiter_count=recruiters[exhibitor_id],
+            assessment_count=assessments[exhibitor_id],
+        )
+        for exhibitor_id, name in names
+    ]
+    return FairStatistics(
+        seeker_count=await _count_seekers(session, is_in_fair),
+        exhibitor_count=len(exhibitors),
+        favorite_count=favorites.total(),
+        visit_count=visits.total(),
+        recruiter_count=recruiters.total(),
+        assessment_count=assessments.total(),
+        exhibitors=sorted(exhibitors, key=lambda item: (-item.favorite_count, item.name)),
+    )
+
+
+async def _count_seekers(session: AsyncSession, is_in_fair: ColumnElement[bool]) -> int:
+    tables = (Favorite, Note, Visit)
+    user_ids = union(*(select(table.user_id).join(Exhibitor).where(is_in_fair) for table in tables))
+    result = await session.exec(select(func.count()).select_from(user_ids.subquery()))
+    return result.one()
