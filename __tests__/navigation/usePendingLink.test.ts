@@ -1,0 +1,30 @@
+import { parseAssessLink } from '../../src/navigation/usePendingLink';
+import { buildAssessLink } from '../../src/utils/profileCode';
+
+test.each(['José Nguyễn', 'A&B = C? #1 + 100%'])(
+  'reads back the link for the name "%s"',
+  name => {
+    const params = { profileCode: 'K7MQ4X', name, fairId: 'fair-1' };
+
+    expect(parseAssessLink(buildAssessLink(params))).toEqual(params);
+  },
+);
+
+test('accepts a link with no query', () => {
+  expect(parseAssessLink('fairplanner://assess')).toEqual({});
+});
+
+test('accepts a link with malformed percent-encoding', () => {
+  expect(
+    parseAssessLink('fairplanner://assess?profileCode=K7MQ4X&name=%E0%A4%A'),
+  ).toMatchObject({ profileCode: 'K7MQ4X' });
+});
+
+test.each([
+  'fairplanner://',
+  'fairplanner://Notes',
+  'fairplanner://%',
+  'https://example.org/assess',
+])('ignores %s', url => {
+  expect(parseAssessLink(url)).toBeNull();
+});

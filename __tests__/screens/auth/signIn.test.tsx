@@ -1,0 +1,114 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../../App';
+import { buildUser } from '../../support/factories';
+import { buildToken, createTestServices } from '../../support/testServices';
+
+async function renderLogin() {
+  const services = await createTestServices();
+  services.api.on('POST /auth/request-code', { status: 204 });
+  render(<App services={services} />);
+  await screen.findByLabelText('E-mail');
+  return services;
+}
+
+function submitEmail(email: string) {
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send my code' }));
+}
+
+async function renderCodeScreen() {
+  const services = await renderLogin();
+  submitEmail('maya@example.com');
+  await screen.findByLabelText('Six-digit code');
+  return services;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('sends the address trimmed and in lower case', async () => {
+  const { api } = await renderLogin();
+
+  submitEmail('  Maya@Example.com ');
+
+  await screen.findByLabelText('Six-digit code');
+  expect(api.requests).toMatchObject([{ body: { email: 'maya@example.com' } }]);
+});
+
+test('sends nothing for a malformed address', async () => {
+  const { api } = await renderLogin();
+
+  submitEmail('maya@');
+
+  expect(
+    await screen.findByText(/Enter a valid e-mail address/),
+  ).toBeOnTheScreen();
+  expect(api.requests).toEqual([]);
+});
+
+test('still offers the code screen when new codes are rate limited', async () => {
+  const { api } = await renderLogin();
+  api.on('POST /auth/request-code', {
+    status: 429,
+    body: { errorCode: 'rate_limited', detail: 'Too many codes.' },
+  });
+  submitEmail('maya@example.com');
+
+  fireEvent.press(
+    await screen.findByRole('button', {
+      name: 'Enter a code I already received',
+    }),
+  );
+
+  expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+});
+
+test('signs in with a pasted code that contains spaces', async () => {
+  const { api, tokenStore } = await renderCodeScreen();
+  const user = buildUser();
+  const token = buildToken(user);
+  api.on('POST /auth/verify', { body: { token, user } });
+
+  fireEvent.changeText(screen.getByLabelText('Six-digit code'), ' 123 456\n');
+
+  await screen.findByText('Choose your fair');
+  expect(api.requests[1]?.body).toEqual({
+    email: 'maya@example.com',
+    code: '123456',
+  });
+  expect(await tokenStore.getToken()).toBe(token);
+});
+
+test('clears a rejected code and shows the reason', async () => {
+  const { api } = await renderCodeScreen();
+  api.on('POST /auth/verify', {
+    status: 401,
+    body: { errorCode: 'code_invalid', detail: 'That code is wrong.' },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
+
+  expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+test('keeps the code when the request gets no response', async () => {
+  await renderCodeScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('123456');
+});
+
+test('offers a resend after the countdown, then counts down again', async () => {
+  await renderLogin();
+  jest.useFakeTimers();
+  submitEmail('maya@example.com');
+  await screen.findByText('Resend code in 0:30');
+
+  act(() => jest.advanceTimersByTime(30_000));
+  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+
+  expect(await screen.findByText('Resend code in 0:30')).toBeOnTheScreen();
+});
