@@ -6,8 +6,8 @@ import type {
   SQLiteTable,
   SQLiteUpdateSetSource,
 } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit/array';
 
-import { splitIntoChunks } from '../utils/splitIntoChunks';
 import type { Transaction } from './database';
 
 /** Keeps the widest table well below SQLite's 32,766 bound parameters. */
@@ -26,10 +26,10 @@ export async function upsertRows<TTable extends SQLiteTable>(
       sql`excluded.${sql.identifier(toSnakeCase(columnKey))}`,
     ]),
   ) as SQLiteUpdateSetSource<TTable>;
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     await transaction
       .insert(table)
-      .values(chunk)
+      .values(batch)
       .onConflictDoUpdate({ target: keyColumn, set: insertedValues });
   }
 }
@@ -40,7 +40,7 @@ export async function deleteRows(
   keyColumn: SQLiteColumn,
   keys: string[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(keys, ROWS_PER_STATEMENT)) {
-    await transaction.delete(table).where(inArray(keyColumn, chunk));
+  for (const batch of chunk(keys, ROWS_PER_STATEMENT)) {
+    await transaction.delete(table).where(inArray(keyColumn, batch));
   }
 }

@@ -6,7 +6,16 @@ import type { Delta, ExhibitorSummary, Fair } from '../api/types';
 import { deleteRows, upsertRows } from './bulkWrites';
 import type { Reader, Transaction } from './database';
 import { buildBoothKeys, buildExhibitorKeys } from './exhibitorKeys';
-import { booths, cursors, exhibitors, fairs, floorPlans, tips } from './schema';
+import {
+  booths,
+  cursors,
+  exhibitors,
+  fairs,
+  floorPlans,
+  notes,
+  tips,
+  visits,
+} from './schema';
 
 type CatalogTable =
   typeof exhibitors | typeof booths | typeof floorPlans | typeof tips;
@@ -98,16 +107,11 @@ export async function listImageUrls(
   return [...hallImages, ...logos].flatMap(image => image.url ?? []);
 }
 
-/**
- * Returns what a new note or visit keeps about its exhibitor. A pull can remove
- * the exhibitor while its screen is open; the write must still succeed, so it
- * gets a placeholder that the push result replaces.
- */
-export async function getExhibitorSummary(
+function findCatalogSummary(
   reader: Reader,
   exhibitorId: string,
-): Promise<ExhibitorSummary> {
-  const summary = await reader
+): Promise<ExhibitorSummary | undefined> {
+  return reader
     .select({
       id: exhibitors.id,
       name: exhibitors.name,
@@ -121,8 +125,34 @@ export async function getExhibitorSummary(
     .innerJoin(fairs, eq(fairs.id, exhibitors.fairId))
     .where(eq(exhibitors.id, exhibitorId))
     .get();
+}
+
+async function findStoredSummary(
+  reader: Reader,
+  table: typeof notes | typeof visits,
+  exhibitorId: string,
+): Promise<ExhibitorSummary | undefined> {
+  const row = await reader
+    .select({ exhibitor: table.exhibitor })
+    .from(table)
+    .where(eq(table.exhibitorId, exhibitorId))
+    .get();
+  return row?.exhibitor;
+}
+
+/**
+ * Returns what a note or visit keeps about its exhibitor. A pull can remove the
+ * exhibitor while its screen is open; a first write must still succeed, so it
+ * gets a placeholder that the push result replaces.
+ */
+export async function getExhibitorSummary(
+  reader: Reader,
+  exhibitorId: string,
+): Promise<ExhibitorSummary> {
   return (
-    summary ?? {
+    (await findCatalogSummary(reader, exhibitorId)) ??
+    (await findStoredSummary(reader, notes, exhibitorId)) ??
+    (await findStoredSummary(reader, visits, exhibitorId)) ?? {
       id: exhibitorId,
       name: 'Withdrawn exhibitor',
       website: null,

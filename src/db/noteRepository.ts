@@ -71,9 +71,7 @@ export async function saveNote(
       baseRevision,
       updatedAt: clock.createTimestamp(previous?.updatedAt),
       replacedTexts: previous?.replacedTexts ?? [],
-      exhibitor:
-        previous?.exhibitor ??
-        (await getExhibitorSummary(transaction, exhibitorId)),
+      exhibitor: await getExhibitorSummary(transaction, exhibitorId),
     },
   ]);
   await enqueueWrites(transaction, 'note', [exhibitorId]);

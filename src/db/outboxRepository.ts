@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit/array';
 
-import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { ROWS_PER_STATEMENT } from './bulkWrites';
 import type { Reader, Transaction } from './database';
 import { assessmentDrafts, outbox } from './schema';
@@ -37,10 +37,10 @@ export async function enqueueWrites(
   resource: OutboxResource,
   entityIds: string[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(entityIds, ROWS_PER_STATEMENT)) {
+  for (const batch of chunk(entityIds, ROWS_PER_STATEMENT)) {
     await transaction
       .insert(outbox)
-      .values(chunk.map(entityId => ({ resource, entityId, version: 1 })))
+      .values(batch.map(entityId => ({ resource, entityId, version: 1 })))
       .onConflictDoUpdate({
         target: [outbox.resource, outbox.entityId],
         set: {
@@ -84,11 +84,11 @@ export async function deleteEntries(
   resource: OutboxResource,
   entityIds: string[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(entityIds, ROWS_PER_STATEMENT)) {
+  for (const batch of chunk(entityIds, ROWS_PER_STATEMENT)) {
     await transaction
       .delete(outbox)
       .where(
-        and(eq(outbox.resource, resource), inArray(outbox.entityId, chunk)),
+        and(eq(outbox.resource, resource), inArray(outbox.entityId, batch)),
       );
   }
 }

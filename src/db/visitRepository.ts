@@ -43,9 +43,7 @@ export async function updateVisit(
       isVisited: isVisited ?? previous?.isVisited ?? false,
       isFollowedUp: isFollowedUp ?? previous?.isFollowedUp ?? false,
       updatedAt: clock.createTimestamp(previous?.updatedAt),
-      exhibitor:
-        previous?.exhibitor ??
-        (await getExhibitorSummary(transaction, exhibitorId)),
+      exhibitor: await getExhibitorSummary(transaction, exhibitorId),
     },
   ]);
   await enqueueWrites(transaction, 'visit', [exhibitorId]);

@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import { throttle } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 
 import { listImageUrls } from '../db/catalogRepository';
@@ -12,6 +13,9 @@ import { settleAll } from './settleAll';
 import type { SyncContext, SyncResource } from './syncResource';
 import { syncResources } from './syncResources';
 
+/** Autosave commits far more often than a shared network should carry. */
+const MIN_PUSH_INTERVAL_MS = 3_000;
+
 /** Decides when to sync. What is synced is up to the resources. */
 export class SyncEngine {
   /** The outcome of the last sync. `sync` resets it; an automatic retry does not. */
@@ -19,8 +23,13 @@ export class SyncEngine {
   private readonly dataTask = new RetryingTask(() => this.syncData());
   // Separate, so that a slow image never delays the outbox.
   private readonly imageTask = new RetryingTask(() => this.downloadImages());
+  private readonly requestThrottledPush = throttle(
+    () => void this.dataTask.requestRun(),
+    MIN_PUSH_INTERVAL_MS,
+  );
   private subscriptions: Unsubscribe[] = [];
   private isPullDue = false;
+  private isForeground = true;
   private isStopped = false;
 
   constructor(
@@ -33,7 +42,7 @@ export class SyncEngine {
     this.subscriptions = [
       this.context.database.subscribeToCommits(writtenTableNames => {
         if (writtenTableNames.has(getTableName(outbox))) {
-          void this.dataTask.requestRun();
+          this.requestPush();
         }
       }),
       this.connectivity.store.subscribe((state, previousState) => {
@@ -61,7 +70,9 @@ export class SyncEngine {
 
   /** No timer runs in the background; a write made there is still pushed once. */
   setForeground(isForeground: boolean): void {
-    this.setRetryEnabled(isForeground && !this.isStopped);
+    this.isForeground = isForeground;
+    this.requestThrottledPush.flush();
+    this.setTimersEnabled(isForeground && !this.isStopped);
     if (isForeground) {
       void this.sync();
     }
@@ -70,14 +81,23 @@ export class SyncEngine {
   /** Resolves when no sync uses the database any more. */
   async stop(): Promise<void> {
     this.isStopped = true;
-    this.setRetryEnabled(false);
+    this.setTimersEnabled(false);
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     await this.dataTask.waitUntilIdle();
   }
 
-  private setRetryEnabled(isRetryEnabled: boolean): void {
-    this.dataTask.setRetryEnabled(isRetryEnabled);
-    this.imageTask.setRetryEnabled(isRetryEnabled);
+  private requestPush(): void {
+    if (this.isForeground) {
+      this.requestThrottledPush();
+    } else {
+      void this.dataTask.requestRun();
+    }
+  }
+
+  private setTimersEnabled(isEnabled: boolean): void {
+    this.requestThrottledPush.cancel();
+    this.dataTask.setRetryEnabled(isEnabled);
+    this.imageTask.setRetryEnabled(isEnabled);
   }
 
   private async syncData(): Promise<void> {

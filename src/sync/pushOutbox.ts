@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array';
+
 import { ApiError } from '../api/ApiError';
 import type { BatchResult } from '../api/types';
 import type { Database, Transaction } from '../db/database';
@@ -8,7 +10,6 @@ import {
   type OutboxEntry,
   type OutboxResource,
 } from '../db/outboxRepository';
-import { splitIntoChunks } from '../utils/splitIntoChunks';
 
 /** The API's limit on items per batch write. */
 const MAX_BATCH_SIZE = 200;
@@ -94,10 +95,7 @@ export async function pushOutbox<TItem>(
   const entries =
     sender.entries ??
     (await listPendingEntries(database.reader, sender.resource));
-  for (const batch of splitIntoChunks(
-    entries,
-    sender.batchSize ?? MAX_BATCH_SIZE,
-  )) {
+  for (const batch of chunk(entries, sender.batchSize ?? MAX_BATCH_SIZE)) {
     const results = await sendBatch(
       sender,
       batch.map(entry => entry.entityId),

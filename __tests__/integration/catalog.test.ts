@@ -1,0 +1,103 @@
+import { eq } from 'drizzle-orm';
+
+import { waitUntil } from '../../dev/waitUntil';
+import { isFairDownloaded } from '../../src/db/catalogRepository';
+import { booths, exhibitors, floorPlans, tips } from '../../src/db/schema';
+import {
+  backend,
+  createFairWithExhibitors,
+  unpublishFair,
+  withdrawExhibitor,
+  type FairFixture,
+} from './support/backend';
+import { TestDevice } from './support/TestDevice';
+
+let fixture: FairFixture;
+let device: TestDevice;
+
+beforeEach(async () => {
+  fixture = await createFairWithExhibitors();
+  device = await TestDevice.signIn(await backend.createSeeker(), fixture.fair);
+});
+
+test('selecting a fair downloads its exhibitors, booths and tips', async () => {
+  expect(await isFairDownloaded(device.reader, fixture.fair.id)).toBe(true);
+  expect(await device.reader.$count(exhibitors)).toBe(2);
+  expect(await device.reader.$count(booths)).toBe(2);
+  expect(await device.reader.$count(tips)).toBeGreaterThanOrEqual(8);
+});
+
+test('a sync stores a new floor plan and downloads its image', async () => {
+  await backend.uploadFloorPlan(fixture.fair.id, [
+    { label: '101', x: 0.25, y: 0.75 },
+  ]);
+
+  await device.sync();
+
+  const floorPlan = await device.reader.select().from(floorPlans).get();
+  const { images } = device.services.fileStore;
+  await waitUntil('the hall image', async () => images.size > 0);
+  expect([...images.values()]).toEqual([
+    device.services.apiBaseUrl + floorPlan!.imageUrl,
+  ]);
+  expect(
+    await device.reader.select().from(booths).where(eq(booths.label, '101')),
+  ).toMatchObject([{ x: 0.25, y: 0.75 }]);
+});
+
+test('a sync removes a withdrawn exhibitor', async () => {
+  await withdrawExhibitor(fixture.cedar.id);
+
+  await device.sync();
+
+  expect(await device.reader.select().from(exhibitors)).toMatchObject([
+    { id: fixture.lakeview.id },
+  ]);
+});
+
+test('a sync updates the details of the active fair', async () => {
+  await backend.admin.PATCH('/admin/fairs/{fair_id}', {
+    params: { path: { fair_id: fixture.fair.id } },
+    body: { venue: 'Hall B' },
+  });
+
+  await device.sync();
+
+  expect(device.session.activeFair.getFair()).toMatchObject({
+    venue: 'Hall B',
+  });
+});
+
+test('an unpublished fair stops being active, after a restart too', async () => {
+  await unpublishFair(fixture.fair.id);
+
+  await device.sync();
+
+  expect(device.session.activeFair.store.getState()).toEqual({
+    fair: null,
+    unpublishedFair: fixture.fair,
+  });
+  device.proxy.fault = 'reset';
+  await device.restart();
+  expect(device.session.activeFair.getFair()).toBeNull();
+});
+
+test('a fair selected offline is not downloaded', async () => {
+  const otherFair = await backend.createFair();
+  device.proxy.fault = 'reset';
+
+  await device.session.selectFair(otherFair);
+  await device.attemptSync();
+
+  expect(await isFairDownloaded(device.reader, otherFair.id)).toBe(false);
+});
+
+test('the list of fairs is available offline after a restart', async () => {
+  device.proxy.fault = 'reset';
+
+  await device.restart();
+
+  expect(device.manager.fairList.store.getState().fairs).toContainEqual(
+    fixture.fair,
+  );
+});

@@ -1,0 +1,115 @@
+import { Client } from 'pg';
+
+import { BackendClient, type Account } from '../../dev/backend/BackendClient';
+import type { Backend } from '../../dev/backend/backendProcesses';
+import { startBackend } from '../../dev/backend/startBackend';
+import { exhibitors } from '../../src/db/schema';
+import { listVisits, updateVisit } from '../../src/db/visitRepository';
+import { createFairWithExhibitors, type FairFixture } from './support/backend';
+import { TestDevice } from './support/TestDevice';
+
+/** The tables that these tests change, referencing tables first. */
+const RESTORED_TABLES = ['note', 'favorite', 'visit', 'revision_counter'];
+
+// A new epoch affects every client, so this file has a server of its own.
+let server: Backend;
+let client: BackendClient;
+let postgres: Client;
+let fixture: FairFixture;
+let account: Account;
+let device: TestDevice;
+
+beforeAll(async () => {
+  server = await startBackend();
+  client = new BackendClient(server.connection);
+  postgres = new Client(server.connection.databaseUrl);
+  await postgres.connect();
+});
+
+afterAll(async () => {
+  await postgres.end();
+  await server.stop();
+});
+
+beforeEach(async () => {
+  fixture = await createFairWithExhibitors(client);
+  account = await client.createSeeker();
+  device = await TestDevice.signIn(account, fixture.fair, client);
+});
+
+async function createBackup() {
+  for (const table of RESTORED_TABLES) {
+    await postgres.query(`create table backup_${table} as table ${table}`);
+  }
+}
+
+async function restoreBackup() {
+  for (const table of RESTORED_TABLES) {
+    await postgres.query(`delete from ${table}`);
+    await postgres.query(`insert into ${table} table backup_${table}`);
+    await postgres.query(`drop table backup_${table}`);
+  }
+  await server.runCommand('rotate-epoch');
+}
+
+/** The first sync queues what the snapshots lack, and the second pushes it. */
+async function resync(target: TestDevice) {
+  await target.sync();
+  await target.sync();
+}
+
+test('a device sends back the rows that the backup lacks', async () => {
+  const exhibitorId = fixture.cedar.id;
+  await createBackup();
+  await device.editNote(exhibitorId, 'After the backup');
+  await device.setFavorite(exhibitorId, true);
+  await device.write(updateVisit, { exhibitorId, isVisited: true });
+  await device.sync();
+  await restoreBackup();
+
+  await resync(device);
+
+  const newDevice = await TestDevice.signIn(account, fixture.fair, client);
+  expect(await newDevice.getNote(exhibitorId)).toMatchObject({
+    text: 'After the backup',
+  });
+  expect(await newDevice.isFavorite(exhibitorId)).toBe(true);
+  expect(await listVisits(newDevice.reader, [exhibitorId])).toMatchObject([
+    { isVisited: true },
+  ]);
+});
+
+test('a note that the backup lacks is kept when another device edits the restored one', async () => {
+  const exhibitorId = fixture.cedar.id;
+  await device.editNote(exhibitorId, 'Backed up');
+  await device.sync();
+  await createBackup();
+  await device.editNote(exhibitorId, 'Only on this device');
+  await device.sync();
+  device.proxy.fault = 'reset';
+  await restoreBackup();
+  const newDevice = await TestDevice.signIn(account, fixture.fair, client);
+  await newDevice.editNote(exhibitorId, 'After the restore');
+  await newDevice.sync();
+
+  device.proxy.fault = 'none';
+  await resync(device);
+
+  expect(await device.getNote(exhibitorId)).toMatchObject({
+    text: 'After the restore',
+    replacedTexts: ['Only on this device'],
+  });
+});
+
+test('a snapshot removes an exhibitor that the backup lacks', async () => {
+  await postgres.query('delete from exhibitor where id = $1', [
+    fixture.cedar.id,
+  ]);
+  await server.runCommand('rotate-epoch');
+
+  await device.sync();
+
+  expect(await device.reader.select().from(exhibitors)).toMatchObject([
+    { id: fixture.lakeview.id },
+  ]);
+});

@@ -1,0 +1,162 @@
+import type { Account } from '../../dev/backend/BackendClient';
+import { waitUntil } from '../../dev/waitUntil';
+import { getAccount } from '../../src/db/accountRepository';
+import { exhibitors } from '../../src/db/schema';
+import { redeemInviteCode } from '../../src/api/usersApi';
+import { buildToken } from '../support/testServices';
+import {
+  backend,
+  createFairWithExhibitors,
+  fetchServerNotes,
+  type FairFixture,
+} from './support/backend';
+import { TestDevice } from './support/TestDevice';
+
+let fixture: FairFixture;
+let account: Account;
+let device: TestDevice;
+
+beforeAll(async () => {
+  fixture = await createFairWithExhibitors();
+});
+
+beforeEach(async () => {
+  account = await backend.createSeeker();
+  device = await TestDevice.signIn(account, fixture.fair);
+});
+
+async function restartOfflineWithExpiredToken() {
+  device.proxy.fault = 'reset';
+  await device.services.tokenStore.setToken(buildToken(account.user, -60));
+  await device.restart();
+}
+
+async function signOutWithQueuedNote() {
+  device.proxy.fault = 'reset';
+  await device.editNote(fixture.cedar.id, 'Unsent');
+  await device.manager.signOut(device.session);
+  device.proxy.fault = 'none';
+}
+
+function waitForSignOut() {
+  return waitUntil(
+    'the token to be cleared',
+    async () => (await device.services.tokenStore.getToken()) === null,
+  );
+}
+
+test('a start refreshes the token once', async () => {
+  const setToken = jest.spyOn(device.services.tokenStore, 'setToken');
+
+  await device.restart();
+  await device.sync();
+  await device.sync();
+
+  expect(setToken).toHaveBeenCalledTimes(1);
+});
+
+test('a start with an expired token and no connection opens the cached fair', async () => {
+  await restartOfflineWithExpiredToken();
+
+  await device.attemptSync();
+
+  expect(device.session.activeFair.getFair()).toEqual(fixture.fair);
+  expect(await device.reader.$count(exhibitors)).toBe(2);
+});
+
+test('an expired token signs out once the API is reachable', async () => {
+  await restartOfflineWithExpiredToken();
+
+  device.proxy.fault = 'none';
+  await device.attemptSync();
+
+  await waitForSignOut();
+  expect(device.manager.store.getState()).toEqual({
+    status: 'signedOut',
+    cause: { reason: 'expired', email: account.email },
+  });
+});
+
+test('writes queued when the token expires arrive after the next sign-in', async () => {
+  await restartOfflineWithExpiredToken();
+  await device.editNote(fixture.cedar.id, 'Queued');
+  device.proxy.fault = 'none';
+  await device.attemptSync();
+  await waitForSignOut();
+
+  await device.signIn(account);
+  await device.sync();
+
+  expect(await fetchServerNotes(account.token)).toMatchObject([
+    { text: 'Queued' },
+  ]);
+});
+
+test('another account on the same device sees and sends nothing of the first', async () => {
+  const otherAccount = await backend.createSeeker();
+  await signOutWithQueuedNote();
+
+  await device.signIn(otherAccount);
+  await device.sync();
+
+  expect(await device.getNote(fixture.cedar.id)).toBeNull();
+  expect(device.session.activeFair.getFair()).toBeNull();
+  expect(await fetchServerNotes(otherAccount.token)).toEqual([]);
+  expect(await fetchServerNotes(account.token)).toEqual([]);
+});
+
+test('sign-out keeps unsent writes for the next sign-in', async () => {
+  await signOutWithQueuedNote();
+
+  await device.signIn(account);
+  await device.sync();
+
+  expect(await fetchServerNotes(account.token)).toMatchObject([
+    { text: 'Unsent' },
+  ]);
+});
+
+test('sign-out deletes the database when everything is synced', async () => {
+  await device.editNote(fixture.cedar.id, 'Synced');
+  await device.sync();
+
+  await device.manager.signOut(device.session);
+
+  expect(device.services.databaseStorage.files.size).toBe(0);
+  expect(await device.services.tokenStore.getToken()).toBeNull();
+});
+
+test('a token with no database, as after a reinstallation, starts signed out', async () => {
+  await device.manager.stop();
+  device.services.databaseStorage.files.clear();
+
+  await device.restart();
+
+  expect(device.manager.store.getState().status).toBe('signedOut');
+});
+
+test('deleting the account erases the data of every device', async () => {
+  const deletingDevice = await TestDevice.signIn(account);
+
+  await deletingDevice.manager.deleteAccount(deletingDevice.session);
+  await device.attemptSync();
+
+  await waitForSignOut();
+  expect(deletingDevice.services.databaseStorage.files.size).toBe(0);
+  expect(device.services.databaseStorage.files.size).toBe(0);
+});
+
+test('a pull that started before a role change does not undo it', async () => {
+  const inviteCode = await backend.createInviteCode(fixture.cedar);
+  const { session } = device;
+  device.proxy.interceptResponse('GET /me', async () => {
+    await session.storeChangedUser(
+      await redeemInviteCode(session.apiClient, inviteCode),
+    );
+    device.proxy.fault = 'reset';
+  });
+
+  await device.attemptSync();
+
+  expect(await getAccount(device.reader)).toMatchObject({ role: 'recruiter' });
+});

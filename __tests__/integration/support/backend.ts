@@ -1,0 +1,34 @@
+import { BackendClient } from '../../../dev/backend/BackendClient';
+
+/** The server that globalSetup started, shared by all test files. */
+export const backend = new BackendClient(
+  JSON.parse(process.env.TEST_BACKEND_CONNECTION!),
+);
+
+export async function createFairWithExhibitors(client = backend) {
+  const fair = await client.createFair();
+  const [cedar, lakeview] = await client.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge ISD', boothLabel: '101' },
+    { name: 'Lakeview Charter', boothLabel: '102' },
+  ]);
+  return { fair, cedar: cedar!, lakeview: lakeview! };
+}
+
+export type FairFixture = Awaited<ReturnType<typeof createFairWithExhibitors>>;
+
+export async function fetchServerNotes(token: string) {
+  return (await backend.createUserClient(token).GET('/notes')).data!.items;
+}
+
+export async function withdrawExhibitor(exhibitorId: string) {
+  await backend.admin.DELETE('/admin/exhibitors/{exhibitor_id}', {
+    params: { path: { exhibitor_id: exhibitorId } },
+  });
+}
+
+export async function unpublishFair(fairId: string) {
+  await backend.admin.PATCH('/admin/fairs/{fair_id}', {
+    params: { path: { fair_id: fairId } },
+    body: { published: false },
+  });
+}
