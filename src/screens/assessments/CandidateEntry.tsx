@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Membership } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { CodeInput } from '../../components/CodeInput';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { spacing, typography } from '../../utils/theme';
+import { spacing } from '../../utils/theme';
 import { CandidateContactField, CandidateNameField } from './CandidateFields';
 import { CodeStatusNotice } from './CodeStatusNotice';
-import { ProfileCodeField } from './ProfileCodeField';
 import { useCandidateEntry } from './useCandidateEntry';
 
 const MODE_OPTIONS = [
@@ -74,12 +74,11 @@ export function CandidateEntry({
           onChange={changeMode}
         />
         {mode === 'code' && (
-          <ProfileCodeField
-            autoFocus
+          <CodeInput
+            label="Profile code"
+            type="alphanumeric"
             value={seekerCode}
-            placeholder="······"
-            style={styles.code}
-            onChangeCode={code => form.setValue('seekerCode', code)}
+            onChangeText={code => form.setValue('seekerCode', code)}
           />
         )}
         {isNameRequired && (
@@ -120,11 +119,5 @@ export function CandidateEntry({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  code: {
-    ...typography.display,
-    minHeight: 72,
-    letterSpacing: spacing.sm,
-    textAlign: 'center',
-  },
   keptCode: { alignItems: 'flex-start' },
 });

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { CodeInput } from '../../components/CodeInput';
 import { IconButton } from '../../components/IconButton';
 import type { CodeMatch } from '../../db/assessmentRepository';
 import type { CandidateValues } from '../../utils/assessmentSchema';
 import { spacing } from '../../utils/theme';
 import { CandidateCard } from './CandidateCard';
 import { CandidateContactField, CandidateNameField } from './CandidateFields';
-import { ProfileCodeField } from './ProfileCodeField';
 
 /** The editor's candidate card, which expands to correct the code or the name. */
 export function EditableCandidateCard({
@@ -54,10 +55,14 @@ export function EditableCandidateCard({
     >
       {isExpanded && (
         <View style={styles.fields}>
-          <ProfileCodeField
+          <AppText variant="label">Profile code</AppText>
+          <CodeInput
+            label="Profile code"
+            type="alphanumeric"
+            autoFocus={false}
             value={codeField.value}
             errorMessage={errors.seekerCode?.message}
-            onChangeCode={codeField.onChange}
+            onChangeText={codeField.onChange}
           />
           {(!codeMatch.seeker || hasWalkUpError) && (
             <>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Fair } from '../../api/types';
@@ -7,8 +6,8 @@ import { useSelectFair } from '../../hooks/useActiveFair';
 import { useFairs } from '../../hooks/useFairs';
 
 type FairSwitchPromptProps = {
-  linkedFairId: string | undefined;
-  activeFair: Fair | null;
+  linkedFairId: string;
+  activeFair: Fair;
   onStay: () => void;
 };
 
@@ -18,26 +17,12 @@ export function FairSwitchPrompt({
   activeFair,
   onStay,
 }: FairSwitchPromptProps): ReactElement {
-  const navigation = useNavigation();
   const selectFair = useSelectFair();
   const linkedFair = useFairs().fairs?.find(fair => fair.id === linkedFairId);
   const switchAction = linkedFair && {
     label: 'Switch fair',
     onPress: () => void selectFair(linkedFair),
   };
-
-  if (!activeFair) {
-    return (
-      <EmptyState
-        icon="calendar"
-        title="Choose a fair first."
-        message={linkedFair && `This code is from ${linkedFair.name}.`}
-        action={
-          switchAction ?? { label: 'Choose a fair', onPress: navigation.goBack }
-        }
-      />
-    );
-  }
 
   const stayAction = { label: 'Stay at this fair', onPress: onStay };
   return (

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
-import { useActiveFair } from '../../hooks/useActiveFair';
+import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/routes';
 import { parseAssessLinkParams } from '../../utils/profileCode';
@@ -20,9 +20,9 @@ export function NewAssessmentScreen({
 }: RootScreenProps<'NewAssessment'>): ReactElement {
   const link = parseAssessLinkParams(route.params);
   const user = useCurrentUser();
-  const activeFair = useActiveFair();
+  const activeFair = useRequiredActiveFair();
   const membership = user.memberships.find(
-    item => item.fairId === activeFair?.id,
+    item => item.fairId === activeFair.id,
   );
   const header = <StackHeader title="New assessment" />;
 
@@ -39,7 +39,7 @@ export function NewAssessmentScreen({
     );
   }
 
-  if (!activeFair || (link.fairId && link.fairId !== activeFair.id)) {
+  if (link.fairId && link.fairId !== activeFair.id) {
     return (
       <ScrollScreen header={header}>
         <FairSwitchPrompt

@@ -88,6 +88,7 @@ export function useOpenEditor(): (assessmentId: string) => void {
         ({ name }) => name !== 'NewAssessment' && name !== 'AssessmentEditor',
       );
       return CommonActions.reset({
+        ...state,
         index: routes.length,
         routes: [
           ...routes,

@@ -1,6 +1,9 @@
 import type { LocalAssessment } from '../../db/assessmentRepository';
-import type { CsvCell, CsvTable } from '../../utils/csv';
-import { formatSortableDateTime } from '../../utils/dateFormat';
+import {
+  type CsvCell,
+  type CsvTable,
+  formatCsvTimestamp,
+} from '../../utils/csv';
 import {
   filterByOwnership,
   type Ownership,
@@ -40,7 +43,7 @@ const DEFAULT_COLUMNS: Column[] = [
   { header: 'Comment', getCell: row => row.comment },
   {
     header: 'Time',
-    getCell: (row, timeZone) => formatSortableDateTime(row.createdAt, timeZone),
+    getCell: (row, timeZone) => formatCsvTimestamp(row.createdAt, timeZone),
   },
 ];
 

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AssessmentContent } from '../../src/utils/assessmentSchema';
+import type { LocalAssessment } from '../../src/db/assessmentRepository';
+import { BASE_TIMESTAMP, FAIR_ID } from './factories';
+
+export const EXHIBITOR_ID = '00000000-0000-4000-8000-0000000000e1';
+export const RECRUITER_ID = '00000000-0000-4000-8000-0000000000a1';
+
+export function buildContent(
+  overrides: Partial<AssessmentContent> = {},
+): AssessmentContent {
+  return {
+    seekerCode: '',
+    walkUpName: 'Sam Okafor',
+    walkUpContact: '',
+    overall: 4,
+    communication: null,
+    knowledge: null,
+    professionalism: null,
+    followUp: 'none',
+    comment: '',
+    ...overrides,
+  };
+}
+
+export function buildAssessment(
+  overrides: Partial<LocalAssessment> = {},
+): LocalAssessment {
+  return {
+    ...buildContent(),
+    id: randomUUID(),
+    fairId: FAIR_ID,
+    exhibitorId: EXHIBITOR_ID,
+    recruiterId: RECRUITER_ID,
+    recruiterName: 'Dana Reyes',
+    seekerCode: null,
+    walkUpContact: null,
+    isCodeUnknown: false,
+    seeker: null,
+    createdAt: BASE_TIMESTAMP,
+    updatedAt: BASE_TIMESTAMP,
+    deleted: false,
+    syncState: { status: 'synced' },
+    ...overrides,
+  };
+}
+
+export function buildSeekerDetails(overrides = {}) {
+  return {
+    displayName: 'Jordan Rivera',
+    email: 'jordan@example.org',
+    certArea: 'Secondary math',
+    gradePrefs: [],
+    resumeUrl: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,142 @@
+import {
+  createBooth,
+  getAssessmentRows,
+  parseSharedCsv,
+  pressButton,
+  rateAndSave,
+  selectOption,
+  startWalkUp,
+  syncOnServer,
+  type RecruitingBooth,
+} from './support/assessments';
+import { expect, test } from './support/fixtures';
+
+let booth: RecruitingBooth;
+
+test.beforeEach(async ({ api, device }) => {
+  booth = await createBooth(api);
+  await device.signIn(booth.recruiter, booth.fair);
+});
+
+function getNames([, ...records]: string[][]) {
+  return records.map(([name]) => name);
+}
+
+test('exports a header and two rows of three assessments with one deleted', async ({
+  device,
+  page,
+}) => {
+  for (const name of ['José Nguyễn', 'Sam Okafor', '李明']) {
+    await startWalkUp(page, name);
+    await rateAndSave(page);
+  }
+  await getAssessmentRows(page, 'Sam Okafor').click();
+  await pressButton(page, 'Delete assessment');
+
+  await device.openTab('Export');
+  await expect(page.getByText('2 assessments', { exact: true })).toBeVisible();
+  await pressButton(page, 'Share CSV');
+
+  const records = await parseSharedCsv(device);
+  expect(records[0]).toEqual([
+    'Seeker name',
+    'Code',
+    'Communication',
+    'Content knowledge',
+    'Professionalism',
+    'Overall',
+    'Follow-up',
+    'Comment',
+    'Time',
+  ]);
+  expect(getNames(records)).toEqual(['José Nguyễn', '李明']);
+});
+
+test('shows "Nothing to export." when no assessment is flagged', async ({
+  device,
+  page,
+}) => {
+  await startWalkUp(page, 'Sam Okafor');
+  await rateAndSave(page);
+  await device.openTab('Export');
+
+  await selectOption(page, 'Flagged only');
+
+  await expect(page.getByText('Nothing to export.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Share CSV' })).toBeDisabled();
+});
+
+test("syncs first, so a team export has a colleague's latest assessment", async ({
+  api,
+  device,
+  page,
+}) => {
+  const colleague = await api.createRecruiter(booth.exhibitor, {
+    displayName: 'Priya Nair',
+  });
+  const colleagueBooth = { ...booth, recruiter: colleague };
+  await syncOnServer(api, colleagueBooth, [{ walkUpName: 'Mei Larsen' }]);
+  await device.openTab('Export');
+  await selectOption(page, 'Whole team');
+  await expect(page.getByText('1 assessment', { exact: true })).toBeVisible();
+  await syncOnServer(api, colleagueBooth, [{ walkUpName: 'Amira Haddad' }]);
+
+  await pressButton(page, 'Share CSV');
+
+  const records = await parseSharedCsv(device);
+  expect(getNames(records)).toEqual(['Mei Larsen', 'Amira Haddad']);
+  expect(records.map(record => record.at(-1))).toEqual([
+    'Recruiter',
+    'Priya Nair',
+    'Priya Nair',
+  ]);
+});
+
+test('shows "Needs connection" offline and exports the rows on this phone', async ({
+  device,
+  page,
+}) => {
+  await device.setOffline(true);
+  await startWalkUp(page, 'Sam Okafor');
+  await rateAndSave(page);
+  await device.openTab('Export');
+  await expect(page.getByText('Needs connection')).toBeVisible();
+
+  await pressButton(page, 'Share 1 saved row');
+
+  expect(getNames(await parseSharedCsv(device))).toEqual(['Sam Okafor']);
+});
+
+test('shares the file on Retry after a failed sync', async ({
+  device,
+  page,
+}) => {
+  await startWalkUp(page, 'Sam Okafor');
+  await rateAndSave(page);
+  await device.failRequests('**/assessments/sync');
+  await device.openTab('Export');
+  await pressButton(page, 'Share CSV');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await device.restoreRequests();
+
+  await pressButton(page, 'Retry');
+
+  expect(getNames(await parseSharedCsv(device))).toEqual(['Sam Okafor']);
+});
+
+test('exports from Me after the fair is unpublished', async ({
+  api,
+  device,
+  page,
+}) => {
+  await startWalkUp(page, 'Sam Okafor');
+  await rateAndSave(page);
+  await api.unpublishAllFairs();
+
+  await pressButton(page, 'Me');
+  await page.getByRole('button', { name: booth.fair.name }).click();
+  await pressButton(page, 'Export');
+  await pressButton(page, 'Share CSV');
+
+  expect(getNames(await parseSharedCsv(device))).toEqual(['Sam Okafor']);
+});
