@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi_offline import FastAPIOffline
 
 from fairplanner.api_docs.tags import OPENAPI_TAGS
+from fairplanner.assessments import router as assessments
 from fairplanner.auth import router as auth
 from fairplanner.core import health
 from fairplanner.core.body_limit import BodyLimitMiddleware
@@ -20,10 +21,18 @@ from fairplanner.core.settings import Settings
 from fairplanner.exhibitors import router as exhibitors
 from fairplanner.fairs import router as fairs
 from fairplanner.favorites import router as favorites
+from fairplanner.feedback import router as feedback
 from fairplanner.floor_plans import router as floor_plans
+from fairplanner.invites import admin_router as invites_admin
+from fairplanner.invites import router as invites
 from fairplanner.media import router as media
 from fairplanner.notes import router as notes
+from fairplanner.notifications import router as notifications
+from fairplanner.notifications.broadcaster import FeedBroadcaster
+from fairplanner.notifications.listener import run_listener
+from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
+from fairplanner.tips import router as tips
 from fairplanner.users import router as users
 from fairplanner.visits import router as visits
 
@@ -38,17 +47,28 @@ ROUTERS = [
     exhibitors.router,
     floor_plans.router,
     media.router,
+    tips.router,
+    notifications.router,
+    invites.router,
+    assessments.router,
+    feedback.router,
     fairs.admin_router,
     exhibitors.admin_router,
     floor_plans.admin_router,
+    tips.admin_router,
+    invites_admin.router,
+    notifications.admin_router,
     statistics.admin_router,
+    feedback.admin_router,
 ]
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     try:
-        yield
+        async with run_listener(app.state.settings.database_url, app.state.feed_broadcaster):
+            with run_scheduler(app.state.settings, app.state.database):
+                yield
     finally:
         await app.state.database.close()
 
@@ -80,6 +100,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
     app.state.response_cache = ResponseCache()
+    app.state.feed_broadcaster = FeedBroadcaster(app.state.database)
 
     # The last one added is the outermost.
     app.add_middleware(BodyLimitMiddleware)

@@ -6,6 +6,8 @@ from sqlmodel import Field
 
 from fairplanner.core.models import Entity, Revisioned, build_enum_type
 
+DELETED_ACCOUNT_NAME = "Deleted account"
+
 
 class FollowUp(StrEnum):
     NONE = "none"

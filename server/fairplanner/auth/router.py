@@ -11,6 +11,7 @@ from fairplanner.auth.tokens import create_token
 from fairplanner.core.database import SessionDep
 from fairplanner.core.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.core.settings import Settings, SettingsDep
+from fairplanner.invites.redemption import redeem_invite_code
 from fairplanner.users.models import User
 from fairplanner.users.service import assign_default_role, build_user_public, get_or_create_user
 
@@ -58,6 +59,8 @@ async def verify_code(
     ):
         await consume_sign_in_code(session, settings, body.email, body.code)
     user = await get_or_create_user(session, body.email)
+    if body.invite_code:
+        await redeem_invite_code(session, limiter, user, body.invite_code)
     await assign_default_role(session, user)
     response = await _build_sign_in_response(session, settings, user)
     await session.commit()

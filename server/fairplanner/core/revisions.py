@@ -4,11 +4,12 @@ Timestamps and sequences skip rows whose transaction commits late. A counter doe
 lock is held until the commit, so a scope's revisions become visible in order.
 """
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, func, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -54,28 +55,45 @@ async def read_cursor(session: AsyncSession, scope_id: UUID) -> Cursor:
     return Cursor(epoch, scope_id, revision)
 
 
+def _build_increment(values: dict[str, object] | list[dict[str, object]]) -> Insert:
+    return (
+        insert(RevisionCounter)
+        .values(values)
+        .on_conflict_do_update(
+            index_elements=[col(RevisionCounter.scope_id)],
+            set_={"revision": RevisionCounter.revision + 1},
+        )
+    )
+
+
 async def increment_revision(session: AsyncSession, scope_id: UUID) -> int:
     """Return the scope's next revision, and lock the scope until `session` ends its transaction.
 
     Call it before reading the rows to be changed, so that writers of one scope are serialized.
     """
-    result = await session.exec(
-        insert(RevisionCounter)
-        .values(scope_id=scope_id, revision=1)
-        .on_conflict_do_update(
-            index_elements=[col(RevisionCounter.scope_id)],
-            set_={"revision": RevisionCounter.revision + 1},
-        )
-        .returning(col(RevisionCounter.revision))
-    )
+    increment = _build_increment({"scope_id": scope_id, "revision": 1})
+    result = await session.exec(increment.returning(col(RevisionCounter.revision)))
     revision: int = result.scalar_one()
     return revision
+
+
+async def increment_revisions(session: AsyncSession, scope_ids: Iterable[UUID]) -> None:
+    """`increment_revision` for one or more distinct scopes, in one statement."""
+    # Locking in sorted order prevents a deadlock between two writers of several scopes.
+    await session.exec(
+        _build_increment([{"scope_id": scope_id, "revision": 1} for scope_id in sorted(scope_ids)])
+    )
+
+
+async def notify_fair_change(session: AsyncSession, fair_id: UUID) -> None:
+    """Wake the fair's event streams in every worker when the transaction commits."""
+    await session.exec(select(func.pg_notify(FAIR_REVISION_CHANNEL, str(fair_id))))
 
 
 async def increment_fair_revision(session: AsyncSession, fair_id: UUID) -> int:
     """`increment_revision` that also notifies every worker when the transaction commits."""
     revision = await increment_revision(session, fair_id)
-    await session.exec(select(func.pg_notify(FAIR_REVISION_CHANNEL, str(fair_id))))
+    await notify_fair_change(session, fair_id)
     return revision
 
 

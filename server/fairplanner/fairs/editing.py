@@ -10,6 +10,7 @@ from fairplanner.core.revisions import increment_fair_revision
 from fairplanner.fairs.models import Fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
 from fairplanner.fairs.service import find_fairs, get_fair
+from fairplanner.tips.default_articles import build_default_articles
 
 
 def _check_time_order(fair: Fair) -> None:
@@ -29,6 +30,7 @@ async def add_fair(session: AsyncSession, values: FairCreate) -> FairPublic:
     _check_time_order(fair)
     session.add(fair)
     await session.flush()
+    session.add_all(build_default_articles(fair.id))
     return await _commit_fair(session, fair)
 
 

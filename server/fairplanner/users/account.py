@@ -5,9 +5,15 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.assessments.account_changes import (
+    anonymize_user_assessments,
+    revise_user_assessments,
+)
 from fairplanner.auth.sign_in_codes import delete_sign_in_codes
 from fairplanner.core.errors import ConflictError
 from fairplanner.core.models import RevisionCounter
+from fairplanner.invites.requests import delete_user_invites
+from fairplanner.mail.queue import delete_queued_mail
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 from fairplanner.users.schemas import UserUpdate
 from fairplanner.users.service import assign_seeker_role
@@ -36,6 +42,7 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
         profile.sqlmodel_update(
             changes.profile.model_dump(mode="json", by_alias=False, exclude_unset=True)
         )
+    await revise_user_assessments(session, user.id)
     await session.commit()
 
 
@@ -43,7 +50,10 @@ async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
     await _lock_user(session, user)
     profile = await session.get(SeekerProfile, user.id)
+    await anonymize_user_assessments(session, user.id)
     await delete_sign_in_codes(session, user.email)
+    await delete_user_invites(session, user.id, user.email)
+    await delete_queued_mail(session, user.email)
     await session.exec(
         insert(DeletedAccount)
         .values(user_id=user.id, profile_code=profile.profile_code if profile else None)

@@ -1,0 +1,35 @@
+from fastapi import APIRouter
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.assessments.schemas import (
+    AssessmentSyncRequest,
+    AssessmentSyncResponse,
+    ProfileCode,
+    SeekerPublic,
+)
+from fairplanner.assessments.seekers import get_seeker_by_code
+from fairplanner.assessments.sync import push_and_pull
+from fairplanner.auth.dependencies import CurrentUser
+from fairplanner.core.database import SessionDep
+from fairplanner.core.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
+from fairplanner.invites.memberships import require_any_membership
+
+router = APIRouter(tags=[ApiTag.APP])
+
+
+@router.get("/seekers/{profile_code}")
+async def get_seeker(
+    profile_code: ProfileCode, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+) -> SeekerPublic:
+    """Return the seeker who showed `profile_code`. The caller needs a membership."""
+    await require_any_membership(session, user.id)
+    async with limiter.count_failure(FAILED_CODE_ATTEMPTS, user.email):
+        return await get_seeker_by_code(session, profile_code)
+
+
+@router.post("/assessments/sync")
+async def sync_assessments(
+    body: AssessmentSyncRequest, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+) -> AssessmentSyncResponse:
+    """Store the caller's assessments, and return the delta of their exhibitor at `fairId`."""
+    return await push_and_pull(session, limiter, user, body)

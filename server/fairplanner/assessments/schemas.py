@@ -1,0 +1,87 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
+
+from fairplanner.assessments.models import FollowUp
+from fairplanner.core.batches import BatchItems, BatchResult
+from fairplanner.core.fields import Boolean, ShortText, Text, Timestamp
+from fairplanner.core.schemas import ApiSchema, Delta
+from fairplanner.exhibitors.models import GradeLevel
+from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH
+
+Rating = Annotated[int, Field(strict=True, ge=1, le=5)]
+ProfileCode = Annotated[
+    str, StringConstraints(to_upper=True, pattern=rf"^[A-Za-z0-9]{{{PROFILE_CODE_LENGTH}}}$")
+]
+OptionalText = Annotated[ShortText | None, AfterValidator(lambda text: text or None)]
+
+
+class SeekerDetails(ApiSchema):
+    display_name: str
+    email: str
+    cert_area: str
+    grade_prefs: list[GradeLevel]
+    resume_url: str | None
+
+
+class SeekerPublic(SeekerDetails):
+    profile_code: str
+
+
+class AssessmentWrite(ApiSchema):
+    id: UUID
+    exhibitor_id: UUID
+    seeker_code: ProfileCode | None = None
+    walk_up_name: OptionalText = Field(
+        default=None, description="Beside a `seekerCode`, it is stored only if the code is unknown."
+    )
+    walk_up_contact: OptionalText = None
+    communication: Rating | None = None
+    knowledge: Rating | None = None
+    professionalism: Rating | None = None
+    overall: Rating
+    comment: Annotated[Text, Field(max_length=2000)] = ""
+    follow_up: FollowUp = FollowUp.NONE
+    created_at: Timestamp
+    updated_at: Timestamp
+    deleted: Boolean = False
+
+    @model_validator(mode="after")
+    def check_candidate(self) -> Self:
+        if not (self.seeker_code or self.walk_up_name):
+            raise ValueError("Enter a profile code or the candidate's name")
+        return self
+
+
+class AssessmentPublic(ApiSchema):
+    id: UUID
+    exhibitor_id: UUID
+    fair_id: UUID
+    recruiter_id: UUID | None = Field(description="Null after the recruiter's account is deleted.")
+    recruiter_name: str
+    seeker_code: str | None
+    is_code_unknown: bool
+    seeker: SeekerDetails | None
+    walk_up_name: str | None
+    walk_up_contact: str | None
+    communication: int | None
+    knowledge: int | None
+    professionalism: int | None
+    overall: int
+    comment: str
+    follow_up: FollowUp
+    created_at: datetime
+    updated_at: datetime
+    deleted: bool
+
+
+class AssessmentSyncRequest(ApiSchema):
+    fair_id: UUID
+    since: str | None = None
+    items: BatchItems[AssessmentWrite]
+
+
+class AssessmentSyncResponse(Delta[AssessmentPublic]):
+    results: list[BatchResult[AssessmentPublic]]

@@ -1,0 +1,28 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from fairplanner.core.fields import Email, Text
+from fairplanner.core.schemas import ApiSchema
+
+
+class FeedbackCreate(ApiSchema):
+    message: Annotated[
+        Text, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)
+    ]
+    reply_email: Email | None = Field(
+        default=None, description="Defaults to the address of the signed-in user."
+    )
+
+
+class FeedbackReceipt(ApiSchema):
+    id: UUID
+
+
+class FeedbackPublic(FeedbackReceipt):
+    user_id: UUID | None
+    message: str
+    reply_email: str | None
+    created_at: datetime

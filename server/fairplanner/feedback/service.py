@@ -1,0 +1,33 @@
+from collections.abc import Sequence
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.settings import Settings
+from fairplanner.feedback.models import Feedback
+from fairplanner.feedback.schemas import FeedbackCreate
+from fairplanner.mail.queue import enqueue_organizer_mail
+from fairplanner.users.models import User
+
+
+async def add_feedback(
+    session: AsyncSession, settings: Settings, user: User | None, values: FeedbackCreate
+) -> Feedback:
+    feedback = Feedback(message=values.message, reply_email=values.reply_email)
+    if user:
+        feedback.user_id = user.id
+        feedback.reply_email = values.reply_email or user.email
+    session.add(feedback)
+    enqueue_organizer_mail(
+        session,
+        settings,
+        "New message from Teacher Fair Planner",
+        f"Reply to: {feedback.reply_email or 'no address given'}\n\n{feedback.message}\n",
+    )
+    await session.commit()
+    return feedback
+
+
+async def find_feedback(session: AsyncSession) -> Sequence[Feedback]:
+    result = await session.exec(select(Feedback).order_by(col(Feedback.created_at).desc()))
+    return result.all()

@@ -1,0 +1,66 @@
+"""Issuing and revoking invite codes."""
+
+import re
+import textwrap
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.clock import get_current_time
+from fairplanner.core.errors import NotFoundError
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.fairs.service import get_fair
+from fairplanner.invites.messages import enqueue_invite_mail
+from fairplanner.invites.models import InviteCode, Membership
+from fairplanner.invites.schemas import InviteRecipient
+from fairplanner.users.profile_codes import generate_code
+
+INVITE_CODE_LENGTH = 12
+GROUP_LENGTH = 4
+
+
+def format_invite_code(text: str) -> str:
+    """Return `text` in the stored form, ABCD-EFGH-JKMN, whatever its case and separators."""
+    return "-".join(textwrap.wrap(re.sub(r"[\W_]", "", text).upper(), GROUP_LENGTH))
+
+
+async def issue_invite_codes(
+    session: AsyncSession, exhibitor: Exhibitor, recipients: Sequence[InviteRecipient]
+) -> list[InviteCode]:
+    """Add a code and its e-mail for each of `recipients`. The caller commits."""
+    fair = await get_fair(session, exhibitor.fair_id)
+    invite_codes = [
+        InviteCode(
+            code=format_invite_code(generate_code(INVITE_CODE_LENGTH)),
+            exhibitor_id=exhibitor.id,
+            email=recipient.email,
+            name=recipient.name,
+        )
+        for recipient in recipients
+    ]
+    session.add_all(invite_codes)
+    for invite_code in invite_codes:
+        enqueue_invite_mail(session, invite_code, exhibitor, fair)
+    return invite_codes
+
+
+async def find_invite_codes(session: AsyncSession, fair_id: UUID) -> Sequence[InviteCode]:
+    result = await session.exec(
+        select(InviteCode)
+        .join(Exhibitor)
+        .where(Exhibitor.fair_id == fair_id)
+        .order_by(col(InviteCode.created_at))
+    )
+    return result.all()
+
+
+async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
+    """Invalidate the code and end the membership that it created. The caller commits."""
+    invite_code = await session.get(InviteCode, invite_code_id, with_for_update=True)
+    if invite_code is None:
+        raise NotFoundError("invite_code_not_found", "This invite code does not exist.")
+    invite_code.revoked_at = invite_code.revoked_at or get_current_time()
+    await session.exec(delete(Membership).where(col(Membership.invite_code_id) == invite_code_id))

@@ -1,0 +1,71 @@
+"""Memberships, which tie a recruiter to one exhibitor per fair."""
+
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.errors import ForbiddenError, NotFoundError
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.invites.codes import revoke_code
+from fairplanner.invites.models import Membership
+from fairplanner.invites.schemas import MembershipDetail
+from fairplanner.users.models import User
+
+
+class MembershipRequiredError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__(
+            "membership_required",
+            "You do not have recruiter access to this fair. Ask the organizer for an invite code.",
+        )
+
+
+async def find_membership(session: AsyncSession, user_id: UUID, fair_id: UUID) -> Membership | None:
+    result = await session.exec(
+        select(Membership).where(Membership.user_id == user_id, Membership.fair_id == fair_id)
+    )
+    return result.first()
+
+
+async def require_membership(session: AsyncSession, user_id: UUID, fair_id: UUID) -> Membership:
+    membership = await find_membership(session, user_id, fair_id)
+    if membership is None:
+        raise MembershipRequiredError
+    return membership
+
+
+async def require_any_membership(session: AsyncSession, user_id: UUID) -> None:
+    result = await session.exec(select(Membership.id).where(Membership.user_id == user_id).limit(1))
+    if result.first() is None:
+        raise MembershipRequiredError
+
+
+async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[MembershipDetail]:
+    result = await session.exec(
+        select(Membership, Exhibitor.name, User.display_name, User.email)
+        .join(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
+        .join(User, col(User.id) == Membership.user_id)
+        .where(Membership.fair_id == fair_id)
+        .order_by(col(Exhibitor.name), col(User.email))
+    )
+    return [
+        MembershipDetail(
+            **membership.model_dump(),
+            exhibitor_name=exhibitor_name,
+            display_name=display_name,
+            email=email,
+        )
+        for membership, exhibitor_name, display_name, email in result
+    ]
+
+
+async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
+    """Delete the membership and revoke its invite code. The caller commits."""
+    membership = await session.get(Membership, membership_id)
+    if membership is None:
+        raise NotFoundError("membership_not_found", "This membership does not exist.")
+    if membership.invite_code_id:
+        await revoke_code(session, membership.invite_code_id)
+    await session.exec(delete(Membership).where(col(Membership.id) == membership_id))

@@ -1,0 +1,109 @@
+"""Skip The Line requests."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fairplanner.core.settings import Settings
+from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.fairs.service import get_fair, get_published_fair
+from fairplanner.invites.codes import issue_invite_codes
+from fairplanner.invites.messages import enqueue_decline_mail, enqueue_request_mail
+from fairplanner.invites.models import InviteCode, InviteRequest, InviteRequestStatus
+from fairplanner.invites.schemas import InviteRecipient, InviteRequestCreate, InviteRequestDetail
+
+
+async def add_request(
+    session: AsyncSession, settings: Settings, values: InviteRequestCreate
+) -> InviteRequest:
+    fair = await get_published_fair(session, values.fair_id)
+    if not fair.has_recruiter_access:
+        detail = "This fair does not take recruiter requests."
+        raise InvalidInputError("recruiter_access_unavailable", detail, {"fairId": detail})
+    result = await session.exec(
+        insert(InviteRequest)
+        .values(values.model_dump(by_alias=False))
+        .on_conflict_do_nothing()
+        .returning(InviteRequest)
+    )
+    request: InviteRequest | None = result.scalar()
+    if request is None:
+        detail = "This e-mail address already has a request waiting for this fair."
+        raise ConflictError("invite_request_pending", detail)
+    enqueue_request_mail(session, settings, request, fair)
+    await session.commit()
+    return request
+
+
+async def get_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
+    request = await session.get(InviteRequest, request_id)
+    if request is None:
+        raise NotFoundError("invite_request_not_found", "This request does not exist.")
+    return request
+
+
+def _build_detail(request: InviteRequest, invite_code: str | None) -> InviteRequestDetail:
+    return InviteRequestDetail(**request.model_dump(), invite_code=invite_code)
+
+
+async def find_requests(
+    session: AsyncSession, fair_id: UUID | None, status: InviteRequestStatus | None
+) -> list[InviteRequestDetail]:
+    conditions: list[ColumnElement[bool]] = []
+    if fair_id:
+        conditions.append(col(InviteRequest.fair_id) == fair_id)
+    if status:
+        conditions.append(col(InviteRequest.status) == status)
+    result = await session.exec(
+        select(InviteRequest, InviteCode.code)
+        .outerjoin(InviteCode)
+        .where(*conditions)
+        .order_by(col(InviteRequest.created_at))
+    )
+    return [_build_detail(request, invite_code) for request, invite_code in result]
+
+
+async def _lock_pending_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
+    request = await get_request(session, request_id)
+    await session.refresh(request, with_for_update=True)
+    if request.status != InviteRequestStatus.PENDING:
+        raise ConflictError("invite_request_answered", f"This request is already {request.status}.")
+    return request
+
+
+async def approve_request(
+    session: AsyncSession, request_id: UUID, exhibitor_id: UUID
+) -> InviteRequestDetail:
+    request = await _lock_pending_request(session, request_id)
+    exhibitor = await session.get(Exhibitor, exhibitor_id)
+    if exhibitor is None or exhibitor.is_deleted or exhibitor.fair_id != request.fair_id:
+        detail = "exhibitorId must be an exhibitor at the fair that the request is for."
+        raise InvalidInputError("validation_failed", detail, {"exhibitorId": detail})
+    recipient = InviteRecipient.model_validate(request)
+    [invite_code] = await issue_invite_codes(session, exhibitor, [recipient])
+    invite_code.invite_request_id = request.id
+    request.status = InviteRequestStatus.APPROVED
+    await session.commit()
+    return _build_detail(request, invite_code.code)
+
+
+async def decline_request(session: AsyncSession, request_id: UUID) -> InviteRequestDetail:
+    request = await _lock_pending_request(session, request_id)
+    request.status = InviteRequestStatus.DECLINED
+    enqueue_decline_mail(session, request, await get_fair(session, request.fair_id))
+    await session.commit()
+    return _build_detail(request, None)
+
+
+async def delete_user_invites(session: AsyncSession, user_id: UUID, email: str) -> None:
+    """Delete the requests and codes that hold a user's name or address. The caller commits."""
+    await session.exec(
+        delete(InviteCode).where(
+            (col(InviteCode.email) == email) | (col(InviteCode.redeemed_by_user_id) == user_id)
+        )
+    )
+    await session.exec(delete(InviteRequest).where(col(InviteRequest.email) == email))

@@ -1,0 +1,47 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import CurrentUser
+from fairplanner.core.database import SessionDep
+from fairplanner.core.rate_limits import ClientIp, RateLimit, RateLimiterDep
+from fairplanner.core.settings import SettingsDep
+from fairplanner.invites.redemption import redeem_invite_code
+from fairplanner.invites.requests import add_request, get_request
+from fairplanner.invites.schemas import InviteRequestCreate, InviteRequestReceipt, MembershipCreate
+from fairplanner.users.schemas import UserPublic
+from fairplanner.users.service import build_user_public
+
+router = APIRouter(tags=[ApiTag.APP])
+
+
+@router.post("/invite-requests", status_code=HTTPStatus.CREATED)
+async def create_invite_request(
+    body: InviteRequestCreate,
+    session: SessionDep,
+    settings: SettingsDep,
+    limiter: RateLimiterDep,
+    client_ip: ClientIp,
+) -> InviteRequestReceipt:
+    """Ask for a Skip The Line invite. An address has at most one pending request per fair."""
+    limit = RateLimit("invite requests from this network", settings.invite_requests_per_ip_per_hour)
+    await limiter.consume(limit, client_ip)
+    return InviteRequestReceipt.model_validate(await add_request(session, settings, body))
+
+
+@router.get("/invite-requests/{request_id}")
+async def get_invite_request(request_id: UUID, session: SessionDep) -> InviteRequestReceipt:
+    """Return the status of a request. The invite code travels only by e-mail."""
+    return InviteRequestReceipt.model_validate(await get_request(session, request_id))
+
+
+@router.post("/me/memberships")
+async def create_membership(
+    body: MembershipCreate, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+) -> UserPublic:
+    """Redeem an invite code, in any letter case and with any separators."""
+    await redeem_invite_code(session, limiter, user, body.invite_code)
+    await session.commit()
+    return await build_user_public(session, user)

@@ -1,0 +1,100 @@
+from collections.abc import AsyncIterator
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query, Request, Response
+from sse_starlette import EventSourceResponse, ServerSentEvent
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import get_current_user, require_admin
+from fairplanner.core.database import SessionDep
+from fairplanner.core.deltas import SinceQuery
+from fairplanner.core.schemas import ErrorResponse
+from fairplanner.fairs.dependencies import FairDep
+from fairplanner.fairs.service import FairNotFoundError, get_published_fair
+from fairplanner.notifications.broadcaster import FeedBroadcaster
+from fairplanner.notifications.feed import load_feed
+from fairplanner.notifications.schemas import (
+    NotificationCreate,
+    NotificationDelta,
+    NotificationDetail,
+    NotificationUpdate,
+)
+from fairplanner.notifications.service import (
+    add_notification,
+    edit_notification,
+    find_notifications,
+    remove_notification,
+)
+
+EVENT_STREAM_TYPE = "text/event-stream"
+# Closes the stream of a client that has stopped reading.
+SEND_TIMEOUT_SECONDS = 30
+
+router = APIRouter(tags=[ApiTag.APP], dependencies=[Depends(get_current_user)])
+admin_router = APIRouter(
+    prefix="/admin", tags=[ApiTag.NOTIFICATIONS], dependencies=[Depends(require_admin)]
+)
+
+
+async def _generate_events(
+    broadcaster: FeedBroadcaster, fair_id: UUID, since: str | None
+) -> AsyncIterator[ServerSentEvent]:
+    with broadcaster.subscribe(fair_id) as subscription:
+        while feed := await subscription.wait_for_feed():
+            yield ServerSentEvent(feed.serialize_delta(since), event="delta")
+            since = feed.cursor.encode()
+    error = ErrorResponse.model_validate(FairNotFoundError())
+    yield ServerSentEvent(error.model_dump_json(), event=error.error_code)
+
+
+@router.get("/notifications", response_model=NotificationDelta)
+async def list_notifications(
+    request: Request,
+    session: SessionDep,
+    fair_id: Annotated[UUID, Query(alias="fairId")],
+    since: SinceQuery = None,
+) -> Response:
+    """Return the delta of the fair's sent notifications.
+
+    With `Accept: text/event-stream`, the same JSON is streamed as a `delta` event on connect and
+    after every change to the notifications or the fair. If the fair is unpublished, the stream
+    ends with a `fair_not_found` event.
+    """
+    if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
+        await get_published_fair(session, fair_id)
+        events = _generate_events(request.app.state.feed_broadcaster, fair_id, since)
+        return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
+    feed = await load_feed(session, fair_id)
+    return Response(feed.serialize_delta(since), media_type="application/json")
+
+
+@admin_router.post("/fairs/{fair_id}/notifications", status_code=HTTPStatus.CREATED)
+async def create_notification(
+    body: NotificationCreate, fair: FairDep, session: SessionDep
+) -> NotificationDetail:
+    """Send a notification now, or at `sendAt`. A tap on it can open an exhibitor or a tip."""
+    return NotificationDetail.model_validate(await add_notification(session, fair.id, body))
+
+
+@admin_router.get("/fairs/{fair_id}/notifications")
+async def list_fair_notifications(fair: FairDep, session: SessionDep) -> list[NotificationDetail]:
+    """List sent and scheduled notifications. A scheduled one has no `sentAt` yet."""
+    notifications = await find_notifications(session, fair.id)
+    return [NotificationDetail.model_validate(notification) for notification in notifications]
+
+
+@admin_router.patch("/notifications/{notification_id}")
+async def update_notification(
+    notification_id: UUID, body: NotificationUpdate, session: SessionDep
+) -> NotificationDetail:
+    """Edit or reschedule a notification that has not been sent yet."""
+    notification = await edit_notification(session, notification_id, body)
+    return NotificationDetail.model_validate(notification)
+
+
+@admin_router.delete("/notifications/{notification_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_notification(notification_id: UUID, session: SessionDep) -> None:
+    """Cancel a scheduled notification, or remove a sent one from everyone's list."""
+    await remove_notification(session, notification_id)

@@ -1,0 +1,49 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.errors import NotFoundError
+from fairplanner.core.revisions import increment_fair_revision
+from fairplanner.tips.models import TipArticle
+from fairplanner.tips.schemas import TipCreate, TipUpdate
+
+
+async def find_tips(session: AsyncSession, fair_id: UUID) -> Sequence[TipArticle]:
+    result = await session.exec(
+        select(TipArticle)
+        .where(TipArticle.fair_id == fair_id, ~col(TipArticle.is_deleted))
+        .order_by(col(TipArticle.order), col(TipArticle.title))
+    )
+    return result.all()
+
+
+async def add_tip(session: AsyncSession, fair_id: UUID, values: TipCreate) -> TipArticle:
+    revision = await increment_fair_revision(session, fair_id)
+    tip = TipArticle(fair_id=fair_id, revision=revision, **values.model_dump(by_alias=False))
+    session.add(tip)
+    await session.commit()
+    return tip
+
+
+async def _revise_tip(session: AsyncSession, tip_id: UUID) -> TipArticle:
+    """Return the tip, stamped with its fair's next revision."""
+    tip = await session.get(TipArticle, tip_id)
+    if tip is None or tip.is_deleted:
+        raise NotFoundError("tip_not_found", "This tip does not exist.")
+    tip.revision = await increment_fair_revision(session, tip.fair_id)
+    return tip
+
+
+async def edit_tip(session: AsyncSession, tip_id: UUID, changes: TipUpdate) -> TipArticle:
+    tip = await _revise_tip(session, tip_id)
+    tip.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
+    await session.commit()
+    return tip
+
+
+async def remove_tip(session: AsyncSession, tip_id: UUID) -> None:
+    tip = await _revise_tip(session, tip_id)
+    tip.is_deleted = True
+    await session.commit()
