@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
@@ -59,8 +61,7 @@ async def app(shared_app, shared_settings, shared_mail_sink):
     # DELETE is much faster than TRUNCATE on small tables.
     statements = ";".join(f'DELETE FROM "{table.name}"' for table in reversed(tables))
     await shared_app.state.database.execute_autocommit(text(f"DO $$ BEGIN {statements}; END $$"))
-    shared_mail_sink.messages.clear()
-    shared_mail_sink.is_refusing = False
+    shared_mail_sink.reset()
     shared_app.state.settings = shared_settings.model_copy()
     return shared_app
 
@@ -130,3 +131,9 @@ async def seeker(factory):
 @pytest.fixture
 async def recruiter(factory, exhibitor):
     return await factory.create_recruiter(exhibitor)
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """Move this process's clock forward by a timedelta. PostgreSQL's clock is unaffected."""
+    return lambda duration: time_machine.move_to(datetime.now(UTC) + duration)

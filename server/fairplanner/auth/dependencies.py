@@ -10,6 +10,7 @@ from fairplanner.auth.tokens import InvalidTokenError, TokenClaims, decode_token
 from fairplanner.core.database import SessionDep
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.core.settings import SettingsDep
+from fairplanner.users.locking import AccountDeletedError
 from fairplanner.users.models import DeletedAccount, User
 
 user_bearer = HTTPBearer(
@@ -40,7 +41,7 @@ async def load_user(session: AsyncSession, claims: TokenClaims) -> User:
     if user := await session.get(User, claims.user_id):
         return user
     if await session.get(DeletedAccount, claims.user_id):
-        raise UnauthorizedError("account_deleted", "This account has been deleted.")
+        raise AccountDeletedError
     await session.exec(
         insert(User).values(id=claims.user_id, email=claims.email).on_conflict_do_nothing()
     )

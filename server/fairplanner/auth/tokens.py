@@ -27,12 +27,12 @@ class TokenClaims:
 
 
 def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
 def create_token(settings: Settings, user: User) -> str:
     payload = {"sub": str(user.id), "email": user.email, "exp": get_current_time() + TOKEN_LIFETIME}
-    return jwt.encode(payload, _load_key(settings), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings))
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
@@ -40,7 +40,6 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
         payload = jwt.decode(
             token,
             _load_key(settings),
-            algorithms=[ALGORITHM],
             options={"require": ["sub", "email", "exp"]},
         )
     except jwt.ExpiredSignatureError:

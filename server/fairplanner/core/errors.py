@@ -72,6 +72,8 @@ def _get_validation_message(error: Mapping[str, Any]) -> str:
     message: str = error["msg"]
     if error["type"] == "string_pattern_mismatch":
         return PATTERN_MESSAGES.get(error["ctx"]["pattern"], message)
+    if error["type"] == "model_type":
+        return "Input should be a JSON object"
     return message.removeprefix("Value error, ").removesuffix(".")
 
 

@@ -3,7 +3,6 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import clamp_to_current_time
-from fairplanner.core.revisions import increment_revision
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import NotePublic, NoteWrite
 from fairplanner.user_records.service import (
@@ -11,6 +10,7 @@ from fairplanner.user_records.service import (
     load_exhibitor_summaries,
     serialize_record,
 )
+from fairplanner.users.locking import increment_user_revision
 
 
 def _keep_losing_text(note: Note, losing_text: str, revision: int) -> None:
@@ -44,7 +44,7 @@ async def save_note(
     exhibitors = await load_exhibitor_summaries(session, [exhibitor_id])
     if exhibitor_id not in exhibitors:
         raise ExhibitorNotFoundError
-    revision = await increment_revision(session, user_id)
+    revision = await increment_user_revision(session, user_id)
     note = await session.get(Note, {"user_id": user_id, "exhibitor_id": exhibitor_id})
     if note is None:
         note = Note(

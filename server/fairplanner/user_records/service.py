@@ -10,12 +10,12 @@ from fairplanner.core.batches import BatchResponse, BatchResult, InvalidItem
 from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.deltas import read_delta_range
 from fairplanner.core.errors import NotFoundError
-from fairplanner.core.revisions import increment_revision
 from fairplanner.core.schemas import Delta, SchemaT
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.fairs.models import Fair
 from fairplanner.user_records.models import UserRecord
 from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
+from fairplanner.users.locking import increment_user_revision
 
 
 class ExhibitorNotFoundError(NotFoundError):
@@ -80,7 +80,7 @@ async def merge_records(
     schema: type[SchemaT],
 ) -> BatchResponse[SchemaT]:
     """Store each of `items` whose `updated_at` is later than the stored row's, and commit."""
-    revision = await increment_revision(session, user_id)
+    revision = await increment_user_revision(session, user_id)
     exhibitor_ids = {item.exhibitor_id for item in items if not isinstance(item, InvalidItem)}
     exhibitors = await load_exhibitor_summaries(session, exhibitor_ids)
     stored_records = await session.exec(

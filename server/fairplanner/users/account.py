@@ -1,8 +1,7 @@
 """Changes that users make to their own account."""
 
 from sqlalchemy import delete
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.account_changes import (
@@ -14,23 +13,14 @@ from fairplanner.core.errors import ConflictError
 from fairplanner.core.models import RevisionCounter
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
+from fairplanner.users.locking import lock_user
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 from fairplanner.users.schemas import UserUpdate
 from fairplanner.users.service import assign_seeker_role
 
 
-async def _lock_user(session: AsyncSession, user: User) -> None:
-    """Serialize with the user's other account changes, and reload `user`."""
-    await session.exec(
-        select(User)
-        .where(User.id == user.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-
-
 async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> None:
-    await _lock_user(session, user)
+    await lock_user(session, user.id)
     if changes.role is not None:
         await assign_seeker_role(session, user)
     if changes.display_name is not None:
@@ -48,16 +38,14 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
 
 async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
-    await _lock_user(session, user)
+    await lock_user(session, user.id)
     profile = await session.get(SeekerProfile, user.id)
     await anonymize_user_assessments(session, user.id)
     await delete_sign_in_codes(session, user.email)
     await delete_user_invites(session, user.id, user.email)
     await delete_queued_mail(session, user.email)
-    await session.exec(
-        insert(DeletedAccount)
-        .values(user_id=user.id, profile_code=profile.profile_code if profile else None)
-        .on_conflict_do_nothing()
+    session.add(
+        DeletedAccount(user_id=user.id, profile_code=profile.profile_code if profile else None)
     )
     await session.exec(delete(RevisionCounter).where(col(RevisionCounter.scope_id) == user.id))
     await session.exec(delete(User).where(col(User.id) == user.id))

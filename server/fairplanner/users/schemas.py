@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -41,7 +41,7 @@ class ProfileUpdate(ApiSchema):
     """An omitted field keeps its value. A null `resumeUrl` removes the link."""
 
     cert_area: ShortText = ""
-    grade_prefs: Annotated[list[GradeLevel], Field(max_length=len(GradeLevel))] = []
+    grade_prefs: list[GradeLevel] = Field(default_factory=list, max_length=len(GradeLevel))
     resume_url: WebUrl | None = None
 
 

@@ -1,0 +1,128 @@
+import asyncio
+import socket
+
+from sqlmodel import select
+
+from fairplanner.auth.models import SignInCode
+from fairplanner.mail import transport
+from tests.support.api_calls import request_code, sign_in, verify_code
+from tests.support.factories import ONE_HOUR
+from tests.support.mail_sink import find_free_port
+
+EMAIL = "maya@example.org"
+
+
+async def request_codes(client, count):
+    return [(await request_code(client, EMAIL)).status_code for _ in range(count)]
+
+
+async def fail_sign_ins(client, count):
+    return [(await verify_code(client, EMAIL, "wrong")).status_code for _ in range(count)]
+
+
+async def test_sixth_code_in_an_hour_is_refused_with_the_limit(client):
+    await request_codes(client, 5)
+
+    response = await request_code(client, EMAIL)
+
+    assert response.status_code == 429
+    assert "5 sign-in codes per hour" in response.json()["detail"]
+    assert 3500 < int(response.headers["Retry-After"]) <= 3600
+
+
+async def test_code_limit_resets_after_an_hour(client, advance_time):
+    await request_codes(client, 6)
+
+    advance_time(ONE_HOUR)
+
+    assert await request_codes(client, 6) == [204] * 5 + [429]
+
+
+async def test_code_limit_of_one_address_does_not_affect_another(client):
+    await request_codes(client, 6)
+
+    assert (await request_code(client, "other@example.org")).status_code == 204
+
+
+async def test_code_requests_are_limited_per_ip_address(client, settings):
+    settings.code_requests_per_ip_per_hour = 2
+
+    responses = [await request_code(client, f"user{index}@example.org") for index in range(3)]
+
+    assert [response.status_code for response in responses] == [204, 204, 429]
+
+
+async def test_ten_failures_in_an_hour_block_the_right_code(client, mail_sink):
+    await request_code(client, EMAIL)
+    await fail_sign_ins(client, 10)
+
+    response = await verify_code(client, EMAIL, mail_sink.get_sign_in_code(EMAIL))
+
+    assert response.status_code == 429
+    assert "10 failed sign-in attempts per hour" in response.json()["detail"]
+
+
+async def test_thirty_failures_in_a_day_block_the_next_hour(client, advance_time):
+    for _ in range(3):
+        assert await fail_sign_ins(client, 11) == [401] * 10 + [429]
+        advance_time(ONE_HOUR)
+
+    response = await verify_code(client, EMAIL, "wrong")
+
+    assert "30 failed sign-in attempts per day" in response.json()["detail"]
+
+
+async def test_successful_sign_in_is_not_counted_as_a_failure(client, mail_sink):
+    await sign_in(client, mail_sink, EMAIL)
+
+    assert await fail_sign_ins(client, 11) == [401] * 10 + [429]
+
+
+async def test_concurrent_guesses_cannot_exceed_the_limit(client):
+    responses = await asyncio.gather(*(verify_code(client, EMAIL, "wrong") for _ in range(25)))
+
+    assert [response.status_code for response in responses].count(401) == 10
+
+
+async def test_unmailed_code_counts_against_no_limit(client, settings, mail_sink):
+    settings.code_requests_per_ip_per_hour = 5
+    mail_sink.is_refusing = True
+    assert await request_codes(client, 6) == [503] * 6
+
+    mail_sink.is_refusing = False
+
+    assert await request_codes(client, 5) == [204] * 5
+
+
+async def test_unmailed_code_is_deleted(client, session, mail_sink):
+    mail_sink.is_refusing = True
+
+    await request_code(client, EMAIL)
+
+    assert (await session.exec(select(SignInCode))).all() == []
+
+
+async def test_unreachable_mail_server_gives_503(client, settings):
+    settings.smtp_port = find_free_port()
+
+    response = await request_code(client, EMAIL)
+
+    assert (response.status_code, response.json()["errorCode"]) == (503, "mail_unavailable")
+
+
+async def test_mail_server_that_never_answers_gives_503(client, settings, monkeypatch):
+    monkeypatch.setattr(transport, "SEND_TIMEOUT_SECONDS", 0.2)
+    with socket.create_server(("127.0.0.1", 0)) as unresponsive_server:
+        settings.smtp_port = unresponsive_server.getsockname()[1]
+
+        response = await request_code(client, EMAIL)
+
+    assert response.status_code == 503
+
+
+async def test_code_is_not_sent_in_clear_when_starttls_is_missing(client, settings, mail_sink):
+    settings.smtp_security = "starttls"
+
+    response = await request_code(client, EMAIL)
+
+    assert (response.status_code, mail_sink.messages) == (503, [])

@@ -1,0 +1,22 @@
+from sqlmodel import select
+
+from fairplanner.core.models import RateLimitWindow
+from fairplanner.core.rate_limits import (
+    ONE_DAY,
+    ONE_HOUR,
+    RateLimit,
+    RateLimiter,
+    purge_expired_rate_limits,
+)
+
+
+async def test_purge_deletes_only_expired_windows(database, session, advance_time):
+    daily_limit = RateLimit("attempts", 1, ONE_DAY)
+    await RateLimiter(database).consume(daily_limit, "subject")
+    await RateLimiter(database).consume(RateLimit("attempts", 1, ONE_HOUR), "subject")
+    advance_time(ONE_HOUR)
+
+    await purge_expired_rate_limits(session)
+
+    keys = (await session.exec(select(RateLimitWindow.key))).all()
+    assert keys == [daily_limit.build_key("subject")]

@@ -1,0 +1,53 @@
+from tests.support.api_calls import get_delta, put_batch
+from tests.support.factories import BASE_TIMESTAMP, ONE_HOUR
+
+PATH = "/visits"
+
+
+def build_visit(exhibitor, is_followed_up=False, updated_at=BASE_TIMESTAMP):
+    return {
+        "exhibitorId": str(exhibitor.id),
+        "isVisited": True,
+        "isFollowedUp": is_followed_up,
+        "updatedAt": updated_at.isoformat(),
+    }
+
+
+async def test_follow_up_reaches_other_devices(client, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor))
+    cursor = (await get_delta(client, seeker, PATH))["cursor"]
+
+    await put_batch(client, seeker, PATH, build_visit(exhibitor, True, BASE_TIMESTAMP + ONE_HOUR))
+
+    [item] = (await get_delta(client, seeker, PATH, cursor))["items"]
+    assert (item["isVisited"], item["isFollowedUp"]) == (True, True)
+
+
+async def test_older_write_does_not_undo_a_follow_up(client, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor, True, BASE_TIMESTAMP + ONE_HOUR))
+
+    [result] = await put_batch(client, seeker, PATH, build_visit(exhibitor))
+
+    assert result["item"]["isFollowedUp"] is True
+
+
+async def test_visit_of_a_withdrawn_exhibitor_keeps_its_contact_details(
+    client, factory, seeker, fair
+):
+    exhibitor = await factory.create_exhibitor(
+        fair, is_deleted=True, website="https://example.org", contact_email="jobs@example.org"
+    )
+
+    [result] = await put_batch(client, seeker, PATH, build_visit(exhibitor))
+
+    summary = result["item"]["exhibitor"]
+    assert (summary["website"], summary["contactEmail"]) == (
+        "https://example.org",
+        "jobs@example.org",
+    )
+
+
+async def test_visits_are_private(client, factory, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor))
+
+    assert (await get_delta(client, await factory.create_seeker(), PATH))["items"] == []
