@@ -43,6 +43,9 @@ export interface FacetValueCount {
   exhibitorCount: number;
 }
 
+// A keystroke reads one page, so its cost does not grow with the result count.
+export const SEARCH_PAGE_SIZE = 60;
+
 // SQLite sorts NULL lowest, so descending order puts unknown figures last.
 function buildOrderTerms(sort: ExhibitorSort, isGoodMatch: SQL): SQL[] {
   switch (sort) {

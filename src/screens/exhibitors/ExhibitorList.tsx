@@ -46,7 +46,7 @@ function NoResultsState({
 }
 
 export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
-  const { filters, sort, results } = search;
+  const { filters, sort, results, totalCount } = search;
   const navigation = useNavigation();
   const { isRefreshing, refresh } = useSyncRefresh();
   const listRef = useRef<FlashListRef<ExhibitorSearchRow>>(null);
@@ -76,7 +76,7 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
   if (results.isPending) {
     return <SkeletonList />;
   }
-  const { rows, resultCount, totalCount } = results.data;
+  const { rows, resultCount } = results.data;
   if (totalCount === 0) {
     return <NoExhibitorsState />;
   }

@@ -6,6 +6,7 @@ import {
   type ExhibitorSearch,
   type ExhibitorSearchResult,
   type ExhibitorSort,
+  SEARCH_PAGE_SIZE,
   searchExhibitors,
 } from '../../db/exhibitorSearch';
 import {
@@ -14,13 +15,11 @@ import {
   type Facet,
 } from '../../db/exhibitorSearchCriteria';
 import { LISTING_TABLES } from '../../db/exhibitorListing';
+import { exhibitors } from '../../db/schema';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { buildMatchCriteria } from '../../utils/profileMatch';
 import { type FacetValues, useFacetValues } from './useFacets';
-
-// A keystroke reads one page, so its cost does not grow with the result count.
-export const PAGE_SIZE = 60;
 
 type SearchState = Pick<ExhibitorSearch, 'filters' | 'sort' | 'rowLimit'>;
 
@@ -29,7 +28,9 @@ export interface ExhibitorSearchController {
   filters: ExhibitorFilters;
   sort: ExhibitorSort;
   facetValues: FacetValues;
-  results: UseQueryResult<ExhibitorSearchResult & { totalCount: number }>;
+  results: UseQueryResult<ExhibitorSearchResult>;
+  /** The number of exhibitors at the fair. */
+  totalCount: number;
   updateFilters: (changes: Partial<ExhibitorFilters>) => void;
   toggleFacetValue: (facet: Facet, value: string) => void;
   clearFilters: () => void;
@@ -42,7 +43,7 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
   const [state, setState] = useState<SearchState>({
     filters: EMPTY_FILTERS,
     sort: 'name',
-    rowLimit: PAGE_SIZE,
+    rowLimit: SEARCH_PAGE_SIZE,
   });
   const facetValuesQuery = useFacetValues(fairId);
   const facetValues = facetValuesQuery.data ?? EMPTY_FILTERS;
@@ -51,16 +52,19 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     [facetValues.subjects, profile],
   );
 
+  const totalCountQuery = useDatabaseQuery({
+    queryKey: ['exhibitorCount', fairId],
+    tables: [exhibitors],
+    queryFn: reader => countExhibitors(reader, fairId, EMPTY_FILTERS),
+  });
+
   const search = { ...state, fairId, matchCriteria };
   const results = useDatabaseQuery({
     queryKey: ['exhibitorSearch', search],
     tables: LISTING_TABLES,
-    queryFn: async reader => ({
-      ...(await searchExhibitors(reader, search)),
-      totalCount: await countExhibitors(reader, fairId, EMPTY_FILTERS),
-    }),
-    // Rows read before the subjects would gain their "Good match" tags late.
-    enabled: !facetValuesQuery.isPending,
+    queryFn: reader => searchExhibitors(reader, search),
+    // Rows read earlier would gain their "Good match" tags and total late.
+    enabled: !facetValuesQuery.isPending && !totalCountQuery.isPending,
     placeholderData: keepPreviousData,
   });
 
@@ -68,7 +72,7 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     setState(current => ({
       ...current,
       filters: { ...current.filters, ...changes },
-      rowLimit: PAGE_SIZE,
+      rowLimit: SEARCH_PAGE_SIZE,
     }));
   }
 
@@ -78,6 +82,7 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     sort: state.sort,
     facetValues,
     results,
+    totalCount: totalCountQuery.data ?? 0,
     updateFilters,
     toggleFacetValue: (facet, value) => {
       const values = state.filters[facet];
@@ -89,7 +94,7 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     },
     clearFilters: () => updateFilters(EMPTY_FILTERS),
     setSort: sort =>
-      setState(current => ({ ...current, sort, rowLimit: PAGE_SIZE })),
+      setState(current => ({ ...current, sort, rowLimit: SEARCH_PAGE_SIZE })),
     loadNextPage: () => {
       const { data } = results;
       if (data && data.rows.length < data.resultCount) {
