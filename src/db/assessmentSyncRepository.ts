@@ -1,7 +1,7 @@
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 
 import type { Assessment, Delta } from '../api/types';
-import { splitIntoChunks } from '../utils/splitIntoChunks';
 import {
   type AssessmentRow,
   OUTBOX_JOIN_CONDITION,
@@ -53,17 +53,26 @@ export function storeAssessments(
   return upsertRows(transaction, assessments, assessments.id, items);
 }
 
-/** A rejected deletion has no row in the list from which to correct it. */
-export async function discardRejectedDeletions(
+/**
+ * A soft-deleted row is not listed, so its rejection would be invisible. With
+ * no access to the exhibitor the row just stays deleted on this phone; after
+ * any other rejection the server may still have it, so it is listed again.
+ */
+export async function resolveRejectedDeletions(
   transaction: Transaction,
 ): Promise<void> {
-  const rejectedIds = (await listQueuedAssessments(transaction))
-    .filter(
-      ({ assessment, entry }) =>
-        assessment.deleted && entry.rejectionCode !== null,
-    )
-    .map(({ assessment }) => assessment.id);
-  await deleteEntries(transaction, 'assessment', rejectedIds);
+  for (const { assessment, entry } of await listQueuedAssessments(
+    transaction,
+  )) {
+    if (!assessment.deleted || entry.rejectionCode === null) {
+      continue;
+    }
+    if (ACCESS_ERROR_CODES.includes(entry.rejectionCode)) {
+      await deleteEntries(transaction, 'assessment', [assessment.id]);
+    } else {
+      await updateDeletedFlags(transaction, [assessment.id], false);
+    }
+  }
 }
 
 export async function applyAssessmentDelta(
@@ -80,9 +89,11 @@ export async function applyAssessmentDelta(
     transaction,
     delta.items.filter(item => !queuedIds.has(item.id)),
   );
-  await markDeleted(
+  // The rows are kept, so that Undo still works after the deletion has synced.
+  await updateDeletedFlags(
     transaction,
     delta.deletedIds.filter(id => !queuedIds.has(id)),
+    true,
   );
 }
 
@@ -178,15 +189,15 @@ async function reconcileSnapshot(
   await deleteRows(transaction, assessments, assessments.id, removedIds);
 }
 
-/** Keeps the rows, so that Undo still works after the deletion has synced. */
-async function markDeleted(
+async function updateDeletedFlags(
   transaction: Transaction,
   ids: string[],
+  deleted: boolean,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
+  for (const idChunk of chunk(ids, ROWS_PER_STATEMENT)) {
     await transaction
       .update(assessments)
-      .set({ deleted: true })
-      .where(inArray(assessments.id, chunk));
+      .set({ deleted })
+      .where(inArray(assessments.id, idChunk));
   }
 }

@@ -4,11 +4,11 @@ import { getAccount } from '../db/accountRepository';
 import type { AssessmentRow } from '../db/assessmentRepository';
 import {
   applyAssessmentDelta,
-  discardRejectedDeletions,
   getAssessmentCursorKey,
   listAssessmentRows,
   listQueuedAssessments,
   purgeFormerColleagues,
+  resolveRejectedDeletions,
   storeAssessments,
 } from '../db/assessmentSyncRepository';
 import { getCursor } from '../db/cursorRepository';
@@ -42,7 +42,7 @@ export const assessmentSync: SyncResource = {
         return pushEntries(context, { fairId, exhibitorId }, entries);
       }),
     );
-    await database.runInTransaction(discardRejectedDeletions);
+    await database.runInTransaction(resolveRejectedDeletions);
   },
 
   async pull({ apiClient, database }) {
