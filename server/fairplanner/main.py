@@ -66,9 +66,11 @@ ROUTERS = [
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     try:
-        async with run_listener(app.state.settings.database_url, app.state.feed_broadcaster):
-            with run_scheduler(app.state.settings, app.state.database):
-                yield
+        async with (
+            run_listener(app.state.settings.database_url, app.state.feed_broadcaster),
+            run_scheduler(app.state.settings, app.state.database),
+        ):
+            yield
     finally:
         await app.state.database.close()
 

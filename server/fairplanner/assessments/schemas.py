@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
 
 from fairplanner.assessments.models import FollowUp
 from fairplanner.core.batches import BatchItems, BatchResult
@@ -11,7 +11,18 @@ from fairplanner.core.schemas import ApiSchema, Delta
 from fairplanner.exhibitors.models import GradeLevel
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH
 
-Rating = Annotated[int, Field(strict=True, ge=1, le=5)]
+MIN_RATING = 1
+MAX_RATING = 5
+
+
+def _check_rating(value: object) -> int:
+    """Give every invalid rating one message that a recruiter can act on."""
+    if type(value) is not int or not MIN_RATING <= value <= MAX_RATING:
+        raise ValueError(f"Rating must be a whole number from {MIN_RATING} to {MAX_RATING}")
+    return value
+
+
+Rating = Annotated[int, Field(ge=MIN_RATING, le=MAX_RATING), BeforeValidator(_check_rating)]
 ProfileCode = Annotated[
     str, StringConstraints(to_upper=True, pattern=rf"^[A-Za-z0-9]{{{PROFILE_CODE_LENGTH}}}$")
 ]

@@ -1,8 +1,8 @@
 """Background jobs. Every worker runs them all, so a job claims its rows or is idempotent."""
 
 import logging
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import UTC
 from functools import partial
 
@@ -39,8 +39,8 @@ async def _run_job(database: Database, name: str, job: Job) -> None:
         logger.warning("Job %s could not use the database: %s", name, type(error).__name__)
 
 
-@contextmanager
-def run_scheduler(settings: Settings, database: Database) -> Iterator[None]:
+@asynccontextmanager
+async def run_scheduler(settings: Settings, database: Database) -> AsyncIterator[None]:
     jobs: list[tuple[str, Job, int]] = [
         ("notifications", send_due_notifications, DELIVERY_INTERVAL_SECONDS),
         ("mail", partial(deliver_due_mail, settings=settings), DELIVERY_INTERVAL_SECONDS),

@@ -1,0 +1,71 @@
+import pytest
+
+from tests.support.queued_mail import run_mail_job
+
+MESSAGE = "My code never arrives.\nCan you help?"
+
+
+async def post_feedback(client, headers=None, **overrides):
+    return await client.post("/feedback", json={"message": MESSAGE} | overrides, headers=headers)
+
+
+async def list_feedback(admin_client):
+    return (await admin_client.get("/admin/feedback")).json()
+
+
+async def test_anonymous_feedback_is_listed(client, admin_client):
+    await post_feedback(client, replyEmail="maya@example.org")
+
+    [feedback] = await list_feedback(admin_client)
+
+    expected_fields = {"message": MESSAGE, "replyEmail": "maya@example.org", "userId": None}
+    assert feedback.items() >= expected_fields.items()
+
+
+async def test_reply_address_defaults_to_the_users(client, admin_client, seeker):
+    await post_feedback(client, seeker.headers)
+
+    [feedback] = await list_feedback(admin_client)
+
+    assert (feedback["userId"], feedback["replyEmail"]) == (str(seeker.id), seeker.email)
+
+
+async def test_unusable_token_does_not_block_feedback(client):
+    response = await post_feedback(client, {"Authorization": "Bearer lapsed"})
+
+    assert response.status_code == 201
+
+
+@pytest.mark.parametrize("message", ["", " \n ", "x" * 2001], ids=["empty", "blank", "too_long"])
+async def test_invalid_message_is_refused(client, message):
+    response = await post_feedback(client, message=message)
+
+    assert (response.status_code, list(response.json()["fields"])) == (422, ["message"])
+
+
+async def test_feedback_is_mailed_to_the_organizer(client, database, settings, mail_sink):
+    await post_feedback(client)
+
+    await run_mail_job(database, settings)
+
+    [message] = mail_sink.list_messages(settings.organizer_email)
+    assert "My code never arrives." in message.get_content()
+
+
+async def test_nothing_is_mailed_without_an_organizer_address(
+    client, database, settings, mail_sink
+):
+    settings.organizer_email = None
+    (await post_feedback(client)).raise_for_status()
+
+    await run_mail_job(database, settings)
+
+    assert mail_sink.messages == []
+
+
+async def test_account_deletion_removes_its_feedback(client, admin_client, seeker):
+    await post_feedback(client, seeker.headers)
+
+    await client.delete("/me", headers=seeker.headers)
+
+    assert await list_feedback(admin_client) == []
