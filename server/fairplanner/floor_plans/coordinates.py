@@ -47,7 +47,7 @@ def read_booth_coordinates(
     table = read_table(content, BOOTH_TABLE_FORMAT, column_mapping, sheet_name)
     rows_by_key: dict[str, _CoordinateRow] = {}
     for record in table.records:
-        if record.is_total_row:
+        if record.skip_reason:
             continue
         row = _parse_row(record)
         first_row = rows_by_key.setdefault(get_label_key(row.label), row)

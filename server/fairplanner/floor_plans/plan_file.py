@@ -1,7 +1,6 @@
 """Turns an uploaded floor plan into an image and the positions of the labels printed on it."""
 
 import math
-from collections.abc import Iterator
 from dataclasses import dataclass
 
 import pypdfium2 as pdfium
@@ -44,7 +43,8 @@ class _Text:
 def read_plan_file(content: bytes, page_number: int) -> PlanFile:
     """Read a PNG, JPEG or PDF file. PDFium is not thread-safe: call this in a worker process."""
     if _PDF_SIGNATURE not in content[:1024]:
-        return PlanFile(reencode_image(content, MAX_PLAN_SIDE_PX), {}, page_count=1)
+        image = reencode_image(content, MAX_PLAN_SIDE_PX, accepted_types="PDF, PNG or JPEG")
+        return PlanFile(image, label_positions={}, page_count=1)
     try:
         with pdfium.PdfDocument(content) as document:
             return _read_page(document, page_number)
@@ -69,11 +69,10 @@ def _read_page(document: pdfium.PdfDocument, page_number: int) -> PlanFile:
     converter = bitmap.get_posconv(page)
     label_positions: LabelPositions = {}
     for phrase in _read_phrases(page.get_textpage()):
-        for label in _select_labels(phrase):
-            left, bottom, right, top = label.box
+        for key, (left, bottom, right, top) in _select_labels(phrase).items():
             x_px, y_px = converter.to_bitmap((left + right) / 2, (bottom + top) / 2)
             position = Point(round(x_px / bitmap.width, 4), round(y_px / bitmap.height, 4))
-            _add_position(label_positions, label.content, position)
+            _add_position(label_positions, key, position)
     image = encode_image(bitmap.to_pil().convert("RGB"), MAX_PLAN_SIDE_PX, is_photograph=False)
     return PlanFile(image, label_positions, len(document))
 
@@ -104,22 +103,27 @@ def _read_phrases(text_page: pdfium.PdfTextPage) -> list[list[_Text]]:
     return phrases
 
 
-def _select_labels(phrase: list[_Text]) -> Iterator[_Text]:
-    """Yield the text that can be a booth label: the whole phrase and its leading numbers.
+def _select_labels(phrase: list[_Text]) -> dict[str, _Box]:
+    """Return the boxes of what can be a label, by key: the phrase and its leading numbers.
 
     A number that follows a word, as in "Interviews are in room 305", is prose and not a booth.
     """
-    yield _Text(" ".join(word.content for word in phrase), _unite_boxes([w.box for w in phrase]))
+    phrase_key = _get_text_key(" ".join(word.content for word in phrase))
+    boxes = {phrase_key: _unite_boxes([word.box for word in phrase])}
     for word in phrase:
-        label = clean_label(word.content)
-        if any(map(str.isdigit, label)):
-            yield word
-        elif label:
-            return
+        key = _get_text_key(word.content)
+        if any(map(str.isdigit, key)):
+            boxes[key] = word.box
+        elif key:
+            break
+    return boxes
 
 
-def _add_position(label_positions: LabelPositions, text: str, position: Point) -> None:
-    key = get_label_key(clean_label(clean_text(text)))
+def _get_text_key(text: str) -> str:
+    return get_label_key(clean_label(clean_text(text)))
+
+
+def _add_position(label_positions: LabelPositions, key: str, position: Point) -> None:
     if not 0 < len(key) <= MAX_LABEL_LENGTH or not all(0 <= value <= 1 for value in position):
         return
     positions = label_positions.setdefault(key, [])

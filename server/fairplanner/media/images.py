@@ -21,7 +21,9 @@ class EncodedImage:
     """Width and height before downscaling."""
 
 
-def reencode_image(content: bytes, max_side_px: int) -> EncodedImage:
+def reencode_image(
+    content: bytes, max_side_px: int, accepted_types: str = "PNG or JPEG"
+) -> EncodedImage:
     """Decode a PNG or JPEG file and encode it upright, without metadata, within `max_side_px`."""
     pixel_limit_error = InvalidInputError(
         "image_too_large", f"The image exceeds {MAX_PIXEL_COUNT // 10**6} megapixels."
@@ -37,7 +39,7 @@ def reencode_image(content: bytes, max_side_px: int) -> EncodedImage:
     # Pillow reports a damaged PNG chunk as SyntaxError.
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
-            "unreadable_file", "The file is damaged or is not a PNG or JPEG image."
+            "unreadable_file", f"The file is damaged or is not a {accepted_types} file."
         ) from error
     return encode_image(pixels, max_side_px, is_photograph=is_photograph)
 

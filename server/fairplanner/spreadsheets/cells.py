@@ -36,7 +36,7 @@ _AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 def clean_text(text: str) -> str:
     """Remove what a cell does not display: control characters and surrounding whitespace."""
     visible_text = _CONTROL_CHARACTERS.sub("", _LINE_BREAKS.sub("\n", text))
-    return unicodedata.normalize("NFC", visible_text).strip()
+    return unicodedata.normalize("NFC", visible_text).replace("\N{NO-BREAK SPACE}", " ").strip()
 
 
 def collapse_whitespace(text: str) -> str:

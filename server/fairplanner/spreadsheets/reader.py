@@ -20,6 +20,7 @@ from python_calamine import (
 
 from fairplanner.core.errors import InvalidInputError, TooLargeError
 from fairplanner.spreadsheets.cells import clean_text
+from fairplanner.spreadsheets.errors import quote_names
 
 MAX_SPREADSHEET_BYTES = 10 * 2**20
 MAX_UNCOMPRESSED_BYTES = 100 * 2**20
@@ -139,8 +140,7 @@ def _read_worksheet(worksheet: CalamineSheet) -> Sheet:
         for values in grid[top + 1 : bottom + 1]:
             if left < len(values):
                 values[left] = grid[top][left]
-    records = ([_format_cell(value) for value in values] for values in grid)
-    return Sheet(name=worksheet.name, rows=_collect_rows(records))
+    return Sheet(name=worksheet.name, rows=_collect_rows(grid))
 
 
 def _format_cell(value: object) -> str:
@@ -148,19 +148,21 @@ def _format_cell(value: object) -> str:
         return value.value
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
-    return str(value)
+    return clean_text(str(value)) if value != "" else ""
 
 
-def _collect_rows(records: Iterable[Sequence[str]]) -> list[Row]:
+def _collect_rows(records: Iterable[Sequence[object]]) -> list[Row]:
     rows: list[Row] = []
     for number, record in enumerate(records, start=1):
-        cells = [clean_text(cell) if cell else "" for cell in record]
+        if record.count("") == len(record):
+            continue
+        if any(record[MAX_COLUMN_COUNT:]):
+            raise InvalidInputError(
+                "too_many_columns", f"Row {number} exceeds {MAX_COLUMN_COUNT} columns."
+            )
+        cells = [_format_cell(value) for value in record]
         if any(cells):
             rows.append(Row(number, cells))
         if len(rows) > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
             break
     return rows
-
-
-def quote_names(names: Iterable[str]) -> str:
-    return ", ".join(f'"{name}"' for name in names)

@@ -6,14 +6,12 @@ from typing import TypeVar
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.spreadsheets.cells import is_placeholder, normalize_keyword, reject_formula_error
-from fairplanner.spreadsheets.errors import build_cell_error, describe_cell
+from fairplanner.spreadsheets.errors import build_cell_error, describe_cell, quote_names
 from fairplanner.spreadsheets.reader import (
     HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
     MAX_ROW_COUNT,
     Row,
     Sheet,
-    quote_names,
     read_sheets,
 )
 
@@ -38,7 +36,8 @@ class Record:
     """Cell text by field."""
     headers: Mapping[str, str]
     """Column header by field."""
-    is_total_row: bool
+    skip_reason: str | None
+    """Why the row is not data, if it is not."""
 
     def parse_cell(self, field: str, parse: Callable[[str], ValueT]) -> ValueT | None:
         """Return `parse` applied to the cell of `field`, or None if it is absent or empty."""
@@ -79,7 +78,8 @@ def read_table(
     fields_by_header = _index_headers(table_format, column_mapping)
     sheets = read_sheets(content, sheet_name)
     header, rows = _locate_table(sheets, fields_by_header, table_format.required_fields[0])
-    _check_dimensions(header, rows)
+    _check_row_count(rows)
+    _reject_shifted_rows(header, rows)
     column_indexes = _map_columns(header, fields_by_header)
     for field in [*table_format.required_fields, *filter(column_mapping.get, column_mapping)]:
         if field not in column_indexes:
@@ -169,29 +169,27 @@ def _locate_table(
             f"Several sheets have a {key_field} column: {sheet_names}. Choose one with sheetName.",
         )
     sheet, index = candidates[0]
-    header = sheet.rows[index]
-    # Concatenated exports repeat the header.
-    return header, [row for row in sheet.rows[index + 1 :] if row.cells != header.cells]
+    return sheet.rows[index], sheet.rows[index + 1 :]
 
 
-def _check_dimensions(header: Row, rows: list[Row]) -> None:
+def _check_row_count(rows: list[Row]) -> None:
     if not rows:
         raise InvalidInputError("empty_file", "The file has column headers but no rows.")
     if len(rows) > MAX_ROW_COUNT:
         raise InvalidInputError("too_many_rows", f"The table exceeds {MAX_ROW_COUNT:,} rows.")
-    if any(header.cells[MAX_COLUMN_COUNT:]):
-        raise InvalidInputError(
-            "too_many_columns", f"The table exceeds {MAX_COLUMN_COUNT} columns."
-        )
-    column_count = len(header.cells)
+
+
+def _reject_shifted_rows(header: Row, rows: list[Row]) -> None:
+    """An unquoted separator inside a value moves the row's later values one column right."""
+    # Some exports end every data row with a separator.
+    expected_cell_count = max(len(header.cells), min(len(row.cells) for row in rows))
     for row in rows:
-        if extra_value := next(filter(None, row.cells[column_count:]), None):
-            raise build_cell_error(
-                row.number,
-                f"after {header.cells[-1]}",
-                extra_value,
-                "The row has more cells than the header. "
-                "Put quotation marks around values that contain the separator.",
+        if len(row.cells) > expected_cell_count or any(row.cells[len(header.cells) :]):
+            raise InvalidInputError(
+                "invalid_row",
+                f"Row {row.number} has {len(row.cells)} cells, and the header has "
+                f"{len(header.cells)}. Put quotation marks around a value that contains the "
+                "separator.",
             )
 
 
@@ -215,7 +213,7 @@ def _map_columns(header: Row, fields_by_header: Mapping[str, list[str]]) -> dict
 
 
 def _build_missing_column_error(field: str, header: Row) -> InvalidInputError:
-    names = [name[:40] for name in header.cells[:MAX_COLUMN_COUNT] if name]
+    names = [name[:40] for name in header.cells if name]
     return InvalidInputError(
         "column_not_found",
         f"No column was found for {field}. Row {header.number} has {quote_names(names)}. "
@@ -228,5 +226,11 @@ def _build_record(row: Row, column_indexes: Mapping[str, int], headers: dict[str
         field: row.cells[index] if index < len(row.cells) else ""
         for field, index in column_indexes.items()
     }
-    first_value = next(filter(None, row.cells))
-    return Record(row.number, cells, headers, normalize_keyword(first_value) in _TOTAL_ROW_LABELS)
+    skip_reason = None
+    if not any(cells.values()):
+        skip_reason = "The row has no value in an imported column."
+    elif cells == headers:
+        skip_reason = "The row repeats the headers."
+    elif normalize_keyword(next(filter(None, row.cells))) in _TOTAL_ROW_LABELS:
+        skip_reason = "The row holds totals."
+    return Record(row.number, cells, headers, skip_reason)

@@ -69,11 +69,12 @@ def parse_exhibitor_list(
     entries_by_id: dict[str, ListEntry] = {}
     entries_by_identity: dict[tuple[str, str], ListEntry] = {}
     for record in table.records:
-        if reason := _get_skip_reason(record, result.warnings):
+        if reason := record.skip_reason or _check_status(record, result.warnings):
             name = collapse_whitespace(record.cells["name"])
             result.skipped_rows.append(SkippedRow(row=record.row_number, name=name, reason=reason))
             continue
         entry = _parse_entry(record, result.warnings)
+        # Rows are one exhibitor if they share an id, or a name and city and no differing ids.
         namesake = entries_by_identity.setdefault(entry.identity, entry)
         first_entry = namesake
         if entry.external_id is not None:
@@ -102,9 +103,8 @@ def _reject_registrant_columns(column_mapping: Mapping[str, str]) -> None:
             )
 
 
-def _get_skip_reason(record: Record, warnings: dict[str, str]) -> str | None:
-    if record.is_total_row:
-        return "The row holds totals."
+def _check_status(record: Record, warnings: dict[str, str]) -> str | None:
+    """Return the reason to skip `record`, if its status excludes it."""
     status = record.parse_cell("status", collapse_whitespace)
     if status is None:
         return None

@@ -12,6 +12,7 @@ from fairplanner.exhibitors.importing.schemas import ExhibitorChange, FieldChang
 from fairplanner.exhibitors.schemas import ExhibitorCreate
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
 from fairplanner.floor_plans.labels import get_label_key
+from fairplanner.spreadsheets.errors import quote_names
 
 EMPTY_VALUES: dict[str, FieldValue] = {
     attribute: None if definition.is_required() else definition.default
@@ -76,10 +77,12 @@ def _plan_removals(
 ) -> list[StoredExhibitor]:
     """Add the removals to `plan`, and return the missing exhibitors that remain."""
     if not remove_missing:
-        plan.warnings += [
-            f'"{exhibitor.name}" is not listed in the file and stays. removeMissing removes it.'
-            for exhibitor in missing_exhibitors
-        ]
+        if missing_exhibitors:
+            names = quote_names(exhibitor.name for exhibitor in missing_exhibitors)
+            plan.warnings.append(
+                "These exhibitors are missing from the file or skipped in it, and stay unless "
+                f"you set removeMissing: {names}."
+            )
         return missing_exhibitors
     for exhibitor in missing_exhibitors:
         if exhibitor.id in protected_ids:

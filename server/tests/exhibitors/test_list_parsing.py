@@ -1,0 +1,184 @@
+import csv
+import io
+
+import pytest
+
+from fairplanner.core.errors import InvalidInputError
+from fairplanner.exhibitors.importing.parsing import parse_exhibitor_list
+from tests.support.files import build_csv
+
+
+def parse_lines(*lines, column_mapping=None):
+    return parse_exhibitor_list(build_csv(*lines), column_mapping or {}, "")
+
+
+def parse_cell(header, text):
+    output = io.StringIO()
+    csv.writer(output).writerows([["Name", header], ["Alder", text]])
+    [entry] = parse_lines(output.getvalue()).entries
+    _, value = entry.values.values()
+    return value
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_levels"),
+    [
+        ("K-12", ["Elementary", "Middle", "High school"]),
+        ("PK-5", ["Early childhood", "Elementary"]),
+        ("Pre-K through 2nd grade", ["Early childhood", "Elementary"]),
+        ("'06-08", ["Middle"]),
+        ("9th\N{EN DASH}12th", ["High school"]),
+        ("EE KG-05", ["Early childhood", "Elementary"]),
+        ("09-AE", ["High school"]),
+        ("K-2, 9-12", ["Elementary", "High school"]),
+        ("high school & Elementary (K-5)", ["Elementary", "High school"]),
+        ("Early childhood; Secondary", ["Early childhood", "Middle", "High school"]),
+    ],
+)
+def test_grade_span_becomes_grade_levels(text, expected_levels):
+    assert parse_cell("Grades", text) == expected_levels
+
+
+@pytest.mark.parametrize(
+    ("header", "text", "expected_value"),
+    [
+        ("Type", "Charter School", "charter"),
+        ("Type", "INDEPENDENT", "other"),
+        ("State", "or.", "OR"),
+        ("Booth", "104.0", "104"),
+        ("Booth", "Table #7", "7"),
+        ("Booth", "L15*", "L15"),
+        ("Booth", "1E2", "1E2"),
+        ("Booth", "TBD", None),
+        ("Openings", "1,200", 1200),
+        ("Openings", "0", 0),
+        ("Openings", "N/A", None),
+        ("Salary", "$54,000.00", 54_000),
+        ("Salary", "54.5k", 54_500),
+        ("Salary", "54\N{NO-BREAK SPACE}000 USD", 54_000),
+        ("Salary", "$54,000/year", 54_000),
+        ("Subjects", "Math;Art , Music", ["Math", "Art", "Music"]),
+        ("Subjects", "Science (Biology, Physics), Art", ["Science (Biology, Physics)", "Art"]),
+        ("Incentives", "$5,000 bonus, Housing", ["$5,000 bonus", "Housing"]),
+        ("Incentives", "Health, dental; Housing", ["Health, dental", "Housing"]),
+        ("Website", "www.example.org/jobs", "https://www.example.org/jobs"),
+        ("Website", "http://example.org", "http://example.org"),
+        ("Public Email", "Jobs@Example.org", "jobs@example.org"),
+        ("Description", "One\N{NO-BREAK SPACE}team.\r\n<b>=1+1</b>", "One team.\n<b>=1+1</b>"),
+        ("Description", "null", None),
+    ],
+)
+def test_cell_is_read_as_people_write_it(header, text, expected_value):
+    assert parse_cell(header, text) == expected_value
+
+
+@pytest.mark.parametrize(
+    ("header", "text"),
+    [
+        ("Grades", "Seniors"),
+        ("Grades", "12-9"),
+        ("Grades", "8-Jun"),
+        ("Booth", "2027-01-12"),
+        ("Booth", "#N/A"),
+        ("Openings", "5-10"),
+        ("Openings", "2.5"),
+        ("Openings", "-1"),
+        ("Openings", "1.000"),
+        ("Openings", "9999999999"),
+        ("Salary", "54.000"),
+        ("Salary", "25.50"),
+        ("Salary", "48000-54000"),
+        ("Website", "javascript:alert(1)"),
+        ("Website", "jobs@example.org"),
+        ("Website", "see brochure"),
+        ("Public Email", "jobs@"),
+    ],
+)
+def test_invalid_cell_is_rejected_with_row_column_and_value(header, text):
+    with pytest.raises(InvalidInputError) as raised:
+        parse_cell(header, text)
+
+    assert raised.value.detail.startswith(f'Row 2, column "{header}", value "{text}": ')
+
+
+def test_row_without_a_name_is_rejected():
+    with pytest.raises(InvalidInputError, match="needs a name"):
+        parse_lines("Name,Booth", ",104")
+
+
+def test_unknown_type_gets_one_warning_per_distinct_value():
+    result = parse_lines("Name,Type", "Alder,1", "Birch,1", "Cedar,7")
+
+    assert len(result.warnings) == 2
+
+
+def test_second_booth_is_reported():
+    result = parse_lines("Name,Booth", 'Alder,"D1-B-13, D1-B-14"')
+
+    [warning] = result.warnings.values()
+    assert "D1-B-13 is used, D1-B-14 is not" in warning
+
+
+@pytest.mark.parametrize(
+    "status", ["pending", "Declined", "CANCELED", "Cancelled (refund)", "Not approved", "No"]
+)
+def test_row_with_an_excluding_status_is_skipped_and_reported(status):
+    result = parse_lines("Name,Status", "Alder,Approved", f"Birch,{status}")
+
+    assert [entry.name for entry in result.entries] == ["Alder"]
+    assert [(row.row, row.name) for row in result.skipped_rows] == [(3, "Birch")]
+
+
+def test_row_with_an_unknown_status_is_imported_with_a_warning():
+    result = parse_lines("Name,Status", "Alder,Gold")
+
+    assert (len(result.entries), len(result.warnings)) == (1, 1)
+
+
+def test_lookalike_registration_columns_are_ignored():
+    headers = ["Positions", "School Years", "Requested Booth Options", "Contact Email"]
+
+    result = parse_lines(f"Employer,{','.join(headers)}", "Alder,Full-time,Senior,Premium,a@b.org")
+
+    assert result.ignored_columns == headers
+
+
+def test_registrant_column_cannot_be_mapped_to_a_public_field():
+    with pytest.raises(InvalidInputError, match="person who registered"):
+        parse_lines(
+            "Name,Registrant Email",
+            "Alder,dana@example.org",
+            column_mapping={"contactEmail": "Registrant Email"},
+        )
+
+
+def test_repeated_rows_unite_their_lists():
+    result = parse_lines("Name,Grades,Subjects", "Alder,9-12,Math", "ALDER,K-5,Art")
+
+    assert [entry.values for entry in result.entries] == [
+        {
+            "name": "Alder",
+            "grade_levels": ["Elementary", "High school"],
+            "subjects": ["Math", "Art"],
+        }
+    ]
+
+
+def test_repeated_rows_that_disagree_are_reported():
+    result = parse_lines("Name,Openings", "Alder,4", "Alder,6")
+
+    [warning] = result.warnings.values()
+    assert '"4" is used, not "6"' in warning
+
+
+def test_same_name_in_two_cities_is_two_exhibitors():
+    assert len(parse_lines("Name,City", "Alder,Salem", "Alder,Bend").entries) == 2
+
+
+def test_same_name_with_two_ids_is_two_exhibitors():
+    assert len(parse_lines("Id,Name", "1,Alder", "2,Alder").entries) == 2
+
+
+def test_same_id_with_two_names_is_rejected():
+    with pytest.raises(InvalidInputError, match="Row 2 has this id and another name"):
+        parse_lines("Id,Name", "1,Alder", "1,Birch")

@@ -1,0 +1,193 @@
+import io
+import zipfile
+
+import pytest
+
+from fairplanner.core.errors import ApiError
+from fairplanner.spreadsheets.table import TableFormat, read_table
+from tests.support.files import build_csv, build_image, build_workbook, build_xlsx, save_workbook
+
+TABLE_FORMAT = TableFormat(
+    header_spellings={"name": ["Name", "District"], "booth": ["Booth", "Table #"]},
+    required_fields=["name"],
+)
+
+
+def read_cells(content, column_mapping=None, sheet_name=""):
+    table = read_table(content, TABLE_FORMAT, column_mapping or {}, sheet_name)
+    return [record.cells for record in table.records if not record.skip_reason]
+
+
+def read_error(content, **options):
+    with pytest.raises(ApiError) as raised:
+        read_cells(content, **options)
+    return raised.value
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+def test_text_is_decoded(encoding):
+    content = "Name,Booth\r\nÉcole Saint-René,104\r\n".encode(encoding)
+
+    assert read_cells(content) == [{"name": "École Saint-René", "booth": "104"}]
+
+
+@pytest.mark.parametrize("delimiter", [",", ";", "\t"])
+def test_delimiter_is_found(delimiter):
+    content = build_csv(f"Name{delimiter}Booth", f'"Alder, North; East"{delimiter}104')
+
+    assert read_cells(content) == [{"name": "Alder, North; East", "booth": "104"}]
+
+
+def test_single_column_file_is_read():
+    assert read_cells(build_csv("Name", "Alder School")) == [{"name": "Alder School"}]
+
+
+def test_header_is_found_below_title_and_metadata_rows():
+    content = build_csv("Spring fair", "District,Salem", "", "Name,Booth", "Alder,104")
+
+    assert read_cells(content) == [{"name": "Alder", "booth": "104"}]
+
+
+def test_data_value_that_spells_a_header_is_not_the_header():
+    content = build_csv("Title,Kind", "Alder,district", "Birch,charter")
+
+    assert read_error(content).error_code == "column_not_found"
+
+
+def test_header_matches_without_case_spaces_and_punctuation():
+    assert read_cells(build_csv(" NAME: ,table", "Alder,104"))[0]["booth"] == "104"
+
+
+def test_similar_header_is_reported_as_ignored():
+    table = read_table(build_csv("Name,Booth Size", "Alder,10"), TABLE_FORMAT, {}, "")
+
+    assert table.ignored_columns == ["Booth Size"]
+
+
+def test_two_candidates_for_one_field_are_both_named():
+    error = read_error(build_csv("Name,District", "Alder,Salem"))
+
+    assert '"Name", "District"' in error.detail
+
+
+def test_column_mapping_chooses_between_candidates():
+    content = build_csv("Name,District", "Dana,Salem")
+
+    assert read_cells(content, {"name": "district"}) == [{"name": "Salem"}]
+
+
+def test_null_in_column_mapping_ignores_the_field():
+    assert read_cells(build_csv("Name,Booth", "Alder,104"), {"booth": None}) == [{"name": "Alder"}]
+
+
+def test_column_mapping_with_absent_header_is_rejected():
+    error = read_error(build_csv("Name", "Alder"), column_mapping={"booth": "Stand"})
+
+    assert "No column was found for booth" in error.detail
+
+
+def test_column_mapping_with_unknown_field_is_rejected():
+    error = read_error(build_csv("Name", "Alder"), column_mapping={"Name": "name"})
+
+    assert 'unknown fields: "Name"' in error.detail
+
+
+@pytest.mark.parametrize("line", ["Total,2,", "Name,Booth,Remark", ",,call back", ",,"])
+def test_row_that_is_not_data_is_skipped(line):
+    content = build_csv("Name,Booth,Remark", "Alder,104,", line)
+
+    assert read_cells(content) == [{"name": "Alder", "booth": "104"}]
+
+
+def test_row_numbers_count_empty_rows_but_not_line_breaks_in_cells():
+    content = build_csv("Name,Booth", '"Alder\nSchool",104', "", "Birch,105")
+
+    table = read_table(content, TABLE_FORMAT, {}, "")
+
+    assert [record.row_number for record in table.records] == [2, 4]
+
+
+def test_row_shifted_by_an_unquoted_separator_is_rejected():
+    error = read_error(build_csv("Name,Booth", "Alder,104", "Birch, Inc.,"))
+
+    assert error.detail.startswith("Row 3 has 3 cells")
+
+
+def test_unclosed_quotation_mark_is_rejected():
+    error = read_error(build_csv("Name,Booth", "Alder,103", '"Birch,104', "Cedar,105"))
+
+    assert "unclosed quotation mark" in error.detail
+
+
+def test_workbook_is_read_from_the_only_sheet_with_the_key_column():
+    content = build_xlsx(Budget=[["Item"], ["Tables"]], List=[["Name", "Booth"], ["Alder", 104]])
+
+    assert read_cells(content) == [{"name": "Alder", "booth": "104"}]
+
+
+def test_two_fitting_sheets_are_both_named():
+    content = build_xlsx(Spring=[["Name"], ["Alder"]], Fall=[["Name"], ["Birch"]])
+
+    assert '"Spring", "Fall"' in read_error(content).detail
+
+
+def test_sheet_name_selects_a_sheet():
+    content = build_xlsx(Spring=[["Name"], ["Alder"]], Fall=[["Name"], ["Birch"]])
+
+    assert read_cells(content, sheet_name="fall") == [{"name": "Birch"}]
+
+
+def test_unknown_sheet_name_lists_the_sheets():
+    content = build_xlsx(Spring=[["Name"], ["Alder"]])
+
+    assert 'Its sheets are "Spring"' in read_error(content, sheet_name="Fall").detail
+
+
+def test_hidden_sheet_is_not_a_candidate():
+    workbook = build_workbook(Spring=[["Name"], ["Alder"]], Old=[["Name"], ["Birch"]])
+    workbook["Old"].sheet_state = "hidden"
+
+    assert read_cells(save_workbook(workbook)) == [{"name": "Alder"}]
+
+
+def test_merged_cell_applies_to_each_of_its_rows():
+    workbook = build_workbook(List=[["Name", "Booth"], ["Alder", 104], ["Birch"]])
+    workbook["List"].merge_cells("B2:B3")
+
+    assert read_cells(save_workbook(workbook))[1] == {"name": "Birch", "booth": "104"}
+
+
+def test_formula_error_in_a_workbook_is_not_read_as_empty():
+    content = build_xlsx(List=[["Name", "Booth"], ["Alder", "#REF!"]])
+    [record] = read_table(content, TABLE_FORMAT, {}, "").records
+
+    with pytest.raises(ApiError, match="formula error"):
+        record.parse_cell("booth", str)
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_cause"),
+    [
+        pytest.param(b" \n\n", "no rows", id="blank"),
+        pytest.param(b"Name,Booth\n", "headers but no rows", id="header only"),
+        pytest.param(build_image(), "not a CSV, TSV or XLSX", id="image"),
+        pytest.param(build_xlsx(List=[["Name"]])[:500], "damaged", id="truncated workbook"),
+        pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "password-protected", id="encrypted"),
+        pytest.param(b"Name\n" + b"Alder\n" * 10_001, "10,000 rows", id="rows"),
+        pytest.param(b"Name" + b",Other" * 300 + b"\nAlder", "300 columns", id="columns"),
+    ],
+)
+def test_unusable_file_is_rejected_with_its_cause(content, expected_cause):
+    assert expected_cause in read_error(content).detail
+
+
+def test_table_at_the_row_limit_is_read():
+    assert len(read_cells(b"Name\n" + b"Alder\n" * 10_000)) == 10_000
+
+
+def test_workbook_past_the_uncompressed_limit_is_rejected():
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as archive:
+        archive.writestr("xl/sharedStrings.xml", bytes(100 * 2**20 + 1))
+
+    assert "100 MiB" in read_error(output.getvalue()).detail
