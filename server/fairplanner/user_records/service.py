@@ -94,7 +94,8 @@ async def merge_records(
         if item.exhibitor_id not in exhibitors:
             return BatchResult.reject(item.exhibitor_id, ExhibitorNotFoundError())
         updated_at = clamp_to_current_time(item.updated_at)
-        values = item.model_dump(by_alias=False) | {"updated_at": updated_at, "revision": revision}
+        values = item.model_dump(by_alias=False)
+        values.update(updated_at=updated_at, revision=revision)
         record = records.get(item.exhibitor_id)
         if record is None:
             record = records[item.exhibitor_id] = table(user_id=user_id, **values)

@@ -128,7 +128,7 @@ async def test_invalid_invite_code_does_not_consume_the_sign_in_code(client, cod
 
 
 async def test_invite_code_at_sign_in_makes_a_recruiter(client, factory, exhibitor, code):
-    await factory.save(InviteCode(code="AAAABBBBCCCC", exhibitor_id=exhibitor.id, email=EMAIL))
+    await factory.save(InviteCode(code="AAAA-BBBB-CCCC", exhibitor_id=exhibitor.id, email=EMAIL))
 
     response = await verify_code(client, EMAIL, code, inviteCode="aaaa-bbbb-cccc")
 
