@@ -186,22 +186,14 @@ export class BackendClient {
       displayName = 'Dana Whitfield',
     }: AccountOptions = {},
   ): Promise<string> {
-    const { data: request } = await this.anonymous.POST('/invite-requests', {
-      body: {
-        name: displayName,
-        email,
-        organization: exhibitor.name,
-        fairId: exhibitor.fairId,
-      },
-    });
     const { data } = await this.admin.POST(
-      '/admin/invite-requests/{request_id}/approve',
+      '/admin/exhibitors/{exhibitor_id}/invite-codes',
       {
-        params: { path: { request_id: request!.id } },
-        body: { exhibitorId: exhibitor.id },
+        params: { path: { exhibitor_id: exhibitor.id } },
+        body: { recipients: [{ email, name: displayName }] },
       },
     );
-    return data!.inviteCode!;
+    return data![0]!.inviteCode;
   }
 
   async createRecruiter(

@@ -6,10 +6,18 @@ import { SetupError } from '../SetupError';
 const MAINTENANCE_URL =
   process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/postgres';
 
+const URL_FORMAT = 'postgresql://USER:PASSWORD@HOST:PORT/postgres';
+
 async function runMaintenanceQuery(
   sql: string,
   values: string[] = [],
 ): Promise<unknown[]> {
+  // pg resolves any other text against a placeholder host.
+  if (!/^postgres(ql)?:\/\//.test(MAINTENANCE_URL)) {
+    throw new SetupError(
+      `DATABASE_URL is not a PostgreSQL URL; set it to ${URL_FORMAT}.`,
+    );
+  }
   const client = new Client({
     connectionString: MAINTENANCE_URL,
     connectionTimeoutMillis: 10_000,
@@ -20,7 +28,7 @@ async function runMaintenanceQuery(
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(
-      `Cannot use PostgreSQL at ${client.host}:${client.port} (${message || code}); start it, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/postgres with a user that may create databases.`,
+      `Cannot use PostgreSQL at ${client.host}:${client.port} (${message || code}); start it, or set DATABASE_URL to ${URL_FORMAT} with a user that may create databases.`,
     );
   } finally {
     await client.end();

@@ -55,6 +55,8 @@ async function checkReleaseBundle(platform: string): Promise<void> {
     [
       `--platform=${platform}`,
       '--entry-file=index.js',
+      // As in the native builds: Hermes compiles the bundle, so it is not minified.
+      '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],
