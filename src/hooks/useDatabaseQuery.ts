@@ -10,7 +10,7 @@ import { useSession } from './useSession';
 
 export interface DatabaseQueryOptions<TRows, TData> extends Pick<
   UseQueryOptions<TRows, Error, TData>,
-  'enabled' | 'placeholderData' | 'queryKey' | 'select'
+  'enabled' | 'gcTime' | 'placeholderData' | 'queryKey' | 'select'
 > {
   /** Every table that `queryFn` reads. A commit to one of them runs it again. */
   tables: Table[];

@@ -1,0 +1,57 @@
+import { getCursor, setCursor } from '../../src/db/cursorRepository';
+import type { Database } from '../../src/db/database';
+import { openTestDatabase } from '../support/testDatabase';
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await openTestDatabase();
+});
+
+function startFailingTransaction() {
+  return database
+    .runInTransaction(async transaction => {
+      await setCursor(transaction, 'rolledBack', 'value');
+      await new Promise(resolve => setTimeout(resolve, 10));
+      throw new Error('Failed');
+    })
+    .catch(error => error);
+}
+
+test('a rollback does not discard a concurrent write', async () => {
+  await Promise.all([
+    startFailingTransaction(),
+    database.runInTransaction(transaction =>
+      setCursor(transaction, 'committed', 'value'),
+    ),
+  ]);
+
+  expect(await getCursor(database.reader, 'committed')).toBe('value');
+});
+
+test('a read does not see an uncommitted write', async () => {
+  startFailingTransaction();
+  await new Promise(resolve => setTimeout(resolve, 5));
+
+  expect(await getCursor(database.reader, 'rolledBack')).toBeUndefined();
+});
+
+test('a commit reports the tables that it wrote', async () => {
+  const listener = jest.fn();
+  database.subscribeToCommits(listener);
+
+  await database.runInTransaction(transaction =>
+    setCursor(transaction, 'key', 'value'),
+  );
+
+  expect(listener.mock.calls).toEqual([[new Set(['cursors'])]]);
+});
+
+test('a rollback reports nothing', async () => {
+  const listener = jest.fn();
+  database.subscribeToCommits(listener);
+
+  await startFailingTransaction();
+
+  expect(listener).not.toHaveBeenCalled();
+});
