@@ -60,6 +60,8 @@ export function CodeInput({
           maxLength: undefined,
           autoCapitalize: 'characters',
           autoCorrect: false,
+          caretHidden: true,
+          style: styles.input,
           ...(type === 'numeric'
             ? { autoComplete: 'one-time-code' }
             : { autoComplete: 'off', textContentType: 'none' }),
@@ -82,6 +84,8 @@ export function CodeInput({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   boxes: { gap: 6 },
+  // TalkBack skips the input at the library's opacity of 0.
+  input: { opacity: 0.02, color: 'transparent' },
   box: {
     flex: 1,
     height: 58,

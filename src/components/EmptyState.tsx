@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import {
   colors,
   radii,
@@ -18,7 +19,7 @@ type EmptyStateProps = {
   title: string;
   message?: string;
   tone?: Tone;
-  action?: Action;
+  action?: Action & { isLoading?: boolean };
   secondaryAction?: Action;
   /** 1 when no header above supplies the screen's title. */
   headingLevel?: 1 | 2;
@@ -34,13 +35,19 @@ export function EmptyState({
   headingLevel = 2,
 }: EmptyStateProps): ReactElement {
   const { foreground, background } = tones[tone];
+  const discSize = useIsShortWindow() ? 52 : 68;
   const haloColor = tone === 'primary' ? colors.tint : colors[background];
 
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: haloColor }]}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={32} color={foreground} />
+      <View
+        style={[
+          styles.halo,
+          { padding: discSize / 4, backgroundColor: haloColor },
+        ]}
+      >
+        <View style={[styles.disc, { width: discSize, height: discSize }]}>
+          <Icon name={icon} size={discSize / 2} color={foreground} />
         </View>
       </View>
       <AppText variant="figure" align="center" headingLevel={headingLevel}>
@@ -63,16 +70,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   halo: {
-    marginBottom: spacing.sm,
-    padding: spacing.lg,
+    marginBottom: spacing.xs,
     borderRadius: radii.pill,
   },
   disc: {
-    width: 68,
-    height: 68,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,17 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { colors, gradients, shadows, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-const COMPACT_WINDOW_HEIGHT = 720;
+// Larger than this, a single word of the title no longer fits a line.
+const MAX_TITLE_FONT_SCALE = 1.5;
+const NO_BREAK_SPACE = '\u00a0';
 
 type HeroProps = {
   icon: IconName;
   title: string;
-  /** The end of the title, in the accent color. */
+  /** The end of the title, in the accent color and on one line. */
   accentTitle: string;
   children: ReactNode;
 };
@@ -23,7 +26,7 @@ export function Hero({
   accentTitle,
   children,
 }: HeroProps): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const emblemSize = isCompact ? 56 : 80;
 
   return (
@@ -48,9 +51,13 @@ export function Hero({
         variant={isCompact ? 'title' : 'display'}
         align="center"
         headingLevel={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.text}
       >
-        {title} <Text style={styles.accent}>{accentTitle}</Text>
+        {title}{' '}
+        <Text style={styles.accent}>
+          {accentTitle.replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
       </AppText>
       <AppText color="secondary" align="center" style={styles.text}>
         {children}

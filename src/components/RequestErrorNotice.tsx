@@ -18,7 +18,7 @@ export function RequestErrorNotice({
       <Notice
         icon="cloud-offline"
         title="Needs connection"
-        message="Check your signal, then try again."
+        message="Check your signal."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     );

@@ -35,7 +35,7 @@ function FairSwitcher(): ReactElement {
       >
         {fair.name}
       </AppText>
-      <AppText variant="label" color="primary">
+      <AppText variant="label" color="primary" style={styles.date}>
         · {date}
       </AppText>
       <Icon name="chevron-down" size={14} />
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   name: { flexShrink: 1 },
+  date: { flexShrink: 0 },
 });

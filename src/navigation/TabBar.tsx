@@ -2,13 +2,14 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
-import { colors, radii, shadows, spacing } from '../utils/theme';
+import { colors, gradients, radii, shadows, spacing } from '../utils/theme';
 
 const ICON_SIZE = 22;
 // Five labels share one row, so they barely scale; iOS enlarges them on a long press instead.
@@ -35,6 +36,11 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
+      <LinearGradient
+        colors={gradients.tabBarScrim}
+        locations={[0, 0.55]}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon } =
@@ -93,6 +99,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     pointerEvents: 'box-none',
   },
+  // Fades the content that scrolls into the gap below the bar.
+  scrim: { pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     padding: 5,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export const EMAIL_FORMAT_MESSAGE =
-  'Enter a valid e-mail address, like you@example.edu.';
+export const EMAIL_FORMAT_MESSAGE = 'Enter a valid e-mail address.';
 
 export const emailSchema = z
   .string()

@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.md,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.lg,
   },
 });

@@ -60,7 +60,7 @@ export function RoleChoiceScreen({
           icon="school"
           tone="primary"
           title="Job seeker"
-          description="Research schools, plan your visit and keep notes."
+          description="Research schools, plan your visit and keep notes on every booth."
           isLoading={isPending}
           onPress={() => becomeSeeker()}
         />

@@ -72,8 +72,8 @@ export function VerifyCodeScreen({
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
       <Hero icon="mail-open" title="Check your" accentTitle="e-mail">
-        We sent a six-digit code to <AppText variant="row">{email}</AppText>. It
-        works for 15 minutes.
+        Enter the six-digit code we sent to{'\n'}
+        <AppText variant="row">{email}</AppText>
       </Hero>
       <CodeInput
         label="Six-digit code"

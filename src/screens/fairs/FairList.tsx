@@ -11,12 +11,14 @@ import { FairCard } from './FairCard';
 type FairListProps = {
   fairs: Fair[];
   onSelect: (fair: Fair) => void;
+  isRefreshing: boolean;
   onRefresh: () => void;
 };
 
 export function FairList({
   fairs,
   onSelect,
+  isRefreshing,
   onRefresh,
 }: FairListProps): ReactElement {
   const { memberships } = useCurrentUser();
@@ -45,7 +47,11 @@ export function FairList({
           icon="calendar"
           title="No upcoming fairs yet."
           message="A fair appears here as soon as its organizer publishes it."
-          action={{ label: 'Check again', onPress: onRefresh }}
+          action={{
+            label: 'Check again',
+            onPress: onRefresh,
+            isLoading: isRefreshing,
+          }}
         />
       )}
       {upcoming.map(renderFair)}

@@ -5,9 +5,8 @@ import type { Fair } from '../../api/types';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SkeletonList } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { TitleHeader } from '../../components/TitleHeader';
 import {
@@ -18,6 +17,7 @@ import {
 import { useFairs } from '../../hooks/useFairs';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FairList } from './FairList';
+import { FairListSkeleton } from './FairListSkeleton';
 
 export function FairPickerScreen({
   navigation,
@@ -27,8 +27,12 @@ export function FairPickerScreen({
   const unpublishedFair = useUnpublishedFair();
   const selectFair = useSelectFair();
   const selection = useMutation({ mutationFn: selectFair });
-  // A mutation, so that only a refresh by the user shows the spinner.
-  const refresh = useMutation({ mutationFn: () => refetch() });
+  // A mutation, so that only a refresh by the user shows a spinner or an error above a saved list.
+  const {
+    mutate: refreshFairs,
+    isPending: isRefreshing,
+    isSuccess: hasRefreshed,
+  } = useMutation({ mutationFn: () => refetch() });
 
   function openFair(fair: Fair): void {
     // After the first selection the navigator itself replaces this screen with the tabs.
@@ -52,23 +56,16 @@ export function FairPickerScreen({
     />
   );
 
-  if (!fairs && !error) {
-    return (
-      <Screen header={header}>
-        <SkeletonList rowCount={3} />
-      </Screen>
-    );
-  }
   return (
     <ScrollScreen
       header={header}
-      isRefreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      isRefreshing={isRefreshing}
+      onRefresh={refreshFairs}
     >
       {unpublishedFair && (
         <Notice
-          title={`${unpublishedFair.name} is no longer available`}
-          message="Everything you wrote for it is still in your account."
+          title="Fair no longer available"
+          message={`The organizer has withdrawn ${unpublishedFair.name}. Everything you wrote for it is still in your account.`}
         />
       )}
       {selection.isError && (
@@ -77,15 +74,23 @@ export function FairPickerScreen({
           message="The fair could not be opened. Try again."
         />
       )}
-      {fairs ? (
+      {fairs && hasRefreshed && (
+        <RequestErrorNotice error={error} onRetry={refreshFairs} />
+      )}
+      {fairs && (
         <FairList
           fairs={fairs}
           onSelect={openFair}
-          onRefresh={() => refresh.mutate()}
+          isRefreshing={isRefreshing}
+          onRefresh={refreshFairs}
         />
-      ) : (
-        <ErrorState error={error} onRetry={() => refresh.mutate()} />
       )}
+      {!fairs &&
+        (error ? (
+          <ErrorState error={error} onRetry={refreshFairs} />
+        ) : (
+          <FairListSkeleton />
+        ))}
     </ScrollScreen>
   );
 }

@@ -73,7 +73,7 @@ export function InviteCodeForm({
         isVisible={isConfirming}
         icon="briefcase"
         title="Switch to recruiter?"
-        message="The recruiter tabs replace your job seeker tabs. Your notes stay under Me."
+        message="The recruiter tabs replace your job seeker tabs. You keep all of your notes, under Me."
         confirmLabel="Become a recruiter"
         onConfirm={redeemCode}
         onCancel={() => setIsConfirming(false)}

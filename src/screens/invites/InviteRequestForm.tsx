@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '../../api/ApiError';
 import type { Fair } from '../../api/types';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
@@ -13,8 +14,9 @@ import {
   EMAIL_INPUT_PROPS,
   FormTextField,
 } from '../../components/FormTextField';
-import { Hero } from '../../components/Hero';
+import { IconBadge } from '../../components/IconBadge';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { formatLongDate } from '../../utils/dateFormat';
 import { EMAIL_FORMAT_MESSAGE } from '../../utils/emailSchema';
 import { spacing } from '../../utils/theme';
@@ -28,7 +30,12 @@ function isEmailError(error: unknown): boolean {
   return error instanceof ApiError && error.fields.email !== undefined;
 }
 
-export function InviteRequestForm({ fairs }: { fairs: Fair[] }): ReactElement {
+type InviteRequestFormProps = { header: ReactElement; fairs: Fair[] };
+
+export function InviteRequestForm({
+  header,
+  fairs,
+}: InviteRequestFormProps): ReactElement {
   const submission = useSendInviteRequest(fairs);
   const onlyFair = fairs.length === 1 ? fairs[0] : undefined;
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
@@ -55,12 +62,28 @@ export function InviteRequestForm({ fairs }: { fairs: Fair[] }): ReactElement {
     }
   }
 
-  return (
+  const footer = (
     <>
-      <Hero icon="flash" title="Skip" accentTitle="The Line">
-        Tell us who you recruit for. Once the organizer approves, we e-mail you
-        an invite code.
-      </Hero>
+      {!isEmailError(submission.error) && (
+        <RequestErrorNotice error={submission.error} onRetry={sendRequest} />
+      )}
+      <Button
+        label="Send request"
+        isLoading={submission.isPending}
+        onPress={sendRequest}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <View style={styles.introduction}>
+        <IconBadge icon="flash" size={48} />
+        <AppText color="secondary" style={styles.introductionText}>
+          Tell us who you recruit for. Once the organizer approves, we e-mail
+          you an invite code.
+        </AppText>
+      </View>
       <FormTextField
         control={control}
         name="name"
@@ -88,17 +111,8 @@ export function InviteRequestForm({ fairs }: { fairs: Fair[] }): ReactElement {
         enterKeyHint="done"
       />
       <FairField control={control} fairs={fairs} />
-      {!isEmailError(submission.error) && (
-        <RequestErrorNotice error={submission.error} onRetry={sendRequest} />
-      )}
-      <Button
-        label="Send request"
-        isLoading={submission.isPending}
-        onPress={sendRequest}
-        style={styles.submit}
-      />
       <DiscardChangesDialog hasChanges={formState.isDirty} />
-    </>
+    </ScrollScreen>
   );
 }
 
@@ -131,5 +145,6 @@ function FairField({ control, fairs }: FairFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   fairs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  submit: { marginTop: spacing.xs },
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  introductionText: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export function InviteRequestScreen({
 
   if (storedRequest && storedRequest.id !== hiddenRequestId) {
     return (
-      <ScrollScreen key="status" header={<StackHeader />}>
+      <ScrollScreen header={<StackHeader />}>
         <InviteRequestStatus
           request={storedRequest}
           onNewRequest={() => setHiddenRequestId(storedRequest.id)}
@@ -42,11 +42,7 @@ export function InviteRequestScreen({
     );
   }
   if (recruitingFairs.length > 0) {
-    return (
-      <ScrollScreen key="form" header={<StackHeader />}>
-        <InviteRequestForm fairs={recruitingFairs} />
-      </ScrollScreen>
-    );
+    return <InviteRequestForm header={titledHeader} fairs={recruitingFairs} />;
   }
   return (
     <ScrollScreen header={titledHeader}>
@@ -55,7 +51,7 @@ export function InviteRequestScreen({
       ) : (
         <EmptyState
           icon="flash"
-          title="No fair takes requests right now"
+          title="No fair takes requests yet"
           message="Skip The Line opens when an organizer invites recruiters to an upcoming fair."
           action={{
             label: 'Contact Us',
