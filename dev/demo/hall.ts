@@ -49,11 +49,12 @@ export const HALL_BOOTHS: BoothPosition[] = BOOTH_CELLS.map(cell => ({
 
 export const HALL_ENTRANCE = { x: 0.5, y: 0.94 };
 
+/** The label is in the lower half, because a pin covers the upper half. */
 function drawBooth({ label, left, top }: BoothCell): string {
   return `
     <rect x="${left + 3}" y="${top + 3}" width="${BOOTH_WIDTH - 6}" height="${BOOTH_HEIGHT - 6}"
       rx="12" fill="#ffffff" stroke="#cfdad6" stroke-width="3"/>
-    <text x="${left + BOOTH_WIDTH / 2}" y="${top + BOOTH_HEIGHT / 2 + 11}" font-size="31" fill="#566862">${label}</text>`;
+    <text x="${left + BOOTH_WIDTH / 2}" y="${top + BOOTH_HEIGHT - 13}" font-size="28" fill="#566862">${label}</text>`;
 }
 
 function drawRoom(
@@ -74,13 +75,12 @@ export function drawHall(): Buffer {
       <rect width="${WIDTH}" height="${HEIGHT}" fill="#ffffff"/>
       <path d="M540 1872H64a36 36 0 0 1-36-36V64a36 36 0 0 1 36-36h1172a36 36 0 0 1 36 36v1772a36 36 0 0 1-36 36H760"
         fill="#f1f5f3" stroke="#b4c4be" stroke-width="8" stroke-linecap="round"/>
-      ${drawRoom('Interview tables', 101, 76, 380, '#d8f3ec')}
-      ${drawRoom('Workshop stage', 505, 76, 440, '#e3ecfa')}
-      ${drawRoom('Restrooms', 969, 76, 230, '#e2e9e6')}
+      ${drawRoom('Interview tables', 101, 76, 300, '#d8f3ec')}
+      ${drawRoom('Workshop stage', 425, 76, 300, '#e3ecfa')}
+      ${drawRoom('Restrooms', 749, 76, 210, '#e2e9e6')}
       ${BOOTH_CELLS.map(drawBooth).join('')}
       ${drawRoom('Check-in', 101, 1730, 360, '#d8f3ec')}
       ${drawRoom('Café and lounge', 839, 1730, 360, '#eef4df')}
-      <path d="M626 1838l24-24 24 24" fill="none" stroke="#0f766e" stroke-width="8" stroke-linecap="round" stroke-linejoin="round"/>
       <text x="650" y="1883" font-size="31" fill="#0c2620">Main doors</text>
     </svg>`;
   return renderSvg(svg, WIDTH * 1.5);

@@ -27,7 +27,10 @@ aside {
   overflow: hidden;
   border: 12px solid #0c2620;
   border-radius: 54px;
-  background: #fff;
+  /* The status and home bars continue the app's corner gradients. */
+  background:
+    linear-gradient(90deg, #f7fbfb, #dff0ef) top / 100% 50% no-repeat,
+    linear-gradient(90deg, #f4f7eb, #fff);
   box-shadow: 0 24px 60px #0c262040;
 }
 .phone::before,
