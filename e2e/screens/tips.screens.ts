@@ -1,0 +1,31 @@
+import { expect, test } from '../support/fixtures';
+
+test('Tips', async ({ api, device, page, captureScreen }) => {
+  const fair = await api.createFair({ name: 'Spring Educator Fair' });
+  await device.stallRequests('**/tips*');
+  await device.signIn(await api.createSeeker(), fair);
+  await device.openTab('Tips');
+  await captureScreen('tips-loading');
+
+  await device.restoreRequests();
+  await expect(page.getByRole('heading', { name: 'Attire' })).toBeVisible();
+  await captureScreen('tips');
+
+  await page.getByRole('button', { name: /pitch/i }).first().click();
+  await captureScreen('tip-article');
+
+  const { data: tips } = await api.admin.GET('/admin/fairs/{fair_id}/tips', {
+    params: { path: { fair_id: fair.id } },
+  });
+  for (const tip of tips!) {
+    await api.admin.DELETE('/admin/tips/{tip_id}', {
+      params: { path: { tip_id: tip.id } },
+    });
+  }
+  await expect(page.getByText('This tip is not available.')).toBeVisible();
+  await captureScreen('tip-removed');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(page.getByText('No tips for this fair yet.')).toBeVisible();
+  await captureScreen('tips-empty');
+});

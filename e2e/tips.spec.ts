@@ -1,0 +1,80 @@
+import type { BackendClient } from '../dev/backend/BackendClient';
+import type { Device } from './support/Device';
+import { expect, test } from './support/fixtures';
+import { createTip } from './support/seekerSteps';
+
+async function openTipWithBody(
+  api: BackendClient,
+  device: Device,
+  bodyMarkdown: string,
+) {
+  const fair = await api.createFair();
+  await createTip(api, fair.id, 'Shoes that last', bodyMarkdown);
+  await device.signIn(await api.createSeeker(), fair);
+  await device.openTab('Tips');
+  await device.page.getByRole('button', { name: 'Shoes that last' }).click();
+}
+
+test('groups the articles of a new fair by category', async ({
+  api,
+  device,
+  page,
+}) => {
+  await device.signIn(await api.createSeeker(), await api.createFair());
+
+  await device.openTab('Tips');
+
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Attire',
+    'Elevator pitch',
+    'What to bring',
+    'Follow-up',
+  ]);
+});
+
+test('renders headings as formatted headings', async ({
+  api,
+  device,
+  page,
+}) => {
+  await openTipWithBody(api, device, '## Break them in\n\nWalk a mile first.');
+
+  const heading = page.getByRole('heading', {
+    name: 'Break them in',
+    exact: true,
+  });
+
+  await expect(heading.getByText('Break them in')).toHaveCSS(
+    'font-size',
+    '20px',
+  );
+  await expect(page.getByText('Walk a mile first.')).toHaveCSS(
+    'font-size',
+    '16px',
+  );
+});
+
+test('shows HTML as text', async ({ api, device, page }) => {
+  await openTipWithBody(api, device, 'Not <b>bold</b>');
+
+  await expect(page.getByText('Not <b>bold</b>')).toBeVisible();
+});
+
+test('opens web links and refuses other schemes', async ({
+  api,
+  device,
+  page,
+}) => {
+  await openTipWithBody(
+    api,
+    device,
+    '[Call](tel:5550100) or [read](https://example.org/shoes)',
+  );
+
+  await page.getByRole('link', { name: 'Call' }).click();
+  await page.getByRole('link', { name: 'read' }).click();
+
+  await expect
+    .poll(() => device.getOpenedUrls())
+    .toEqual(['https://example.org/shoes']);
+});
