@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi_offline import FastAPIOffline
 
+from fairplanner.api_docs.page import API_DESCRIPTION, SWAGGER_UI_PARAMETERS
 from fairplanner.api_docs.tags import OPENAPI_TAGS
 from fairplanner.assessments import router as assessments
 from fairplanner.auth import router as auth
@@ -80,7 +81,9 @@ def create_api() -> FastAPI:
     app = FastAPIOffline(
         title="Teacher Fair Planner API",
         version=version("fairplanner"),
+        description=API_DESCRIPTION,
         openapi_tags=OPENAPI_TAGS,
+        swagger_ui_parameters=SWAGGER_UI_PARAMETERS,
         redoc_url=None,
         lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
