@@ -25,7 +25,11 @@ def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngin
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Without this, a statement sent to an unreachable host waits about 15 minutes.
+            "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
+        },
         # Parameters hold notes and codes, which must not reach the log in a traceback.
         hide_parameters=True,
     )

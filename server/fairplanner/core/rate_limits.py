@@ -10,9 +10,9 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import case, delete, update
+from sqlalchemy import bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import UTCDateTime, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
@@ -44,6 +44,30 @@ class RateLimit:
 # The subject is the user's e-mail address, which is known before a first sign-in completes.
 FAILED_CODE_ATTEMPTS = RateLimit("failed profile or invite code attempts", 30)
 
+# Built once: constructing these statements costs more than executing them.
+_attempt_count = col(RateLimitWindow.attempt_count)
+_expires_at = col(RateLimitWindow.expires_at)
+_is_new_window = (_expires_at <= bindparam("now")) | (_attempt_count == 0)
+_window_end = bindparam("window_end", type_=UTCDateTime())
+_COUNT_ATTEMPT = (
+    insert(RateLimitWindow)
+    .values(key=bindparam("window_key"), attempt_count=1, expires_at=_window_end)
+    .on_conflict_do_update(
+        index_elements=[RateLimitWindow.key],
+        set_={
+            "attempt_count": case((_is_new_window, 1), else_=_attempt_count + 1),
+            "expires_at": case((_is_new_window, _window_end), else_=_expires_at),
+        },
+        where=_is_new_window | (_attempt_count < bindparam("max_count")),
+    )
+    .returning(_attempt_count)
+)
+_REFUND_ATTEMPT = (
+    update(RateLimitWindow)
+    .where(col(RateLimitWindow.key) == bindparam("window_key"), _attempt_count > 0)
+    .values(attempt_count=_attempt_count - 1)
+)
+
 
 class RateLimiter:
     """Counts on autocommit connections, so an attempt outlives its request's rollback."""
@@ -55,31 +79,21 @@ class RateLimiter:
         """Count one attempt by `subject`, or raise RateLimitError."""
         now = get_current_time()
         key = limit.build_key(subject)
-        attempt_count = col(RateLimitWindow.attempt_count)
-        expires_at = col(RateLimitWindow.expires_at)
-        is_new_window = (expires_at <= now) | (attempt_count == 0)
         result = await self._database.execute_autocommit(
-            insert(RateLimitWindow)
-            .values(key=key, attempt_count=1, expires_at=now + limit.window)
-            .on_conflict_do_update(
-                index_elements=[RateLimitWindow.key],
-                set_={
-                    "attempt_count": case((is_new_window, 1), else_=attempt_count + 1),
-                    "expires_at": case((is_new_window, now + limit.window), else_=expires_at),
-                },
-                where=is_new_window | (attempt_count < limit.max_count),
-            )
-            .returning(attempt_count)
+            _COUNT_ATTEMPT,
+            {
+                "window_key": key,
+                "now": now,
+                "window_end": now + limit.window,
+                "max_count": limit.max_count,
+            },
         )
         if result.first() is None:
             raise await self._build_error(limit, key)
 
     async def refund(self, limit: RateLimit, subject: str) -> None:
         await self._database.execute_autocommit(
-            update(RateLimitWindow)
-            .where(col(RateLimitWindow.key) == limit.build_key(subject))
-            .where(col(RateLimitWindow.attempt_count) > 0)
-            .values(attempt_count=RateLimitWindow.attempt_count - 1)
+            _REFUND_ATTEMPT, {"window_key": limit.build_key(subject)}
         )
 
     @asynccontextmanager

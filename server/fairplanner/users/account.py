@@ -32,7 +32,8 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
         profile.sqlmodel_update(
             changes.profile.model_dump(mode="json", by_alias=False, exclude_unset=True)
         )
-    await revise_user_assessments(session, user.id)
+    if changes.display_name is not None or changes.profile is not None:
+        await revise_user_assessments(session, user.id)
     await session.commit()
 
 

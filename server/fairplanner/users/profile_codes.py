@@ -1,8 +1,9 @@
 import secrets
 from uuid import UUID
 
+from sqlalchemy import String, Uuid, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.users.models import DeletedAccount, SeekerProfile
@@ -10,6 +11,19 @@ from fairplanner.users.models import DeletedAccount, SeekerProfile
 # Omits 0, O, 1, I and L, which are easily confused.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 PROFILE_CODE_LENGTH = 6
+
+_new_code = bindparam("new_code", type_=String)
+_INSERT_PROFILE = (
+    insert(SeekerProfile)
+    .from_select(
+        ["user_id", "profile_code"],
+        select(bindparam("new_user_id", type_=Uuid), _new_code).where(
+            ~exists().where(col(DeletedAccount.profile_code) == _new_code)
+        ),
+    )
+    .on_conflict_do_nothing()
+    .returning(col(SeekerProfile.user_id))
+)
 
 
 def generate_code(length: int) -> str:
@@ -19,13 +33,7 @@ def generate_code(length: int) -> str:
 async def create_profile_if_missing(session: AsyncSession, user_id: UUID) -> None:
     """Give the user a profile code that no account has or had."""
     while await session.get(SeekerProfile, user_id) is None:
-        profile_code = generate_code(PROFILE_CODE_LENGTH)
-        retired_accounts = await session.exec(
-            select(DeletedAccount).where(DeletedAccount.profile_code == profile_code)
-        )
-        if retired_accounts.first() is None:
-            await session.exec(
-                insert(SeekerProfile)
-                .values(user_id=user_id, profile_code=profile_code)
-                .on_conflict_do_nothing()
-            )
+        parameters = {"new_user_id": user_id, "new_code": generate_code(PROFILE_CODE_LENGTH)}
+        connection = await session.connection()
+        if (await connection.execute(_INSERT_PROFILE, parameters)).first():
+            return

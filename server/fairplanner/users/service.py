@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -26,12 +24,15 @@ async def get_or_create_user(session: AsyncSession, email: str) -> User:
     return user
 
 
-async def list_user_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipPublic]:
+async def list_user_memberships(session: AsyncSession, user: User) -> list[MembershipPublic]:
+    # Redeeming a code makes a recruiter, and a member cannot change role.
+    if user.role != UserRole.RECRUITER:
+        return []
     result = await session.exec(
         select(Membership, Fair, Exhibitor.name)
         .join(Fair, col(Fair.id) == Membership.fair_id)
         .join(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
-        .where(Membership.user_id == user_id)
+        .where(Membership.user_id == user.id)
         .order_by(col(Fair.starts_at))
     )
     return [
@@ -57,12 +58,12 @@ async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
         email=user.email,
         created_at=user.created_at,
         profile=ProfilePublic.model_validate(profile) if profile else None,
-        memberships=await list_user_memberships(session, user.id),
+        memberships=await list_user_memberships(session, user),
     )
 
 
 async def assign_seeker_role(session: AsyncSession, user: User) -> None:
-    if await list_user_memberships(session, user.id):
+    if await list_user_memberships(session, user):
         detail = "You are a recruiter for an exhibitor, so you cannot switch to job seeker."
         raise ConflictError("membership_exists", detail)
     user.role = UserRole.SEEKER

@@ -1,7 +1,7 @@
 from benchmarks.endpoints import measure_operations
 from benchmarks.environment import Environment
 
-# SQLAlchemy splits a bulk INSERT into pages. Every list in the large dataset has over 5 more rows.
+# An import writes 200 rows per statement. Every list in the large dataset has over 5 more rows.
 MAX_EXTRA_STATEMENTS = 2
 
 
