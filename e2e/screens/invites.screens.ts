@@ -1,0 +1,64 @@
+import { createUniqueEmail } from '../../dev/backend/BackendClient';
+import { expect, test } from '../support/fixtures';
+import {
+  approveInviteRequest,
+  fillInviteRequest,
+  openInviteRequest,
+} from '../support/inviteSteps';
+
+test('Skip The Line with no fair', async ({ device, page, captureScreen }) => {
+  await device.launch();
+  await openInviteRequest(page);
+  await expect(page.getByText('No fair takes requests')).toBeVisible();
+  await captureScreen('invite-request-empty');
+});
+
+test('Skip The Line', async ({ api, device, page, captureScreen }) => {
+  const fair = await api.createFair({ name: 'Spring Educator Fair' });
+  await api.createFair({ name: 'Rural Schools Hiring Day' });
+  const [exhibitor] = await api.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge' },
+  ]);
+  const email = createUniqueEmail('dana');
+  const sendButton = page.getByRole('button', { name: 'Send request' });
+  await device.launch();
+  await openInviteRequest(page);
+  await expect(sendButton).toBeVisible();
+  await captureScreen('invite-request');
+
+  await fillInviteRequest(page, 'bad@');
+  await sendButton.click();
+  await expect(page.getByText('Choose a fair.')).toBeVisible();
+  await captureScreen('invite-request-invalid');
+
+  await fillInviteRequest(page, email);
+  await page.getByRole('radio', { name: fair.name }).click();
+  await sendButton.click();
+  await expect(page.getByText('Pending')).toBeVisible();
+  await captureScreen('invite-request-pending');
+
+  await approveInviteRequest(api, email, exhibitor!.id);
+  await page.getByRole('button', { name: 'Check status' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Enter invite code' }),
+  ).toBeVisible();
+  await captureScreen('invite-request-approved');
+});
+
+test('Invite Code', async ({ api, device, page, captureScreen }) => {
+  await device.signIn(await api.createSeeker());
+  await page.getByRole('button', { name: 'My account' }).click();
+  await page.getByRole('button', { name: /Enter an invite code/ }).click();
+  await page
+    .getByRole('textbox', { name: 'Invite code' })
+    .fill('AAAA-BBBB-CCCC');
+  await captureScreen('invite-code');
+
+  await page.getByRole('button', { name: 'Use invite code' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('invite-code-confirmation');
+
+  await page.getByRole('button', { name: 'Become a recruiter' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('invite-code-error');
+});
