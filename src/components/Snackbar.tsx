@@ -22,7 +22,12 @@ const ACTION_TIMEOUT_MS = 8000;
 // Keeps the snackbar above the tab bar and above a pinned footer.
 const BOTTOM_CLEARANCE = 88;
 
-type SnackbarContent = { message: string; action?: Action };
+type SnackbarContent = {
+  message: string;
+  action?: Action;
+  /** Room for a floating button above the tab bar. */
+  extraBottomOffset?: number;
+};
 type ShowSnackbar = (content: SnackbarContent) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
@@ -64,6 +69,7 @@ export function SnackbarProvider({
 function Snackbar({
   message,
   action,
+  extraBottomOffset = 0,
   onDismiss,
 }: SnackbarContent & { onDismiss: () => void }): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -72,7 +78,10 @@ function Snackbar({
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.layer, { bottom: bottom + BOTTOM_CLEARANCE }]}
+      style={[
+        styles.layer,
+        { bottom: bottom + BOTTOM_CLEARANCE + extraBottomOffset },
+      ]}
     >
       <SlideIn role="status" offset={spacing.xl} style={styles.snackbar}>
         <View style={styles.message}>
