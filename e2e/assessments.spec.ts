@@ -273,6 +273,7 @@ test("keeps a revoked recruiter's unsent assessment with the reason", async ({
   await expect(
     page.getByRole('heading', { name: 'Join your booth' }),
   ).toBeVisible();
+  await pressButton(page, 'Review');
   await expect(getAssessmentRows(page)).toHaveText(
     /Sam Okafor.*Not synced.*access/,
   );

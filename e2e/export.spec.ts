@@ -133,7 +133,7 @@ test('exports from Me after the fair is unpublished', async ({
   await rateAndSave(page);
   await api.unpublishAllFairs();
 
-  await pressButton(page, 'Me');
+  await pressButton(page, 'My account');
   await page.getByRole('button', { name: booth.fair.name }).click();
   await pressButton(page, 'Export');
   await pressButton(page, 'Share CSV');

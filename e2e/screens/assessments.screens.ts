@@ -83,8 +83,13 @@ test('assessment list and export', async ({
   await rateAndSave(page);
   await startWalkUp(page, 'Luis Ortega');
   await pressButton(page, 'Back');
-  await expect(page.getByText('Saved Noor Rahman')).toBeHidden();
+  await expect(page.getByRole('button', { name: /Unfinished/ })).toBeVisible();
   await captureScreen('assessments-offline');
+
+  await getAssessmentRows(page, 'Noor Rahman').click();
+  await pressButton(page, 'Delete assessment');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen('assessments-undo');
 });
 
 test('new assessment and editor', async ({
@@ -194,23 +199,32 @@ test('revoked membership', async ({ api, device, page, captureScreen }) => {
   await rateAndSave(page);
   await revokeMembership(api, booth.recruiter);
   await device.setOffline(false);
-  await expect(getAssessmentRows(page)).toHaveText(/Not synced/);
-  await expect(page.getByText('Saved Sam Okafor')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
   await captureScreen('assessments-no-membership');
+
+  await pressButton(page, 'Review');
+  await expect(getAssessmentRows(page)).toHaveText(/Not synced/);
+  await captureScreen('fair-assessments-revoked');
 
   await getAssessmentRows(page).click();
   await expect(page.getByRole('heading', { name: 'Sam Okafor' })).toBeVisible();
   await captureScreen('assessment-editor-rejected');
 
   await pressButton(page, 'Back');
-  await device.openTab('Me');
-  await page.getByRole('button', { name: /1 assessment/ }).click();
-  await expect(
-    page.getByText('You no longer have access to this booth.'),
-  ).toBeVisible();
-  await captureScreen('fair-assessments-revoked');
-
   await pressButton(page, 'Export');
   await expect(page.getByRole('button', { name: 'Share CSV' })).toBeVisible();
   await captureScreen('fair-assessments-export');
+});
+
+test('first download', async ({ api, device, page, captureScreen }) => {
+  const booth = await createBooth(api);
+  await device.failRequests('**/assessments/sync');
+  await device.signIn(booth.recruiter, booth.fair);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('assessments-error');
+
+  await device.stallRequests('**/assessments/sync');
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('assessments-loading');
 });

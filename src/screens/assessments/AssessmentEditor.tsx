@@ -12,11 +12,13 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useSnackbar } from '../../components/Snackbar';
 import { StackHeader } from '../../components/StackHeader';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { MAX_COMMENT_LENGTH } from '../../utils/assessmentSchema';
 import { spacing } from '../../utils/theme';
 import { FOLLOW_UP_OPTIONS } from './assessmentLabels';
+import { getCandidateName } from './assessmentValues';
 import { EditableCandidateCard } from './EditableCandidateCard';
 import { RatingField } from './RatingField';
 import { useAssessmentEditor } from './useAssessmentEditor';
@@ -30,6 +32,7 @@ export function AssessmentEditor({
 }): ReactElement {
   const { key, assessment, hasDraft } = stored;
   const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
   const editor = useAssessmentEditor(stored);
   const { control, formState } = editor.form;
   const comment = useWatch({ control, name: 'comment' });
@@ -48,6 +51,11 @@ export function AssessmentEditor({
   }
 
   function openNextAssessment(): void {
+    const name = getCandidateName({
+      ...editor.form.getValues(),
+      ...editor.codeMatch,
+    });
+    showSnackbar({ message: `Saved ${name}` });
     navigation.dispatch(StackActions.replace('NewAssessment'));
   }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { ScreenList } from '../../components/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { LocalAssessment } from '../../db/assessmentRepository';
@@ -18,6 +19,7 @@ import {
 import { OWNERSHIP_OPTIONS } from './assessmentLabels';
 import { DraftList } from './DraftList';
 import { FilterChips } from './FilterChips';
+import { NoAssessmentsState } from './NoAssessmentsState';
 import { TotalsCard } from './TotalsCard';
 import { useDrafts } from './useAssessmentQueries';
 import type { RecruitingContext } from './useRecruitingContext';
@@ -26,8 +28,6 @@ type AssessmentListProps = {
   context: RecruitingContext;
   assessments: LocalAssessment[];
   searchText: string;
-  /** Replaces the totals and filters when the user has no membership. */
-  noMembershipHeader: ReactElement;
   extraBottomPadding?: number;
 };
 
@@ -35,7 +35,6 @@ export function AssessmentList({
   context: { membership, scope, timeZone },
   assessments,
   searchText,
-  noMembershipHeader,
   extraBottomPadding,
 }: AssessmentListProps): ReactElement {
   const { syncEngine, userId } = useSession();
@@ -71,7 +70,10 @@ export function AssessmentList({
               assessments={ownedAssessments}
             />
           ) : (
-            noMembershipHeader
+            <Notice
+              title="Your booth access has ended"
+              message="Assessments that didn't sync stay on this phone, and you can export them."
+            />
           )}
           <DraftList drafts={drafts} timeZone={timeZone} />
         </>
@@ -100,11 +102,7 @@ export function AssessmentList({
         message="Try another search or fewer filters."
       />
     ) : (
-      <EmptyState
-        icon="clipboard"
-        title="No assessments yet."
-        message="Scan a candidate's QR code, type their code or add a walk-up."
-      />
+      membership && <NoAssessmentsState exhibitorId={membership.exhibitorId} />
     );
 
   return (
@@ -119,7 +117,7 @@ export function AssessmentList({
         />
       )}
       ListHeaderComponent={listHeader}
-      ListEmptyComponent={membership && emptyState}
+      ListEmptyComponent={emptyState}
       extraBottomPadding={extraBottomPadding}
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -4,15 +4,18 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { NotificationBell } from '../../notifications/NotificationBell';
-import { sizes, spacing } from '../../utils/theme';
+import { spacing } from '../../utils/theme';
+import { FLOATING_BUTTON_CLEARANCE } from './assessmentLayout';
 import { AssessmentList } from './AssessmentList';
 import { AssessmentSearchField, SearchToggle } from './AssessmentSearch';
 import { MembershipPrompt } from './MembershipPrompt';
+import { UnsentWorkNotice } from './UnsentWorkNotice';
 import { useAssessments } from './useAssessmentQueries';
 import { useRecruitingContext } from './useRecruitingContext';
 
@@ -25,24 +28,30 @@ export function AssessmentsScreen({
   const [searchText, setSearchText] = useState<string | null>(null);
   const bottomInset = useBottomInset();
 
+  if (!context.membership) {
+    return (
+      <ScrollScreen
+        header={
+          <TabHeader title="Assessments" actions={<NotificationBell />} />
+        }
+      >
+        <UnsentWorkNotice fairId={fair.id} />
+        <MembershipPrompt fair={fair} />
+      </ScrollScreen>
+    );
+  }
+
   const header = (
     <TabHeader
       title="Assessments"
       actions={
         <>
-          {context.membership && (
-            <SearchToggle searchText={searchText} onChange={setSearchText} />
-          )}
+          <SearchToggle searchText={searchText} onChange={setSearchText} />
           <NotificationBell />
         </>
       }
     >
-      {context.membership && (
-        <AssessmentSearchField
-          searchText={searchText}
-          onChange={setSearchText}
-        />
-      )}
+      <AssessmentSearchField searchText={searchText} onChange={setSearchText} />
     </TabHeader>
   );
 
@@ -53,20 +62,17 @@ export function AssessmentsScreen({
           <AssessmentList
             context={context}
             assessments={assessments}
-            searchText={(context.membership && searchText) ?? ''}
-            noMembershipHeader={<MembershipPrompt fair={fair} />}
-            extraBottomPadding={sizes.control + spacing.sm}
+            searchText={searchText ?? ''}
+            extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
           />
         )}
       </QueryContent>
-      {context.membership && (
-        <Button
-          icon="add"
-          label="New assessment"
-          style={[styles.floatingButton, { bottom: bottomInset + spacing.sm }]}
-          onPress={() => navigation.navigate('NewAssessment')}
-        />
-      )}
+      <Button
+        icon="add"
+        label="New assessment"
+        style={[styles.floatingButton, { bottom: bottomInset + spacing.sm }]}
+        onPress={() => navigation.navigate('NewAssessment')}
+      />
     </Screen>
   );
 }

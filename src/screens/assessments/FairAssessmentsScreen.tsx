@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -54,12 +53,6 @@ export function FairAssessmentsScreen({
             context={context}
             assessments={assessments}
             searchText={searchText ?? ''}
-            noMembershipHeader={
-              <Notice
-                title="You no longer have access to this booth."
-                message="Assessments that didn't sync stay on this phone, and you can export them."
-              />
-            }
           />
         )}
       </QueryContent>

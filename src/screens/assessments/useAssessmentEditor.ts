@@ -17,11 +17,8 @@ import {
   type AssessmentDraftContent,
   assessmentSchema,
 } from '../../utils/assessmentSchema';
-import {
-  convertToDraftContent,
-  getCandidateName,
-  isSameContent,
-} from './assessmentValues';
+import { FLOATING_BUTTON_CLEARANCE } from './assessmentLayout';
+import { convertToDraftContent, isSameContent } from './assessmentValues';
 import type { StoredAssessment } from './useAssessmentQueries';
 import { useCodeMatch } from './useCodeMatch';
 
@@ -97,8 +94,6 @@ export function useAssessmentEditor({
     return form.handleSubmit(content =>
       runClosingWrite(async () => {
         await writeAssessment({ key, recruiter, content, codeMatch });
-        const name = getCandidateName({ ...content, ...codeMatch });
-        showSnackbar({ message: `Saved ${name}` });
         closeEditor();
       }),
     )();
@@ -118,6 +113,7 @@ export function useAssessmentEditor({
       showSnackbar({
         message: 'Assessment deleted',
         action: { label: 'Undo', onPress: undoDeletion },
+        extraBottomOffset: FLOATING_BUTTON_CLEARANCE,
       });
       closeEditor();
     });

@@ -12,8 +12,15 @@ import {
   listAssessments,
   type LocalAssessment,
 } from '../../db/assessmentRepository';
+import { getAssessmentCursorKey } from '../../db/assessmentSyncRepository';
+import { getCursor } from '../../db/cursorRepository';
 import type { Reader } from '../../db/database';
-import { assessmentDrafts, assessments, outbox } from '../../db/schema';
+import {
+  assessmentDrafts,
+  assessments,
+  cursors,
+  outbox,
+} from '../../db/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { AssessmentDraftContent } from '../../utils/assessmentSchema';
 import { convertToDraftContent } from './assessmentValues';
@@ -54,6 +61,17 @@ export function useStoredAssessment(
     queryFn: reader => getStoredAssessment(reader, id),
     // The editor reads its initial values once, so they must not be stale.
     gcTime: 0,
+  });
+}
+
+export function useHasPulledAssessments(
+  exhibitorId: string,
+): UseQueryResult<boolean> {
+  const cursorKey = getAssessmentCursorKey(exhibitorId);
+  return useDatabaseQuery({
+    queryKey: ['hasCursor', cursorKey],
+    tables: [cursors],
+    queryFn: async reader => (await getCursor(reader, cursorKey)) !== undefined,
   });
 }
 

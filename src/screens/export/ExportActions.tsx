@@ -13,7 +13,8 @@ export function ExportActions({
 }: {
   state: AssessmentExportState;
 }): ReactElement {
-  const { rowCount = 0, syncError, isSyncing, isSharing } = state;
+  const { syncError, isSyncing, isSharing } = state;
+  const rowCount = state.rows?.length ?? 0;
 
   return (
     <View style={styles.actions}>
@@ -28,7 +29,7 @@ export function ExportActions({
           <Notice
             icon="cloud-offline"
             title={syncError ? getErrorMessage(syncError) : 'Needs connection'}
-            message="The latest changes from your team may be missing."
+            message="Recent changes may be missing."
           />
           <View style={styles.row}>
             <Button

@@ -10,6 +10,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import { OWNERSHIP_OPTIONS } from '../assessments/assessmentLabels';
+import { ExportPreview } from './ExportPreview';
 import type { AssessmentExportState } from './useAssessmentExport';
 
 const FLAG_OPTIONS = [
@@ -22,7 +23,7 @@ export function ExportOptionsForm({
 }: {
   state: AssessmentExportState;
 }): ReactElement {
-  const { options, setOptions } = state;
+  const { options, setOptions, rows = [] } = state;
 
   return (
     <View style={styles.form}>
@@ -57,22 +58,20 @@ export function ExportOptionsForm({
           }
         />
       </Card>
-      <AppText variant="secondary" align="center">
-        Every row has the name, code, four ratings, follow-up, comment and time.
-        Flagged means Interview or Maybe.
-      </AppText>
+      {rows.length > 0 && <ExportPreview rows={rows} />}
     </View>
   );
 }
 
 function FileSummary({
-  state: { rowCount, fileName, options },
+  state: { rows, fileName, options },
 }: {
   state: AssessmentExportState;
 }): ReactElement {
+  const rowCount = rows?.length;
   const emptyMessage = options.isFlaggedOnly
     ? 'No assessment is flagged Interview or Maybe.'
-    : 'Saved assessments will be ready here.';
+    : 'Save an assessment first.';
 
   return (
     <Card style={styles.summary}>

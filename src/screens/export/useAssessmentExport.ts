@@ -23,7 +23,7 @@ export type AssessmentExportState = {
   hasTeam: boolean;
   fileName: string;
   /** The rows on this phone that `options` select; undefined while loading. */
-  rowCount: number | undefined;
+  rows: LocalAssessment[] | undefined;
   /** True when the server is unreachable or the last sync failed. */
   isSyncUnavailable: boolean;
   syncError: Error | null;
@@ -89,7 +89,7 @@ export function useAssessmentExport({
     setOptions,
     hasTeam: membership !== null,
     fileName,
-    rowCount: assessments && selectRows(assessments).length,
+    rows: assessments && selectRows(assessments),
     isSyncUnavailable: isOffline || sync.isError,
     syncError: sync.error,
     isSyncing: sync.isPending,

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { SkeletonList } from '../../components/Skeleton';
+import { useSession } from '../../hooks/useSession';
+import { spacing } from '../../utils/theme';
+import { useHasPulledAssessments } from './useAssessmentQueries';
+
+/** An empty table means "no assessments" only after the first pull. */
+export function NoAssessmentsState({
+  exhibitorId,
+}: {
+  exhibitorId: string;
+}): ReactElement {
+  const { syncEngine } = useSession();
+  const syncError = useStore(syncEngine.store, state => state.error);
+  const { data: hasPulled } = useHasPulledAssessments(exhibitorId);
+
+  if (hasPulled) {
+    return (
+      <EmptyState
+        icon="clipboard"
+        title="No assessments yet."
+        message="Scan a candidate's QR code, type their code or add a walk-up."
+      />
+    );
+  }
+  if (hasPulled === false && syncError) {
+    return (
+      <ErrorState error={syncError} onRetry={() => void syncEngine.sync()} />
+    );
+  }
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonList />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list and the skeleton each apply the page margin.
+  skeleton: { marginHorizontal: -spacing.page },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { LocalAssessment } from '../../db/assessmentRepository';
+import { formatCount } from '../../utils/formatCount';
+import { colors, spacing } from '../../utils/theme';
+import { FOLLOW_UP_LABELS } from '../assessments/assessmentLabels';
+import { getCandidateName } from '../assessments/assessmentValues';
+
+const PREVIEW_ROW_COUNT = 3;
+
+export function ExportPreview({
+  rows,
+}: {
+  rows: LocalAssessment[];
+}): ReactElement {
+  const hiddenRowCount = rows.length - PREVIEW_ROW_COUNT;
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="overline" headingLevel={2}>
+        In the file
+      </AppText>
+      {rows.slice(0, PREVIEW_ROW_COUNT).map(row => (
+        <View key={row.id} accessible style={styles.row}>
+          <AppText variant="row" numberOfLines={1} style={styles.name}>
+            {getCandidateName(row)}
+          </AppText>
+          <AppText variant="secondary">
+            {row.followUp !== 'none' && `${FOLLOW_UP_LABELS[row.followUp]} · `}
+            {row.overall} of 5
+          </AppText>
+        </View>
+      ))}
+      <AppText variant="secondary">
+        {hiddenRowCount > 0 &&
+          `And ${formatCount(hiddenRowCount, 'more row')}. `}
+        Each has the name, code, four ratings, follow-up, comment and time.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+  },
+  name: { flex: 1 },
+});
