@@ -22,9 +22,7 @@ export function MainMenu(): ReactElement {
       <MenuRow
         icon="person-outline"
         title="Edit profile"
-        subtitle={
-          isSeeker ? 'Certification, grades and résumé link' : 'Your name'
-        }
+        subtitle={isSeeker ? 'Certification, grades, résumé' : 'Your name'}
         onPress={() => navigation.navigate('EditProfile')}
       />
       {(isSeeker || noteCount > 0) && (
@@ -53,7 +51,7 @@ export function MainMenu(): ReactElement {
       <MenuRow
         icon="chatbubble-ellipses-outline"
         title="Contact Us"
-        subtitle="Problems, questions and suggestions"
+        subtitle="Problems, questions, ideas"
         onPress={() => navigation.navigate('ContactUs')}
       />
     </MenuGroup>

@@ -47,7 +47,7 @@ function CertAreaField({ control }: Props): ReactElement {
         name="certArea"
         label="Certification area"
         placeholder="Math, Science"
-        hint="Exhibitors that hire for it are marked “Good match”."
+        hint="Used to mark your good matches."
       />
       {suggestions.length > 0 && (
         <View

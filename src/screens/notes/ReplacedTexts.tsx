@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../utils/formatCount';
+import { spacing } from '../../utils/theme';
 import {
   appendReplacedText,
   listRestorableTexts,
@@ -43,36 +45,42 @@ export function ReplacedTexts({
         title="Other versions"
         onClose={() => setIsSheetVisible(false)}
       >
-        <AppText variant="secondary">
-          Restoring a version adds it to the end of your note.
-        </AppText>
-        {restorableTexts.map((replacedText, index) => {
-          const restoredText = appendReplacedText(text, replacedText);
-          const excessLength = restoredText.length - NOTE_MAX_LENGTH;
-          return (
-            <Card key={index}>
-              <AppText selectable>{replacedText}</AppText>
-              {excessLength > 0 ? (
-                <AppText variant="secondary" color="warning">
-                  To restore this version, shorten your note by{' '}
-                  {formatCount(excessLength, 'character')}.
-                </AppText>
-              ) : (
-                <Button
-                  label="Restore"
-                  icon="arrow-undo-outline"
-                  variant="secondary"
-                  size="compact"
-                  onPress={() => {
-                    setIsSheetVisible(false);
-                    onRestore(restoredText);
-                  }}
-                />
-              )}
-            </Card>
-          );
-        })}
+        <View style={styles.versions}>
+          <AppText variant="secondary">
+            Restoring a version adds it to the end of your note.
+          </AppText>
+          {restorableTexts.map((replacedText, index) => {
+            const restoredText = appendReplacedText(text, replacedText);
+            const excessLength = restoredText.length - NOTE_MAX_LENGTH;
+            return (
+              <Card key={index}>
+                <AppText selectable>{replacedText}</AppText>
+                {excessLength > 0 ? (
+                  <AppText variant="secondary" color="warning">
+                    To restore this version, shorten your note by{' '}
+                    {formatCount(excessLength, 'character')}.
+                  </AppText>
+                ) : (
+                  <Button
+                    label="Restore"
+                    icon="arrow-undo-outline"
+                    variant="secondary"
+                    size="compact"
+                    onPress={() => {
+                      setIsSheetVisible(false);
+                      onRestore(restoredText);
+                    }}
+                  />
+                )}
+              </Card>
+            );
+          })}
+        </View>
       </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  versions: { gap: spacing.md },
+});
