@@ -70,6 +70,18 @@ test('a profile edit made offline reaches a second device', async () => {
   expect(await getAccount(secondDevice.reader)).toMatchObject(edit);
 });
 
+test("a device takes another device's profile edit", async () => {
+  const secondDevice = await TestDevice.signIn(account);
+  await secondDevice.write(updateProfile, { displayName: 'José Nguyễn' });
+  await secondDevice.sync();
+
+  await device.sync();
+
+  expect(await getAccount(device.reader)).toMatchObject({
+    displayName: 'José Nguyễn',
+  });
+});
+
 test('a rejected profile edit is not replaced by a pull', async () => {
   const edit = { profile: { resumeUrl: 'not a link' } };
 

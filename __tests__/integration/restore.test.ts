@@ -3,13 +3,19 @@ import { Client } from 'pg';
 import { BackendClient, type Account } from '../../dev/backend/BackendClient';
 import type { Backend } from '../../dev/backend/backendProcesses';
 import { startBackend } from '../../dev/backend/startBackend';
+import { getAccount, updateProfile } from '../../src/db/accountRepository';
 import { exhibitors } from '../../src/db/schema';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
 import { createFairWithExhibitors, type FairFixture } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 
-/** The tables that these tests change, referencing tables first. */
-const RESTORED_TABLES = ['note', 'favorite', 'visit', 'revision_counter'];
+const RESTORED_TABLES = [
+  'note',
+  'favorite',
+  'visit',
+  'seeker_profile',
+  'revision_counter',
+];
 
 // A new epoch affects every client, so this file has a server of its own.
 let server: Backend;
@@ -99,6 +105,35 @@ test('a note that the backup lacks is kept when another device edits the restore
     text: 'After the restore',
     replacedTexts: ['Only on this device'],
   });
+});
+
+test('a device sends back a profile edit that the backup lacks', async () => {
+  const edit = { profile: { certArea: 'Biology' } };
+  await createBackup();
+  await device.write(updateProfile, edit);
+  await device.sync();
+  await restoreBackup();
+
+  await resync(device);
+
+  const { data } = await client.createUserClient(account.token).GET('/me');
+  expect(data).toMatchObject(edit);
+});
+
+test('a seeker whose account the backup lacks keeps their role and profile', async () => {
+  const edit = { displayName: 'Maya Ortiz', profile: { certArea: 'Biology' } };
+  await device.write(updateProfile, edit);
+  await device.sync();
+  await postgres.query('delete from user_account where id = $1', [
+    account.user.id,
+  ]);
+  await server.runCommand('rotate-epoch');
+
+  await resync(device);
+
+  const { data } = await client.createUserClient(account.token).GET('/me');
+  expect(data).toMatchObject({ ...edit, role: 'seeker' });
+  expect(await getAccount(device.reader)).toEqual(data);
 });
 
 test('a snapshot removes an exhibitor that the backup lacks', async () => {

@@ -1,15 +1,10 @@
 import type { ApiClient } from './apiClient';
-import type { User } from './types';
+import type { SignInResponse } from './types';
 
 export interface SignInCredentials {
   email: string;
   code: string;
   inviteCode?: string;
-}
-
-export interface SignInResult {
-  token: string;
-  user: User;
 }
 
 export async function requestSignInCode(
@@ -22,10 +17,10 @@ export async function requestSignInCode(
 export async function verifySignInCode(
   client: ApiClient,
   credentials: SignInCredentials,
-): Promise<SignInResult> {
-  return (await client.post<SignInResult>('/auth/verify', credentials)).data;
+): Promise<SignInResponse> {
+  return (await client.post<SignInResponse>('/auth/verify', credentials)).data;
 }
 
-export async function refreshToken(client: ApiClient): Promise<SignInResult> {
-  return (await client.post<SignInResult>('/auth/refresh')).data;
+export async function refreshToken(client: ApiClient): Promise<SignInResponse> {
+  return (await client.post<SignInResponse>('/auth/refresh')).data;
 }

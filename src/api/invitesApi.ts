@@ -1,12 +1,5 @@
 import type { ApiClient } from './apiClient';
-import type { InviteRequest } from './types';
-
-export interface InviteRequestInput {
-  name: string;
-  email: string;
-  organization: string;
-  fairId: string;
-}
+import type { InviteRequest, InviteRequestInput } from './types';
 
 export async function createInviteRequest(
   client: ApiClient,

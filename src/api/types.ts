@@ -4,6 +4,7 @@ type Schemas = components['schemas'];
 
 export type User = Schemas['UserPublic'];
 export type UserUpdate = Schemas['UserUpdate'];
+export type SignInResponse = Schemas['SignInResponse'];
 export type Membership = User['memberships'][number];
 export type SeekerProfile = NonNullable<User['profile']>;
 export type Fair = Schemas['FairPublic'];
@@ -20,11 +21,12 @@ export type ExhibitorSummary = Note['exhibitor'];
 export type Visit = Schemas['VisitPublic'];
 export type VisitWrite = Schemas['VisitWrite'];
 export type Assessment = Schemas['AssessmentPublic'];
-export type AssessmentInput = Schemas['AssessmentInput'];
+export type AssessmentInput = Schemas['AssessmentWrite'];
 export type Seeker = Schemas['SeekerPublic'];
 export type Notification = Schemas['NotificationPublic'];
 export type NotificationDelta = Schemas['NotificationDelta'];
-export type InviteRequest = Schemas['InviteRequestPublic'];
+export type InviteRequest = Schemas['InviteRequestReceipt'];
+export type InviteRequestInput = Schemas['InviteRequestCreate'];
 
 // OpenAPI has no generics, so the two envelopes are declared here.
 

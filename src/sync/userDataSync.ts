@@ -2,6 +2,7 @@ import { fetchFavoriteDelta, putFavorites } from '../api/favoritesApi';
 import { fetchNoteDelta, putNote } from '../api/notesApi';
 import type { BatchResult, Note } from '../api/types';
 import { fetchVisitDelta, putVisits } from '../api/visitsApi';
+import { getCursor } from '../db/cursorRepository';
 import { listFavorites, storeFavorites } from '../db/favoriteRepository';
 import { findNote, setBaseRevision, storeNotes } from '../db/noteRepository';
 import {
@@ -12,6 +13,20 @@ import { listVisits, storeVisits } from '../db/visitRepository';
 import { pullDelta } from './pullDelta';
 import { buildAcceptedResult, pushOutbox } from './pushOutbox';
 import type { SyncContext, SyncResource } from './syncResource';
+
+const FAVORITES_CURSOR_KEY = 'favorites';
+
+/** A stored cursor gets a snapshot only if the server's epoch has changed. */
+export async function hasEpochChanged({
+  apiClient,
+  database,
+}: SyncContext): Promise<boolean> {
+  const since = await getCursor(database.reader, FAVORITES_CURSOR_KEY);
+  return (
+    since !== undefined &&
+    (await fetchFavoriteDelta(apiClient, since)).isSnapshot
+  );
+}
 
 export const favoriteSync: SyncResource = {
   push: ({ apiClient, database }) =>
@@ -27,7 +42,7 @@ export const favoriteSync: SyncResource = {
 
   pull: ({ apiClient, database }) =>
     pullDelta(database, {
-      cursorKey: 'favorites',
+      cursorKey: FAVORITES_CURSOR_KEY,
       fetchDelta: since => fetchFavoriteDelta(apiClient, since),
       async applyDelta(transaction, delta) {
         await enqueueDivergedRows(transaction, 'favorite', delta);
