@@ -43,7 +43,6 @@ export const test = base.extend<
   screenshotDirectory: [undefined, { option: true }],
 
   backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const backend = await startBackend({
         corsOrigins: [process.env.PREVIEW_URL!],
