@@ -32,17 +32,18 @@ def _build_public(
     seeker: User | None,
     profile: SeekerProfile | None,
 ) -> AssessmentPublic:
-    details = None
+    values = assessment.model_dump() | {"seeker": None}
     if seeker and profile:
-        details = SeekerDetails(
-            **profile.model_dump(), display_name=seeker.display_name, email=seeker.email
+        # A name that the seeker entered offline can arrive later than the assessment.
+        display_name = seeker.display_name or assessment.walk_up_name or ""
+        values["walk_up_name"] = None
+        values["seeker"] = SeekerDetails(
+            **profile.model_dump(), display_name=display_name, email=seeker.email
         )
     recruiter_name = (
         (recruiter.display_name or recruiter.email) if recruiter else DELETED_ACCOUNT_NAME
     )
-    return AssessmentPublic(
-        **assessment.model_dump(), recruiter_name=recruiter_name, seeker=details
-    )
+    return AssessmentPublic.model_validate(values | {"recruiter_name": recruiter_name})
 
 
 async def find_assessments(

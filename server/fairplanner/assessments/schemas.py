@@ -46,7 +46,8 @@ class AssessmentWrite(ApiSchema):
     exhibitor_id: UUID
     seeker_code: ProfileCode | None = None
     walk_up_name: OptionalText = Field(
-        default=None, description="Beside a `seekerCode`, it is stored only if the code is unknown."
+        default=None,
+        description="Beside a `seekerCode`, the fallback for an unknown code or a nameless seeker.",
     )
     walk_up_contact: OptionalText = None
     communication: Rating | None = None

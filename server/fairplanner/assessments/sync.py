@@ -85,9 +85,7 @@ def _build_row(write: AssessmentWrite, matches: CodeMatches) -> dict[str, Any]:
         "updated_at": clamp_to_current_time(write.updated_at),
         "is_code_unknown": write.seeker_code is not None and matches.is_unknown(write.seeker_code),
     }
-    if write.seeker_code in matches.active_codes:
-        row["walk_up_name"] = None
-    elif write.seeker_code in matches.retired_codes:
+    if write.seeker_code in matches.retired_codes:
         row |= {"walk_up_name": DELETED_ACCOUNT_NAME, "walk_up_contact": None}
     return row
 

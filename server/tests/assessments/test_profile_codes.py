@@ -64,6 +64,17 @@ async def test_matching_code_replaces_the_typed_name(client, recruiter, seeker, 
     assert (row["seeker"]["displayName"], row["walkUpName"]) == ("Maya Chen", None)
 
 
+async def test_typed_name_stands_in_for_a_nameless_seeker(
+    client, factory, recruiter, fair, exhibitor
+):
+    seeker = await factory.create_seeker(display_name="")
+    item = build_assessment(exhibitor, seekerCode=seeker.profile_code, walkUpName="Maya")
+
+    row = (await push_assessment(client, recruiter, fair, item))["item"]
+
+    assert row["seeker"]["displayName"] == "Maya"
+
+
 async def test_unknown_code_with_a_name_is_a_marked_walk_up(client, recruiter, fair, exhibitor):
     item = build_assessment(exhibitor, seekerCode="ZZZZZZ", walkUpName="Mya")
 
