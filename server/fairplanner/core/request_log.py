@@ -20,7 +20,12 @@ LOG_CONFIG: dict[str, Any] = {
         "stderr": {"class": "logging.StreamHandler", "filters": ["request_id"], "formatter": "line"}
     },
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"fairplanner": {"level": "INFO"}, "uvicorn.error": {"level": "INFO"}},
+    "loggers": {
+        "fairplanner": {"level": "INFO"},
+        "uvicorn.error": {"level": "INFO"},
+        # It warns at every interval that a slow job, such as mail delivery, is still running.
+        "apscheduler.scheduler": {"level": "ERROR"},
+    },
 }
 
 
