@@ -53,6 +53,7 @@ test.describe('with three exhibitors', () => {
     device,
     page,
   }) => {
+    await expect(getStars(page)).toHaveCount(3);
     await device.setOffline(true);
     await getStar(page, 'Cedar Academy').click();
     await expect(getStar(page, 'Cedar Academy')).toBeChecked();

@@ -129,9 +129,9 @@ test.describe('with ten booths', () => {
       ['B10', -1, -1],
       ['B9', 1, -1],
     ] as const) {
-      const from = { x: center.x - 150 * signX, y: center.y - 190 * signY };
-      const to = { x: center.x + 150 * signX, y: center.y + 190 * signY };
-      for (let dragCount = 0; dragCount < 4; dragCount++) {
+      const from = { x: center.x - 150 * signX, y: center.y - 130 * signY };
+      const to = { x: center.x + 150 * signX, y: center.y + 130 * signY };
+      for (let dragCount = 0; dragCount < 6; dragCount++) {
         await dragFinger(page, from, to);
       }
       const pinCenter = await getCenter(getPin(page, label));
@@ -286,11 +286,8 @@ test('six stops walked offline reach a second device with their notes', async ({
   await expect(getPin(secondPage, 'B9')).toHaveAccessibleName(
     'Booth B9, stop 1, visited',
   );
-  await tapPin(secondPage, 'B9');
-  await secondPage
-    .getByTestId('booth-card')
-    .getByRole('button', { name: 'School 9' })
-    .click();
+  await secondPage.getByRole('button', { name: 'Show booth list' }).click();
+  await secondPage.getByRole('button', { name: 'School 9' }).click();
   await expect(
     secondPage.getByRole('textbox', { name: 'My notes' }),
   ).toHaveValue('Ask for Ms. Ruiz');

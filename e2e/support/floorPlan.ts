@@ -19,7 +19,7 @@ export function getPin(page: Page, boothLabel: string): Locator {
 }
 
 export function getHallImage(page: Page): Locator {
-  return page.getByRole('img', { name: 'Exhibit hall' });
+  return page.getByTestId('hall-image');
 }
 
 /** Returns the bounding box once animations have stopped moving it. */

@@ -98,7 +98,9 @@ test('the subjects and grades that fit the profile are marked', async () => {
 
 test('marking a favorite visited shows progress and the next stop', async () => {
   const booths = [buildBooth({ label: 'A1' }), buildBooth({ label: 'A2' })];
-  const exhibitors = booths.map(booth => buildExhibitor({ boothId: booth.id }));
+  const exhibitors = booths.map(({ id, label }) =>
+    buildExhibitor({ name: `School ${label}`, boothId: id }),
+  );
   const favorites = exhibitors.map(({ id }) => ({
     exhibitorId: id,
     isFavorite: true,
@@ -112,13 +114,11 @@ test('marking a favorite visited shows progress and the next stop', async () => 
   await userEvent.press(screen.getByRole('checkbox', { name: /Visited/ }));
 
   expect(await screen.findByText(/1 of 2 visited/)).toBeOnTheScreen();
-  expect(screen.getByText('Next stop: Booth A2')).toBeOnTheScreen();
+  expect(screen.getByText('Next stop: School A2')).toBeOnTheScreen();
 });
 
 test('a withdrawn exhibitor is explained', async () => {
   await renderDetail('withdrawn-exhibitor-id', {});
 
-  expect(
-    screen.getByText('This exhibitor is no longer listed.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Exhibitor no longer listed')).toBeOnTheScreen();
 });

@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { SectionHeading } from '../../components/SectionHeading';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import type { ExhibitorDetail } from '../../db/exhibitorDetail';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../utils/theme';
 
 interface TagSectionProps {
@@ -61,10 +62,13 @@ export function AboutCard({
 }: {
   exhibitor: ExhibitorDetail;
 }): ReactElement {
-  const { description, incentives, matchCriteria } = exhibitor;
+  const openLink = useOpenLink();
+  const { applicationUrl, description, incentives, matchCriteria } = exhibitor;
   return (
     <Card>
-      <SectionHeading title="About" />
+      <AppText variant="section" headingLevel={2}>
+        About
+      </AppText>
       <AppText color={description ? 'body' : 'secondary'}>
         {description || 'No description yet. Ask about them at their booth.'}
       </AppText>
@@ -89,6 +93,15 @@ export function AboutCard({
             </View>
           ))}
         </View>
+      )}
+      {applicationUrl && (
+        <Button
+          label="Apply online"
+          icon="open-outline"
+          variant="secondary"
+          size="compact"
+          onPress={() => openLink(applicationUrl)}
+        />
       )}
     </Card>
   );

@@ -11,7 +11,7 @@ import { useShowOnMap } from './useShowOnMap';
 const MIN_BUTTON_WIDTH = 150;
 
 export function ExhibitorActions({
-  exhibitor: { fairId, mappedBoothId, website, applicationUrl },
+  exhibitor: { fairId, mappedBoothId, website },
 }: {
   exhibitor: ExhibitorDetail;
 }): ReactNode {
@@ -20,7 +20,7 @@ export function ExhibitorActions({
   const { fontScale } = useWindowDimensions();
   // A note under Me can open an exhibitor of a fair whose plan is not in the tabs.
   const boothId = useActiveFair()?.id === fairId ? mappedBoothId : null;
-  if (!boothId && !website && !applicationUrl) {
+  if (!boothId && !website) {
     return null;
   }
 
@@ -44,16 +44,6 @@ export function ExhibitorActions({
           size="compact"
           style={style}
           onPress={() => openLink(website)}
-        />
-      )}
-      {applicationUrl && (
-        <Button
-          label="Apply online"
-          icon="open-outline"
-          variant="secondary"
-          size="compact"
-          style={style}
-          onPress={() => openLink(applicationUrl)}
         />
       )}
     </View>

@@ -50,7 +50,7 @@ function WithdrawnState({
     <EmptyState
       icon="school"
       headingLevel={1}
-      title="This exhibitor is no longer listed."
+      title="Exhibitor no longer listed"
       message={
         hasNote
           ? 'They may have withdrawn from the fair. Your note is safe under Me.'

@@ -73,7 +73,7 @@ export function ExhibitorOverview({
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  identity: { flexDirection: 'row', gap: spacing.lg },
+  text: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   figures: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });

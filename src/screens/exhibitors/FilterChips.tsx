@@ -59,6 +59,10 @@ export function FilterChips({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.page },
+  scrollView: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.page,
+    marginBottom: -spacing.sm,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.page },
 });

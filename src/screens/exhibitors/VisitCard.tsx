@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
-import { MenuRow } from '../../components/MenuRow';
 import type { ExhibitorDetail } from '../../db/exhibitorDetail';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
 import { useHall } from '../floorPlan/useHall';
 import { findNextStop, formatProgress } from '../floorPlan/visitStops';
-import { formatBooth } from './exhibitorLabels';
 import { useExhibitorMarks } from './useExhibitorMarks';
 
 /** Marks the exhibitor visited; for a favorite, also shows progress and leads to the next stop. */
@@ -44,10 +43,12 @@ export function VisitCard({
         onChange={toggleVisited}
       />
       {nextExhibitor && (
-        <MenuRow
+        <Button
+          label={`Next stop: ${nextExhibitor.name}`}
           icon="walk"
-          title={`Next stop: ${formatBooth(nextExhibitor.boothLabel)}`}
-          subtitle={nextExhibitor.name}
+          variant="secondary"
+          size="compact"
+          style={styles.nextStop}
           onPress={() =>
             navigation.replace('ExhibitorDetail', {
               exhibitorId: nextExhibitor.id,
@@ -61,4 +62,5 @@ export function VisitCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
+  nextStop: { marginTop: spacing.xs, marginBottom: spacing.md },
 });

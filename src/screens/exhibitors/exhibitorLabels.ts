@@ -34,13 +34,16 @@ export function formatBooth(boothLabel: string | null): string {
   return boothLabel === null ? 'Booth to be announced' : `Booth ${boothLabel}`;
 }
 
-/** For example "District · Salem, OR". */
+/** For example "District · Salem, OR". The type "Other" shows only when nothing else does. */
 export function formatTypeAndLocation({
   type,
   city,
   state,
 }: ExhibitorListing): string {
   const location = [city, state].filter(Boolean).join(', ');
+  if (type === 'other' && location) {
+    return location;
+  }
   return [TYPE_LABELS[type], location].filter(Boolean).join(' · ');
 }
 

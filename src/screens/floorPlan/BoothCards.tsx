@@ -24,7 +24,7 @@ import { VisitProgress } from './VisitProgress';
 import { type BoothSelection, formatProgress, type Stop } from './visitStops';
 
 // The body scrolls past this share of the window, so some of the plan always shows.
-const MAX_BODY_HEIGHT_FRACTION = 0.26;
+const MAX_BODY_HEIGHT_FRACTION = 0.3;
 
 function CardFrame({
   header,

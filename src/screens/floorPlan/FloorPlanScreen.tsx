@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { FairDataGate } from '../../components/FairDataGate';
@@ -10,17 +9,15 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMediaUri } from '../../hooks/useMediaUri';
-import { radii, spacing } from '../../utils/theme';
 import { NoExhibitorsState } from '../exhibitors/NoExhibitorsState';
 import { BoothList } from './BoothList';
 import type { Viewer } from './boothPins';
 import { HallMap } from './HallMap';
+import { MapSkeleton } from './MapSkeleton';
 import { type BoothFilter, useFloorPlanView } from './useFloorPlanView';
 import { type Hall, useHall } from './useHall';
 
@@ -37,20 +34,6 @@ function useViewer(fairId: string): Viewer {
   return useMemo(
     () => (role === 'recruiter' ? { role, exhibitorId } : { role: 'seeker' }),
     [exhibitorId, role],
-  );
-}
-
-function MapSkeleton(): ReactElement {
-  const paddingBottom = useBottomInset() + spacing.lg;
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.skeleton, { paddingBottom }]}
-    >
-      <Skeleton height="100%" radius={radii.card} />
-    </View>
   );
 }
 
@@ -159,11 +142,3 @@ export function FloorPlanScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: {
-    flex: 1,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
-  },
-});

@@ -1,10 +1,5 @@
 import { Image } from 'expo-image';
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-} from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -18,17 +13,13 @@ import { colors, durations, sizes, spacing } from '../../utils/theme';
 import {
   type Camera,
   findNearestPin,
-  getPlanSize,
-  isPositionVisible,
-  OVERVIEW_CAMERA,
   type Point,
   projectPosition,
   type Viewport,
-  zoomCamera,
 } from './camera';
 import { EntranceMarker } from './EntranceMarker';
 import { type Pin, PlanPin } from './PlanPin';
-import { usePlanCamera, ZOOM_STEP } from './usePlanCamera';
+import { usePlanCamera } from './usePlanCamera';
 
 export interface PlanCanvasProps {
   imageUri: string;
@@ -70,17 +61,12 @@ export function PlanCanvas({
     },
     [onSelectPin, pins, viewport],
   );
-  const { camera, gesture, animateCamera } = usePlanCamera(viewport, handleTap);
-
-  const revealSelectedPin = useEffectEvent((): void => {
-    const position = pins.find(pin => pin.id === selectedPinId)?.position;
-    if (position && !isPositionVisible(position, camera.get(), viewport)) {
-      animateCamera({ ...position, zoom: camera.get().zoom });
-    }
+  const { camera, gesture, zoomIn, showOverview } = usePlanCamera({
+    viewport,
+    cameraRequest,
+    selectedPosition: pins.find(pin => pin.id === selectedPinId)?.position,
+    onTap: handleTap,
   });
-  useEffect(() => revealSelectedPin(), [selectedPinId, viewport]);
-  // Declared after the reveal, so a request wins when both fire in one commit.
-  useEffect(() => animateCamera(cameraRequest), [animateCamera, cameraRequest]);
 
   const layoutWidth = viewport.width;
   const layoutHeight = layoutWidth / viewport.planAspectRatio;
@@ -88,10 +74,8 @@ export function PlanCanvas({
   const animatedHeight = useDerivedValue(() =>
     withTiming(viewport.height, { duration: durations.normal }),
   );
-  const scale = useDerivedValue(() => {
-    const current = { ...viewport, height: animatedHeight.get() };
-    return getPlanSize(camera.get().zoom, current).width / layoutWidth;
-  });
+  // Pins depend on the zoom alone, so panning does not update them.
+  const scale = useDerivedValue(() => camera.get().zoom);
   const planStyle = useAnimatedStyle(() => {
     const current = { ...viewport, height: animatedHeight.get() };
     const center = projectPosition({ x: 0.5, y: 0.5 }, camera.get(), current);
@@ -107,16 +91,12 @@ export function PlanCanvas({
     transform: [{ scale: 1 / scale.get() }],
   }));
 
-  function zoomIn(): void {
-    const center = { x: viewport.width / 2, y: viewport.height / 2 };
-    animateCamera(zoomCamera(camera.get(), ZOOM_STEP, center, viewport));
-  }
-
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.gestureArea}>
           <Animated.View
+            testID="hall-image"
             style={[
               styles.plan,
               { width: layoutWidth, height: layoutHeight },
@@ -125,7 +105,8 @@ export function PlanCanvas({
           >
             <Image
               source={{ uri: imageUri }}
-              alt="Exhibit hall"
+              accessible
+              accessibilityLabel="Exhibit hall"
               contentFit="fill"
               // Downscaling to the layout size would blur the plan once zoomed.
               allowDownscaling={false}
@@ -156,7 +137,7 @@ export function PlanCanvas({
         <IconButton
           icon="scan-outline"
           label="Show whole hall"
-          onPress={() => animateCamera(OVERVIEW_CAMERA)}
+          onPress={showOverview}
         />
       </View>
     </>
@@ -169,8 +150,7 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     top: spacing.sm,
-    right: spacing.page,
-    flexDirection: 'row',
+    right: spacing.sm,
     gap: spacing.sm,
   },
 });

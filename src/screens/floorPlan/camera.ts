@@ -1,5 +1,5 @@
-// Pure geometry of the zoomable plan. Gestures call it on the UI thread, so
-// every function is a worklet and is declared before its first use.
+// Pure geometry of the zoomable plan. The functions that gestures call on the
+// UI thread are worklets, which must be declared before their first use.
 
 export interface Point {
   x: number;
@@ -8,7 +8,7 @@ export interface Point {
 
 /** The plan position (fractions of the image) at the viewport's center, and the zoom. */
 export interface Camera extends Point {
-  /** At 1 the whole plan fits the viewport. */
+  /** The plan's width in viewport widths. */
   zoom: number;
 }
 
@@ -19,24 +19,33 @@ export interface Viewport {
   planAspectRatio: number;
 }
 
-export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 10;
-export const OVERVIEW_CAMERA: Camera = { x: 0.5, y: 0.5, zoom: MIN_ZOOM };
+export const ZOOM_STEP = 2.5;
+/** `clampZoom` raises its zoom to the one at which the whole plan fits. */
+export const OVERVIEW_CAMERA: Camera = { x: 0.5, y: 0.5, zoom: 0 };
+export const FULL_WIDTH_CAMERA: Camera = { ...OVERVIEW_CAMERA, zoom: 1 };
+/** Leaves room for a selected pin between its position and the viewport's edge. */
+const REVEAL_MARGIN = 44;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
 
-export function getPlanSize(
+export function clampZoom(camera: Camera, viewport: Viewport): Camera {
+  'worklet';
+  const { width, height, planAspectRatio } = viewport;
+  const minZoom = Math.min(1, (height * planAspectRatio) / width);
+  return { ...camera, zoom: clampValue(camera.zoom, minZoom, MAX_ZOOM) };
+}
+
+function getPlanSize(
   zoom: number,
   viewport: Viewport,
 ): { width: number; height: number } {
   'worklet';
-  const { planAspectRatio } = viewport;
-  const width =
-    zoom * Math.min(viewport.width, viewport.height * planAspectRatio);
-  return { width, height: width / planAspectRatio };
+  const width = zoom * viewport.width;
+  return { width, height: width / viewport.planAspectRatio };
 }
 
 /** Converts a plan position to viewport points. */
@@ -76,22 +85,27 @@ export function zoomCamera(
   viewport: Viewport,
 ): Camera {
   'worklet';
-  const zoom = clampValue(camera.zoom * factor, MIN_ZOOM, MAX_ZOOM);
-  const growth = zoom / camera.zoom - 1;
+  const zoomed = clampZoom({ ...camera, zoom: camera.zoom * factor }, viewport);
+  const growth = zoomed.zoom / camera.zoom - 1;
   const offset = {
     x: (viewport.width / 2 - focalPoint.x) * growth,
     y: (viewport.height / 2 - focalPoint.y) * growth,
   };
-  return panCamera({ ...camera, zoom }, offset, viewport);
+  return panCamera(zoomed, offset, viewport);
 }
 
-export function isPositionVisible(
+/** Pans by the least distance that brings `position` well inside the viewport. */
+export function revealPosition(
   position: Point,
   camera: Camera,
   viewport: Viewport,
-): boolean {
+): Camera {
   const { x, y } = projectPosition(position, camera, viewport);
-  return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+  const offset = {
+    x: clampValue(x, REVEAL_MARGIN, viewport.width - REVEAL_MARGIN) - x,
+    y: clampValue(y, REVEAL_MARGIN, viewport.height - REVEAL_MARGIN) - y,
+  };
+  return panCamera(camera, offset, viewport);
 }
 
 /**

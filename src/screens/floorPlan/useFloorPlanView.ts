@@ -2,9 +2,13 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { TabScreenProps } from '../../navigation/routes';
-import { type Camera, OVERVIEW_CAMERA } from './camera';
+import {
+  type Camera,
+  FULL_WIDTH_CAMERA,
+  OVERVIEW_CAMERA,
+  ZOOM_STEP,
+} from './camera';
 import type { Hall } from './useHall';
-import { ZOOM_STEP } from './usePlanCamera';
 import type { BoothSelection } from './visitStops';
 
 export type BoothFilter = 'all' | 'favorites';
@@ -23,6 +27,11 @@ export interface FloorPlanView extends ViewState {
 }
 
 type ScreenProps = TabScreenProps<'FloorPlan'>;
+
+/** The stop card is always open, and a whole tall plan above it would be too small to read. */
+function createInitialCamera(boothFilter: BoothFilter): Camera {
+  return { ...(boothFilter === 'all' ? OVERVIEW_CAMERA : FULL_WIDTH_CAMERA) };
+}
 
 /** What the Floor Plan tab shows, including the effect of its `boothId` parameter. */
 export function useFloorPlanView(hall: Hall | undefined): FloorPlanView {
@@ -67,13 +76,13 @@ export function useFloorPlanView(hall: Hall | undefined): FloorPlanView {
         ...current,
         boothFilter,
         selection: null,
-        cameraRequest: { ...OVERVIEW_CAMERA },
+        cameraRequest: createInitialCamera(boothFilter),
       })),
     toggleList: () =>
       setState(current => ({
         ...current,
         isListRequested: !current.isListRequested,
-        cameraRequest: OVERVIEW_CAMERA,
+        cameraRequest: createInitialCamera(current.boothFilter),
       })),
   };
 }

@@ -1,5 +1,5 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import {
   Easing,
   type SharedValue,
@@ -10,56 +10,115 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   type Camera,
+  clampZoom,
   OVERVIEW_CAMERA,
   panCamera,
   type Point,
+  revealPosition,
   type Viewport,
+  ZOOM_STEP,
   zoomCamera,
 } from './camera';
 
-export const ZOOM_STEP = 2.5;
 const DOUBLE_TAP_MAX_DELAY_MS = 220;
+/** From this zoom on, a double tap zooms out instead of in. */
+const DOUBLE_TAP_RESET_ZOOM = 2;
 const TAP_MAX_DISTANCE = 10;
 /** A released drag travels as far as its velocity would carry it in this time. */
 const FLING_SECONDS = 0.14;
 const CAMERA_TIMING = { duration: 380, easing: Easing.out(Easing.cubic) };
 
+interface PlanCameraOptions {
+  viewport: Viewport;
+  cameraRequest: Camera;
+  /** Is brought into view when it or the viewport changes. */
+  selectedPosition: Point | undefined;
+  onTap: (touchPoint: Point, camera: Camera) => void;
+}
+
 interface PlanCamera {
   camera: SharedValue<Camera>;
   gesture: ComposedGesture;
-  animateCamera: (target: Camera) => void;
+  zoomIn: () => void;
+  showOverview: () => void;
 }
 
 /** Drives the camera from gestures on the UI thread. Only `onTap` reaches React. */
-export function usePlanCamera(
-  viewport: Viewport,
-  onTap: (touchPoint: Point, camera: Camera) => void,
-): PlanCamera {
-  const camera = useSharedValue(OVERVIEW_CAMERA);
+export function usePlanCamera({
+  viewport,
+  cameraRequest,
+  selectedPosition,
+  onTap,
+}: PlanCameraOptions): PlanCamera {
+  const camera = useSharedValue(clampZoom(cameraRequest, viewport));
+  // Where the running animation ends. A move based on `camera` would cut it short.
+  const destination = useSharedValue(cameraRequest);
+  // The midpoint of the two fingers; null until the current touch becomes a pinch.
+  const focalPoint = useSharedValue<Point | null>(null);
 
   const animateCamera = useCallback(
-    (target: Camera): void => {
+    (next: Camera): void => {
       'worklet';
+      const target = clampZoom(next, viewport);
+      destination.set(target);
       camera.set(withTiming({ ...target }, CAMERA_TIMING));
     },
-    [camera],
+    [camera, destination, viewport],
   );
 
+  const appliedRequestRef = useRef<Camera>(null);
+  useEffect(() => {
+    const isNewRequest = appliedRequestRef.current !== cameraRequest;
+    appliedRequestRef.current = cameraRequest;
+    const target = clampZoom(
+      isNewRequest ? cameraRequest : destination.get(),
+      viewport,
+    );
+    animateCamera(
+      selectedPosition
+        ? revealPosition(selectedPosition, target, viewport)
+        : target,
+    );
+  }, [animateCamera, cameraRequest, destination, selectedPosition, viewport]);
+
   const gesture = useMemo(() => {
-    const pinch = Gesture.Pinch().onChange(event => {
-      const focalPoint = { x: event.focalX, y: event.focalY };
-      camera.set(
-        zoomCamera(camera.get(), event.scaleChange, focalPoint, viewport),
-      );
-    });
+    const setCamera = (next: Camera): void => {
+      'worklet';
+      destination.set(next);
+      camera.set(next);
+    };
+
+    const pinch = Gesture.Pinch()
+      // Touch coordinates are relative to the view on every platform; `focalX` is not.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second) {
+          focalPoint.set({
+            x: (first.x + second.x) / 2,
+            y: (first.y + second.y) / 2,
+          });
+        }
+      })
+      .onChange(event => {
+        const point = focalPoint.get();
+        if (point) {
+          setCamera(
+            zoomCamera(camera.get(), event.scaleChange, point, viewport),
+          );
+        }
+      });
 
     const pan = Gesture.Pan()
       .averageTouches(true)
+      .onBegin(() => focalPoint.set(null))
       .onChange(event => {
         const offset = { x: event.changeX, y: event.changeY };
-        camera.set(panCamera(camera.get(), offset, viewport));
+        setCamera(panCamera(camera.get(), offset, viewport));
       })
       .onEnd(event => {
+        // After a pinch the velocity is that of one spreading finger, not a fling.
+        if (focalPoint.get()) {
+          return;
+        }
         const offset = {
           x: event.velocityX * FLING_SECONDS,
           y: event.velocityY * FLING_SECONDS,
@@ -73,7 +132,7 @@ export function usePlanCamera(
       .onStart(event => {
         const current = camera.get();
         animateCamera(
-          current.zoom < ZOOM_STEP
+          current.zoom < DOUBLE_TAP_RESET_ZOOM
             ? zoomCamera(current, ZOOM_STEP, event, viewport)
             : OVERVIEW_CAMERA,
         );
@@ -89,7 +148,14 @@ export function usePlanCamera(
       Gesture.Simultaneous(pinch, pan),
       Gesture.Exclusive(doubleTap, singleTap),
     );
-  }, [animateCamera, camera, onTap, viewport]);
+  }, [animateCamera, camera, destination, focalPoint, onTap, viewport]);
 
-  return { camera, gesture, animateCamera };
+  const center = { x: viewport.width / 2, y: viewport.height / 2 };
+  return {
+    camera,
+    gesture,
+    zoomIn: () =>
+      animateCamera(zoomCamera(destination.get(), ZOOM_STEP, center, viewport)),
+    showOverview: () => animateCamera(OVERVIEW_CAMERA),
+  };
 }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Skeleton } from '../../components/Skeleton';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { spacing } from '../../utils/theme';
+
+const BLOCK_COUNT = 12;
+
+/** Blocks of booths with aisles between them. */
+export function MapSkeleton(): ReactElement {
+  const paddingBottom = useBottomInset() + spacing.lg;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.container, { paddingBottom }]}
+    >
+      <Card style={styles.hall}>
+        {Array.from({ length: BLOCK_COUNT }, (_, index) => (
+          <Skeleton key={index} width="20%" height="28%" />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+  },
+  hall: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignContent: 'space-between',
+    padding: spacing.xl,
+  },
+});
