@@ -1,10 +1,13 @@
+import warnings
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
+from fastapi.exceptions import FastAPIDeprecationWarning
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi_offline import FastAPIOffline
 
 from fairplanner.api_docs.page import API_DESCRIPTION, SWAGGER_UI_PARAMETERS
@@ -13,10 +16,11 @@ from fairplanner.assessments import router as assessments
 from fairplanner.auth import router as auth
 from fairplanner.core import health
 from fairplanner.core.body_limit import BodyLimitMiddleware
+from fairplanner.core.cache_control import NoStoreMiddleware
 from fairplanner.core.database import Database
 from fairplanner.core.error_handlers import register_error_handlers
 from fairplanner.core.request_log import RequestLogMiddleware
-from fairplanner.core.response_cache import ResponseCache
+from fairplanner.core.response_cache import GZIP_LEVEL, ResponseCache
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.core.settings import Settings
 from fairplanner.exhibitors import router as exhibitors
@@ -36,6 +40,9 @@ from fairplanner.statistics import router as statistics
 from fairplanner.tips import router as tips
 from fairplanner.users import router as users
 from fairplanner.visits import router as visits
+
+# A smaller body fits in one packet anyway.
+MIN_GZIP_BYTES = 1400
 
 ROUTERS = [
     health.router,
@@ -76,6 +83,10 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         await app.state.database.close()
 
 
+# fastapi-offline serves the API page with no CDN, and passes parameters that FastAPI deprecates.
+warnings.filterwarnings("ignore", category=FastAPIDeprecationWarning, module="fastapi_offline")
+
+
 def create_api() -> FastAPI:
     """Return the routes alone, which is enough to generate the OpenAPI document."""
     app = FastAPIOffline(
@@ -109,6 +120,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     # The last one added is the outermost.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_GZIP_BYTES, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

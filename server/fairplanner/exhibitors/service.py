@@ -42,7 +42,7 @@ async def find_exhibitors(
 async def add_exhibitor(
     session: AsyncSession, fair_id: UUID, values: ExhibitorCreate
 ) -> ExhibitorWithBooth:
-    hall = await lock_hall(session, fair_id)
+    hall = await lock_hall(session, fair_id, [values.booth_label] if values.booth_label else [])
     exhibitor = Exhibitor(fair_id=fair_id, name=values.name)
     return await _save_exhibitor(session, hall, exhibitor, values.model_dump(by_alias=False))
 
@@ -50,7 +50,7 @@ async def add_exhibitor(
 async def edit_exhibitor(
     session: AsyncSession, exhibitor_id: UUID, changes: ExhibitorUpdate
 ) -> ExhibitorWithBooth:
-    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id, changes.booth_label)
     values = changes.model_dump(by_alias=False, exclude_unset=True)
     values["name"] = changes.name or exhibitor.name
     return await _save_exhibitor(session, hall, exhibitor, values)
@@ -75,9 +75,11 @@ async def set_logo_url(
     return await _save_exhibitor(session, hall, exhibitor, {"logo_url": logo_url})
 
 
-async def _lock_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> tuple[Hall, Exhibitor]:
+async def _lock_exhibitor(
+    session: AsyncSession, exhibitor_id: UUID, booth_label: str | None = None
+) -> tuple[Hall, Exhibitor]:
     if exhibitor := await session.get(Exhibitor, exhibitor_id):
-        hall = await lock_hall(session, exhibitor.fair_id)
+        hall = await lock_hall(session, exhibitor.fair_id, [booth_label] if booth_label else [])
         # Another writer may have changed the row while this one waited for the lock.
         await session.refresh(exhibitor)
         if not exhibitor.is_deleted:

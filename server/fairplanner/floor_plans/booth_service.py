@@ -44,7 +44,7 @@ async def import_coordinates(
 
 
 async def add_booth(session: AsyncSession, fair_id: UUID, values: BoothCreate) -> Booth:
-    hall = await lock_hall(session, fair_id)
+    hall = await lock_hall(session, fair_id, [values.label])
     _check_label_is_unused(hall, values.label, owner=None)
     booth = hall.get_or_create_booth(values.label)
     hall.move_booth(booth, build_point(values.x, values.y) or booth.position)
@@ -53,7 +53,7 @@ async def add_booth(session: AsyncSession, fair_id: UUID, values: BoothCreate) -
 
 
 async def edit_booth(session: AsyncSession, booth_id: UUID, changes: BoothUpdate) -> Booth:
-    hall, booth = await _lock_booth(session, booth_id)
+    hall, booth = await _lock_booth(session, booth_id, changes.label)
     if changes.label:
         _check_label_is_unused(hall, changes.label, owner=booth)
         booth.label, booth.revision = changes.label, hall.revision
@@ -74,9 +74,11 @@ async def remove_booth(session: AsyncSession, booth_id: UUID) -> None:
     await session.commit()
 
 
-async def _lock_booth(session: AsyncSession, booth_id: UUID) -> tuple[Hall, Booth]:
+async def _lock_booth(
+    session: AsyncSession, booth_id: UUID, new_label: str | None = None
+) -> tuple[Hall, Booth]:
     if booth := await session.get(Booth, booth_id):
-        hall = await lock_hall(session, booth.fair_id)
+        hall = await lock_hall(session, booth.fair_id, [booth.label, new_label or booth.label])
         if hall.find_booth(booth.label) is booth:
             return hall, booth
     raise NotFoundError("booth_not_found", "This booth does not exist.")

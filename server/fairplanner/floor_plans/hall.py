@@ -1,9 +1,9 @@
 """A fair's floor plan and booths, loaded once so that bulk changes need no query per booth."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, update
+from sqlalchemy import and_, exists, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,13 +25,20 @@ def require_floor_plan(plan: FloorPlan | None) -> FloorPlan:
     return plan
 
 
-async def find_booths(session: AsyncSession, fair_id: UUID) -> list[Booth]:
-    result = await session.exec(
-        select(Booth)
-        .where(Booth.fair_id == fair_id, ~col(Booth.is_deleted))
-        .execution_options(populate_existing=True)
-    )
-    return sort_booths(result)
+async def find_booths(
+    session: AsyncSession, fair_id: UUID, labels: Collection[str] | None = None
+) -> Sequence[Booth]:
+    """Return the fair's booths, or only those that `labels` name in any spelling."""
+    condition = and_(col(Booth.fair_id) == fair_id, ~col(Booth.is_deleted))
+    if labels is not None:
+        if not labels:
+            return []
+        keys = set(map(get_label_key, labels))
+        stored_labels = await session.exec(select(Booth.label).where(condition))
+        matches = [label for label in stored_labels if get_label_key(label) in keys]
+        condition &= col(Booth.label).in_(matches)
+    statement = select(Booth).where(condition).execution_options(populate_existing=True)
+    return (await session.exec(statement)).all()
 
 
 def sort_booths(booths: Iterable[Booth]) -> list[Booth]:
@@ -107,7 +114,10 @@ class Hall:
         )
 
 
-async def lock_hall(session: AsyncSession, fair_id: UUID) -> Hall:
+async def lock_hall(
+    session: AsyncSession, fair_id: UUID, labels: Collection[str] | None = None
+) -> Hall:
+    """`labels` limits the hall to the booths that the caller looks up; None loads all."""
     revision = await increment_fair_revision(session, fair_id)
     plan = await find_floor_plan(session, fair_id)
-    return Hall(session, fair_id, revision, plan, await find_booths(session, fair_id))
+    return Hall(session, fair_id, revision, plan, await find_booths(session, fair_id, labels))

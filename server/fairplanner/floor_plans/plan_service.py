@@ -107,7 +107,7 @@ def _find_first_position(label_positions: LabelPositions, labels: tuple[str, ...
 async def set_entrance(
     session: AsyncSession, fair_id: UUID, position: Position | None
 ) -> FloorPlanPublic:
-    hall = await lock_hall(session, fair_id)
+    hall = await lock_hall(session, fair_id, labels=[])
     hall.move_entrance(Point(position.x, position.y) if position else None)
     await session.commit()
     return FloorPlanPublic.model_validate(hall.plan)

@@ -12,7 +12,7 @@ from fairplanner.core.settings import SettingsDep
 from fairplanner.fairs.content_deltas import FairDeltaReaderDep
 from fairplanner.fairs.dependencies import FairDep
 from fairplanner.floor_plans import booth_service, plan_service
-from fairplanner.floor_plans.hall import find_booths
+from fairplanner.floor_plans.hall import find_booths, sort_booths
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.plan_file import MAX_PLAN_BYTES
 from fairplanner.floor_plans.schemas import (
@@ -102,7 +102,8 @@ async def set_entrance(
 @admin_router.get("/fairs/{fair_id}/booths")
 async def list_all_booths(fair: FairDep, session: SessionDep) -> list[BoothPublic]:
     """List the booths with their ids and positions."""
-    return [BoothPublic.model_validate(booth) for booth in await find_booths(session, fair.id)]
+    booths = sort_booths(await find_booths(session, fair.id))
+    return [BoothPublic.model_validate(booth) for booth in booths]
 
 
 @admin_router.post("/fairs/{fair_id}/booths", status_code=HTTPStatus.CREATED)

@@ -118,3 +118,13 @@ async def test_deleted_logo_is_cleared(admin_client, factory, fair):
     await admin_client.delete(f"/admin/exhibitors/{exhibitor.id}/logo")
 
     assert (await get_exhibitors_by_name(admin_client, fair))[exhibitor.name]["logoUrl"] is None
+
+
+async def test_moved_exhibitor_joins_an_existing_booth_in_any_spelling(
+    admin_client, fair, exhibitor
+):
+    booth = await admin_client.post(f"/admin/fairs/{fair.id}/booths", json={"label": "A-1"})
+
+    response = await patch_exhibitor(admin_client, exhibitor, boothLabel="a1")
+
+    assert response.json()["boothId"] == booth.json()["id"]

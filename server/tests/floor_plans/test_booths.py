@@ -143,3 +143,11 @@ async def test_label_of_a_deleted_booth_can_be_used_again(admin_client, fair, bo
     response = await admin_client.post(f"/admin/fairs/{fair.id}/booths", json={"label": "104"})
 
     assert response.status_code == 201
+
+
+async def test_booth_cannot_be_renamed_to_a_label_in_use(admin_client, fair, booth):
+    await admin_client.post(f"/admin/fairs/{fair.id}/booths", json={"label": "A-1"})
+
+    response = await admin_client.patch(f"/admin/booths/{booth['id']}", json={"label": "a1"})
+
+    assert response.status_code == 409
