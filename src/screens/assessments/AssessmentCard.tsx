@@ -28,7 +28,9 @@ type AssessmentCardProps = {
   isOwn: boolean;
 };
 
-export const AssessmentCard = memo(function AssessmentCard({
+export const AssessmentCard = memo(AssessmentCardContent);
+
+function AssessmentCardContent({
   assessment,
   timeZone,
   isOwn,
@@ -107,7 +109,7 @@ export const AssessmentCard = memo(function AssessmentCard({
       )}
     </Card>
   );
-});
+}
 
 function describeCandidate({
   seeker,

@@ -1,9 +1,6 @@
 import type { LocalAssessment } from '../../db/assessmentRepository';
-import {
-  type CsvCell,
-  type CsvTable,
-  formatCsvTimestamp,
-} from '../../utils/csv';
+import type { CsvCell, CsvTable } from '../../utils/csv';
+import { formatSortableDateTime } from '../../utils/dateFormat';
 import {
   filterByOwnership,
   type Ownership,
@@ -43,7 +40,7 @@ const DEFAULT_COLUMNS: Column[] = [
   { header: 'Comment', getCell: row => row.comment },
   {
     header: 'Time',
-    getCell: (row, timeZone) => formatCsvTimestamp(row.createdAt, timeZone),
+    getCell: (row, timeZone) => formatSortableDateTime(row.createdAt, timeZone),
   },
 ];
 
