@@ -16,6 +16,8 @@ from fairplanner.core.settings import DatabaseSettings, Settings
 GRACEFUL_SHUTDOWN_SECONDS = 15
 # Above a proxy's usual 60 s, and above the app's 30 s poll so that it reuses its connection.
 KEEP_ALIVE_SECONDS = 75
+# With the default of 5 s, uvicorn kills a worker that is merely slow to start on a busy host.
+WORKER_HEALTH_CHECK_SECONDS = 30
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -56,6 +58,7 @@ def serve_api(
         log_config=LOG_CONFIG,
         access_log=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_SECONDS,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
     )
 
