@@ -77,7 +77,8 @@ def _read_delimited_text(content: bytes) -> Sheet:
     )
     if dialect is None:
         raise InvalidInputError(
-            "unreadable_file", "The columns are not separated by commas, semicolons or tabs."
+            "unreadable_file",
+            "No comma, semicolon or tab was found to separate the columns. Save the file as XLSX.",
         )
     # A file with a single column has no delimiter, and the csv module requires one.
     records = csv.reader(
@@ -92,7 +93,7 @@ def _read_delimited_text(content: bytes) -> Sheet:
         raise InvalidInputError(
             "unreadable_file",
             f"The file is not valid CSV at line {records.line_num} ({error}). "
-            "Look for an unclosed quotation mark at or above that line.",
+            "Look for an unclosed quotation mark at or above it, or save the file as XLSX.",
         ) from error
 
 
