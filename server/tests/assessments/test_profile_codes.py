@@ -64,7 +64,7 @@ async def test_matching_code_replaces_the_typed_name(client, recruiter, seeker, 
     assert (row["seeker"]["displayName"], row["walkUpName"]) == ("Maya Chen", None)
 
 
-async def test_typed_name_stands_in_for_a_nameless_seeker(
+async def test_typed_name_is_the_fallback_for_a_nameless_seeker(
     client, factory, recruiter, fair, exhibitor
 ):
     seeker = await factory.create_seeker(display_name="")
