@@ -11,33 +11,34 @@ import { FakeShareSheet } from '../standIns/FakeShareSheet';
 import { KeyValueTokenStore } from '../standIns/KeyValueTokenStore';
 import { SqlJsDriver } from '../standIns/SqlJsDriver';
 import { IndexedDbFileStore } from './IndexedDbFileStore';
-import type { PreviewControls } from './previewControls';
+import type { LaunchOptions, PreviewControls } from './previewControls';
 
-function createNetworkMonitor(): FakeNetworkMonitor {
+function createNetworkMonitor(isConnected: boolean): FakeNetworkMonitor {
   const networkMonitor = new FakeNetworkMonitor();
-  const updateState = (): void => networkMonitor.setConnected(navigator.onLine);
-  updateState();
-  window.addEventListener('online', updateState);
-  window.addEventListener('offline', updateState);
+  networkMonitor.setConnected(isConnected);
+  window.addEventListener('online', () => networkMonitor.setConnected(true));
+  window.addEventListener('offline', () => networkMonitor.setConnected(false));
   return networkMonitor;
 }
 
 /** Creates stand-ins that keep their data in the browser across reloads. */
-export async function createBrowserServices(
-  apiBaseUrl: string,
-  deepLink: string | null,
-): Promise<{ services: Services; controls: PreviewControls }> {
+export async function createBrowserServices({
+  apiUrl,
+  deepLink,
+  isOffline,
+}: LaunchOptions): Promise<{ services: Services; controls: PreviewControls }> {
   const sqlJs = await initSqlJs({
     locateFile: () =>
       Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri,
   });
   const fileStore = new IndexedDbFileStore();
   const shareSheet = new FakeShareSheet();
+  const networkMonitor = createNetworkMonitor(!isOffline);
   const linking = new FakeLinking(deepLink);
 
   return {
     services: {
-      apiBaseUrl,
+      apiBaseUrl: apiUrl,
       tokenStore: new KeyValueTokenStore(AsyncStorage),
       keyValueStore: AsyncStorage,
       sqliteDriver: new SqlJsDriver(sqlJs, {
@@ -47,7 +48,7 @@ export async function createBrowserServices(
       }),
       fileStore,
       shareSheet,
-      networkMonitor: createNetworkMonitor(),
+      networkMonitor,
       linking,
       generateUuid: randomUUID,
     },
@@ -61,6 +62,7 @@ export async function createBrowserServices(
         openedUrls: linking.openedUrls,
       }),
       openDeepLink: url => linking.emitUrl(url),
+      setConnected: isConnected => networkMonitor.setConnected(isConnected),
     },
   };
 }

@@ -2,16 +2,11 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../../App';
 import { createBrowserServices } from './browserServices';
+import { parseLaunchOptions } from './previewControls';
 
 async function startPreview(): Promise<void> {
-  const parameters = new URLSearchParams(window.location.search);
-  const apiUrl = parameters.get('apiUrl');
-  if (!apiUrl) {
-    throw new Error('preview.html requires the query parameter apiUrl.');
-  }
   const { services, controls } = await createBrowserServices(
-    apiUrl,
-    parameters.get('deepLink'),
+    parseLaunchOptions(window.location.search),
   );
   registerRootComponent(() => <App services={services} />);
   window.previewControls = controls;

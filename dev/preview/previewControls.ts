@@ -16,6 +16,7 @@ export interface PreviewOutput {
 export interface PreviewControls {
   getOutput: () => PreviewOutput;
   openDeepLink: (url: string) => void;
+  setConnected: (isConnected: boolean) => void;
 }
 
 declare global {
@@ -24,11 +25,23 @@ declare global {
   }
 }
 
-/** Returns the path of the app's page. `deepLink` simulates a cold start from a link. */
-export function formatPreviewPath(apiUrl: string, deepLink?: string): string {
-  const parameters = new URLSearchParams({ apiUrl });
-  if (deepLink) {
-    parameters.set('deepLink', deepLink);
+export interface LaunchOptions {
+  apiUrl: string;
+  /** Simulates a cold start from this link. */
+  deepLink?: string;
+  isOffline?: boolean;
+}
+
+export function formatPreviewPath(options: LaunchOptions): string {
+  return `/preview.html?${new URLSearchParams({ launch: JSON.stringify(options) })}`;
+}
+
+export function parseLaunchOptions(queryString: string): LaunchOptions {
+  const json = new URLSearchParams(queryString).get('launch');
+  if (!json) {
+    throw new Error(
+      'preview.html requires the query parameter "launch"; open /frame.html instead.',
+    );
   }
-  return `/preview.html?${parameters}`;
+  return JSON.parse(json);
 }

@@ -16,8 +16,8 @@ export interface SafeAreaInsets {
 
 const BUNDLE_PATTERN = /\/index\.bundle/;
 
-async function fulfillFromServer(route: Route) {
-  await route.fulfill({ response: await route.fetch() });
+function abortRequest(route: Route) {
+  return route.abort('internetdisconnected');
 }
 
 /** One phone: a browser context with its own storage and network state. */
@@ -26,6 +26,7 @@ export class Device {
   readonly errors: string[] = [];
   private readonly apiRoutes: { glob: string; handler: RouteHandler }[] = [];
   private readonly stalledRoutes: Route[] = [];
+  private isOffline = false;
 
   constructor(
     readonly page: Page,
@@ -50,14 +51,23 @@ export class Device {
 
   /** Cold-starts the app. */
   async launch(deepLink?: string) {
+    // A phone has its bundle installed. When offline, `abortRequest` still blocks the API.
+    await this.page.context().setOffline(false);
+    const { apiUrl } = this.api.connection;
     const [bundleResponse] = await Promise.all([
       this.page.waitForResponse(BUNDLE_PATTERN, { timeout: 0 }),
-      this.page.goto(formatPreviewPath(this.api.connection.apiUrl, deepLink)),
+      this.page.goto(
+        formatPreviewPath({ apiUrl, deepLink, isOffline: this.isOffline }),
+      ),
     ]);
     if (bundleResponse.status() >= 400) {
       throw new Error(`Bundling failed: ${await bundleResponse.text()}`);
     }
-    await this.page.waitForFunction(() => window.previewControls);
+    // The app renders once it has loaded SQLite and its fonts.
+    await this.page
+      .locator('#root [role]')
+      .first()
+      .waitFor({ state: 'attached' });
   }
 
   /** Ends the app without warning and cold-starts it. Stored data persists. */
@@ -100,16 +110,19 @@ export class Device {
   }
 
   async setOffline(isOffline: boolean) {
-    const context = this.page.context();
-    // A phone has the bundle and its assets installed, so they stay available.
-    const appFiles = `${process.env.PREVIEW_URL}/**`;
+    this.isOffline = isOffline;
+    const apiGlob = `${this.api.connection.apiUrl}/**`;
     if (isOffline) {
-      await context.route(appFiles, fulfillFromServer);
-      await context.setOffline(true);
+      await this.page.route(apiGlob, abortRequest);
     } else {
-      await context.setOffline(false);
-      await context.unroute(appFiles, fulfillFromServer);
+      await this.page.unroute(apiGlob, abortRequest);
     }
+    // A route does not affect an event stream that is already open.
+    await this.page.context().setOffline(isOffline);
+    await this.page.evaluate(
+      isConnected => window.previewControls?.setConnected(isConnected),
+      !isOffline,
+    );
   }
 
   /** Holds matching API requests until `restoreRequests`. */

@@ -31,7 +31,7 @@ interface TestFixtures {
 }
 
 async function closeDevice(device: Device) {
-  await device.page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  await device.page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(device.errors, 'errors in the page').toEqual([]);
 }
 

@@ -18,7 +18,11 @@ export function FramePage({ apiUrl, inboxUrl }: FramePageProps): ReactElement {
   return (
     <main>
       <div className="phone">
-        <iframe ref={iframeRef} title="App" src={formatPreviewPath(apiUrl)} />
+        <iframe
+          ref={iframeRef}
+          title="App"
+          src={formatPreviewPath({ apiUrl })}
+        />
       </div>
       <aside>
         <h1>Teacher Fair Planner</h1>
