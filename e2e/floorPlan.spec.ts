@@ -83,6 +83,22 @@ test.describe('with ten booths', () => {
     );
   });
 
+  test('the card steps through the stops, starting nearest the entrance', async ({
+    device,
+    page,
+  }) => {
+    const card = page.getByTestId('booth-card');
+    await starExhibitors(page, ['School 2', 'School 9']);
+    await device.openTab('Floor Plan');
+    await page.getByRole('radio', { name: 'Favorites only' }).click();
+    await expect(card).toContainText('School 9');
+
+    await card.getByRole('button', { name: 'Next stop' }).click();
+
+    await expect(card).toContainText('Stop 2 of 2');
+    await expect(card).toContainText('School 2');
+  });
+
   test('a pinch zooms about its focal point and pins keep their size', async ({
     device,
     page,
@@ -139,10 +155,7 @@ test.describe('with ten booths', () => {
     }
   });
 
-  test('"Show on map" centers on the booth each time', async ({
-    device,
-    page,
-  }) => {
+  test('"Show on map" centers on the booth each time', async ({ page }) => {
     const pin = getPin(page, 'B2');
     const getOffset = async () =>
       getDistance(await getCenter(pin), await getVisibleCenter(page));

@@ -1,4 +1,4 @@
-import { asc, count, desc, type SQL, sql } from 'drizzle-orm';
+import { asc, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Exhibitor } from '../api/types';
 import type { MatchCriteria } from '../utils/profileMatch';
@@ -74,6 +74,18 @@ export async function searchExhibitors(
   { fairId, filters, sort, matchCriteria, rowLimit }: ExhibitorSearch,
 ): Promise<ExhibitorSearchResult> {
   const isGoodMatch = buildGoodMatchExpression(matchCriteria);
+  const orderTerms = [
+    ...buildOrderTerms(sort, isGoodMatch),
+    asc(exhibitors.sortName),
+  ];
+  // Choosing the page first spares every other match the joins and the columns.
+  const pageIds = reader
+    .select({ id: exhibitors.id })
+    .from(exhibitors)
+    .leftJoin(booths, eq(booths.id, exhibitors.boothId))
+    .where(buildFilterCondition(fairId, filters))
+    .orderBy(...orderTerms)
+    .limit(rowLimit);
   const selection = reader
     .select({
       ...LISTING_COLUMNS,
@@ -83,9 +95,8 @@ export async function searchExhibitors(
     .from(exhibitors)
     .$dynamic();
   const rows = await joinExhibitorState(selection)
-    .where(buildFilterCondition(fairId, filters))
-    .orderBy(...buildOrderTerms(sort, isGoodMatch), asc(exhibitors.sortName))
-    .limit(rowLimit);
+    .where(inArray(exhibitors.id, pageIds))
+    .orderBy(...orderTerms);
   const resultCount =
     rows.length < rowLimit
       ? rows.length

@@ -70,7 +70,13 @@ export const exhibitors = sqliteTable(
     sortName: text().notNull(),
   },
   table => [
-    index('exhibitors_fair_sort_name').on(table.fairId, table.sortName),
+    // Covers the text search, so a keystroke reads no row that it rejects.
+    index('exhibitors_search').on(
+      table.fairId,
+      table.sortName,
+      table.searchText,
+      table.boothId,
+    ),
     index('exhibitors_booth').on(table.boothId),
   ],
 );

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { storeFavorites } from '../../../src/db/favoriteRepository';
 import { ExhibitorDetailScreen } from '../../../src/screens/exhibitors/ExhibitorDetailScreen';
@@ -26,6 +26,7 @@ async function renderDetail(exhibitorId, options) {
     options,
   );
   await screen.findAllByRole('heading');
+  await waitFor(() => expect(result.session.queryClient.isFetching()).toBe(0));
   return result;
 }
 

@@ -58,7 +58,13 @@ export function ExhibitorOverview({
           {(exhibitor.isGoodMatch || isBoothUnassigned) && (
             <TagList>
               {exhibitor.isGoodMatch && <Tag label="Good match" tone="match" />}
-              {isBoothUnassigned && <Tag label={formatBooth(null)} />}
+              {isBoothUnassigned && (
+                <Tag
+                  label={formatBooth(null)}
+                  tone="warning"
+                  icon="time-outline"
+                />
+              )}
             </TagList>
           )}
         </View>

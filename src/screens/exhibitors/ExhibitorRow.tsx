@@ -39,7 +39,7 @@ function formatFigure(
     : formatCount(openPositions, 'opening');
 }
 
-export const ExhibitorRow = memo(function ExhibitorRow({
+export const ExhibitorRow = memo(function ExhibitorRowContent({
   exhibitor,
   sort,
   onOpen,

@@ -111,7 +111,7 @@ function BoothLine({ exhibitor, viewer }: ExhibitorLineProps): ReactElement {
   );
 }
 
-export const BoothListRow = memo(function BoothListRow({
+export const BoothListRow = memo(function BoothListRowContent({
   group,
   viewer,
 }: BoothListRowProps): ReactElement {

@@ -31,7 +31,8 @@ const PIN_COLORS: Record<PinVariant, string> = {
   own: colors.inverseSurface,
 };
 const ANCHOR_SIZE = 12;
-const MARKER_SIZE = 13;
+const MARKER_SIZE = 10;
+const FAVORITE_MARKER_SIZE = 15;
 const LARGE_MARKER_SIZE = 26;
 const STOP_SIZE = 28;
 const OWN_CAPTION_WIDTH = 88;
@@ -42,7 +43,8 @@ function Marker({
   isSelected,
 }: Pick<PlanPinProps, 'variant' | 'isSelected'>): ReactElement {
   const isLarge = isSelected || variant === 'own';
-  const size = isLarge ? LARGE_MARKER_SIZE : MARKER_SIZE;
+  const idleSize = variant === 'favorite' ? FAVORITE_MARKER_SIZE : MARKER_SIZE;
+  const size = isLarge ? LARGE_MARKER_SIZE : idleSize;
   const markerStyle = {
     width: size,
     height: size,
@@ -74,7 +76,7 @@ function StopBadge({
   );
 }
 
-export const PlanPin = memo(function PlanPin({
+export const PlanPin = memo(function PlanPinContent({
   x,
   y,
   label,
@@ -136,7 +138,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: colors.surface,
     borderRadius: '50%',
     borderBottomRightRadius: 0,
