@@ -1,3 +1,4 @@
+import gc
 import warnings
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -73,6 +74,8 @@ ROUTERS = [
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Keeps the objects created at startup out of full collections, which pause every request.
+    gc.freeze()
     try:
         async with (
             run_listener(app.state.settings.database_url, app.state.feed_broadcaster),

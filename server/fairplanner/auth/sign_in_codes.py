@@ -2,7 +2,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,6 +18,13 @@ MAIL_BODY = """Your sign-in code is {code}.
 
 It works for {minutes} minutes. If you did not ask for it, you can ignore this e-mail.
 """
+
+_DELETE_CODES = (
+    delete(SignInCode)
+    .where(col(SignInCode.email) == bindparam("email"))
+    .returning(SignInCode)
+    .execution_options(synchronize_session=False)
+)
 
 
 def _compute_hmac(settings: Settings, email: str, code: str) -> str:
@@ -47,9 +54,7 @@ async def send_sign_in_code(session: AsyncSession, settings: Settings, email: st
 
 
 async def delete_sign_in_codes(session: AsyncSession, email: str) -> list[SignInCode]:
-    result = await session.exec(
-        delete(SignInCode).where(col(SignInCode.email) == email).returning(SignInCode)
-    )
+    result = await session.exec(_DELETE_CODES, params={"email": email})
     return list(result.scalars())
 
 

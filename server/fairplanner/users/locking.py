@@ -1,11 +1,19 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.core.revisions import increment_revision
 from fairplanner.users.models import User
+
+_LOCK_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -15,12 +23,7 @@ class AccountDeletedError(UnauthorizedError):
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
     """Serialize with the user's other writes, and reload the session's `User` object."""
-    result = await session.exec(
-        select(User)
-        .where(User.id == user_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    result = await session.exec(_LOCK_USER, params={"user_id": user_id})
     if result.first() is None:
         raise AccountDeletedError
 

@@ -23,6 +23,7 @@ _INSERT_PROFILE = (
     )
     .on_conflict_do_nothing()
     .returning(col(SeekerProfile.user_id))
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -34,6 +35,5 @@ async def create_profile_if_missing(session: AsyncSession, user_id: UUID) -> Non
     """Give the user a profile code that no account has or had."""
     while await session.get(SeekerProfile, user_id) is None:
         parameters = {"new_user_id": user_id, "new_code": generate_code(PROFILE_CODE_LENGTH)}
-        connection = await session.connection()
-        if (await connection.execute(_INSERT_PROFILE, parameters)).first():
+        if (await session.exec(_INSERT_PROFILE, params=parameters)).first():
             return

@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,15 +12,18 @@ from fairplanner.users.models import SeekerProfile, User, UserRole
 from fairplanner.users.profile_codes import create_profile_if_missing
 from fairplanner.users.schemas import MembershipPublic, ProfilePublic, UserPublic
 
+# The no-op update makes RETURNING yield an existing row too.
+_UPSERT_USER = (
+    insert(User)
+    .values(email=bindparam("new_email"))
+    .on_conflict_do_update(index_elements=[User.email], set_={"role": col(User.role)})
+    .returning(User)
+    .execution_options(dml_strategy="orm")
+)
+
 
 async def get_or_create_user(session: AsyncSession, email: str) -> User:
-    # The no-op update makes RETURNING yield an existing row too.
-    result = await session.exec(
-        insert(User)
-        .values(email=email)
-        .on_conflict_do_update(index_elements=[User.email], set_={"role": col(User.role)})
-        .returning(User)
-    )
+    result = await session.exec(_UPSERT_USER, params={"new_email": email})
     user: User = result.scalar_one()
     return user
 
@@ -49,7 +53,8 @@ async def list_user_memberships(session: AsyncSession, user: User) -> list[Membe
 
 
 async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
-    profile = await session.get(SeekerProfile, user.id)
+    has_role = user.role != UserRole.NONE
+    profile = await session.get(SeekerProfile, user.id) if has_role else None
     return UserPublic(
         id=user.id,
         auth_subject=str(user.id),
