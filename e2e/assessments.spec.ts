@@ -102,7 +102,7 @@ test('continues by name while the lookup gets no response', async ({
   await pressButton(page, 'Enter the name instead');
 
   await expect(
-    page.getByRole('textbox', { name: "Candidate's name" }),
+    page.getByRole('textbox', { name: 'Candidate’s name' }),
   ).toBeFocused();
 });
 

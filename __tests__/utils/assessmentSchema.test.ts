@@ -40,7 +40,7 @@ test('requires the overall rating', () => {
 
 test('rejects a blank name', () => {
   expect(getFirstErrorMessage({ walkUpName: '  ' })).toBe(
-    "Enter the candidate's name.",
+    'Enter the candidate’s name.',
   );
 });
 

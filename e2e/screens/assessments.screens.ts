@@ -123,7 +123,7 @@ test('new assessment and editor', async ({
 
   await pressButton(page, 'Continue as walk-up');
   await pressButton(page, 'Start assessment');
-  await expect(page.getByText("Enter the candidate's name.")).toBeVisible();
+  await expect(page.getByText('Enter the candidate’s name.')).toBeVisible();
   await captureScreen('new-assessment-walk-up-error');
 
   await device.openDeepLink(buildCandidateLink(seeker, booth.fair));
@@ -146,7 +146,7 @@ test('new assessment and editor', async ({
   await pressButton(page, 'Save and next');
   await page.getByRole('textbox', { name: 'Profile code' }).fill('K7MQ4X');
   await expect(
-    page.getByRole('textbox', { name: "Candidate's name" }),
+    page.getByRole('textbox', { name: 'Candidate’s name' }),
   ).toBeVisible();
   await captureScreen('new-assessment-offline');
 });

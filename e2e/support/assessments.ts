@@ -111,7 +111,7 @@ export async function enterCode(
 }
 
 export async function startWithName(page: Page, name: string): Promise<void> {
-  await page.getByRole('textbox', { name: "Candidate's name" }).fill(name);
+  await page.getByRole('textbox', { name: 'Candidate’s name' }).fill(name);
   await pressButton(page, 'Start assessment');
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }

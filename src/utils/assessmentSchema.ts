@@ -28,7 +28,7 @@ export const candidateSchema = z.object({
   walkUpName: z
     .string()
     .trim()
-    .min(1, "Enter the candidate's name.")
+    .min(1, 'Enter the candidate’s name.')
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
   walkUpContact: z
     .string()

@@ -62,7 +62,7 @@ test('shows no error when the user cancels the system share sheet', async () => 
 
   await waitFor(() => expect(mockOpenShareSheet).toHaveBeenCalled());
   await screen.findByRole('button', { name: 'Share 1 saved row', busy: false });
-  expect(screen.queryByText(/Couldn't share/)).toBeNull();
+  expect(screen.queryByText(/Couldn’t share/)).toBeNull();
 });
 
 test('shows an error when the file cannot be written', async () => {
@@ -73,5 +73,5 @@ test('shows an error when the file cannot be written', async () => {
 
   await pressShare();
 
-  expect(await screen.findByText(/Couldn't share the file/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t share the file/)).toBeOnTheScreen();
 });

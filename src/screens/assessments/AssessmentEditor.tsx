@@ -79,7 +79,7 @@ export function AssessmentEditor({
       {editor.hasWriteFailed && (
         <Notice
           tone="danger"
-          message="Couldn't save on this phone. Free up some storage and try again."
+          message="Couldn’t save on this phone. Free up some storage and try again."
         />
       )}
       {validationMessage && (
@@ -111,14 +111,14 @@ export function AssessmentEditor({
         {assessment?.syncState.status === 'rejected' && (
           <Notice
             tone="danger"
-            title="Not synced. It's saved on this phone."
+            title="Not synced. It’s saved on this phone."
             message={assessment.syncState.message}
           />
         )}
         {hasRestoredChanges && (
           <Notice
             icon="create"
-            message="This has changes that you haven't saved."
+            message="This has changes that you haven’t saved."
             action={{
               label: 'Discard changes',
               onPress: discardRestoredChanges,

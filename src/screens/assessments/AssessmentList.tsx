@@ -72,7 +72,7 @@ export function AssessmentList({
           ) : (
             <Notice
               title="Your booth access has ended"
-              message="Assessments that didn't sync stay on this phone, and you can export them."
+              message="Assessments that didn’t sync stay on this phone, and you can export them."
             />
           )}
           <DraftList drafts={drafts} timeZone={timeZone} />

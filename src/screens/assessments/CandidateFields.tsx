@@ -16,7 +16,7 @@ export function CandidateNameField(props: CandidateFieldProps): ReactElement {
     <FormTextField
       control={control}
       name="walkUpName"
-      label="Candidate's name"
+      label="Candidate’s name"
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}

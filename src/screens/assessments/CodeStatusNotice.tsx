@@ -28,14 +28,14 @@ export function CodeStatusNotice({
       return (
         <>
           <AppText variant="secondary" align="center">
-            Six letters and digits, on the candidate's Me tab.
+            Six letters and digits, on the candidate’s Me tab.
           </AppText>
           <Card style={styles.row}>
             <IconBadge icon="qr-code" />
             <View style={styles.text}>
               <AppText variant="row">Faster with the camera</AppText>
               <AppText variant="secondary">
-                Point your phone's camera app at their QR code. It works with no
+                Point your phone’s camera app at their QR code. It works with no
                 signal.
               </AppText>
             </View>
@@ -75,7 +75,7 @@ export function CodeStatusNotice({
               ? getErrorMessage(error)
               : undefined
           }
-          message="We'll check the code and add their profile at the next sync."
+          message="We’ll check the code and add their profile at the next sync."
         />
       );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { SkeletonList } from '../../components/Skeleton';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
@@ -24,13 +24,16 @@ export function NoAssessmentsState({
       <EmptyState
         icon="clipboard"
         title="No assessments yet."
-        message="Scan a candidate's QR code, type their code or add a walk-up."
+        message="Scan a candidate’s QR code, type their code or add a walk-up."
       />
     );
   }
   if (hasPulled === false && syncError) {
     return (
-      <ErrorState error={syncError} onRetry={() => void syncEngine.sync()} />
+      <RequestErrorNotice
+        error={syncError}
+        onRetry={() => void syncEngine.sync()}
+      />
     );
   }
   return (

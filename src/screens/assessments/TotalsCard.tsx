@@ -29,7 +29,7 @@ export function TotalsCard({
 
   return (
     <Card style={styles.card}>
-      <AppText variant="overline" numberOfLines={2}>
+      <AppText variant="overline" numberOfLines={3}>
         {joinDetails(
           membership.exhibitorName,
           boothLabel && `Booth ${boothLabel}`,

@@ -19,8 +19,8 @@ export function UnsentWorkNotice({ fairId }: { fairId: string }): ReactNode {
   return (
     unsentCount > 0 && (
       <Notice
-        title={`${formatCount(unsentCount, 'assessment')} didn't sync`}
-        message="Your access to the booth has ended. Your work is still on this phone."
+        title={'Not synced'}
+        message={`${formatCount(unsentCount, 'assessment')} kept on this phone`}
         action={{
           label: 'Review',
           onPress: () => navigation.navigate('FairAssessments', { fairId }),

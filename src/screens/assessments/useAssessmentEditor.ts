@@ -105,7 +105,7 @@ export function useAssessmentEditor({
       function undoDeletion(): void {
         writeRestoration(deletion).catch(() =>
           showSnackbar({
-            message: "Couldn't restore the assessment.",
+            message: 'Couldn’t restore the assessment.',
             action: { label: 'Retry', onPress: undoDeletion },
           }),
         );

@@ -21,7 +21,7 @@ export function ExportActions({
       {state.hasShareFailed && (
         <Notice
           tone="danger"
-          message="Couldn't share the file. Free up some storage and try again."
+          message="Couldn’t share the file. Free up some storage and try again."
         />
       )}
       {state.isSyncUnavailable ? (

@@ -1,0 +1,53 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
+import { AssessmentsScreen } from '../../../src/screens/assessments/AssessmentsScreen';
+import {
+  buildAssessment,
+  EXHIBITOR_ID,
+  RECRUITER_ID,
+} from '../../support/assessments';
+import { buildMembership, buildRecruiter } from '../../support/factories';
+import { renderWithSession } from '../../support/renderWithSession';
+
+function renderList(assessments = []) {
+  return renderWithSession(<AssessmentsScreen />, {
+    user: buildRecruiter({
+      id: RECRUITER_ID,
+      memberships: [buildMembership({ exhibitorId: EXHIBITOR_ID })],
+    }),
+    seed: transaction => storeAssessments(transaction, assessments),
+  });
+}
+
+test("totals the user's own assessments by follow-up", async () => {
+  await renderList([
+    buildAssessment({ followUp: 'interview' }),
+    buildAssessment({ followUp: 'maybe' }),
+    buildAssessment({ followUp: 'maybe' }),
+    buildAssessment({ followUp: 'maybe', deleted: true }),
+    buildAssessment({ followUp: 'maybe', recruiterId: 'colleague' }),
+  ]);
+
+  await waitFor(() =>
+    expect(screen.root).toHaveTextContent(/3Met1Interview2Maybe/),
+  );
+});
+
+test('does not report an empty list before the first pull', async () => {
+  await renderList();
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.queryByText('No assessments yet.')).toBeNull();
+});
+
+test('syncs on pull-to-refresh', async () => {
+  const { session } = await renderList([buildAssessment()]);
+  await screen.findByText('Sam Okafor');
+  const sync = jest.spyOn(session.syncEngine, 'sync');
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() => expect(sync).toHaveBeenCalledTimes(1));
+});
