@@ -55,6 +55,18 @@ test('a sync removes a withdrawn exhibitor', async () => {
   ]);
 });
 
+test("syncCatalog requests only the fair's content", async () => {
+  await withdrawExhibitor(fixture.cedar.id);
+  device.proxy.routes.length = 0;
+
+  await device.session.syncEngine.syncCatalog();
+
+  expect(await device.reader.$count(exhibitors)).toBe(1);
+  expect(
+    device.proxy.routes.filter(route => !route.startsWith('GET /fairs')),
+  ).toEqual([]);
+});
+
 test('a sync updates the details of the active fair', async () => {
   await backend.admin.PATCH('/admin/fairs/{fair_id}', {
     params: { path: { fair_id: fixture.fair.id } },

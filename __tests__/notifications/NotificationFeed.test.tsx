@@ -33,8 +33,8 @@ function buildDelta(sentAtTimes: number[], fairRevision = '1') {
 
 async function createFeed() {
   const { session, api } = await renderWithSession(<></>);
-  const sync = jest
-    .spyOn(session.syncEngine, 'sync')
+  const syncCatalog = jest
+    .spyOn(session.syncEngine, 'syncCatalog')
     .mockResolvedValue({ error: null });
   const onNotification = jest.fn();
   const feed = new NotificationFeed(session, FAIR_ID, onNotification);
@@ -42,7 +42,7 @@ async function createFeed() {
     api.on(POLL_ROUTE, { body: delta });
     await act(() => feed.poll());
   };
-  return { api, feed, sync, onNotification, pollDelta };
+  return { api, feed, syncCatalog, onNotification, pollDelta };
 }
 
 afterEach(() => {
@@ -66,14 +66,13 @@ test.each([
 ])(
   'after fair revision 1, revision %s starts %i syncs',
   async (fairRevision, expectedCount) => {
-    const { sync, pollDelta } = await createFeed();
+    const { syncCatalog, pollDelta } = await createFeed();
     await pollDelta(buildDelta([], '1'));
-    // The first response also ends the offline state, which starts a sync.
-    sync.mockClear();
+    syncCatalog.mockClear();
 
     await pollDelta(buildDelta([], fairRevision));
 
-    expect(sync).toHaveBeenCalledTimes(expectedCount);
+    expect(syncCatalog).toHaveBeenCalledTimes(expectedCount);
   },
 );
 

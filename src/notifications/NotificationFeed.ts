@@ -113,7 +113,7 @@ export class NotificationFeed {
     if ((await getCursor(database.reader, cursorKey)) === fairRevision) {
       return;
     }
-    const { error } = await syncEngine.sync();
+    const { error } = await syncEngine.syncCatalog();
     if (error === null) {
       await database.runInTransaction(transaction =>
         setCursor(transaction, cursorKey, fairRevision),

@@ -7,6 +7,7 @@ import { outbox } from '../db/schema';
 import type { Unsubscribe } from '../services/services';
 import type { Connectivity } from '../session/Connectivity';
 import { accountSync } from './accountSync';
+import { catalogSync, fairListSync } from './catalogSync';
 import type { ImageCache } from './ImageCache';
 import { RetryingTask, type TaskOutcome } from './RetryingTask';
 import { settleAll } from './settleAll';
@@ -28,7 +29,7 @@ export class SyncEngine {
     MIN_PUSH_INTERVAL_MS,
   );
   private subscriptions: Unsubscribe[] = [];
-  private isPullDue = false;
+  private duePulls = new Set<SyncResource>();
   private isForeground = true;
   private isStopped = false;
 
@@ -63,9 +64,13 @@ export class SyncEngine {
 
   /** Pushes and pulls everything. Never rejects: a failure is in the outcome. */
   sync(): Promise<TaskOutcome> {
-    this.isPullDue = true;
     this.store.setState({ error: null });
-    return this.dataTask.requestRun();
+    return this.requestPulls([accountSync, ...syncResources]);
+  }
+
+  /** Pulls only the fair's content: a change to it reaches every open app at once. */
+  syncCatalog(): Promise<TaskOutcome> {
+    return this.requestPulls([fairListSync, catalogSync]);
   }
 
   /** No timer runs in the background; a write made there is still pushed once. */
@@ -86,6 +91,11 @@ export class SyncEngine {
     await this.dataTask.waitUntilIdle();
   }
 
+  private requestPulls(resources: SyncResource[]): Promise<TaskOutcome> {
+    resources.forEach(resource => this.duePulls.add(resource));
+    return this.dataTask.requestRun();
+  }
+
   private requestPush(): void {
     if (this.isForeground) {
       this.requestThrottledPush();
@@ -104,11 +114,11 @@ export class SyncEngine {
     if (this.isStopped) {
       throw new Error('The sync engine is stopped.');
     }
-    const shouldPull = this.isPullDue;
-    this.isPullDue = false;
+    const pulls = this.duePulls;
+    this.duePulls = new Set();
     const syncResource = async (resource: SyncResource): Promise<void> => {
       await resource.push?.(this.context);
-      if (shouldPull) {
+      if (pulls.has(resource)) {
         await resource.pull(this.context);
       }
     };
@@ -118,11 +128,11 @@ export class SyncEngine {
       await settleAll(syncResources.map(syncResource));
       this.store.setState({ error: null });
     } catch (error) {
-      this.isPullDue ||= shouldPull;
+      pulls.forEach(resource => this.duePulls.add(resource));
       this.store.setState({ error: error as Error });
       throw error;
     } finally {
-      if (shouldPull) {
+      if (pulls.has(catalogSync)) {
         void this.imageTask.requestRun();
       }
     }
