@@ -3,12 +3,11 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   colors,
+  MAX_FONT_SCALE,
   typography,
   type ColorName,
   type TextVariant,
 } from '../utils/theme';
-
-const MAX_FONT_SCALE = 2;
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, typography } from '../utils/theme';
+import { colors, MAX_FONT_SCALE, typography } from '../utils/theme';
 
 export type BaseInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -12,6 +12,7 @@ export function BaseInput({
 }: BaseInputProps): ReactElement {
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       style={[styles.input, style]}

@@ -9,7 +9,6 @@ import { Touchable } from './Touchable';
 type CheckboxRowProps = {
   label: string;
   description?: string;
-  trailingText?: string | number;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   role?: 'checkbox' | 'radio';
@@ -23,7 +22,6 @@ const ICONS = {
 export function CheckboxRow({
   label,
   description,
-  trailingText,
   isChecked,
   onChange,
   role = 'checkbox',
@@ -46,9 +44,6 @@ export function CheckboxRow({
           <AppText variant="secondary">{description}</AppText>
         ) : null}
       </View>
-      {trailingText !== undefined && (
-        <AppText variant="secondary">{trailingText}</AppText>
-      )}
     </Touchable>
   );
 }

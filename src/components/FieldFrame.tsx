@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
@@ -14,7 +14,6 @@ type FieldFrameProps = {
   hint?: string;
   isFocused?: boolean;
   isMultiline?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** The pill border of a form field, with its label on the border and its error or hint below. */
@@ -25,12 +24,11 @@ export function FieldFrame({
   hint,
   isFocused,
   isMultiline,
-  style,
 }: FieldFrameProps): ReactElement {
   const validLabelColor = isFocused ? 'primary' : 'secondary';
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <View>
         <View aria-hidden style={styles.label}>
           <View style={styles.borderMask} />

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radii.pill,
+    backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary },
 });

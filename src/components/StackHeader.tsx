@@ -9,14 +9,12 @@ import { IconButton } from './IconButton';
 type StackHeaderProps = {
   title?: string;
   actions?: ReactNode;
-  onBack?: () => void;
   children?: ReactNode;
 };
 
 export function StackHeader({
   title,
   actions,
-  onBack,
   children,
 }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -27,7 +25,7 @@ export function StackHeader({
         <IconButton
           icon="chevron-back"
           label="Back"
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
         <View style={styles.title}>
           {title ? (

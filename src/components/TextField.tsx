@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, typography } from '../utils/theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
@@ -11,7 +11,6 @@ export type TextFieldProps = BaseInputProps & {
   hint?: string;
   /** Shown inside the border, at the bottom right. */
   footer?: ReactNode;
-  containerStyle?: StyleProp<ViewStyle>;
 };
 
 export function TextField({
@@ -19,7 +18,6 @@ export function TextField({
   errorMessage,
   hint,
   footer,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -34,7 +32,6 @@ export function TextField({
       hint={hint}
       isFocused={isFocused}
       isMultiline={inputProps.multiline}
-      style={containerStyle}
     >
       <BaseInput
         aria-label={label}
@@ -61,10 +58,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.control - 2,
     paddingHorizontal: spacing.lg + spacing.xs,
   },
+  // Margins and not padding, so that scrolled text is clipped below the label.
   multiline: {
-    minHeight: 104,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
+    minHeight: 80,
+    marginTop: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingVertical: 0,
     lineHeight: typography.input.lineHeight,
     textAlignVertical: 'top',
   },

@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 6,
     borderRadius: radii.pill,
+    backgroundColor: colors.surface,
   },
   focusedTab: { backgroundColor: colors.tint },
 });

@@ -98,6 +98,8 @@ export const fonts = {
   display: 'PlusJakartaSans_800ExtraBold',
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 function defineTextStyle(
   fontFamily: string,
   fontSize: number,

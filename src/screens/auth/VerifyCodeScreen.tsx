@@ -71,7 +71,7 @@ export function VerifyCodeScreen({
 
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
-      <Hero icon="mail-open" title="Check your" accentTitle="e-mail">
+      <Hero icon="mail-open" title="Check your" accentTitle="inbox">
         Enter the six-digit code we sent to{'\n'}
         <AppText variant="row">{email}</AppText>
       </Hero>

@@ -84,6 +84,7 @@ export function InviteRequestForm({
           you an invite code.
         </AppText>
       </View>
+      <FairField control={control} fairs={fairs} />
       <FormTextField
         control={control}
         name="name"
@@ -110,7 +111,6 @@ export function InviteRequestForm({
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <FairField control={control} fairs={fairs} />
       <DiscardChangesDialog hasChanges={formState.isDirty} />
     </ScrollScreen>
   );
