@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing, type ColorName } from '../utils/theme';
 import { AppText } from './AppText';
+
+const MIN_FIGURE_WIDTH = 80;
+// Above this scale three figures wrap on a small phone, where a divider would start a row.
+const MAX_DIVIDED_FONT_SCALE = 1.2;
 
 export type Figure = {
   value: string | number;
@@ -16,7 +20,9 @@ export function SummaryFigures({
   figures,
   align = 'center',
 }: SummaryFiguresProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isCentered = align === 'center';
+  const hasDividers = isCentered && fontScale <= MAX_DIVIDED_FONT_SCALE;
   const textAlign = isCentered ? 'center' : 'auto';
 
   return (
@@ -27,8 +33,9 @@ export function SummaryFigures({
           accessible
           style={[
             styles.figure,
+            { flexBasis: MIN_FIGURE_WIDTH * fontScale },
             isCentered && styles.centered,
-            isCentered && index > 0 && styles.divider,
+            hasDividers && index > 0 && styles.divider,
           ]}
         >
           <AppText variant="figure" color={color} align={textAlign}>
@@ -44,8 +51,8 @@ export function SummaryFigures({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  figure: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  figure: { flexGrow: 1, flexShrink: 1 },
   centered: { paddingHorizontal: spacing.xxs },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.cardBorder },
 });
