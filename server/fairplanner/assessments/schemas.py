@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
@@ -65,6 +65,14 @@ class AssessmentWrite(ApiSchema):
         if not (self.seeker_code or self.walk_up_name):
             raise ValueError("Enter a profile code or the candidate's name")
         return self
+
+
+class AssessmentDeletion(ApiSchema):
+    """The fields of an item that suffice to delete the stored assessment."""
+
+    id: UUID
+    updated_at: Timestamp
+    deleted: Literal[True]
 
 
 class AssessmentPublic(ApiSchema):

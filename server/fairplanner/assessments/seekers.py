@@ -1,7 +1,6 @@
 """Finding seekers by profile code."""
 
-from collections.abc import Collection
-from contextlib import suppress
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 
 from sqlmodel import col, select
@@ -60,19 +59,21 @@ async def match_codes(session: AsyncSession, profile_codes: Collection[str]) -> 
 
 
 async def count_code_attempts(
-    limiter: RateLimiter, email: str, new_codes: Collection[str], matches: CodeMatches
-) -> None:
-    """Count the unknown ones of `new_codes` as failed attempts, or raise RateLimitError.
+    limiter: RateLimiter, email: str, new_codes: Sequence[str], matches: CodeMatches
+) -> dict[str, RateLimitError]:
+    """Count each unknown one of `new_codes` as a failed attempt, and return the refused codes.
 
-    Only a batch that starts at the limit is refused. One that reaches it is accepted, or a batch
-    with more unknown codes than the limit could never be stored.
+    Every code after the limit is refused, known or not, because the answer would tell them apart.
     """
-    if not new_codes:
-        return
-    await limiter.consume(FAILED_CODE_ATTEMPTS, email)
-    unknown_count = sum(matches.is_unknown(code) for code in new_codes)
-    if unknown_count == 0:
+    # As in a single lookup, an attempt is counted first. A known code passes it on to the next.
+    has_unused_attempt = False
+    for index, code in enumerate(new_codes):
+        if not has_unused_attempt:
+            try:
+                await limiter.consume(FAILED_CODE_ATTEMPTS, email)
+            except RateLimitError as error:
+                return dict.fromkeys(new_codes[index:], error)
+        has_unused_attempt = not matches.is_unknown(code)
+    if has_unused_attempt:
         await limiter.refund(FAILED_CODE_ATTEMPTS, email)
-    with suppress(RateLimitError):
-        for _ in range(unknown_count - 1):
-            await limiter.consume(FAILED_CODE_ATTEMPTS, email)
+    return {}

@@ -1,16 +1,15 @@
 """Push and pull of an exhibitor's assessments."""
 
-from collections.abc import Sequence
-from typing import Any
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.assessments.models import DELETED_ACCOUNT_NAME, Assessment
+from fairplanner.assessments.models import Assessment
 from fairplanner.assessments.queries import find_assessments
 from fairplanner.assessments.schemas import (
+    AssessmentDeletion,
     AssessmentPublic,
     AssessmentSyncRequest,
     AssessmentSyncResponse,
@@ -22,98 +21,83 @@ from fairplanner.assessments.seekers import (
     count_code_attempts,
     match_codes,
 )
+from fairplanner.assessments.storage import delete_assessments, upsert_assessments
 from fairplanner.core.batches import BatchResult, InvalidItem, parse_items
-from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.deltas import read_delta_range
-from fairplanner.core.errors import ForbiddenError
+from fairplanner.core.errors import ForbiddenError, NotFoundError, RateLimitError
 from fairplanner.core.rate_limits import RateLimiter
 from fairplanner.core.revisions import increment_revision
 from fairplanner.invites.memberships import require_membership
 from fairplanner.invites.models import Membership
 from fairplanner.users.models import User
 
-Item = AssessmentWrite | InvalidItem
-
-_IMMUTABLE_COLUMNS = {"id", "recruiter_id", "exhibitor_id", "fair_id", "created_at"}
-_insert = insert(Assessment)
-# The condition enforces ownership and "later updatedAt wins" under the row lock.
-_UPSERT_OWN_ASSESSMENT = _insert.on_conflict_do_update(
-    index_elements=[col(Assessment.id)],
-    set_={
-        column.name: column for column in _insert.excluded if column.name not in _IMMUTABLE_COLUMNS
-    },
-    where=(col(Assessment.recruiter_id) == _insert.excluded.recruiter_id)
-    & (col(Assessment.exhibitor_id) == _insert.excluded.exhibitor_id)
-    & (col(Assessment.updated_at) < _insert.excluded.updated_at),
-)
+Item = AssessmentWrite | AssessmentDeletion | InvalidItem
 
 
-def _select_valid(items: Sequence[Item]) -> list[AssessmentWrite]:
-    return [item for item in items if isinstance(item, AssessmentWrite)]
+def _check_exhibitor(item: Item, membership: Membership) -> Item:
+    if isinstance(item, AssessmentWrite) and item.exhibitor_id != membership.exhibitor_id:
+        detail = "This assessment belongs to an organization that you no longer recruit for."
+        return InvalidItem(str(item.id), ForbiddenError("exhibitor_mismatch", detail))
+    return item
 
 
-async def _match_item_codes(
-    session: AsyncSession, limiter: RateLimiter, user: User, writes: Sequence[AssessmentWrite]
-) -> CodeMatches:
-    """Look up the codes in `writes`. One that the user has not stored yet is an attempt."""
-    codes = {write.seeker_code for write in writes if write.seeker_code}
-    stored_codes = await session.exec(
+def _list_codes(items: Sequence[Item]) -> list[str]:
+    """Return the distinct profile codes in the order of `items`."""
+    codes = (item.seeker_code for item in items if isinstance(item, AssessmentWrite))
+    return list(dict.fromkeys(code for code in codes if code))
+
+
+async def _select_new_codes(session: AsyncSession, user: User, codes: list[str]) -> list[str]:
+    """A code that the user has stored is no new attempt, so edits and retries are not limited."""
+    result = await session.exec(
         select(Assessment.seeker_code).where(
             Assessment.recruiter_id == user.id, col(Assessment.seeker_code).in_(codes)
         )
     )
-    matches = await match_codes(session, codes)
-    await count_code_attempts(limiter, user.email, codes.difference(stored_codes), matches)
-    return matches
+    stored_codes = set(result)
+    return [code for code in codes if code not in stored_codes]
 
 
-def _check_item(item: Item, membership: Membership, matches: CodeMatches) -> Item:
-    if isinstance(item, InvalidItem):
+def _check_code(
+    item: Item, matches: CodeMatches, refused_codes: Mapping[str, RateLimitError]
+) -> Item:
+    if not isinstance(item, AssessmentWrite) or item.seeker_code is None:
         return item
-    if item.exhibitor_id != membership.exhibitor_id:
-        detail = "This assessment belongs to an organization that you no longer recruit for."
-        return InvalidItem(str(item.id), ForbiddenError("exhibitor_mismatch", detail))
-    is_code_unknown = item.seeker_code and matches.is_unknown(item.seeker_code)
-    if is_code_unknown and not item.walk_up_name and not item.deleted:
+    if item.seeker_code in refused_codes:
+        return InvalidItem(str(item.id), refused_codes[item.seeker_code])
+    if matches.is_unknown(item.seeker_code) and not item.walk_up_name:
         return InvalidItem(str(item.id), SeekerNotFoundError())
     return item
 
 
-def _build_row(write: AssessmentWrite, matches: CodeMatches) -> dict[str, Any]:
-    row = write.model_dump(by_alias=False) | {
-        "created_at": clamp_to_current_time(write.created_at),
-        "updated_at": clamp_to_current_time(write.updated_at),
-        "is_code_unknown": write.seeker_code is not None and matches.is_unknown(write.seeker_code),
-    }
-    if write.seeker_code in matches.retired_codes:
-        row |= {"walk_up_name": DELETED_ACCOUNT_NAME, "walk_up_contact": None}
-    return row
+def _recover_deletions(items: Sequence[Item], raw_items: Sequence[object]) -> list[Item]:
+    """A deletion needs no valid content, or a rejected assessment could never be deleted."""
+    deletions = parse_items(raw_items, AssessmentDeletion, "id")
+    return [
+        deletion
+        if isinstance(item, InvalidItem) and isinstance(deletion, AssessmentDeletion)
+        else item
+        for item, deletion in zip(items, deletions, strict=True)
+    ]
 
 
-async def _store_writes(
-    session: AsyncSession,
-    membership: Membership,
-    writes: Sequence[AssessmentWrite],
-    matches: CodeMatches,
+async def _store_items(
+    session: AsyncSession, membership: Membership, items: Sequence[Item], matches: CodeMatches
 ) -> dict[UUID, AssessmentPublic]:
-    """Commit `writes`, and return the stored rows of those that belong to the member."""
-    if not writes:
+    """Commit the valid `items`, and return the stored rows of those that belong to the member."""
+    writes = [item for item in items if isinstance(item, AssessmentWrite)]
+    deletions = [item for item in items if isinstance(item, AssessmentDeletion)]
+    item_ids = [item.id for item in items if not isinstance(item, InvalidItem)]
+    if not item_ids:
         return {}
-    shared_values = {
-        "recruiter_id": membership.user_id,
-        "fair_id": membership.fair_id,
-        "revision": await increment_revision(session, membership.exhibitor_id),
-    }
-    # One statement cannot update a row twice, so only the latest write of each id is kept.
-    latest_writes = {write.id: write for write in sorted(writes, key=lambda item: item.updated_at)}
-    rows = [_build_row(write, matches) | shared_values for write in latest_writes.values()]
-    connection = await session.connection()
-    await connection.execute(_UPSERT_OWN_ASSESSMENT, rows)
+    revision = await increment_revision(session, membership.exhibitor_id)
+    await upsert_assessments(session, membership, revision, writes, matches)
+    await delete_assessments(session, membership, revision, deletions)
     await session.commit()
     stored_assessments = await find_assessments(
         session,
         membership.exhibitor_id,
-        col(Assessment.id).in_(latest_writes) & (Assessment.recruiter_id == membership.user_id),
+        col(Assessment.id).in_(item_ids) & (Assessment.recruiter_id == membership.user_id),
     )
     return {assessment.id: assessment for assessment in stored_assessments}
 
@@ -123,10 +107,13 @@ def _build_result(
 ) -> BatchResult[AssessmentPublic]:
     if isinstance(item, InvalidItem):
         return BatchResult.reject(item.id, item.error)
-    if item.id not in stored_by_id:
-        detail = "You can change only your own assessments for your organization."
-        return BatchResult.reject(item.id, ForbiddenError("assessment_forbidden", detail))
-    return BatchResult.accept(item.id, stored_by_id[item.id])
+    if item.id in stored_by_id:
+        return BatchResult.accept(item.id, stored_by_id[item.id])
+    if isinstance(item, AssessmentDeletion):
+        detail = "You have no such assessment to delete."
+        return BatchResult.reject(item.id, NotFoundError("assessment_not_found", detail))
+    detail = "You can change only your own assessments for your organization."
+    return BatchResult.reject(item.id, ForbiddenError("assessment_forbidden", detail))
 
 
 async def _push_items(
@@ -134,13 +121,19 @@ async def _push_items(
     limiter: RateLimiter,
     user: User,
     membership: Membership,
-    items: Sequence[Item],
+    raw_items: Sequence[object],
 ) -> list[BatchResult[AssessmentPublic]]:
-    if not items:
+    if not raw_items:
         return []
-    matches = await _match_item_codes(session, limiter, user, _select_valid(items))
-    items = [_check_item(item, membership, matches) for item in items]
-    stored_by_id = await _store_writes(session, membership, _select_valid(items), matches)
+    parsed_items = parse_items(raw_items, AssessmentWrite, "id")
+    items = [_check_exhibitor(item, membership) for item in parsed_items]
+    codes = _list_codes(items)
+    new_codes = await _select_new_codes(session, user, codes)
+    matches = await match_codes(session, codes)
+    refused_codes = await count_code_attempts(limiter, user.email, new_codes, matches)
+    items = [_check_code(item, matches, refused_codes) for item in items]
+    items = _recover_deletions(items, raw_items)
+    stored_by_id = await _store_items(session, membership, items, matches)
     return [_build_result(item, stored_by_id) for item in items]
 
 
@@ -148,8 +141,7 @@ async def push_and_pull(
     session: AsyncSession, limiter: RateLimiter, user: User, request: AssessmentSyncRequest
 ) -> AssessmentSyncResponse:
     membership = await require_membership(session, user.id, request.fair_id)
-    items = parse_items(request.items, AssessmentWrite, "id")
-    results = await _push_items(session, limiter, user, membership, items)
+    results = await _push_items(session, limiter, user, membership, request.items)
 
     delta_range = await read_delta_range(session, membership.exhibitor_id, request.since)
     assessments = await find_assessments(

@@ -11,6 +11,7 @@ from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.invites.codes import format_invite_code
 from fairplanner.invites.memberships import end_membership, find_membership
 from fairplanner.invites.models import InviteCode, Membership
+from fairplanner.users.locking import lock_user
 from fairplanner.users.models import User, UserRole
 
 
@@ -43,8 +44,7 @@ async def redeem_invite_code(
 
     The caller commits.
     """
-    # The lock serializes one user's redemptions and role changes.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user.id)
     async with limiter.count_failure(FAILED_CODE_ATTEMPTS, user.email):
         invite_code, exhibitor = await _lock_redeemable_code(session, user, code_text)
     if invite_code.redeemed_at:

@@ -59,6 +59,19 @@ async def test_colleague_cannot_overwrite(client, colleague, fair, overwrite):
     assert await list_ratings(client, colleague, fair) == [4]
 
 
+@pytest.mark.parametrize("rating", [1, 9], ids=["valid content", "invalid content"])
+async def test_colleague_cannot_delete(client, colleague, fair, overwrite, rating):
+    await push_assessment(client, colleague, fair, overwrite | {"overall": rating, "deleted": True})
+
+    assert await list_ratings(client, colleague, fair) == [4]
+
+
+async def test_moved_recruiter_cannot_delete(client, moved_recruiter, colleague, fair, overwrite):
+    await push_assessment(client, moved_recruiter, fair, overwrite | {"deleted": True})
+
+    assert await list_ratings(client, colleague, fair) == [4]
+
+
 async def test_colleagues_assessing_one_seeker_make_two_records(
     client, recruiter, colleague, seeker, fair, exhibitor
 ):

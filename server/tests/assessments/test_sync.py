@@ -177,6 +177,28 @@ async def test_deleted_row_is_a_tombstone_in_the_delta(client, recruiter, fair, 
     assert (response["items"], response["deletedIds"]) == ([], [stored_item["id"]])
 
 
+async def test_deletion_needs_no_valid_content(client, recruiter, fair, stored_item):
+    deletion = stored_item | {"walkUpName": "Jordan\tBlake", "deleted": True, "updatedAt": LATER}
+
+    row = (await push_assessment(client, recruiter, fair, deletion))["item"]
+
+    assert (row["deleted"], row["walkUpName"]) == (True, "Jordan Blake")
+
+
+async def test_invalid_deletion_loses_to_a_later_edit(client, recruiter, fair, stored_item):
+    deletion = stored_item | {"overall": 9, "deleted": True, "updatedAt": EARLIER}
+
+    assert not (await push_assessment(client, recruiter, fair, deletion))["item"]["deleted"]
+
+
+async def test_invalid_deletion_of_an_unstored_row_is_not_found(client, recruiter, fair, exhibitor):
+    deletion = build_assessment(exhibitor, overall=9, deleted=True)
+
+    result = await push_assessment(client, recruiter, fair, deletion)
+
+    assert result["errorCode"] == "assessment_not_found"
+
+
 async def test_deletion_can_be_undone(client, recruiter, fair, stored_item):
     deletion = stored_item | {"deleted": True, "updatedAt": LATER}
     await push_assessment(client, recruiter, fair, deletion)
