@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getErrorMessage } from '../../api/ApiError';
 import { EmptyState } from '../../components/EmptyState';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
@@ -30,9 +31,10 @@ export function NoAssessmentsState({
   }
   if (hasPulled === false && syncError) {
     return (
-      <RequestErrorNotice
-        error={syncError}
-        onRetry={() => void syncEngine.sync()}
+      <Notice
+        title="Not downloaded yet"
+        message={getErrorMessage(syncError)}
+        action={{ label: 'Retry', onPress: () => void syncEngine.sync() }}
       />
     );
   }
