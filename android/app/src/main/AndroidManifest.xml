@@ -13,6 +13,7 @@
   <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
 
+  <!-- A right-to-left layout would mirror the pins and not the floor plan. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -20,7 +21,7 @@
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="false">
     <activity
