@@ -8,6 +8,7 @@ const IMAGE_RESPONSE = {
 
 const mockFiles = new Map<string, string>();
 const mockReceiveResponse = jest.fn();
+const mockReportProgress = jest.fn();
 
 jest.mock('expo-crypto', () => require('node:crypto'));
 
@@ -28,10 +29,23 @@ jest.mock('react-native-blob-util', () => ({
   },
   // The library writes the body and resolves whatever the status is.
   config: ({ path }) => ({
-    fetch: async () => {
+    fetch: () => {
+      let rejectRequest;
       mockFiles.set(path, 'body');
-      const responseInfo = await mockReceiveResponse();
-      return { info: () => responseInfo };
+      const request = new Promise((resolve, reject) => {
+        rejectRequest = reject;
+        mockReceiveResponse().then(
+          responseInfo => resolve({ info: () => responseInfo }),
+          reject,
+        );
+      });
+      return Object.assign(request, {
+        cancel: () => rejectRequest(new Error('canceled')),
+        progress: listener => {
+          mockReportProgress.mockImplementation(listener);
+          return request;
+        },
+      });
     },
   }),
 }));
@@ -92,4 +106,31 @@ test.each([
   ).rejects.toThrow();
 
   expect(mockFiles.size).toBe(0);
+});
+
+describe('idle timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('cancels a download that receives nothing for 15 seconds', async () => {
+    mockReceiveResponse.mockReturnValue(new Promise(() => {}));
+    const download = blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png');
+
+    jest.advanceTimersByTime(15_000);
+
+    await expect(download).rejects.toThrow('canceled');
+  });
+
+  test('completes a slow download that keeps receiving data', async () => {
+    mockReceiveResponse.mockReturnValue(
+      new Promise(resolve => setTimeout(resolve, 20_000, IMAGE_RESPONSE)),
+    );
+    const download = blobUtilFileStore.downloadImage(IMAGE_URL, 'hall.png');
+
+    jest.advanceTimersByTime(10_000);
+    mockReportProgress();
+    jest.advanceTimersByTime(10_000);
+
+    await expect(download).resolves.toBeUndefined();
+  });
 });

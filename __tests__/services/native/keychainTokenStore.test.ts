@@ -13,7 +13,9 @@ jest.mock('react-native-keychain', () => {
       items.set(service, { username, password });
       return { service, storage: 'keychain' };
     }),
-    getGenericPassword: async ({ service }) => items.get(service) ?? false,
+    getGenericPassword: jest.fn(
+      async ({ service }) => items.get(service) ?? false,
+    ),
     resetGenericPassword: async ({ service }) => items.delete(service),
   };
 });
@@ -45,4 +47,13 @@ test('rejects when the keychain reports a failed write as false', async () => {
   await expect(keychainTokenStore.setToken('abc')).rejects.toThrow(
     'did not store',
   );
+});
+
+test('returns null when the stored token cannot be decrypted', async () => {
+  await keychainTokenStore.setToken('abc');
+  jest
+    .mocked(Keychain.getGenericPassword)
+    .mockRejectedValueOnce(new Error('Could not decrypt data'));
+
+  expect(await keychainTokenStore.getToken()).toBeNull();
 });

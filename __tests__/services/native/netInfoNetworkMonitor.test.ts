@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetInfoNetworkMonitor } from '../../../src/services/native/netInfoNetworkMonitor';
 
@@ -26,4 +27,13 @@ test.each([
   emitState({ isConnected, isInternetReachable: false });
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('reads the connection again when the app returns to the foreground', () => {
+  createNetInfoNetworkMonitor();
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 import ReactNativeBlobUtil, {
   type ReactNativeBlobUtilResponseInfo,
@@ -27,6 +28,21 @@ function getContentType({ headers }: ReactNativeBlobUtilResponseInfo): string {
   return header?.[1] ?? '';
 }
 
+/** On Android the library's `timeout` covers only the connection, so a stalled body would never settle. */
+async function downloadToFile(
+  url: string,
+  path: string,
+): Promise<ReactNativeBlobUtilResponseInfo> {
+  const request = ReactNativeBlobUtil.config({ path }).fetch('GET', url);
+  const restartIdleTimer = debounce(() => request.cancel(), IDLE_TIMEOUT_MS);
+  restartIdleTimer();
+  try {
+    return (await request.progress(restartIdleTimer)).info();
+  } finally {
+    restartIdleTimer.cancel();
+  }
+}
+
 export const blobUtilFileStore: FileStore = {
   async writeExportFile(fileName, content) {
     // On Android, react-native-share can read private files only from the cache directory.
@@ -40,12 +56,9 @@ export const blobUtilFileStore: FileStore = {
     // Error pages and interrupted responses are written to disk too.
     const temporaryPath = getImagePath(`${randomUUID()}.download`);
     try {
-      const response = await ReactNativeBlobUtil.config({
-        path: temporaryPath,
-        timeout: IDLE_TIMEOUT_MS,
-      }).fetch('GET', url);
-      const { status } = response.info();
-      const contentType = getContentType(response.info());
+      const responseInfo = await downloadToFile(url, temporaryPath);
+      const { status } = responseInfo;
+      const contentType = getContentType(responseInfo);
       if (status !== 200 || !contentType.startsWith('image/')) {
         throw new Error(
           `${url} returned status ${status} with type "${contentType}".`,

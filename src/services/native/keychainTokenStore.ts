@@ -11,7 +11,9 @@ const service = 'org.teacherfairplanner.app.token';
 
 export const keychainTokenStore: TokenStore = {
   async getToken() {
-    const credentials = await getGenericPassword({ service });
+    // An Android keystore can lose its key. Signing in again replaces the item
+    // and keeps the database, whereas a rejection would fail every start.
+    const credentials = await getGenericPassword({ service }).catch(() => null);
     return credentials ? credentials.password : null;
   },
 
