@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
@@ -9,6 +10,7 @@ test("closes on Android's back button", () => {
     <BottomSheet isVisible title="Filters" onClose={onClose}>
       <Text>Charter</Text>
     </BottomSheet>,
+    { wrapper: NavigationContainer },
   );
 
   fireEvent(screen.getByText('Charter'), 'requestClose');

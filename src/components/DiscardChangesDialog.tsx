@@ -1,7 +1,9 @@
 import {
   type NavigationAction,
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Dialog } from './Dialog';
@@ -13,11 +15,18 @@ interface Props {
 /** Asks for confirmation before the screen is removed while `hasChanges` is true. */
 export function DiscardChangesDialog({ hasChanges }: Props): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    // The action can come from a screen above, and a covered screen shows no dialog.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+  });
 
   return (
     <Dialog

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   Modal,
@@ -29,13 +30,16 @@ export function Overlay({
   children,
   contentStyle,
 }: OverlayProps): ReactElement {
+  // When a link opens another screen, iOS would keep the modal above it, and
+  // Android would dismiss the modal without calling `onClose`.
+  const isScreenFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const { top } = useSafeAreaInsets();
 
   return (
     <Modal
       aria-label={label}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
       statusBarTranslucent
