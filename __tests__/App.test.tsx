@@ -31,9 +31,9 @@ test('gives a recruiter no Exhibitors tab', async () => {
   );
 
   expect(
-    await screen.findByRole('tab', { name: 'Assessments', selected: true }),
+    await screen.findByRole('button', { name: 'Assessments', selected: true }),
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { name: 'Exhibitors' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Exhibitors' })).toBeNull();
 });
 
 test('announces the offline bar once, however many screens are mounted', async () => {
@@ -43,7 +43,7 @@ test('announces the offline bar once, however many screens are mounted', async (
   render(<App services={await createSignedInServices()} />);
   await screen.findByText('Offline — showing saved data.');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Tips' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Tips' }));
 
   await screen.findByRole('heading', { name: 'Tips' });
   expect(announce.mock.calls).toEqual([['Offline — showing saved data.']]);

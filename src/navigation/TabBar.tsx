@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/AppText';
@@ -14,6 +14,9 @@ import { colors, gradients, radii, shadows, spacing } from '../utils/theme';
 const ICON_SIZE = 22;
 // Five labels share one row, so they barely scale; iOS enlarges them on a long press instead.
 const MAX_LABEL_FONT_SCALE = 1.15;
+
+// React Native maps the tab role to no iOS trait, so VoiceOver would read plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -62,7 +65,7 @@ export function TabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isFocused}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
