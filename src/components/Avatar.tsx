@@ -33,6 +33,7 @@ export function Avatar({
         <Image
           source={imageUri}
           recyclingKey={imageUri}
+          cachePolicy="memory-disk"
           contentFit="contain"
           accessibilityLabel=""
           onError={() => setFailedUri(imageUri)}

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
+import { ScrollContent } from './ScrollContent';
 import { SkeletonList } from './Skeleton';
 
 interface Props<Data> {
@@ -17,7 +18,11 @@ export function QueryContent<Data>({
     return children(query.data);
   }
   if (query.isError) {
-    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+    return (
+      <ScrollContent>
+        <ErrorState error={query.error} onRetry={() => query.refetch()} />
+      </ScrollContent>
+    );
   }
   return <SkeletonList />;
 }

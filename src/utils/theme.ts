@@ -89,10 +89,10 @@ export const shadows = {
 
 export const durations = { fast: 120, normal: 220, slow: 800 } as const;
 
-// Each weight is its own family: Android ignores fontWeight for fonts loaded at run time.
+// Each face is its own family: fontWeight and fontStyle select none among fonts loaded at run time.
 export const fonts = {
   regular: 'Geist_400Regular',
-  medium: 'Geist_500Medium',
+  italic: 'Geist_400Regular_Italic',
   semibold: 'Geist_600SemiBold',
   heading: 'PlusJakartaSans_700Bold',
   display: 'PlusJakartaSans_800ExtraBold',

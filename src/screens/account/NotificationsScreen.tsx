@@ -3,6 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { StackHeader } from '../../components/StackHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
@@ -53,11 +54,13 @@ export function NotificationsScreen(): ReactElement {
       <QueryContent query={query}>
         {notifications =>
           notifications.length === 0 ? (
-            <EmptyState
-              icon="notifications"
-              title="No notifications yet."
-              message="Booth changes and other news from the organizer will be listed here."
-            />
+            <ScrollContent>
+              <EmptyState
+                icon="notifications"
+                title="No notifications yet."
+                message="Booth changes and other news from the organizer will be listed here."
+              />
+            </ScrollContent>
           ) : (
             <SectionedList
               rows={groupByDay(notifications, timeZone)}

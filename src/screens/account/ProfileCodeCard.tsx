@@ -71,5 +71,6 @@ export function ProfileCodeCard({
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   text: { alignSelf: 'stretch', gap: spacing.xxs },
-  code: { fontSize: 42, lineHeight: 50, letterSpacing: 6 },
+  // With a fixed lineHeight, adjustsFontSizeToFit can shrink the code to a few points on iOS.
+  code: { fontSize: 42, lineHeight: undefined, letterSpacing: 6 },
 });

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { StackHeader } from '../../components/StackHeader';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -32,12 +33,14 @@ export function FollowUpScreen({
       <QueryContent query={query}>
         {() =>
           followUps.length === 0 ? (
-            <EmptyState
-              icon="mail"
-              title="Nobody to follow up with yet."
-              message="Exhibitors that you mark visited or write a note on are listed here, each with a thank-you draft."
-              action={{ label: 'Go back', onPress: navigation.goBack }}
-            />
+            <ScrollContent>
+              <EmptyState
+                icon="mail"
+                title="Nobody to follow up with yet."
+                message="Exhibitors that you mark visited or write a note on are listed here, each with a thank-you draft."
+                action={{ label: 'Go back', onPress: navigation.goBack }}
+              />
+            </ScrollContent>
           ) : (
             <SectionedList
               rows={groupByFair(followUps)}

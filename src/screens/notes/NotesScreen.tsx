@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { useSnackbar } from '../../components/Snackbar';
@@ -44,23 +45,30 @@ export function NotesScreen({
   const renderContent = (): ReactElement => {
     if (notes.length === 0) {
       return (
-        <EmptyState
-          icon="document-text"
-          title="No notes yet."
-          message="Open an exhibitor and write under “My notes”. Notes from every fair are kept here."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="document-text"
+            title="No notes yet."
+            message="Open an exhibitor and write under “My notes”. Notes from every fair are kept here."
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
+        </ScrollContent>
       );
     }
     const matchingNotes = searchNotes(notes, searchText);
     if (matchingNotes.length === 0) {
       return (
-        <EmptyState
-          icon="search"
-          title="No notes match."
-          message="Try another word, an exhibitor or a fair."
-          action={{ label: 'Show all notes', onPress: () => setSearchText('') }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="search"
+            title="No notes match."
+            message="Try another word, an exhibitor or a fair."
+            action={{
+              label: 'Show all notes',
+              onPress: () => setSearchText(''),
+            }}
+          />
+        </ScrollContent>
       );
     }
     return (

@@ -103,9 +103,15 @@ const markdownStyles = StyleSheet.create({
     fontWeight: 'normal',
     color: colors.heading,
   },
+  em: { fontFamily: fonts.italic, fontStyle: 'normal' },
   link: { color: colors.primary, textDecorationLine: 'underline' },
   list_item: { marginVertical: spacing.xs },
-  bullet_list_icon: { marginLeft: spacing.xs, color: colors.primary },
+  // On iOS the bullet is a middle dot, which is faint in the regular weight.
+  bullet_list_icon: {
+    fontFamily: fonts.display,
+    marginLeft: spacing.xs,
+    color: colors.primary,
+  },
   ordered_list_icon: { marginLeft: spacing.xs, color: colors.primary },
   blockquote: {
     marginLeft: 0,

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { Tag } from '../../components/Tag';
@@ -26,12 +27,14 @@ export function TipArticleScreen({
       <Screen header={<StackHeader title="Tip" />}>
         <QueryContent query={query}>
           {() => (
-            <EmptyState
-              icon="bulb"
-              title="This tip is not available."
-              message="The organizer removed it, or it has not reached this phone yet."
-              action={{ label: 'Go back', onPress: navigation.goBack }}
-            />
+            <ScrollContent>
+              <EmptyState
+                icon="bulb"
+                title="This tip is not available."
+                message="The organizer removed it, or it has not reached this phone yet."
+                action={{ label: 'Go back', onPress: navigation.goBack }}
+              />
+            </ScrollContent>
           )}
         </QueryContent>
       </Screen>

@@ -6,6 +6,7 @@ import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { TabHeader } from '../../components/TabHeader';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
@@ -59,12 +60,14 @@ export function TipsScreen(): ReactElement {
         <QueryContent query={query}>
           {tips =>
             tips.length === 0 ? (
-              <EmptyState
-                icon="bulb"
-                title="No tips for this fair yet."
-                message="Advice from the organizer will be listed here."
-                action={{ label: 'Check again', onPress: refresh }}
-              />
+              <ScrollContent>
+                <EmptyState
+                  icon="bulb"
+                  title="No tips for this fair yet."
+                  message="Advice from the organizer will be listed here."
+                  action={{ label: 'Check again', onPress: refresh }}
+                />
+              </ScrollContent>
             ) : (
               <SectionedList
                 rows={groupByCategory(tips)}
