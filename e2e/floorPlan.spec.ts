@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { BackendClient } from '../dev/backend/BackendClient';
 import { openExhibitor, starExhibitors } from './support/exhibitors';
 import { expect, test } from './support/fixtures';
 import {
@@ -15,33 +14,8 @@ import {
   type Point,
   tapPin,
 } from './support/floorPlan';
+import { buildBooths, createHall, TEN_BOOTHS } from './support/hall';
 import { countCommits, installCommitCounter } from './support/reactCommits';
-
-const ENTRANCE = { x: 0.5, y: 0.98 };
-
-/** Booth B<n> holds "School <n>"; booths fill a grid that reaches the plan's corners. */
-function buildBooths(columnCount: number, rowCount: number) {
-  return Array.from({ length: columnCount * rowCount }, (_, index) => ({
-    label: `B${index + 1}`,
-    x: 0.04 + (0.92 * (index % columnCount)) / (columnCount - 1),
-    y: 0.04 + (0.92 * Math.floor(index / columnCount)) / (rowCount - 1),
-  }));
-}
-
-const TEN_BOOTHS = buildBooths(2, 5);
-
-async function createHall(api: BackendClient, booths = TEN_BOOTHS) {
-  const fair = await api.createFair();
-  const exhibitors = await api.importExhibitors(
-    fair.id,
-    booths.map(({ label }, index) => ({
-      name: `School ${index + 1}`,
-      boothLabel: label,
-    })),
-  );
-  await api.uploadFloorPlan(fair.id, booths, ENTRANCE);
-  return { fair, exhibitors };
-}
 
 function closeToPosition({ x, y }: Point) {
   return { x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) };
@@ -250,58 +224,4 @@ test('a recruiter sees their own booth marked and can change nothing', async ({
   await expect(page.getByRole('heading', { name: 'School 5' })).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
-});
-
-test('six stops walked offline reach a second device with their notes', async ({
-  api,
-  createDevice,
-  device,
-  page,
-}) => {
-  test.slow();
-  const { fair } = await createHall(api);
-  const seeker = await api.createSeeker();
-  await device.signIn(seeker, fair);
-  await starExhibitors(
-    page,
-    [2, 3, 4, 6, 7, 9].map(number => `School ${number}`),
-  );
-  await device.openTab('Floor Plan');
-  await page.getByRole('radio', { name: 'Favorites only' }).click();
-  await expect(getPin(page, 'B9')).toHaveAccessibleName(/stop 1/);
-
-  await device.setOffline(true);
-  await page.getByRole('button', { name: 'Add note' }).click();
-  await page
-    .getByRole('textbox', { name: 'My notes' })
-    .fill('Ask for Ms. Ruiz');
-  await page.getByRole('button', { name: 'Done' }).click();
-  for (let stopNumber = 1; stopNumber <= 6; stopNumber++) {
-    await expect(page.getByText(`Stop ${stopNumber} of 6`)).toBeVisible();
-    await page.getByRole('button', { name: 'Visited', exact: true }).click();
-    await expect(page.getByText(`${stopNumber} of 6 visited`)).toBeVisible();
-  }
-  await device.setOffline(false);
-  const client = api.createUserClient(seeker.token);
-  await expect
-    .poll(async () => (await client.GET('/visits')).data?.items)
-    .toHaveLength(6);
-  await expect
-    .poll(async () => (await client.GET('/notes')).data?.items)
-    .toHaveLength(1);
-
-  const secondDevice = await createDevice();
-  await secondDevice.signIn(seeker, fair);
-  await secondDevice.openTab('Floor Plan');
-  const secondPage = secondDevice.page;
-  await secondPage.getByRole('radio', { name: 'Favorites only' }).click();
-  await expect(secondPage.getByText('6 of 6 visited')).toBeVisible();
-  await expect(getPin(secondPage, 'B9')).toHaveAccessibleName(
-    'Booth B9, stop 1, visited',
-  );
-  await secondPage.getByRole('button', { name: 'Show booth list' }).click();
-  await secondPage.getByRole('button', { name: 'School 9' }).click();
-  await expect(
-    secondPage.getByRole('textbox', { name: 'My notes' }),
-  ).toHaveValue('Ask for Ms. Ruiz');
 });

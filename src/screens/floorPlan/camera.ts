@@ -24,8 +24,8 @@ export const ZOOM_STEP = 2.5;
 /** `clampZoom` raises its zoom to the one at which the whole plan fits. */
 export const OVERVIEW_CAMERA: Camera = { x: 0.5, y: 0.5, zoom: 0 };
 export const FULL_WIDTH_CAMERA: Camera = { ...OVERVIEW_CAMERA, zoom: 1 };
-/** Leaves room for a selected pin between its position and the viewport's edge. */
-const REVEAL_MARGIN = 44;
+/** Keeps a selected pin and its caption clear of the viewport's edge and the zoom buttons. */
+const REVEAL_MARGIN = 68;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
@@ -100,6 +100,7 @@ export function revealPosition(
   camera: Camera,
   viewport: Viewport,
 ): Camera {
+  'worklet';
   const { x, y } = projectPosition(position, camera, viewport);
   const offset = {
     x: clampValue(x, REVEAL_MARGIN, viewport.width - REVEAL_MARGIN) - x,

@@ -6,7 +6,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import {
   type Camera,
@@ -70,15 +70,19 @@ export function usePlanCamera({
   useEffect(() => {
     const isNewRequest = appliedRequestRef.current !== cameraRequest;
     appliedRequestRef.current = cameraRequest;
-    const target = clampZoom(
-      isNewRequest ? cameraRequest : destination.get(),
-      viewport,
-    );
-    animateCamera(
-      selectedPosition
-        ? revealPosition(selectedPosition, target, viewport)
-        : target,
-    );
+    // A write from this thread is asynchronous, so `destination` is current only on the UI thread.
+    scheduleOnUI(() => {
+      'worklet';
+      const target = clampZoom(
+        isNewRequest ? cameraRequest : destination.get(),
+        viewport,
+      );
+      animateCamera(
+        selectedPosition
+          ? revealPosition(selectedPosition, target, viewport)
+          : target,
+      );
+    });
   }, [animateCamera, cameraRequest, destination, selectedPosition, viewport]);
 
   const gesture = useMemo(() => {
