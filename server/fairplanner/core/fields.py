@@ -58,11 +58,15 @@ def _parse_timestamp(value: object) -> datetime:
 
 
 def _normalize_email(value: str) -> str:
+    message = "Enter a valid e-mail address"
+    # The email package would decode an RFC 2047 encoded word into a different address.
+    if "=?" in value:
+        raise ValueError(message)
     try:
         # Not every mail server supports SMTPUTF8, so the local part must be ASCII.
         address = validate_email(value, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
-        raise ValueError("Enter a valid e-mail address") from None
+        raise ValueError(message) from None
     return (address.ascii_email or address.normalized).lower()
 
 

@@ -24,7 +24,8 @@ async def send_mail(settings: Settings, recipient: str, subject: str, body: str)
     message = EmailMessage()
     message["From"] = settings.mail_from
     message["To"] = recipient
-    message["Subject"] = subject
+    # EmailMessage decodes RFC 2047 encoded words, which can hide a line break.
+    message["Subject"] = subject.replace("=?", "= ?")
     message["Date"] = format_datetime(get_current_time())
     message["Message-ID"] = make_msgid(domain=sender_domain)
     message.set_content(body)

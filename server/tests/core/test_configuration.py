@@ -5,7 +5,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from typer.testing import CliRunner
 
-from fairplanner import cli
+from fairplanner import commands
 from fairplanner.core.settings import Settings
 from fairplanner.main import create_app
 from tests.support.server_process import build_environment
@@ -22,7 +22,7 @@ def test_short_secret_stops_the_server_without_printing_it(environment, name):
     environment[name] = "hunter2"
 
     with pytest.raises(SystemExit, match=f"^{name}: .*32") as raised:
-        cli.load_settings(Settings)
+        commands.load_settings(Settings)
 
     assert "hunter2" not in str(raised.value)
 
@@ -31,11 +31,11 @@ def test_missing_variable_is_named(environment):
     del environment["SMTP_HOST"]
 
     with pytest.raises(SystemExit, match="SMTP_HOST: Field required"):
-        cli.load_settings(Settings)
+        commands.load_settings(Settings)
 
 
 def test_openapi_command_needs_no_settings():
-    result = CliRunner().invoke(cli.app, ["openapi"], env={"DATABASE_URL": None})
+    result = CliRunner().invoke(commands.app, ["openapi"], env={"DATABASE_URL": None})
 
     assert "/health" in json.loads(result.stdout)["paths"]
 

@@ -24,6 +24,7 @@ from fairplanner.core import fields
         ("Timestamp", "2030-04-12T09:00:00"),
         ("Timestamp", 1_700_000_000),
         ("Timestamp", "0001-01-01T00:00:00+14:00"),
+        ("Email", "=?utf-8?q?dana?=@example.org"),
         ("WebUrl", "ftp://example.org"),
         ("WebUrl", "https://"),
         ("WebUrl", "https:example.org"),
