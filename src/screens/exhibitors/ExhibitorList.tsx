@@ -10,6 +10,7 @@ import { ScreenList } from '../../components/ScreenList';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonList } from '../../components/Skeleton';
 import type { ExhibitorSearchRow } from '../../db/exhibitorSearch';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../utils/theme';
 import { formatCount, formatNumber } from './exhibitorLabels';
@@ -65,6 +66,10 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters, sort]);
+  const shownCount = results.data?.resultCount ?? totalCount;
+  useAnnouncement(
+    shownCount < totalCount ? formatCount(shownCount, 'result') : undefined,
+  );
 
   if (results.isError) {
     return (
@@ -100,7 +105,7 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <View style={styles.summary}>
-          <AppText variant="secondary" aria-live="polite">
+          <AppText variant="secondary">
             {resultCount < totalCount && `${formatNumber(resultCount)} of `}
             {formatCount(totalCount, 'exhibitor')}
           </AppText>

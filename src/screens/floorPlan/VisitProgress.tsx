@@ -16,7 +16,7 @@ export function VisitProgress({
 }: VisitProgressProps): ReactElement {
   const visitedFraction = countVisitedStops(stops) / stops.length;
   return (
-    <View accessible aria-live="polite" style={styles.container}>
+    <View accessible style={styles.container}>
       <View style={styles.labels}>
         <AppText variant="overline" color="primary">
           {title}
