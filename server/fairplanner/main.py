@@ -1,17 +1,14 @@
 import gc
-import warnings
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
-from fastapi.exceptions import FastAPIDeprecationWarning
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
-from fastapi_offline import FastAPIOffline
 
-from fairplanner.api_docs.page import API_DESCRIPTION, SWAGGER_UI_PARAMETERS
+from fairplanner.api_docs.page import API_DESCRIPTION, add_api_page
 from fairplanner.api_docs.tags import OPENAPI_TAGS
 from fairplanner.assessments import router as assessments
 from fairplanner.auth import router as auth
@@ -86,19 +83,14 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         await app.state.database.close()
 
 
-# fastapi-offline serves the API page with no CDN, and passes parameters that FastAPI deprecates.
-warnings.filterwarnings("ignore", category=FastAPIDeprecationWarning, module="fastapi_offline")
-
-
 def create_api() -> FastAPI:
     """Return the routes alone, which is enough to generate the OpenAPI document."""
-    app = FastAPIOffline(
+    app = FastAPI(
         title="Teacher Fair Planner API",
         version=version("fairplanner"),
         description=API_DESCRIPTION,
         openapi_tags=OPENAPI_TAGS,
-        swagger_ui_parameters=SWAGGER_UI_PARAMETERS,
-        redoc_url=None,
+        docs=None,
         lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={
@@ -108,6 +100,7 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    add_api_page(app)
     register_error_handlers(app)
     return app
 

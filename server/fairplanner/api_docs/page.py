@@ -1,4 +1,9 @@
-"""Text and options of the interactive API page, which is the organizers' back office."""
+"""The interactive API page, which is the organizers' back office."""
+
+import json
+
+from fastapi import FastAPI
+from swagger_ui import api_doc
 
 API_DESCRIPTION = """\
 To publish a fair, choose **Authorize**, paste the admin token under **AdminToken**, and work
@@ -11,10 +16,23 @@ below it under **Server response**.
 4. **Update Fair** with `{"published": true}`.
 """
 
-SWAGGER_UI_PARAMETERS = {
+_SWAGGER_UI_PARAMETERS = {
+    "layout": "BaseLayout",
     "tryItOutEnabled": True,
     "defaultModelsExpandDepth": -1,
-    "showCommonExtensions": False,
     # Highlighting the report of a large import freezes the browser tab.
     "syntaxHighlight": False,
 }
+
+
+def add_api_page(app: FastAPI) -> None:
+    """Serve Swagger UI with its assets. FastAPI's own page loads them from a CDN."""
+    api_doc(
+        app,
+        app_type="starlette",
+        title=app.title,
+        url_prefix="/docs",
+        # Appended to url_prefix.
+        config_rel_url=f"/..{app.openapi_url}",
+        parameters={name: json.dumps(value) for name, value in _SWAGGER_UI_PARAMETERS.items()},
+    )

@@ -14,6 +14,12 @@ async def test_page_loads_every_asset_from_the_server(client):
         assert (await client.get(url)).status_code == 200
 
 
+async def test_page_names_the_openapi_document(client):
+    [document_url] = re.findall(r'url: "([^"]+)"', (await client.get("/docs")).text)
+
+    assert "/admin/fairs" in (await client.get(document_url)).json()["paths"]
+
+
 async def test_every_admin_call_is_described_in_an_organizer_section(app):
     organizer_tags = set(ApiTag) - {ApiTag.APP}
     operations = [
