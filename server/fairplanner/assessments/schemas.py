@@ -8,7 +8,7 @@ from fairplanner.assessments.models import FollowUp
 from fairplanner.core.batches import BatchItems, BatchResult
 from fairplanner.core.fields import Boolean, ShortText, Text, Timestamp
 from fairplanner.core.schemas import ApiSchema, Delta
-from fairplanner.exhibitors.models import GradeLevel
+from fairplanner.exhibitors.categories import GradeLevel
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH
 
 MIN_RATING = 1

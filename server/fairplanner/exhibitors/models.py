@@ -1,32 +1,11 @@
-from collections.abc import Container
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID
 
 from sqlmodel import Field
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.models import STRING_ARRAY, FairContent, build_enum_type
-
-
-class ExhibitorType(StrEnum):
-    PUBLIC = "public"
-    CHARTER = "charter"
-    PRIVATE = "private"
-    DISTRICT = "district"
-    OTHER = "other"
-
-
-class GradeLevel(StrEnum):
-    EARLY_CHILDHOOD = "Early childhood"
-    ELEMENTARY = "Elementary"
-    MIDDLE = "Middle"
-    HIGH_SCHOOL = "High school"
-
-
-def sort_grade_levels(levels: Container[str]) -> list[str]:
-    """Return `levels` without repetitions, youngest first."""
-    return [level.value for level in GradeLevel if level in levels]
+from fairplanner.exhibitors.categories import ExhibitorType
 
 
 class Exhibitor(FairContent, table=True):

@@ -12,8 +12,9 @@ from fairplanner.core.fields import ShortText
 from fairplanner.core.schemas import Delta
 from fairplanner.core.settings import SettingsDep
 from fairplanner.exhibitors import service
+from fairplanner.exhibitors.importing.forms import ExhibitorImportForm
 from fairplanner.exhibitors.importing.parsing import parse_exhibitor_list
-from fairplanner.exhibitors.importing.schemas import ExhibitorImportForm, ImportReport
+from fairplanner.exhibitors.importing.schemas import ImportReport
 from fairplanner.exhibitors.importing.service import apply_exhibitor_list
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import (

@@ -6,7 +6,7 @@ from pydantic import ConfigDict, Field
 
 from fairplanner.core.fields import Count, Email, Name, ShortText, Text, WebUrl
 from fairplanner.core.schemas import AdminRequest, ApiSchema
-from fairplanner.exhibitors.models import ExhibitorType, GradeLevel
+from fairplanner.exhibitors.categories import ExhibitorType, GradeLevel
 from fairplanner.floor_plans.schemas import BoothLabel
 
 Description = Annotated[Text, Field(max_length=10_000)]

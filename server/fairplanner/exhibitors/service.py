@@ -10,7 +10,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
-from fairplanner.exhibitors.models import Exhibitor, sort_grade_levels
+from fairplanner.exhibitors.categories import sort_grade_levels
+from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import ExhibitorCreate, ExhibitorUpdate, ExhibitorWithBooth
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
 from fairplanner.floor_plans.hall import Hall, lock_hall

@@ -11,7 +11,8 @@ from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.coordinates import read_booth_coordinates
 from fairplanner.floor_plans.hall import Hall, lock_hall
 from fairplanner.floor_plans.labels import ENTRANCE_KEYS, get_label_key
-from fairplanner.floor_plans.models import Booth, build_point
+from fairplanner.floor_plans.models import Booth
+from fairplanner.floor_plans.positions import build_point
 from fairplanner.floor_plans.reports import build_position_report
 from fairplanner.floor_plans.schemas import BoothCreate, BoothUpdate, PositionReport
 from fairplanner.media.worker_processes import run_file_parser
@@ -57,6 +58,7 @@ async def edit_booth(session: AsyncSession, booth_id: UUID, changes: BoothUpdate
     if changes.label:
         _check_label_is_unused(hall, changes.label, owner=booth)
         booth.label, booth.revision = changes.label, hall.revision
+        hall.move_booth(booth, booth.position or hall.find_label_position(booth.label))
     if "x" in changes.model_fields_set:
         hall.move_booth(booth, build_point(changes.x, changes.y))
     await session.commit()

@@ -5,9 +5,10 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from fairplanner.floor_plans.labels import get_label_key, parse_label
-from fairplanner.floor_plans.models import Point
+from fairplanner.floor_plans.positions import Point
 from fairplanner.spreadsheets.cells import normalize_code, parse_number
-from fairplanner.spreadsheets.table import Record, TableFormat, read_table
+from fairplanner.spreadsheets.records import Record
+from fairplanner.spreadsheets.table import TableFormat, read_table
 
 BOOTH_TABLE_FORMAT = TableFormat(
     required_fields=["label", "x", "y"],

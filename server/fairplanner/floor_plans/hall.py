@@ -11,7 +11,8 @@ from fairplanner.core.errors import NotFoundError
 from fairplanner.core.revisions import increment_fair_revision
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.labels import get_label_key, get_label_sort_key
-from fairplanner.floor_plans.models import Booth, FloorPlan, LabelPositions, Point
+from fairplanner.floor_plans.models import Booth, FloorPlan
+from fairplanner.floor_plans.positions import LabelPositions, Point
 
 
 async def find_floor_plan(session: AsyncSession, fair_id: UUID) -> FloorPlan | None:
@@ -77,14 +78,16 @@ class Hall:
     def find_booth(self, label: str) -> Booth | None:
         return self._booths_by_key.get(get_label_key(label))
 
+    def find_label_position(self, label: str) -> Point | None:
+        return find_printed_position(self.plan.label_positions, label) if self.plan else None
+
     def get_or_create_booth(self, label: str) -> Booth:
         """A new booth is positioned where the plan prints its label."""
         if booth := self.find_booth(label):
             return booth
         booth = Booth(fair_id=self.fair_id, label=label, revision=self.revision)
-        if self.plan:
-            booth.floor_plan_id = self.plan.id
-            self.move_booth(booth, find_printed_position(self.plan.label_positions, label))
+        booth.floor_plan_id = self.plan.id if self.plan else None
+        self.move_booth(booth, self.find_label_position(label))
         self._session.add(booth)
         self._booths_by_key[get_label_key(label)] = booth
         return booth

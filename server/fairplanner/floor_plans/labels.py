@@ -8,12 +8,16 @@ from fairplanner.spreadsheets.cells import normalize_code, reject_date
 MAX_LABEL_LENGTH = 40
 ENTRANCE_KEYS = ("mainentrance", "entrance")
 
-_LABEL_PREFIX = re.compile(r"^((booth|table)s?(?![a-z])\s*(no\.)?)?[\s#:]*", re.I)
+_LABEL_PREFIX = re.compile(r"^((booth|table|stand)s?(?![a-z]))?\s*(no\.)?[\s#:]*", re.I)
+# A remark after a label, as in "A12 (corner)".
+_LABEL_REMARK = re.compile(r"(?<=\d) \([^()\d]{3,}\)")
 _LABEL_SEPARATOR = re.compile(r"[,;&\n]|\s/\s|\band\b", re.I)
 # A whole number that a program wrote as a float: 104.0 or 1.04E+02.
 _FLOAT_NOTATION = re.compile(r"\d{1,9}\.0+|\d(\.\d+)?e[+-]\d\d?|\d\.\d+e\d", re.I)
 # The hyphen in "1-12" stays, because it distinguishes that label from "11-2".
 _INSIGNIFICANT_SEPARATOR = re.compile(r"(?<!\d)[\s-]|[\s-](?!\d)")
+# A spreadsheet program stores 007 as 7.
+_LEADING_ZEROS = re.compile(r"(?<![\d.])0+(?=\d)")
 
 
 def clean_label(text: str) -> str:
@@ -34,13 +38,14 @@ def parse_label(text: str) -> str:
 
 def parse_labels(text: str) -> list[str]:
     """Parse a cell that lists one or more booths."""
-    parts = [part.strip() for part in _LABEL_SEPARATOR.split(text) if part.strip()]
+    parts = _LABEL_SEPARATOR.split(_LABEL_REMARK.sub("", text))
+    parts = [part.strip() for part in parts if part.strip()]
     return [parse_label(part) for part in parts or [text]]
 
 
 def get_label_key(label: str) -> str:
-    """Return the key under which "A-12", "a 12" and "A12" are the same booth."""
-    return _INSIGNIFICANT_SEPARATOR.sub("", label.casefold())
+    """Return the key under which "A-12", "a 12" and "A012" are the same booth."""
+    return _LEADING_ZEROS.sub("", _INSIGNIFICANT_SEPARATOR.sub("", label.casefold()))
 
 
 def get_label_sort_key(label: str) -> list[str]:

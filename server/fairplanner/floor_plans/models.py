@@ -1,4 +1,3 @@
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Index, text
@@ -6,20 +5,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from fairplanner.core.models import FairContent
-
-# Every occurrence of each label key in a PDF's text, as [x, y].
-LabelPositions = dict[str, list[list[float]]]
-
-
-class Point(NamedTuple):
-    """Fractions of the hall image, from its top left corner."""
-
-    x: float
-    y: float
-
-
-def build_point(x: float | None, y: float | None) -> Point | None:
-    return None if x is None or y is None else Point(x, y)
+from fairplanner.floor_plans.positions import LabelPositions, Point, build_point
 
 
 class FloorPlan(FairContent, table=True):

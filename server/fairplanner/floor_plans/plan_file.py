@@ -7,10 +7,10 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_api
 
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.floor_plans.labels import MAX_LABEL_LENGTH, clean_label, get_label_key
-from fairplanner.floor_plans.models import LabelPositions, Point
+from fairplanner.floor_plans.labels import MAX_LABEL_LENGTH
+from fairplanner.floor_plans.pdf_labels import find_label_boxes
+from fairplanner.floor_plans.positions import LabelPositions, Point
 from fairplanner.media.images import EncodedImage, encode_image, reencode_image
-from fairplanner.spreadsheets.cells import clean_text
 
 MAX_PLAN_BYTES = 25 * 2**20
 MAX_PLAN_SIDE_PX = 4096
@@ -18,13 +18,8 @@ MAX_PLAN_SIDE_PX = 4096
 # Rounding up during rendering must not push a side past MAX_PLAN_SIDE_PX.
 _RENDERED_SIDE_PX = 4000
 _PDF_SIGNATURE = b"%PDF-"
-# Gaps between characters, in character heights, that end a word and a phrase.
-_WORD_GAP = 0.2
-_PHRASE_GAP = 0.8
 # Text drawn twice within this fraction of the page, as for a shadow, is one occurrence.
 _DUPLICATE_DISTANCE = 0.004
-
-_Box = tuple[float, float, float, float]
 
 
 @dataclass(frozen=True)
@@ -32,12 +27,6 @@ class PlanFile:
     image: EncodedImage
     label_positions: LabelPositions
     page_count: int
-
-
-@dataclass
-class _Text:
-    content: str
-    box: _Box
 
 
 def read_plan_file(content: bytes, page_number: int) -> PlanFile:
@@ -68,59 +57,12 @@ def _read_page(document: pdfium.PdfDocument, page_number: int) -> PlanFile:
     # The converter applies the page's rotation and crop box.
     converter = bitmap.get_posconv(page)
     label_positions: LabelPositions = {}
-    for phrase in _read_phrases(page.get_textpage()):
-        for key, (left, bottom, right, top) in _select_labels(phrase).items():
-            x_px, y_px = converter.to_bitmap((left + right) / 2, (bottom + top) / 2)
-            position = Point(round(x_px / bitmap.width, 4), round(y_px / bitmap.height, 4))
-            _add_position(label_positions, key, position)
+    for key, (left, bottom, right, top) in find_label_boxes(page.get_textpage()):
+        x_px, y_px = converter.to_bitmap((left + right) / 2, (bottom + top) / 2)
+        position = Point(round(x_px / bitmap.width, 4), round(y_px / bitmap.height, 4))
+        _add_position(label_positions, key, position)
     image = encode_image(bitmap.to_pil().convert("RGB"), MAX_PLAN_SIDE_PX, is_photograph=False)
     return PlanFile(image, label_positions, len(document))
-
-
-def _read_phrases(text_page: pdfium.PdfTextPage) -> list[list[_Text]]:
-    """Group the characters into words, and words that stand close together into phrases."""
-    phrases: list[list[_Text]] = []
-    previous_box: _Box | None = None
-    follows_space = False
-    for index in range(text_page.count_chars()):
-        character = text_page.get_text_range(index, 1)
-        if character in ("\r", "\n"):
-            previous_box = None
-        if not character.strip():
-            follows_space = True
-            continue
-        box = text_page.get_charbox(index, loose=True)
-        gap = _measure_gap(previous_box, box) if previous_box else math.inf
-        if gap > _PHRASE_GAP:
-            phrases.append([_Text(character, box)])
-        elif follows_space or gap > _WORD_GAP:
-            phrases[-1].append(_Text(character, box))
-        else:
-            word = phrases[-1][-1]
-            word.content += character
-            word.box = _unite_boxes([word.box, box])
-        previous_box, follows_space = box, False
-    return phrases
-
-
-def _select_labels(phrase: list[_Text]) -> dict[str, _Box]:
-    """Return the boxes of what can be a label, by key: the phrase and its leading numbers.
-
-    A number that follows a word, as in "Interviews are in room 305", is prose and not a booth.
-    """
-    phrase_key = _get_text_key(" ".join(word.content for word in phrase))
-    boxes = {phrase_key: _unite_boxes([word.box for word in phrase])}
-    for word in phrase:
-        key = _get_text_key(word.content)
-        if any(map(str.isdigit, key)):
-            boxes[key] = word.box
-        elif key:
-            break
-    return boxes
-
-
-def _get_text_key(text: str) -> str:
-    return get_label_key(clean_label(clean_text(text)))
 
 
 def _add_position(label_positions: LabelPositions, key: str, position: Point) -> None:
@@ -129,16 +71,3 @@ def _add_position(label_positions: LabelPositions, key: str, position: Point) ->
     positions = label_positions.setdefault(key, [])
     if all(math.dist(position, other) > _DUPLICATE_DISTANCE for other in positions):
         positions.append(list(position))
-
-
-def _measure_gap(first: _Box, second: _Box) -> float:
-    """Return the distance between two character boxes in character heights, at any rotation."""
-    horizontal_gap = max(first[0] - second[2], second[0] - first[2])
-    vertical_gap = max(first[1] - second[3], second[1] - first[3])
-    height = max(second[2] - second[0], second[3] - second[1])
-    return max(horizontal_gap, vertical_gap) / height if height else 0
-
-
-def _unite_boxes(boxes: list[_Box]) -> _Box:
-    lefts, bottoms, rights, tops = zip(*boxes, strict=True)
-    return min(lefts), min(bottoms), max(rights), max(tops)

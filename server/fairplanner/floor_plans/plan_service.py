@@ -15,8 +15,9 @@ from fairplanner.floor_plans.hall import (
     sort_booths,
 )
 from fairplanner.floor_plans.labels import ENTRANCE_KEYS
-from fairplanner.floor_plans.models import FloorPlan, LabelPositions, Point
+from fairplanner.floor_plans.models import FloorPlan
 from fairplanner.floor_plans.plan_file import PlanFile, read_plan_file
+from fairplanner.floor_plans.positions import LabelPositions, Point
 from fairplanner.floor_plans.preview import draw_preview
 from fairplanner.floor_plans.reports import build_position_report, describe_unpositioned_booths
 from fairplanner.floor_plans.schemas import FloorPlanPublic, FloorPlanReport, Position

@@ -6,7 +6,7 @@ from pathlib import Path
 
 from PIL import Image, ImageDraw, ImageFont
 
-from fairplanner.floor_plans.models import Point
+from fairplanner.floor_plans.positions import Point
 
 _PREVIEW_SIDE_PX = 2400
 _PIN_RADIUS_PX = 9

@@ -12,6 +12,7 @@ from fairplanner.core.settings import SettingsDep
 from fairplanner.fairs.content_deltas import FairDeltaReaderDep
 from fairplanner.fairs.dependencies import FairDep
 from fairplanner.floor_plans import booth_service, plan_service
+from fairplanner.floor_plans.forms import FloorPlanUpload
 from fairplanner.floor_plans.hall import find_booths, sort_booths
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.plan_file import MAX_PLAN_BYTES
@@ -22,12 +23,11 @@ from fairplanner.floor_plans.schemas import (
     FloorPlanPublic,
     FloorPlanReport,
     FloorPlanUpdate,
-    FloorPlanUpload,
     PositionReport,
 )
 from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
+from fairplanner.spreadsheets.forms import SpreadsheetUpload
 from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES
-from fairplanner.spreadsheets.schemas import SpreadsheetUpload
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(
@@ -88,7 +88,7 @@ async def import_booths(
 async def preview_floor_plan(fair: FairDep, session: SessionDep, settings: SettingsDep) -> Response:
     """Show the plan with every pin drawn on it."""
     content = await plan_service.render_preview(session, settings.upload_directory, fair.id)
-    return Response(content, media_type="image/png", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="image/png")
 
 
 @admin_router.patch("/fairs/{fair_id}/floor-plan")

@@ -1,8 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from fastapi import UploadFile
-from pydantic import AfterValidator, ConfigDict, Field, model_validator
+from pydantic import AfterValidator, ConfigDict, model_validator
 
 from fairplanner.core.fields import Fraction, Name
 from fairplanner.core.schemas import AdminRequest, ApiSchema
@@ -43,11 +42,6 @@ class PositionReport(ApiSchema):
 
 class FloorPlanReport(PositionReport, FloorPlanPublic):
     pass
-
-
-class FloorPlanUpload(AdminRequest):
-    file: Annotated[UploadFile, Field(description="A PDF, PNG or JPEG file.")]
-    page_number: Annotated[int, Field(ge=1, description="The page of a PDF.")] = 1
 
 
 class FloorPlanUpdate(AdminRequest):

@@ -16,6 +16,9 @@ async def run_file_parser(
 
     A thread would hold the GIL against the event loop, could not call PDFium concurrently, and
     would take the server down with it when a native parser aborts.
+
+    The first upload waits for the process to import the module of `parse`, so that module must
+    not import FastAPI or SQLAlchemy.
     """
     try:
         return await to_process.run_sync(parse, *arguments)

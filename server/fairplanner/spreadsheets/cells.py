@@ -10,6 +10,8 @@ _DASHES = re.compile(r"[\u2010-\u2015\u2212]")
 _PLACEHOLDERS = {
     "",
     "-",
+    "$-",
+    "$ -",
     "--",
     "?",
     "n/a",
@@ -24,6 +26,7 @@ _PLACEHOLDERS = {
     "to be determined",
     "unassigned",
     "unknown",
+    "varies",
 }
 _FORMULA_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|SPILL!|CALC!)")
 _MONTHS = "jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec"

@@ -1,8 +1,11 @@
 """Reads CSV, TSV and XLSX files into rows of text."""
 
 import csv
+import fnmatch
 import io
+import re
 import zipfile
+import zlib
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -34,6 +37,9 @@ _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # Without this restriction, short Windows-1252 files are often decoded as another code page.
 _ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "cp1252"]
 _DELIMITER_SAMPLE_LENGTH = 16_384
+# calamine allocates the whole rectangle up to the last value, so one stray value can take
+# gigabytes. This matches a non-empty cell from column LA (313) or from row 100,000.
+_DISTANT_CELL = re.compile(rb'<c r="((?:[L-Z][A-Z]|[A-Z]{3})\d+|[A-Z]+\d{6,})"[^>]*(?<!/)>')
 
 
 @dataclass(frozen=True)
@@ -41,6 +47,8 @@ class Row:
     number: int
     """One-based, as a spreadsheet program displays it."""
     cells: list[str]
+    link_targets: dict[int, str]
+    """The addresses of a workbook's hyperlinks by column index."""
 
 
 @dataclass(frozen=True)
@@ -99,25 +107,35 @@ def _read_delimited_text(content: bytes) -> Sheet:
 
 def _read_workbook(content: bytes, sheet_name: str) -> list[Sheet]:
     try:
-        _check_uncompressed_size(content)
+        _check_workbook_size(content)
         with CalamineWorkbook.from_filelike(io.BytesIO(content)) as workbook:
             return [
-                _read_worksheet(workbook.get_sheet_by_name(name, load_merged_cells=True))
+                _read_worksheet(
+                    workbook.get_sheet_by_name(name, load_merged_cells=True, load_hyperlinks=True)
+                )
                 for name in _select_sheet_names(workbook, sheet_name)
             ]
-    except (zipfile.BadZipFile, CalamineError) as error:
+    # zipfile reports an encrypted member or an unknown compression as RuntimeError.
+    except (zipfile.BadZipFile, zlib.error, RuntimeError, CalamineError) as error:
         raise InvalidInputError(
             "unreadable_file", "The file is damaged or is not an XLSX workbook."
         ) from error
 
 
-def _check_uncompressed_size(content: bytes) -> None:
+def _check_workbook_size(content: bytes) -> None:
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
             raise TooLargeError(
                 "file_too_large",
                 f"The workbook exceeds {MAX_UNCOMPRESSED_BYTES // 2**20} MiB when uncompressed.",
             )
+        for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+            if match := _DISTANT_CELL.search(archive.read(name)):
+                raise InvalidInputError(
+                    "sheet_too_large",
+                    f"A sheet has a value in cell {match[1].decode()}. The limit is "
+                    f"{MAX_ROW_COUNT:,} rows and {MAX_COLUMN_COUNT} columns.",
+                )
 
 
 def _select_sheet_names(workbook: CalamineWorkbook, sheet_name: str) -> list[str]:
@@ -141,7 +159,12 @@ def _read_worksheet(worksheet: CalamineSheet) -> Sheet:
         for values in grid[top + 1 : bottom + 1]:
             if left < len(values):
                 values[left] = grid[top][left]
-    return Sheet(name=worksheet.name, rows=_collect_rows(grid))
+    rows_by_index = {row.number - 1: row for row in _collect_rows(grid)}
+    for hyperlink in worksheet.hyperlinks:
+        (top, left), _ = hyperlink.range
+        if hyperlink.target and top in rows_by_index:
+            rows_by_index[top].link_targets[left] = hyperlink.target
+    return Sheet(name=worksheet.name, rows=list(rows_by_index.values()))
 
 
 def _format_cell(value: object) -> str:
@@ -163,7 +186,7 @@ def _collect_rows(records: Iterable[Sequence[object]]) -> list[Row]:
             )
         cells = [_format_cell(value) for value in record]
         if any(cells):
-            rows.append(Row(number, cells))
+            rows.append(Row(number, cells, link_targets={}))
         if len(rows) > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
             break
     return rows

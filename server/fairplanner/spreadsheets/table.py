@@ -1,12 +1,11 @@
 """Finds the table in a spreadsheet and maps its columns to fields."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from typing import TypeVar
 
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.spreadsheets.cells import is_placeholder, normalize_keyword, reject_formula_error
-from fairplanner.spreadsheets.errors import build_cell_error, describe_cell, quote_names
+from fairplanner.spreadsheets.cells import normalize_keyword
+from fairplanner.spreadsheets.errors import quote_names
 from fairplanner.spreadsheets.reader import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_ROW_COUNT,
@@ -14,10 +13,7 @@ from fairplanner.spreadsheets.reader import (
     Sheet,
     read_sheets,
 )
-
-ValueT = TypeVar("ValueT")
-
-_TOTAL_ROW_LABELS = {"total", "totals", "subtotal", "grandtotal"}
+from fairplanner.spreadsheets.records import Record, build_record
 
 
 @dataclass(frozen=True)
@@ -25,36 +21,8 @@ class TableFormat:
     header_spellings: Mapping[str, Sequence[str]]
     """Known headers by field."""
     required_fields: Sequence[str]
-
-
-@dataclass(frozen=True)
-class Record:
-    """One data row. It holds the cells of mapped columns only."""
-
-    row_number: int
-    cells: Mapping[str, str]
-    """Cell text by field."""
-    headers: Mapping[str, str]
-    """Column header by field."""
-    skip_reason: str | None
-    """Why the row is not data, if it is not."""
-
-    def parse_cell(self, field: str, parse: Callable[[str], ValueT]) -> ValueT | None:
-        """Return `parse` applied to the cell of `field`, or None if it is absent or empty."""
-        text = self.cells.get(field, "")
-        if is_placeholder(text):
-            return None
-        try:
-            reject_formula_error(text)
-            return parse(text)
-        except ValueError as error:
-            raise self.build_error(field, str(error)) from error
-
-    def build_error(self, field: str, problem: str) -> InvalidInputError:
-        return build_cell_error(self.row_number, self.headers[field], self.cells[field], problem)
-
-    def build_warning(self, field: str, message: str) -> str:
-        return describe_cell(self.row_number, self.headers[field], self.cells[field], message)
+    link_fields: Sequence[str] = ()
+    """Fields in which a hyperlink with a caption, such as "Apply here", stands for its address."""
 
 
 @dataclass(frozen=True)
@@ -93,7 +61,9 @@ def read_table(
             for index, name in enumerate(header.cells)
             if name and index not in column_indexes.values()
         ],
-        records=[_build_record(row, column_indexes, headers) for row in rows],
+        records=[
+            build_record(row, column_indexes, headers, table_format.link_fields) for row in rows
+        ],
     )
 
 
@@ -219,18 +189,3 @@ def _build_missing_column_error(field: str, header: Row) -> InvalidInputError:
         f"No column was found for {field}. Row {header.number} has {quote_names(names)}. "
         f'Name the column in columnMapping, as in {{"{field}": "Its header"}}.',
     )
-
-
-def _build_record(row: Row, column_indexes: Mapping[str, int], headers: dict[str, str]) -> Record:
-    cells = {
-        field: row.cells[index] if index < len(row.cells) else ""
-        for field, index in column_indexes.items()
-    }
-    skip_reason = None
-    if not any(cells.values()):
-        skip_reason = "The row has no value in an imported column."
-    elif cells == headers:
-        skip_reason = "The row repeats the headers."
-    elif normalize_keyword(next(filter(None, row.cells))) in _TOTAL_ROW_LABELS:
-        skip_reason = "The row holds totals."
-    return Record(row.number, cells, headers, skip_reason)

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from fairplanner.core.fields import ShortText, WebUrl
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.exhibitors.models import GradeLevel
+from fairplanner.exhibitors.categories import GradeLevel
 from fairplanner.users.models import UserRole
 
 

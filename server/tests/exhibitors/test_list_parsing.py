@@ -1,11 +1,12 @@
 import csv
 import io
+import re
 
 import pytest
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.exhibitors.importing.parsing import parse_exhibitor_list
-from tests.support.files import build_csv
+from tests.support.files import build_csv, build_workbook, save_workbook
 
 
 def parse_lines(*lines, column_mapping=None):
@@ -32,6 +33,10 @@ def parse_cell(header, text):
         ("09-AE", ["High school"]),
         ("K-2, 9-12", ["Elementary", "High school"]),
         ("high school & Elementary (K-5)", ["Elementary", "High school"]),
+        ("VPK-Fifth", ["Early childhood", "Elementary"]),
+        ("Birth-Kinder", ["Early childhood", "Elementary"]),
+        ("Jr/Sr High", ["Middle", "High school"]),
+        ('["Elementary Education","Gr. 9-12+"]', ["Elementary", "High school"]),
         ("Early childhood; Secondary", ["Early childhood", "Middle", "High school"]),
     ],
 )
@@ -50,6 +55,8 @@ def test_grade_span_becomes_grade_levels(text, expected_levels):
         ("Booth", "L15*", "L15"),
         ("Booth", "1E2", "1E2"),
         ("Booth", "TBD", None),
+        ("Booth", "No. 12", "12"),
+        ("Booth", "A12 (corner, power)", "A12"),
         ("Openings", "1,200", 1200),
         ("Openings", "0", 0),
         ("Openings", "N/A", None),
@@ -57,6 +64,13 @@ def test_grade_span_becomes_grade_levels(text, expected_levels):
         ("Salary", "54.5k", 54_500),
         ("Salary", "54\N{NO-BREAK SPACE}000 USD", 54_000),
         ("Salary", "$54,000/year", 54_000),
+        ("Salary", "$52,000 annually", 52_000),
+        ("Salary", "$ -", None),
+        ("Openings", "15 positions", 15),
+        ("Openings", "Varies", None),
+        ("Subjects", "Math, Science, and Music.", ["Math", "Science", "Music"]),
+        ("Subjects", "• Math\n- Phys. Ed.\netc.", ["Math", "Phys. Ed."]),
+        ("Subjects", '["Math","Art, Visual"]', ["Math", "Art, Visual"]),
         ("Subjects", "Math;Art , Music", ["Math", "Art", "Music"]),
         ("Subjects", "Science (Biology, Physics), Art", ["Science (Biology, Physics)", "Art"]),
         ("Incentives", "$5,000 bonus, Housing", ["$5,000 bonus", "Housing"]),
@@ -80,14 +94,15 @@ def test_cell_is_read_as_people_write_it(header, text, expected_value):
         ("Grades", "8-Jun"),
         ("Booth", "2027-01-12"),
         ("Booth", "#N/A"),
-        ("Openings", "5-10"),
+        ("Openings", "many"),
+        ("Openings", "10-May"),
         ("Openings", "2.5"),
         ("Openings", "-1"),
         ("Openings", "1.000"),
         ("Openings", "9999999999"),
         ("Salary", "54.000"),
         ("Salary", "25.50"),
-        ("Salary", "48000-54000"),
+        ("Salary", "$25/hr"),
         ("Website", "javascript:alert(1)"),
         ("Website", "jobs@example.org"),
         ("Website", "see brochure"),
@@ -99,6 +114,75 @@ def test_invalid_cell_is_rejected_with_row_column_and_value(header, text):
         parse_cell(header, text)
 
     assert raised.value.detail.startswith(f'Row 2, column "{header}", value "{text}": ')
+
+
+@pytest.mark.parametrize(
+    ("header", "text", "expected_value"),
+    [
+        ("Openings", "5-10", 5),
+        ("Openings", "10+", 10),
+        ("Openings", "approx. 15", 15),
+        ("Salary", "$48,000 \N{EN DASH} $62,000", 48_000),
+        ("Salary", "48-62k", 48_000),
+        ("Salary", "Starting at $52,000", 52_000),
+    ],
+)
+def test_estimate_is_read_as_its_first_number_with_a_warning(header, text, expected_value):
+    result = parse_lines(f"Name,{header}", f'Alder,"{text}"')
+
+    [warning] = result.warnings.values()
+    assert warning.endswith(f" {expected_value} is used.")
+
+
+def test_error_names_every_invalid_cell():
+    with pytest.raises(InvalidInputError) as raised:
+        parse_lines("Name,Openings,Salary", "Alder,many,DOE", ",4,54000")
+
+    assert re.findall(r'Row (\d), column "(\w+)"', raised.value.detail) == [
+        ("2", "Openings"),
+        ("2", "Salary"),
+        ("3", "Name"),
+    ]
+
+
+def test_error_counts_the_invalid_cells_that_it_omits():
+    with pytest.raises(InvalidInputError, match="5 more cells"):
+        parse_lines("Name,Openings", *["Alder,many"] * 30)
+
+
+def test_heading_among_full_rows_is_reported():
+    result = parse_lines("Name,Booth", "CHARTER SCHOOLS,", "Alder,1", "Birch,2")
+
+    [warning] = result.warnings.values()
+    assert warning.startswith('Row 2, column "Name", value "CHARTER SCHOOLS"')
+
+
+def test_name_column_beside_an_email_column_is_reported():
+    result = parse_lines("Name,Email Address,Your employer", "Dana,dana@example.org,Alder")
+
+    [warning] = result.warnings.values()
+    assert "person who registered" in warning
+
+
+def test_unrecognized_status_column_is_reported():
+    result = parse_lines("Employer,RSVP Status", "Alder,Canceled")
+
+    [warning] = result.warnings.values()
+    assert '"RSVP Status"' in warning
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_url"),
+    [("Apply here", "https://example.org/jobs"), ("example.com", "https://example.com")],
+)
+def test_hyperlink_is_read_unless_the_cell_shows_an_address(text, expected_url):
+    workbook = build_workbook(List=[["Name", "Application Link"], ["Alder", text]])
+    for cell in workbook["List"][2]:
+        cell.hyperlink = "https://example.org/jobs"
+
+    [entry] = parse_exhibitor_list(save_workbook(workbook), {}, "").entries
+
+    assert entry.values == {"name": "Alder", "application_url": expected_url}
 
 
 def test_row_without_a_name_is_rejected():
@@ -120,7 +204,8 @@ def test_second_booth_is_reported():
 
 
 @pytest.mark.parametrize(
-    "status", ["pending", "Declined", "CANCELED", "Cancelled (refund)", "Not approved", "No"]
+    "status",
+    ["pending", "Declined", "CANCELED", "Cancelled (refund)", "Not approved", "No", "Refunded"],
 )
 def test_row_with_an_excluding_status_is_skipped_and_reported(status):
     result = parse_lines("Name,Status", "Alder,Approved", f"Birch,{status}")

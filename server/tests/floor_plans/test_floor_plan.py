@@ -6,6 +6,7 @@ from tests.support.api_calls import get_delta
 from tests.support.files import build_image, build_pdf, build_pdf_document, open_image
 from tests.support.organizer_calls import (
     get_booth_position,
+    get_booths_by_label,
     import_exhibitors,
     post_booth_file,
     put_floor_plan,
@@ -172,3 +173,14 @@ async def test_preview_without_a_plan_is_not_found(admin_client, fair):
     response = await admin_client.get(f"/admin/fairs/{fair.id}/floor-plan/preview")
 
     assert response.json()["errorCode"] == "floor_plan_not_found"
+
+
+async def test_corrected_label_gets_its_printed_position(admin_client, fair):
+    await put_floor_plan(admin_client, fair, build_pdf(("104", 0.2, 0.3)))
+    await import_exhibitors(admin_client, fair, "Name,Booth", "Alder,1O4")
+    booth = (await get_booths_by_label(admin_client, fair))["1O4"]
+
+    await admin_client.patch(f"/admin/booths/{booth['id']}", json={"label": "104"})
+
+    position = await get_booth_position(admin_client, fair, "104")
+    assert position == pytest.approx((0.2, 0.3), abs=0.005)

@@ -53,15 +53,32 @@ def test_positions_refer_to_the_crop_box():
 
 @pytest.mark.parametrize(
     ("text", "expected_key"),
-    [("Booth 104", "104"), ("104 Alder Valley", "104"), ("103 104", "104"), ("A - 12", "a12")],
+    [
+        ("Booth 104", "104"),
+        ("104 Alder Valley", "104"),
+        ("103 104", "104"),
+        ("A - 12", "a12"),
+        ("D 4 Alder Valley", "d4"),
+        ("G 1 G 2", "g2"),
+        ("2 0 7", "207"),
+        ("(104)", "104"),
+        ("Stand 104", "104"),
+        ("007", "7"),
+    ],
 )
 def test_label_is_found_beside_other_text(text, expected_key):
     assert len(read_positions(build_pdf((text, 0.5, 0.5)))[expected_key]) == 1
 
 
-@pytest.mark.parametrize("text", ["1040", "A-104", "Interviews are in room 104"])
+@pytest.mark.parametrize(
+    "text", ["1040", "A-104", "Interviews are in room 104", "104 ft", "104 x 60"]
+)
 def test_longer_number_or_prose_is_not_the_label(text):
     assert "104" not in read_positions(build_pdf((text, 0.5, 0.5)))
+
+
+def test_digits_of_a_letter_spaced_label_are_not_labels():
+    assert list(read_positions(build_pdf(("2 0 7", 0.5, 0.5)))) == ["207"]
 
 
 def test_label_drawn_twice_for_a_shadow_is_one_occurrence():

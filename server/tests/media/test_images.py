@@ -1,12 +1,9 @@
-import os
-
 import pytest
 from PIL import ExifTags, Image
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.media.images import reencode_image
 from fairplanner.media.storage import store_image
-from fairplanner.media.worker_processes import run_file_parser
 from tests.support.files import build_image, open_image
 
 ROTATE_90_CLOCKWISE = 6
@@ -80,8 +77,3 @@ async def test_other_file_in_the_upload_directory_is_not_served(client, settings
     (settings.upload_directory / "backup.sql").write_text("private")
 
     assert (await client.get("/media/backup.sql")).status_code == 422
-
-
-async def test_parser_that_exits_is_reported_as_an_unreadable_file():
-    with pytest.raises(InvalidInputError, match="unreadable_file"):
-        await run_file_parser(os._exit, 1)

@@ -92,11 +92,25 @@ def test_column_mapping_with_unknown_field_is_rejected():
     assert 'unknown fields: "Name"' in error.detail
 
 
-@pytest.mark.parametrize("line", ["Total,2,", "Name,Booth,Remark", ",,call back", ",,"])
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Total,2,",
+        "Total: 2 exhibitors,,",
+        "Grand total (2),,",
+        "Name,Booth,Remark",
+        ",,call back",
+        ",,",
+    ],
+)
 def test_row_that_is_not_data_is_skipped(line):
     content = build_csv("Name,Booth,Remark", "Alder,104,", line)
 
     assert read_cells(content) == [{"name": "Alder", "booth": "104"}]
+
+
+def test_name_that_starts_with_total_is_data():
+    assert read_cells(build_csv("Name", "Total Education")) == [{"name": "Total Education"}]
 
 
 def test_row_numbers_count_empty_rows_but_not_line_breaks_in_cells():
@@ -191,3 +205,18 @@ def test_workbook_past_the_uncompressed_limit_is_rejected():
         archive.writestr("xl/sharedStrings.xml", bytes(100 * 2**20 + 1))
 
     assert "100 MiB" in read_error(output.getvalue()).detail
+
+
+@pytest.mark.parametrize("coordinate", ["XFD100", "C1000000"])
+def test_stray_value_far_outside_the_table_is_named(coordinate):
+    workbook = build_workbook(List=[["Name"], ["Alder"]])
+    workbook["List"][coordinate] = "x"
+
+    assert f"cell {coordinate}" in read_error(save_workbook(workbook)).detail
+
+
+def test_formatted_empty_cell_far_outside_the_table_is_ignored():
+    workbook = build_workbook(List=[["Name"], ["Alder"]])
+    workbook["List"]["XFD1048576"].number_format = "0.00"
+
+    assert read_cells(save_workbook(workbook)) == [{"name": "Alder"}]

@@ -2,7 +2,7 @@
 
 import re
 
-from fairplanner.exhibitors.models import GradeLevel
+from fairplanner.exhibitors.categories import GradeLevel
 from fairplanner.spreadsheets.cells import normalize_code, reject_date
 
 # Grades are integers: 0 is kindergarten, -1 anything earlier, 13 adult education.
@@ -14,26 +14,32 @@ _SPANS_BY_LEVEL: dict[GradeLevel, _Span] = {
     GradeLevel.MIDDLE: (6, 8),
     GradeLevel.HIGH_SCHOOL: (9, 12),
 }
+_ORDINALS = [
+    *("first", "second", "third", "fourth", "fifth", "sixth"),
+    *("seventh", "eighth", "ninth", "tenth", "eleventh", "twelfth"),
+]
 _SPANS_BY_PATTERN: dict[str, _Span] = {
-    r"early (childhood|education)|pre[- ]?(school|kindergarten|k[34]?)|pk[34]?|p|tk|ece?|ee": (
-        -1,
-        -1,
-    ),
-    r"kindergarten|kg|k": (0, 0),
+    r"early (childhood|education|learning)|birth|ece?|ee": (-1, -1),
+    r"pre[- ]?(school|kinder(garten)?|k[34]?)|v?pk[34]?|p|tk|[34]k": (-1, -1),
+    r"kinder(garten)?|kg|k": (0, 0),
     r"k12": (0, 12),
     r"elementary|elem|primary|es": (0, 5),
+    r"(jr\.?|junior) ?/ ?(sr\.?|senior) high": (6, 12),
     r"middle|junior high|jr\.? high|ms": (6, 8),
     r"(senior )?high|hs": (9, 12),
     r"secondary": (6, 12),
     r"adult( education)?|ae": (13, 13),
     r"all": (-1, 12),
-    **{rf"0?{grade}(st|nd|rd|th|\.0)?": (grade, grade) for grade in range(1, 13)},
+    **{
+        rf"0?{grade}(st|nd|rd|th|\.0)?|{ordinal}": (grade, grade)
+        for grade, ordinal in enumerate(_ORDINALS, start=1)
+    },
 }
 _SPAN_PATTERNS = [
     (re.compile(rf"({pattern})\b"), span) for pattern, span in _SPANS_BY_PATTERN.items()
 ]
 _RANGE_CONNECTOR = re.compile(r"-|(to|through|thru)\b")
-_FILLER = re.compile(r"[\s,;/&|().:]+|(and|grades?|levels?|schools?)\b")
+_FILLER = re.compile(r'[\s,;/&|().:+•"\[\]]+|(and|gr|grades?|levels?|schools?|education)\b')
 _EXPECTED_FORMAT = (
     "Expected grades such as K-5 or 9-12, or Early childhood, Elementary, Middle or High school."
 )

@@ -7,7 +7,8 @@ from functools import cached_property
 from uuid import UUID
 
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.exhibitors.importing.parsing import ExhibitorList, ListEntry, get_identity
+from fairplanner.exhibitors.importing.entries import ListEntry, get_identity
+from fairplanner.exhibitors.importing.parsing import ExhibitorList
 from fairplanner.exhibitors.importing.schemas import FieldValue
 from fairplanner.spreadsheets.errors import build_cell_error
 

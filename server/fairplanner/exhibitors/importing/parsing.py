@@ -1,48 +1,20 @@
 """Turns an exhibitor list into one entry per exhibitor, without the database."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 
-from pydantic.alias_generators import to_snake
-
 from fairplanner.core.errors import InvalidInputError
+from fairplanner.exhibitors.categories import sort_grade_levels
 from fairplanner.exhibitors.importing import values as parsers
 from fairplanner.exhibitors.importing.columns import EXHIBITOR_TABLE_FORMAT
-from fairplanner.exhibitors.importing.grades import parse_grade_levels
-from fairplanner.exhibitors.importing.schemas import FieldValue, SkippedRow
-from fairplanner.exhibitors.models import ExhibitorType, sort_grade_levels
-from fairplanner.floor_plans.labels import parse_labels
-from fairplanner.spreadsheets.cells import collapse_whitespace, normalize_code, normalize_keyword
-from fairplanner.spreadsheets.table import Record, read_table
+from fairplanner.exhibitors.importing.entries import ListEntry, Warnings, parse_entry
+from fairplanner.exhibitors.importing.schemas import SkippedRow
+from fairplanner.spreadsheets.cells import collapse_whitespace, normalize_keyword
+from fairplanner.spreadsheets.errors import combine_cell_errors, quote_names
+from fairplanner.spreadsheets.records import Record
+from fairplanner.spreadsheets.table import Table, read_table
 
-_CELL_PARSERS: dict[str, Callable[[str], FieldValue]] = {
-    "city": parsers.parse_short_text,
-    "state": parsers.parse_state,
-    "gradeLevels": parse_grade_levels,
-    "subjects": parsers.parse_list,
-    "regions": parsers.parse_list,
-    "openPositions": parsers.parse_open_positions,
-    "startingSalary": parsers.parse_salary,
-    "incentives": parsers.parse_incentives,
-    "website": parsers.parse_url,
-    "applicationUrl": parsers.parse_url,
-    "contactEmail": parsers.parse_email,
-    "description": parsers.parse_description,
-}
-_ATTRIBUTES_BY_FIELD = {name: to_snake(name) for name in _CELL_PARSERS}
-
-
-@dataclass
-class ListEntry:
-    row_number: int
-    external_id: str | None
-    name: str
-    values: dict[str, FieldValue]
-    """Values by attribute, for the file's columns only. None stands for an empty cell."""
-
-    @property
-    def identity(self) -> tuple[str, str]:
-        return get_identity(self.name, self.values.get("city"))
+ParsedRow = tuple[Record, ListEntry]
 
 
 @dataclass
@@ -51,13 +23,7 @@ class ExhibitorList:
     ignored_columns: list[str]
     entries: list[ListEntry] = field(default_factory=list)
     skipped_rows: list[SkippedRow] = field(default_factory=list)
-    warnings: dict[str, str] = field(default_factory=dict)
-    """Messages by a key, so that a cause that many rows share is reported once."""
-
-
-def get_identity(name: str, city: FieldValue) -> tuple[str, str]:
-    """Return the key by which an exhibitor with no id is recognized."""
-    return normalize_keyword(name), normalize_keyword(str(city or ""))
+    warnings: Warnings = field(default_factory=dict)
 
 
 def parse_exhibitor_list(
@@ -66,30 +32,10 @@ def parse_exhibitor_list(
     table = read_table(content, EXHIBITOR_TABLE_FORMAT, column_mapping, sheet_name)
     _reject_registrant_columns(table.column_mapping)
     result = ExhibitorList(table.column_mapping, table.ignored_columns)
-    entries_by_id: dict[str, ListEntry] = {}
-    entries_by_identity: dict[tuple[str, str], ListEntry] = {}
-    for record in table.records:
-        if reason := record.skip_reason or _check_status(record, result.warnings):
-            name = collapse_whitespace(record.cells["name"])
-            result.skipped_rows.append(SkippedRow(row=record.row_number, name=name, reason=reason))
-            continue
-        entry = _parse_entry(record, result.warnings)
-        # Rows are one exhibitor if they share an id, or a name and city and no differing ids.
-        namesake = entries_by_identity.setdefault(entry.identity, entry)
-        first_entry = namesake
-        if entry.external_id is not None:
-            is_distinct = namesake.external_id not in (None, entry.external_id)
-            first_entry = entries_by_id.setdefault(
-                entry.external_id, entry if is_distinct else namesake
-            )
-        if first_entry is not entry:
-            _merge_entry(first_entry, entry, record, result.warnings)
-            continue
-        result.entries.append(entry)
-        if namesake is not entry:
-            result.warnings[f"namesake {entry.row_number}"] = record.build_warning(
-                "name", f"Row {namesake.row_number} has this name and another id. Both are listed."
-            )
+    result.warnings |= _check_ignored_columns(table, column_mapping)
+    rows = _parse_rows(table, result)
+    result.warnings |= _check_name_only_rows([record for record, _ in rows])
+    result.entries = _merge_repeated_rows(rows, result.warnings)
     return result
 
 
@@ -103,7 +49,50 @@ def _reject_registrant_columns(column_mapping: Mapping[str, str]) -> None:
             )
 
 
-def _check_status(record: Record, warnings: dict[str, str]) -> str | None:
+def _check_ignored_columns(table: Table, column_mapping: Mapping[str, str | None]) -> Warnings:
+    """Warn where an ignored column suggests that the import would publish the wrong rows."""
+
+    def find_columns(keyword: str) -> list[str]:
+        return [name for name in table.ignored_columns if keyword in normalize_keyword(name)]
+
+    warnings = {}
+    name_header = table.column_mapping["name"]
+    has_generic_name = "name" not in column_mapping and normalize_keyword(name_header) == "name"
+    if has_generic_name and find_columns("email"):
+        warnings["name column"] = (
+            f'Job seekers will see "{name_header}" as the exhibitor. If it names the person who '
+            "registered, choose the organization's column in columnMapping."
+        )
+    has_status = "status" in column_mapping or "status" in table.column_mapping
+    if not has_status and (status_columns := find_columns("status")):
+        warnings["status column"] = (
+            f"Rows are imported whatever they have under {quote_names(status_columns)}. To skip "
+            'pending and canceled rows, map "status" in columnMapping.'
+        )
+    return warnings
+
+
+def _parse_rows(table: Table, result: ExhibitorList) -> list[ParsedRow]:
+    """Return the rows to import, or raise one error that names every invalid cell."""
+    rows = []
+    errors: list[InvalidInputError] = []
+    for record in table.records:
+        try:
+            if reason := record.skip_reason or _check_status(record, result.warnings):
+                name = collapse_whitespace(record.cells["name"])
+                result.skipped_rows.append(
+                    SkippedRow(row=record.row_number, name=name, reason=reason)
+                )
+            else:
+                rows.append((record, parse_entry(record, result.warnings, errors)))
+        except InvalidInputError as error:
+            errors.append(error)
+    if errors:
+        raise combine_cell_errors(errors)
+    return rows
+
+
+def _check_status(record: Record, warnings: Warnings) -> str | None:
     """Return the reason to skip `record`, if its status excludes it."""
     status = record.parse_cell("status", collapse_whitespace)
     if status is None:
@@ -116,51 +105,43 @@ def _check_status(record: Record, warnings: dict[str, str]) -> str | None:
     return None
 
 
-def _parse_entry(record: Record, warnings: dict[str, str]) -> ListEntry:
-    name = record.parse_cell("name", parsers.parse_short_text)
-    if name is None:
-        raise record.build_error("name", "Every row needs a name.")
-    values: dict[str, FieldValue] = {"name": name}
-    if "type" in record.cells:
-        values["type"] = _parse_type(record, warnings)
-    if "booth" in record.cells:
-        values["booth_label"] = _parse_booth(record, warnings)
-    for field_name, parse in _CELL_PARSERS.items():
-        if field_name in record.cells:
-            values[_ATTRIBUTES_BY_FIELD[field_name]] = record.parse_cell(field_name, parse)
-    return ListEntry(record.row_number, record.parse_cell("id", _parse_id), name, values)
+def _check_name_only_rows(records: list[Record]) -> Warnings:
+    """A name with no other value, among fuller rows, is often a section heading or a footer."""
+    sparse_records = [record for record in records if sum(map(bool, record.cells.values())) == 1]
+    if len(sparse_records) > len(records) / 2:
+        return {}
+    message = "The row has only a name. If it is a heading or a remark, delete it from the file."
+    return {
+        f"name only {record.row_number}": record.build_warning("name", message)
+        for record in sparse_records
+    }
 
 
-def _parse_id(text: str) -> str:
-    return parsers.parse_short_text(normalize_code(text).removesuffix(".0"))
+def _merge_repeated_rows(rows: list[ParsedRow], warnings: Warnings) -> list[ListEntry]:
+    """Rows are one exhibitor if they share an id, or a name and city and no differing ids."""
+    entries = []
+    entries_by_id: dict[str, ListEntry] = {}
+    entries_by_identity: dict[tuple[str, str], ListEntry] = {}
+    for record, entry in rows:
+        namesake = entries_by_identity.setdefault(entry.identity, entry)
+        first_entry = namesake
+        if entry.external_id is not None:
+            is_distinct = namesake.external_id not in (None, entry.external_id)
+            first_entry = entries_by_id.setdefault(
+                entry.external_id, entry if is_distinct else namesake
+            )
+        if first_entry is not entry:
+            _merge_entry(first_entry, entry, record, warnings)
+            continue
+        entries.append(entry)
+        if namesake is not entry:
+            warnings[f"namesake {entry.row_number}"] = record.build_warning(
+                "name", f"Row {namesake.row_number} has this name and another id. Both are listed."
+            )
+    return entries
 
 
-def _parse_type(record: Record, warnings: dict[str, str]) -> ExhibitorType | None:
-    text = record.parse_cell("type", collapse_whitespace)
-    if text is None:
-        return None
-    if exhibitor_type := parsers.find_exhibitor_type(text):
-        return exhibitor_type
-    message = 'This type is not known. Rows that have it get the type "other".'
-    warnings.setdefault(f"type {text.casefold()}", record.build_warning("type", message))
-    return ExhibitorType.OTHER
-
-
-def _parse_booth(record: Record, warnings: dict[str, str]) -> str | None:
-    labels = record.parse_cell("booth", parse_labels)
-    if labels is None:
-        return None
-    if len(labels) > 1:
-        warnings[f"booth {record.row_number}"] = record.build_warning(
-            "booth",
-            f"An exhibitor has one booth: {labels[0]} is used, {', '.join(labels[1:])} is not.",
-        )
-    return labels[0]
-
-
-def _merge_entry(
-    first: ListEntry, repeated: ListEntry, record: Record, warnings: dict[str, str]
-) -> None:
+def _merge_entry(first: ListEntry, repeated: ListEntry, record: Record, warnings: Warnings) -> None:
     """Unite the lists of `repeated` with those of `first`, and fill the empty cells of `first`."""
     if first.identity[0] != repeated.identity[0]:
         raise record.build_error("id", f"Row {first.row_number} has this id and another name.")

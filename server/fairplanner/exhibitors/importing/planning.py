@@ -6,8 +6,9 @@ from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
 
+from fairplanner.exhibitors.importing.entries import ListEntry
 from fairplanner.exhibitors.importing.matching import StoredExhibitor, match_entries
-from fairplanner.exhibitors.importing.parsing import ExhibitorList, ListEntry
+from fairplanner.exhibitors.importing.parsing import ExhibitorList
 from fairplanner.exhibitors.importing.schemas import ExhibitorChange, FieldChange, FieldValue
 from fairplanner.exhibitors.schemas import ExhibitorCreate
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex

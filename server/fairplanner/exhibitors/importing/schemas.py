@@ -5,16 +5,8 @@ from uuid import UUID
 from pydantic import Field
 
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.spreadsheets.schemas import SpreadsheetUpload
 
 FieldValue = str | int | Sequence[str] | None
-
-
-class ExhibitorImportForm(SpreadsheetUpload):
-    dry_run: Annotated[bool, Field(description="Show the report and change nothing.")] = False
-    remove_missing: Annotated[
-        bool, Field(description="Remove the exhibitors that the file does not list.")
-    ] = False
 
 
 class SkippedRow(ApiSchema):

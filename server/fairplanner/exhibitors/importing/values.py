@@ -8,14 +8,12 @@ from pydantic import TypeAdapter, ValidationError
 
 from fairplanner.core.errors import convert_validation_errors
 from fairplanner.core.fields import Email, Name, WebUrl
-from fairplanner.exhibitors.models import ExhibitorType
-from fairplanner.exhibitors.schemas import Description, OpenPositions, StartingSalary, ValueList
+from fairplanner.exhibitors.categories import ExhibitorType
+from fairplanner.exhibitors.schemas import Description, ValueList
 from fairplanner.spreadsheets.cells import (
     collapse_whitespace,
     is_placeholder,
-    normalize_code,
     normalize_keyword,
-    parse_quantity,
 )
 
 # "Independent" is absent: it means a private school in some states and a district in Texas.
@@ -25,13 +23,23 @@ _TYPE_SPELLINGS = {
         "charter",
         "charter school",
         "charter network",
+        "charter school network",
+        "charter management organization",
         "public charter",
         "public charter school",
     ],
-    ExhibitorType.PRIVATE: ["private", "private school", "parochial", "parochial school"],
+    ExhibitorType.PRIVATE: [
+        "private",
+        "private school",
+        "private/independent",
+        "parochial",
+        "parochial school",
+        "catholic school",
+    ],
     ExhibitorType.DISTRICT: [
         "district",
         "school district",
+        "public district",
         "public school district",
         "independent school district",
         "unified school district",
@@ -45,7 +53,8 @@ _TYPES_BY_KEYWORD = {
     for spelling in spellings
 }
 _EXCLUDED_STATUS = re.compile(
-    r"^(no|n|false|0)$|pending|awaiting|declined|cancel|denied|rejected|withdrawn|wait(ing)?list"
+    r"^(no|n|false|0)$|pending|awaiting|declined|cancel|denied|rejected|withdr[ae]w|wait(ing)?list"
+    r"|^(refunded|draft|incomplete|onhold|(in|under)review)$"
     r"|inactive|(not|notyet|un|dis)(approved|confirmed|attending)"
 )
 _APPROVED_STATUS = re.compile(
@@ -54,15 +63,14 @@ _APPROVED_STATUS = re.compile(
 # Separators inside parentheses, as in "Science (Biology, Physics)", and in "$5,000" do not split.
 _LIST_SEPARATOR = re.compile(r"[;|\n]|(?!(?<=\d),\d{3}),(?![^()]{0,200}\))")
 _SENTENCE_SEPARATOR = re.compile(r"[;|\n]")
-_SALARY = re.compile(
-    r"(usd|us\$|\$)?\s?(?P<amount>.*?)(?P<thousands>k)?\s?(usd|\$)?\s?((/|per )(year|yr))?", re.I
-)
-_MIN_YEARLY_SALARY = 1000
+# A bullet, the "and" before a last item, "etc.", and a full stop that ends no abbreviation.
+_LIST_DECORATION = re.compile(r"^([•·▪]\s?|[-*]\s|(and|&)\s|etc\.?$)|(?<=[a-z]{4})\.$")
+_JSON_ARRAY = TypeAdapter(list[str])
 _URL_SCHEME = re.compile(r"[a-z][a-z0-9+-]*:(?!\d)", re.I)
 _HOST_AND_PATH = re.compile(r"https?://[\w-]+(\.[\w-]+)+\.?(:\d+)?([/?#]\S*)?", re.I)
 
 
-def _build_validator(field_type: Any) -> Callable[[object], Any]:
+def build_validator(field_type: Any) -> Callable[[object], Any]:
     """Return a function that applies the rules which the admin API has for `field_type`."""
     adapter = TypeAdapter(field_type)
 
@@ -76,13 +84,11 @@ def _build_validator(field_type: Any) -> Callable[[object], Any]:
     return validate_value
 
 
-parse_description: Callable[[str], str] = _build_validator(Description)
-_validate_name: Callable[[str], str] = _build_validator(Name)
-_validate_email: Callable[[str], str] = _build_validator(Email)
-_validate_url: Callable[[str], str] = _build_validator(WebUrl)
-_validate_list: Callable[[list[str]], list[str]] = _build_validator(ValueList)
-_validate_open_positions: Callable[[int], int] = _build_validator(OpenPositions)
-_validate_salary: Callable[[int], int] = _build_validator(StartingSalary)
+parse_description: Callable[[str], str] = build_validator(Description)
+_validate_name: Callable[[str], str] = build_validator(Name)
+_validate_email: Callable[[str], str] = build_validator(Email)
+_validate_url: Callable[[str], str] = build_validator(WebUrl)
+_validate_list: Callable[[list[str]], list[str]] = build_validator(ValueList)
 
 
 def parse_short_text(text: str) -> str:
@@ -115,33 +121,18 @@ def parse_list(text: str) -> list[str]:
 
 def parse_incentives(text: str) -> list[str]:
     """An incentive may contain commas if the cell separates its items in another way."""
-    return _split_list(
-        text, _SENTENCE_SEPARATOR if _SENTENCE_SEPARATOR.search(text) else _LIST_SEPARATOR
-    )
+    separator = _SENTENCE_SEPARATOR if _SENTENCE_SEPARATOR.search(text) else _LIST_SEPARATOR
+    return _split_list(text, separator)
 
 
 def _split_list(text: str, separator: re.Pattern[str]) -> list[str]:
-    items = (collapse_whitespace(item) for item in separator.split(text))
+    try:
+        # Some form services export a multiple choice as ["Math","Art"].
+        raw_items = _JSON_ARRAY.validate_json(text)
+    except ValidationError:
+        raw_items = separator.split(text)
+    items = (_LIST_DECORATION.sub("", collapse_whitespace(item)) for item in raw_items)
     return _validate_list(list(dict.fromkeys(item for item in items if not is_placeholder(item))))
-
-
-def parse_open_positions(text: str) -> int:
-    count = parse_quantity(text)
-    if count != int(count):
-        raise ValueError("Expected a whole number.")
-    return _validate_open_positions(int(count))
-
-
-def parse_salary(text: str) -> int | None:
-    match = _SALARY.fullmatch(normalize_code(text))
-    assert match, "Every group of the pattern is optional."
-    salary = round(parse_quantity(match["amount"]) * (1000 if match["thousands"] else 1))
-    # Registration forms export an unanswered amount as 0.
-    if salary == 0:
-        return None
-    if salary < _MIN_YEARLY_SALARY:
-        raise ValueError("Expected a yearly amount in dollars, such as 54000.")
-    return _validate_salary(salary)
 
 
 def parse_url(text: str) -> str:
