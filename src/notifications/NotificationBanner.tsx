@@ -9,7 +9,7 @@ import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
 import { colors, durations, radii, shadows, spacing } from '../utils/theme';
 
-export const BANNER_DURATION_MS = 8_000;
+const BANNER_DURATION_MS = 8_000;
 
 interface Props {
   notification: Notification;

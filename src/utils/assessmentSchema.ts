@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { PROFILE_CODE_LENGTH } from './profileCode';
 
 export const MAX_COMMENT_LENGTH = 2000;
-export const MAX_NAME_LENGTH = 200;
-export const MAX_CONTACT_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
+const MAX_CONTACT_LENGTH = 200;
 export const RATING_VALUES = [1, 2, 3, 4, 5] as const;
 
 const RATING_MESSAGE = 'Choose a whole number from 1 to 5.';
