@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSwipeToDismiss } from '../hooks/useSwipeToDismiss';
 import { colors, radii, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -10,8 +13,7 @@ import { SlideIn } from './SlideIn';
 
 const SLIDE_OFFSET = 160;
 
-type BottomSheetProps = {
-  isVisible: boolean;
+type SheetProps = {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -21,43 +23,62 @@ type BottomSheetProps = {
 
 export function BottomSheet({
   isVisible,
+  ...sheetProps
+}: SheetProps & { isVisible: boolean }): ReactElement {
+  return (
+    <Overlay
+      isVisible={isVisible}
+      label={sheetProps.title}
+      onClose={sheetProps.onClose}
+      contentStyle={styles.overlay}
+    >
+      <Sheet {...sheetProps} />
+    </Overlay>
+  );
+}
+
+/** Mounts each time the overlay opens, which resets the drag offset. */
+function Sheet({
   title,
   onClose,
   children,
   footer,
   headerAction,
-}: BottomSheetProps): ReactElement {
+}: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { gesture, dragOffset } = useSwipeToDismiss(onClose);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() }],
+  }));
 
   return (
-    <Overlay
-      isVisible={isVisible}
-      label={title}
-      onClose={onClose}
-      contentStyle={styles.overlay}
-    >
-      <SlideIn
-        offset={SLIDE_OFFSET}
-        style={[styles.sheet, { paddingBottom: bottom }]}
+    <SlideIn offset={SLIDE_OFFSET} style={styles.slide}>
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: bottom }, dragStyle]}
       >
-        <View style={styles.header}>
-          <AppText
-            variant="figure"
-            headingLevel={2}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {headerAction}
-          <IconButton
-            icon="close"
-            label="Close"
-            variant="plain"
-            color="secondary"
-            onPress={onClose}
-          />
-        </View>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false}>
+            <View style={styles.dragHandle} />
+            <View style={styles.header}>
+              <AppText
+                variant="figure"
+                headingLevel={2}
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {headerAction}
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="plain"
+                color="secondary"
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -66,8 +87,8 @@ export function BottomSheet({
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </SlideIn>
-    </Overlay>
+      </Animated.View>
+    </SlideIn>
   );
 }
 
@@ -75,16 +96,24 @@ const SHEET_MARGIN = spacing.lg + spacing.xs;
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
+  slide: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  dragHandle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fieldBorder,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.md,
     paddingLeft: SHEET_MARGIN,
     paddingRight: spacing.sm,
   },
