@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, waitFor } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,12 +11,14 @@ import type { UserSession } from '../../src/session/UserSession';
 import type { FakeApi } from './FakeApi';
 import { createSignedInServices, type SignedInOptions } from './testServices';
 
+const Stack = createNativeStackNavigator();
+
 interface RenderOptions extends SignedInOptions {
   /** Registers responses before the first request. */
   configureApi?(api: FakeApi): void;
 }
 
-/** Renders `element` for a signed-in user, on the real session and SQLite. */
+/** Renders `element` in a route, for a signed-in user, on the real session and SQLite. */
 export async function renderWithSession(
   element: ReactElement,
   options: RenderOptions = {},
@@ -35,7 +38,11 @@ export async function renderWithSession(
         <SessionProvider services={services}>
           <SnackbarProvider>
             <NavigationContainer>
-              <SessionGate>{children}</SessionGate>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Test">
+                  {() => <SessionGate>{children}</SessionGate>}
+                </Stack.Screen>
+              </Stack.Navigator>
             </NavigationContainer>
           </SnackbarProvider>
         </SessionProvider>

@@ -1,9 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardStickyView,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { colors, spacing } from '../utils/theme';
@@ -19,16 +16,15 @@ export function ScreenFooter({
   onHeightChange,
 }: ScreenFooterProps): ReactElement {
   const bottomInset = useBottomInset();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
-      style={{ paddingBottom: bottomInset }}
+      style={[styles.bar, { paddingBottom: bottomInset }]}
     >
       <View
         onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
-        style={[styles.footer, isKeyboardVisible && styles.opaque]}
+        style={styles.footer}
       >
         {children}
       </View>
@@ -37,11 +33,14 @@ export function ScreenFooter({
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.md,
   },
-  // Above the keyboard, the footer covers the scrolling content.
-  opaque: { backgroundColor: colors.surface },
 });

@@ -1,29 +1,35 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../utils/theme';
 
 type ScreenListProps<Item> = FlashListProps<Item> & {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   /** Room for a floating button above the tab bar. */
   extraBottomPadding?: number;
 };
 
 /** The virtualized body of a Screen: page margin, and clear of the tab bar. Dragging it dismisses the keyboard. */
 export function ScreenList<Item>({
+  ref,
   extraBottomPadding = 0,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset() + spacing.lg + extraBottomPadding;
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   RefreshControl,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { colors, spacing } from '../utils/theme';
@@ -33,9 +37,12 @@ export function ScrollContent({
   const bottomInset = useBottomInset();
   const paddingBottom =
     spacing.lg + (footerHeight === undefined ? bottomInset : 0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE + (footerHeight ?? 0)}
       keyboardShouldPersistTaps="handled"

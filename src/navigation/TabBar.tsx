@@ -13,7 +13,7 @@ import { colors, gradients, radii, shadows, spacing } from '../utils/theme';
 
 const ICON_SIZE = 22;
 // Five labels share one row, so they barely scale; iOS enlarges them on a long press instead.
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 // React Native maps the tab role to no iOS trait, so VoiceOver would read plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -41,13 +41,16 @@ export function TabBar({
     >
       <LinearGradient
         colors={gradients.tabBarScrim}
-        locations={[0, 0.55]}
+        locations={[0, 0.2]}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarIcon } =
-            descriptors[route.key]?.options ?? {};
+          const {
+            title = route.name,
+            tabBarIcon,
+            tabBarItemStyle,
+          } = descriptors[route.key]?.options ?? {};
           const isFocused = index === state.index;
           const colorName = isFocused ? 'primary' : 'secondary';
 
@@ -70,7 +73,11 @@ export function TabBar({
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
               onPress={selectTab}
-              style={[styles.tab, isFocused && styles.focusedTab]}
+              style={[
+                styles.tab,
+                tabBarItemStyle,
+                isFocused && styles.focusedTab,
+              ]}
             >
               {tabBarIcon?.({
                 focused: isFocused,
@@ -102,7 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     pointerEvents: 'box-none',
   },
-  // Fades the content that scrolls into the gap below the bar.
+  // Hides the content that scrolls beside and below the bar.
   scrim: { pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
@@ -114,11 +121,9 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 1,
-    paddingHorizontal: 6,
     paddingVertical: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -38,7 +38,11 @@ function defineTab(
 
 const TAB_OPTIONS: Record<keyof TabParamList, BottomTabNavigationOptions> = {
   Exhibitors: defineTab('Exhibitors', 'school-outline', 'school'),
-  Assessments: defineTab('Assessments', 'clipboard-outline', 'clipboard'),
+  Assessments: {
+    ...defineTab('Assessments', 'clipboard-outline', 'clipboard'),
+    // The label is wider than a fifth of the bar on a small phone.
+    tabBarItemStyle: { minWidth: 82 },
+  },
   Export: defineTab('Export', 'share-outline', 'share'),
   FloorPlan: defineTab('Floor Plan', 'map-outline', 'map'),
   Tips: defineTab('Tips', 'bulb-outline', 'bulb'),
