@@ -21,6 +21,11 @@ export function DiscardChangesDialog({ hasChanges }: Props): ReactElement {
   );
 
   usePreventRemove(hasChanges, ({ data }) => {
+    // A form resets the stack itself, after it has stored its values.
+    if (data.action.type === 'RESET') {
+      navigation.dispatch(data.action);
+      return;
+    }
     setBlockedAction(data.action);
     // The action can come from a screen above, and a covered screen shows no dialog.
     if (!navigation.isFocused()) {
@@ -33,7 +38,7 @@ export function DiscardChangesDialog({ hasChanges }: Props): ReactElement {
       isVisible={blockedAction !== null}
       icon="create-outline"
       title="Discard what you typed?"
-      message="It is lost if you leave this screen."
+      message="If you leave now, it won’t be saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -28,6 +28,7 @@ type AssessmentListProps = {
   context: RecruitingContext;
   assessments: LocalAssessment[];
   searchText: string;
+  onClearSearch: () => void;
   extraBottomPadding?: number;
 };
 
@@ -35,6 +36,7 @@ export function AssessmentList({
   context: { membership, scope, timeZone },
   assessments,
   searchText,
+  onClearSearch,
   extraBottomPadding,
 }: AssessmentListProps): ReactElement {
   const { syncEngine, userId } = useSession();
@@ -58,6 +60,11 @@ export function AssessmentList({
     if (nextOwnership === 'team') {
       void syncEngine.sync();
     }
+  }
+
+  function clearSearchAndFilter(): void {
+    onClearSearch();
+    setFilter(DEFAULT_FILTER);
   }
 
   const listHeader = (
@@ -99,7 +106,11 @@ export function AssessmentList({
       <EmptyState
         icon="search"
         title="No assessments match."
-        message="Try another search or fewer filters."
+        message="Check the spelling, or remove a filter."
+        action={{
+          label: 'Clear search and filters',
+          onPress: clearSearchAndFilter,
+        }}
       />
     ) : (
       membership && <NoAssessmentsState exhibitorId={membership.exhibitorId} />

@@ -63,6 +63,7 @@ export function AssessmentsScreen({
             context={context}
             assessments={assessments}
             searchText={searchText ?? ''}
+            onClearSearch={() => setSearchText(null)}
             extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
           />
         )}

@@ -6,6 +6,7 @@ import type { Membership } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { CodeInput } from '../../components/CodeInput';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -42,6 +43,7 @@ export function CandidateEntry({
   });
   const { form, seekerCode, codeStatus, submitCandidate } = entry;
   const isNameRequired = mode === 'walkUp' || codeStatus === 'unchecked';
+  const { dirtyFields } = form.formState;
 
   function changeMode(nextMode: EntryMode): void {
     if (codeStatus === 'incomplete') {
@@ -111,6 +113,11 @@ export function CandidateEntry({
         <RequestErrorNotice
           error={entry.startError}
           onRetry={submitCandidate}
+        />
+        <DiscardChangesDialog
+          hasChanges={Boolean(
+            dirtyFields.walkUpName || dirtyFields.walkUpContact,
+          )}
         />
       </ScrollScreen>
     </FormProvider>

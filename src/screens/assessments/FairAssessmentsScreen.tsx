@@ -53,6 +53,7 @@ export function FairAssessmentsScreen({
             context={context}
             assessments={assessments}
             searchText={searchText ?? ''}
+            onClearSearch={() => setSearchText(null)}
           />
         )}
       </QueryContent>

@@ -10,6 +10,7 @@ import { spacing } from '../../utils/theme';
 import { useExhibitorDetail } from '../exhibitors/useExhibitorDetail';
 import { FOLLOW_UP_LABELS } from './assessmentLabels';
 import { joinDetails } from './assessmentValues';
+import { useHasPulledAssessments } from './useAssessmentQueries';
 
 type TotalsCardProps = {
   membership: Membership;
@@ -22,9 +23,18 @@ export function TotalsCard({
 }: TotalsCardProps): ReactElement {
   const boothLabel = useExhibitorDetail(membership.exhibitorId).data
     ?.boothLabel;
+  const { data: hasPulled } = useHasPulledAssessments(membership.exhibitorId);
+
+  // Before the first pull, an empty table does not mean a count of 0.
+  function formatTotal(count: number): string | number {
+    return hasPulled || assessments.length > 0 ? count : '–';
+  }
+
   const followUpFigures = (['interview', 'maybe'] as const).map(followUp => ({
     label: FOLLOW_UP_LABELS[followUp],
-    value: assessments.filter(item => item.followUp === followUp).length,
+    value: formatTotal(
+      assessments.filter(item => item.followUp === followUp).length,
+    ),
   }));
 
   return (
@@ -38,7 +48,11 @@ export function TotalsCard({
       <SummaryFigures
         align="start"
         figures={[
-          { label: 'Met', value: assessments.length, color: 'primary' },
+          {
+            label: 'Met',
+            value: formatTotal(assessments.length),
+            color: 'primary',
+          },
           ...followUpFigures,
         ]}
       />
