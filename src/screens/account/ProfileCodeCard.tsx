@@ -4,7 +4,9 @@ import QRCode from 'react-native-qrcode-svg';
 import type { SeekerProfile } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { useActiveFair } from '../../hooks/useActiveFair';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { buildAssessLink } from '../../utils/profileCode';
 import { colors, spacing } from '../../utils/theme';
 
@@ -17,9 +19,10 @@ interface Props {
 
 export function ProfileCodeCard({
   displayName,
-  profile: { profileCode, certArea, gradePrefs },
+  profile: { profileCode, certArea, gradePrefs, resumeUrl },
 }: Props): ReactElement {
   const fairId = useActiveFair()?.id;
+  const openLink = useOpenLink();
   const summary = [certArea, gradePrefs.join(', ')].filter(Boolean).join(' · ');
 
   return (
@@ -64,12 +67,19 @@ export function ProfileCodeCard({
           Showing this code to a recruiter shares your profile and e-mail.
         </AppText>
       </View>
+      {resumeUrl ? (
+        <Chip
+          label="My résumé"
+          icon="document-text-outline"
+          onPress={() => openLink(resumeUrl)}
+        />
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+  card: { alignItems: 'center', gap: spacing.md },
   text: { alignSelf: 'stretch', gap: spacing.xxs },
   // With a fixed lineHeight, adjustsFontSizeToFit can shrink the code to a few points on iOS.
   code: { fontSize: 42, lineHeight: undefined, letterSpacing: 6 },

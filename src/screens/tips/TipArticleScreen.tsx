@@ -7,8 +7,6 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
-import { Tag } from '../../components/Tag';
-import { TagList } from '../../components/TagList';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
 import { MarkdownArticle } from './MarkdownArticle';
@@ -31,7 +29,7 @@ export function TipArticleScreen({
               <EmptyState
                 icon="bulb"
                 title="This tip is not available."
-                message="The organizer removed it, or it has not reached this phone yet."
+                message="The organizer removed it, or it hasn’t reached this phone yet."
                 action={{ label: 'Go back', onPress: navigation.goBack }}
               />
             </ScrollContent>
@@ -41,13 +39,12 @@ export function TipArticleScreen({
     );
   }
 
-  const category = TIP_CATEGORIES[tip.category];
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
-      <TagList>
-        <Tag label={category.title} icon={category.icon} tone="primary" />
-        <Tag label={formatReadingTime(tip.bodyMarkdown)} icon="time-outline" />
-      </TagList>
+      <AppText variant="overline" color="primary">
+        {TIP_CATEGORIES[tip.category].title} ·{' '}
+        {formatReadingTime(tip.bodyMarkdown)}
+      </AppText>
       <AppText variant="title" headingLevel={1}>
         {tip.title}
       </AppText>
