@@ -3,9 +3,9 @@ import { waitUntil } from '../../dev/waitUntil';
 import { getAccount } from '../../src/db/accountRepository';
 import { exhibitors } from '../../src/db/schema';
 import { redeemInviteCode } from '../../src/api/usersApi';
-import { buildToken } from '../support/testServices';
 import {
   backend,
+  createExpiredToken,
   createFairWithExhibitors,
   fetchServerNotes,
   type FairFixture,
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function restartOfflineWithExpiredToken() {
   device.proxy.fault = 'reset';
-  await device.services.tokenStore.setToken(buildToken(account.user, -60));
+  await device.services.tokenStore.setToken(createExpiredToken(account));
   await device.restart();
 }
 
@@ -62,6 +62,12 @@ test('a start with an expired token and no connection opens the cached fair', as
 
   expect(device.session.activeFair.getFair()).toEqual(fixture.fair);
   expect(await device.reader.$count(exhibitors)).toBe(2);
+});
+
+test('the server refuses an expired token as expired', async () => {
+  const client = backend.createUserClient(createExpiredToken(account));
+
+  await expect(client.GET('/me')).rejects.toThrow('token_expired');
 });
 
 test('an expired token signs out once the API is reachable', async () => {

@@ -21,13 +21,10 @@ export interface SignedInOptions {
 }
 
 /** An unsigned token: the app only decodes it. */
-export function buildToken(
-  user: User,
-  lifetimeSeconds = TOKEN_LIFETIME_SECONDS,
-) {
+export function buildToken(user: User) {
   const claims = {
     sub: user.authSubject,
-    exp: Date.now() / 1000 + lifetimeSeconds,
+    exp: Date.now() / 1000 + TOKEN_LIFETIME_SECONDS,
   };
   return `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
 }

@@ -19,6 +19,7 @@ export interface BackendConnection {
   apiUrl: string;
   inboxUrl: string;
   adminToken: string;
+  jwtSecret: string;
   databaseUrl: string;
 }
 

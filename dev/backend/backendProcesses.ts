@@ -45,6 +45,7 @@ export async function startBackendProcesses(
     apiUrl: formatLoopbackUrl(settings.port),
     inboxUrl: mailSink.inboxUrl,
     adminToken: settings.adminToken,
+    jwtSecret: settings.jwtSecret,
     databaseUrl: getDatabaseUrl(settings.databaseName),
   };
   const environment = {

@@ -1,4 +1,9 @@
-import { BackendClient } from '../../../dev/backend/BackendClient';
+import { createHmac } from 'node:crypto';
+
+import {
+  BackendClient,
+  type Account,
+} from '../../../dev/backend/BackendClient';
 
 /** The server that globalSetup started, shared by all test files. */
 export const backend = new BackendClient(
@@ -31,4 +36,18 @@ export async function unpublishFair(fairId: string) {
     params: { path: { fair_id: fairId } },
     body: { published: false },
   });
+}
+
+/** Returns the account's token, expired a minute ago and signed with the server's key. */
+export function createExpiredToken({ token }: Account) {
+  const [header, payload] = token.split('.');
+  const claims = {
+    ...JSON.parse(Buffer.from(payload!, 'base64url').toString()),
+    exp: Math.floor(Date.now() / 1000) - 60,
+  };
+  const content = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
+  const signature = createHmac('sha256', backend.connection.jwtSecret)
+    .update(content)
+    .digest('base64url');
+  return `${content}.${signature}`;
 }
