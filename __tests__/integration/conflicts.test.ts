@@ -1,4 +1,5 @@
 import type { Account } from '../../dev/backend/BackendClient';
+import { deleteCursor } from '../../src/db/cursorRepository';
 import { saveNote } from '../../src/db/noteRepository';
 import {
   backend,
@@ -61,6 +62,58 @@ test('successive edits on one device are no conflict', async () => {
   await device.sync();
 
   await device.editNote(fixture.cedar.id, 'second');
+  await device.sync();
+
+  expect(await device.getNote(fixture.cedar.id)).toMatchObject({
+    text: 'second',
+    replacedTexts: [],
+  });
+});
+
+describe('after the response to a push was lost', () => {
+  beforeEach(async () => {
+    device.proxy.fault = 'lostResponse';
+    await device.editNote(fixture.cedar.id, 'Ask abuot pay');
+    await device.attemptSync();
+    device.proxy.fault = 'reset';
+  });
+
+  test('further edits and a restart are no conflict', async () => {
+    await device.editNote(fixture.cedar.id, 'Ask about pay');
+    await device.attemptSync();
+    await device.restart();
+    await device.editNote(fixture.cedar.id, 'Ask about salary');
+
+    await device.reconnect();
+
+    expect(await device.getNote(fixture.cedar.id)).toMatchObject({
+      text: 'Ask about salary',
+      replacedTexts: [],
+    });
+  });
+
+  test("an edit keeps another device's text", async () => {
+    await putNoteElsewhere('From the tablet');
+    await device.editNote(fixture.cedar.id, 'Ask about pay');
+
+    await device.reconnect();
+
+    expect(await device.getNote(fixture.cedar.id)).toMatchObject({
+      text: 'Ask about pay',
+      replacedTexts: expect.arrayContaining(['From the tablet']),
+    });
+  });
+});
+
+test('an edit made during the first pull of notes is no conflict', async () => {
+  await device.editNote(fixture.cedar.id, 'first');
+  await device.sync();
+  await device.write(deleteCursor, 'notes');
+  device.proxy.interceptResponse('GET /notes', () =>
+    device.editNote(fixture.cedar.id, 'second'),
+  );
+  await device.sync();
+
   await device.sync();
 
   expect(await device.getNote(fixture.cedar.id)).toMatchObject({

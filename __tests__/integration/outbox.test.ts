@@ -151,6 +151,37 @@ test('a rejected favorite blocks no other item of its batch', async () => {
   expect(data!.items).toMatchObject([{ exhibitorId: fixture.cedar.id }]);
 });
 
+describe('with an exhibitor that the server does not have', () => {
+  const exhibitorId = randomUUID();
+
+  test('a favorite and a visit do not stay unsent', async () => {
+    await device.setFavorite(exhibitorId, true);
+    await device.write(updateVisit, { exhibitorId, isVisited: true });
+
+    await device.sync();
+
+    expect(await device.countUnsentItems()).toBe(0);
+  });
+
+  test('a note stays unsent', async () => {
+    await device.editNote(exhibitorId, 'The only copy');
+
+    await device.sync();
+
+    expect(await device.countUnsentItems()).toBe(1);
+  });
+
+  test('a cleared note does not stay unsent', async () => {
+    await device.editNote(exhibitorId, 'The only copy');
+    await device.sync();
+    await device.editNote(exhibitorId, '');
+
+    await device.sync();
+
+    expect(await device.countUnsentItems()).toBe(0);
+  });
+});
+
 test('an outbox larger than the batch limit is accepted in full', async () => {
   const fair = await backend.createFair();
   const rows = Array.from({ length: 250 }, (_, index) => ({

@@ -35,6 +35,18 @@ export async function findNote(
   return row ? { ...row.note, syncState: getSyncState(row.entry) } : null;
 }
 
+/** For a note that has an outbox entry, and therefore a row. */
+export async function getNote(
+  reader: Reader,
+  exhibitorId: string,
+): Promise<LocalNote> {
+  const note = await findNote(reader, exhibitorId);
+  if (note === null) {
+    throw new Error(`Exhibitor ${exhibitorId} has no note.`);
+  }
+  return note;
+}
+
 export async function storeNotes(
   transaction: Transaction,
   items: Note[],
@@ -43,14 +55,14 @@ export async function storeNotes(
   await upsertRows(transaction, notes, notes.exhibitorId, rows);
 }
 
-export async function setBaseRevision(
+export async function updatePushState(
   transaction: Transaction,
   exhibitorId: string,
-  baseRevision: number | null,
+  state: Partial<Pick<LocalNote, 'baseRevision' | 'unconfirmedText'>>,
 ): Promise<void> {
   await transaction
     .update(notes)
-    .set({ baseRevision })
+    .set(state)
     .where(eq(notes.exhibitorId, exhibitorId));
 }
 
@@ -69,6 +81,7 @@ export async function saveNote(
       exhibitorId,
       text,
       baseRevision,
+      unconfirmedText: previous?.unconfirmedText,
       updatedAt: clock.createTimestamp(previous?.updatedAt),
       replacedTexts: previous?.replacedTexts ?? [],
       exhibitor: await getExhibitorSummary(transaction, exhibitorId),

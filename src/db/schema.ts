@@ -147,6 +147,8 @@ export const notes = sqliteTable('notes', {
   updatedAt: timestamp().notNull(),
   /** The server revision that `text` derives from; null if it is unknown. */
   baseRevision: integer(),
+  /** The text of the last push, until its response arrives. */
+  unconfirmedText: text(),
   replacedTexts: text({ mode: 'json' }).$type<string[]>().notNull(),
   exhibitor: text({ mode: 'json' }).$type<ExhibitorSummary>().notNull(),
 });

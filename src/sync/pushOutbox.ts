@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 
 import { ApiError } from '../api/ApiError';
 import type { BatchResult } from '../api/types';
-import type { Database, Transaction } from '../db/database';
+import type { Database, Reader, Transaction } from '../db/database';
 import {
   deleteEntries,
   listPendingEntries,
@@ -23,6 +23,11 @@ export interface OutboxSender<TItem> {
   sendRows(entityIds: string[]): Promise<BatchResult<TItem>[]>;
   /** Replaces local rows with the rows as the server stored them. */
   storeItems(transaction: Transaction, items: TItem[]): Promise<void>;
+  /** Whether to delete the entry of a rejected row that the user cannot correct. */
+  shouldDiscard?(
+    result: BatchResult<TItem>,
+    reader: Reader,
+  ): boolean | Promise<boolean>;
 }
 
 /** Adapts the response of a single-row endpoint for `sendRows`. */
@@ -70,20 +75,22 @@ async function applyResults<TItem>(
       .filter(entry => entry.version === sentVersions.get(entry.entityId))
       .map(entry => entry.entityId),
   );
-  const acceptedIds: string[] = [];
+  const finishedIds: string[] = [];
   const acceptedItems: TItem[] = [];
   for (const result of results.filter(({ id }) => unchangedIds.has(id))) {
-    if (result.item === null) {
+    if (result.item !== null) {
+      finishedIds.push(result.id);
+      acceptedItems.push(result.item);
+    } else if (await sender.shouldDiscard?.(result, transaction)) {
+      finishedIds.push(result.id);
+    } else {
       await rejectEntry(transaction, resource, result.id, {
         rejectionCode: result.errorCode,
         rejectionMessage: result.detail,
       });
-    } else {
-      acceptedIds.push(result.id);
-      acceptedItems.push(result.item);
     }
   }
-  await deleteEntries(transaction, resource, acceptedIds);
+  await deleteEntries(transaction, resource, finishedIds);
   await sender.storeItems(transaction, acceptedItems);
 }
 

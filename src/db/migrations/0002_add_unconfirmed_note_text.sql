@@ -1,0 +1,1 @@
+ALTER TABLE `notes` ADD `unconfirmed_text` text;
