@@ -16,12 +16,15 @@ beforeEach(() => {
   downloadImage = jest.spyOn(fileStore, 'downloadImage');
 });
 
-function downloadImages(shouldContinue = () => true) {
-  const imageCache = new ImageCache(
+function createImageCache() {
+  return new ImageCache(
     { apiBaseUrl: 'http://127.0.0.1', fileStore },
     jest.fn(),
   );
-  return imageCache.downloadMissingImages(MEDIA_URLS, shouldContinue);
+}
+
+function downloadImages(shouldContinue = () => true) {
+  return createImageCache().downloadMissingImages(MEDIA_URLS, shouldContinue);
 }
 
 test('a stored image is not downloaded again after a restart', async () => {
@@ -46,6 +49,18 @@ test('a pass ends after three failures', async () => {
   await expect(downloadImages()).rejects.toThrow();
 
   expect(downloadImage).toHaveBeenCalledTimes(3);
+});
+
+test('three missing images do not block the next pass', async () => {
+  const imageCache = createImageCache();
+  downloadImage.mockRejectedValue(new Error('Status 404'));
+  const runPass = () =>
+    imageCache.downloadMissingImages(MEDIA_URLS, () => true).catch(() => {});
+  await runPass();
+
+  await runPass();
+
+  expect(downloadImage).toHaveBeenCalledWith(expect.anything(), 'd.png');
 });
 
 test('a pass ends when shouldContinue returns false', async () => {

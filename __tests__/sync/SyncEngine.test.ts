@@ -109,6 +109,36 @@ test('a sync in which only some requests fail waits for the backoff', async () =
   expect(countRequests('GET /notes')).toBe(1);
 });
 
+describe('when only the account request fails', () => {
+  const body = { errorCode: 'internal_error', detail: 'The server failed.' };
+
+  beforeEach(() => {
+    acceptRequests();
+    services.api.on('POST /auth/refresh', { status: 500, body });
+  });
+
+  test('a write is still pushed', async () => {
+    await writeFavorite('first');
+
+    expect(countRequests('PUT /favorites')).toBe(1);
+  });
+
+  test('the sync reports the failure', async () => {
+    const { error } = await session.syncEngine.sync();
+
+    expect(error).toMatchObject({ status: 500 });
+  });
+});
+
+test('a sync sends one request to an unavailable server', async () => {
+  const body = { errorCode: 'unavailable', detail: 'Try again.' };
+  services.api.on('POST /auth/refresh', { status: 503, body });
+
+  await session.syncEngine.sync();
+
+  expect(services.api.requests).toHaveLength(1);
+});
+
 test('rapid writes share a push', async () => {
   acceptRequests();
 

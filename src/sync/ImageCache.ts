@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array';
+
 import type { Services } from '../services/services';
 
 /** This many failures in one pass indicate that the network is down. */
@@ -11,6 +13,7 @@ function getFileName(mediaUrl: string): string {
 /** Keeps hall images and logos as files, which the system does not purge. */
 export class ImageCache {
   private readonly storedUrls = new Set<string>();
+  private readonly failedUrls = new Set<string>();
 
   constructor(
     private readonly services: Pick<Services, 'apiBaseUrl' | 'fileStore'>,
@@ -26,17 +29,30 @@ export class ImageCache {
     );
   }
 
-  /** Downloads in order while `shouldContinue`. Throws if any download failed. */
+  /**
+   * Downloads in order while `shouldContinue`, and throws if any download
+   * failed. An image that failed before goes last, so that a few missing ones
+   * cannot block the rest; the first of `mediaUrls` always stays first.
+   */
   async downloadMissingImages(
     mediaUrls: string[],
     shouldContinue: () => boolean,
   ): Promise<void> {
+    const [deferredUrls, otherUrls] = partition(
+      mediaUrls.filter(url => !this.storedUrls.has(url)),
+      url => this.failedUrls.has(url) && url !== mediaUrls[0],
+    );
     const errors: unknown[] = [];
-    for (const mediaUrl of mediaUrls.filter(url => !this.storedUrls.has(url))) {
+    for (const mediaUrl of [...otherUrls, ...deferredUrls]) {
       if (!shouldContinue() || errors.length === MAX_FAILURES_PER_PASS) {
         break;
       }
-      await this.downloadIfMissing(mediaUrl).catch(error => errors.push(error));
+      try {
+        await this.downloadIfMissing(mediaUrl);
+      } catch (error) {
+        this.failedUrls.add(mediaUrl);
+        errors.push(error);
+      }
     }
     if (errors.length > 0) {
       throw errors[0];

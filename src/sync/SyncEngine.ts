@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import { throttle } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 
+import { ApiError } from '../api/ApiError';
 import { listImageUrls } from '../db/catalogRepository';
 import { outbox } from '../db/schema';
 import type { Unsubscribe } from '../services/services';
@@ -16,6 +17,11 @@ import { syncResources } from './syncResources';
 
 /** Autosave commits far more often than a shared network should carry. */
 const MIN_PUSH_INTERVAL_MS = 3_000;
+
+/** No response, a refused token or an unavailable server. */
+function affectsEveryRequest(error: unknown): boolean {
+  return error instanceof ApiError && [null, 401, 503].includes(error.status);
+}
 
 /** Decides when to sync. What is synced is up to the resources. */
 export class SyncEngine {
@@ -124,8 +130,13 @@ export class SyncEngine {
     };
     try {
       // First, because the other resources need the current memberships.
-      await syncResource(accountSync);
-      await settleAll(syncResources.map(syncResource));
+      const accountRun = syncResource(accountSync);
+      await accountRun.catch(error => {
+        if (affectsEveryRequest(error)) {
+          throw error;
+        }
+      });
+      await settleAll([accountRun, ...syncResources.map(syncResource)]);
       this.store.setState({ error: null });
     } catch (error) {
       pulls.forEach(resource => this.duePulls.add(resource));
