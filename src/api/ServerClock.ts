@@ -2,10 +2,7 @@ import type { KeyValueStore } from '../services/services';
 
 const OFFSET_KEY = 'clockOffsetMs';
 
-/**
- * The `Date` header has a resolution of one second and arrives after the
- * network latency, so a smaller difference is measurement noise.
- */
+/** The `Date` header has a resolution of one second, so a small difference is noise. */
 const OFFSET_TOLERANCE_MS = 5_000;
 
 /** The device clock, corrected by the offset last measured against the API. */
@@ -18,11 +15,21 @@ export class ServerClock {
     this.offsetMs = Number(await this.keyValueStore.getItem(OFFSET_KEY));
   }
 
-  async updateOffset(dateHeader: string): Promise<void> {
-    const measuredOffsetMs = Date.parse(dateHeader) - Date.now();
-    if (Math.abs(measuredOffsetMs - this.offsetMs) > OFFSET_TOLERANCE_MS) {
-      this.offsetMs = measuredOffsetMs;
-      await this.keyValueStore.setItem(OFFSET_KEY, String(measuredOffsetMs));
+  /**
+   * The server wrote `dateHeader` between `requestStartTime`, in device time,
+   * and now. On a slow network or in a suspended app that interval is long, so
+   * only a date outside it shows that the offset is wrong.
+   */
+  async updateOffset(
+    dateHeader: string,
+    requestStartTime: number,
+  ): Promise<void> {
+    const serverTime = Date.parse(dateHeader);
+    const earliestTime = requestStartTime + this.offsetMs - OFFSET_TOLERANCE_MS;
+    const latestTime = this.getTime() + OFFSET_TOLERANCE_MS;
+    if (serverTime < earliestTime || serverTime > latestTime) {
+      this.offsetMs = serverTime - Date.now();
+      await this.keyValueStore.setItem(OFFSET_KEY, String(this.offsetMs));
     }
   }
 

@@ -3,6 +3,13 @@ import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { ApiError, createConnectionError, type ErrorBody } from './ApiError';
 import type { ServerClock } from './ServerClock';
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** Device time, set by the request interceptor. */
+    startTime: number;
+  }
+}
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
@@ -51,7 +58,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (!isApiResponse(response)) {
       handleConnectionFailure();
     }
-    await options.clock.updateOffset(response.headers.date);
+    await options.clock.updateOffset(
+      response.headers.date,
+      response.config.startTime,
+    );
     const error =
       response.status >= 300
         ? new ApiError(response.status, response.data)
@@ -63,6 +73,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return response;
   }
 
+  client.interceptors.request.use(config => ({
+    ...config,
+    startTime: Date.now(),
+  }));
   client.interceptors.response.use(handleResponse, handleConnectionFailure);
   return client;
 }
