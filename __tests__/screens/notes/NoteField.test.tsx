@@ -4,13 +4,14 @@ import { AppState } from 'react-native';
 import { findNote } from '../../../src/db/noteRepository';
 import { notes } from '../../../src/db/schema';
 import { NoteField } from '../../../src/screens/notes/NoteField';
+import { openUserDatabase } from '../../../src/session/userDatabase';
 import { buildExhibitor } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
 
 const exhibitor = buildExhibitor();
 
 async function renderNoteField() {
-  const { session } = await renderWithSession(
+  const { services, session } = await renderWithSession(
     <NoteField exhibitorId={exhibitor.id} />,
     {
       catalog: { exhibitors: [exhibitor] },
@@ -21,6 +22,8 @@ async function renderNoteField() {
   const { database } = session;
   return {
     input,
+    services,
+    session,
     database,
     getStoredText: async () =>
       (await findNote(database.reader, exhibitor.id))?.text,
@@ -90,6 +93,52 @@ test('saves the text on retry after a failed save', async () => {
 
   await screen.findByText('Saved on this phone');
   expect(await getStoredText()).toBe('Do not lose this');
+});
+
+test('saves on closing a text whose save had failed', async () => {
+  const { input, database, getStoredText } = await renderNoteField();
+  jest
+    .spyOn(database, 'runInTransaction')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  fireEvent.changeText(input, 'Do not lose this');
+  await screen.findByText('This note is not saved');
+
+  screen.rerender(<></>);
+
+  expect(await getStoredText()).toBe('Do not lose this');
+});
+
+test('offers a retry when the save on closing fails', async () => {
+  const { input, database, getStoredText } = await renderNoteField();
+  jest
+    .spyOn(database, 'runInTransaction')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  fireEvent.changeText(input, 'Do not lose this');
+  screen.rerender(<></>);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await getStoredText()).toBe('Do not lose this');
+});
+
+test('keeps the text being typed when the token expires', async () => {
+  const { input, services, session } = await renderNoteField();
+  const body = { errorCode: 'token_expired', detail: 'Sign in again.' };
+  services.api.on('POST /auth/refresh', { status: 401, body });
+  fireEvent.changeText(input, 'Bring transcr');
+
+  void session.syncEngine.sync();
+  await waitFor(async () =>
+    expect(await services.tokenStore.getToken()).toBeNull(),
+  );
+
+  const { reader } = await openUserDatabase(
+    services.sqliteDriver,
+    session.userStore.getState().authSubject,
+  );
+  expect(await findNote(reader, exhibitor.id)).toMatchObject({
+    text: 'Bring transcr',
+  });
 });
 
 test('shows a counter near the length limit', async () => {

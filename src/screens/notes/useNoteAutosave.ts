@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+import { useSnackbar } from '../../components/Snackbar';
 import { useSaveNote } from '../../hooks/useSaveNote';
 
 export const AUTOSAVE_DELAY_MS = 400;
@@ -26,23 +27,46 @@ export function useNoteAutosave(
   storedText: string,
 ): NoteAutosave {
   const saveNote = useSaveNote();
+  const showSnackbar = useSnackbar();
   const [draft, setDraft] = useState<string | null>(null);
   const [savedDraft, setSavedDraft] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const baseTextRef = useRef(storedText);
+  // A ref, because an unmount can precede the render of the last keystroke.
+  const unsavedTextRef = useRef<string | null>(null);
 
-  const saveText = async (text: string): Promise<void> => {
+  /** Resolves with false if the write failed. */
+  async function saveText(): Promise<boolean> {
+    const text = unsavedTextRef.current;
+    if (text === null) {
+      return true;
+    }
     const baseText = baseTextRef.current;
     baseTextRef.current = text;
     try {
       await saveNote({ exhibitorId, text, baseText });
-      setHasFailed(false);
     } catch {
       baseTextRef.current = baseText;
       setHasFailed(true);
+      return false;
     }
-  };
+    if (unsavedTextRef.current === text && baseTextRef.current === text) {
+      unsavedTextRef.current = null;
+    }
+    setHasFailed(false);
+    return true;
+  }
+
+  async function saveOrOfferRetry(): Promise<void> {
+    if (!(await saveText())) {
+      showSnackbar({
+        message: 'Your note is not saved. Free up some space.',
+        action: { label: 'Retry', onPress: saveOrOfferRetry },
+      });
+    }
+  }
+  const saveOnUnmount = useEffectEvent(saveOrOfferRetry);
   const scheduleSave = useDebouncedCallback(saveText, AUTOSAVE_DELAY_MS, {
     maxWait: AUTOSAVE_MAX_WAIT_MS,
   });
@@ -53,7 +77,8 @@ export function useNoteAutosave(
     );
     return () => {
       subscription.remove();
-      scheduleSave.flush();
+      scheduleSave.cancel();
+      void saveOnUnmount();
     };
   }, [scheduleSave]);
 
@@ -82,10 +107,11 @@ export function useNoteAutosave(
       if (draft === null) {
         baseTextRef.current = storedText;
       }
+      unsavedTextRef.current = text;
       setDraft(text);
-      scheduleSave(text);
+      scheduleSave();
     },
-    retrySave: () => saveText(draft ?? storedText),
+    retrySave: saveText,
     setIsFocused,
   };
 }
