@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { updateProfile } from '../../src/db/accountRepository';
@@ -8,6 +8,7 @@ import { useFairDownload } from '../../src/hooks/useFairDownload';
 import { useIsOffline } from '../../src/hooks/useIsOffline';
 import { useMediaUri } from '../../src/hooks/useMediaUri';
 import { useNote } from '../../src/hooks/useNote';
+import { useSyncRefresh } from '../../src/hooks/useSyncRefresh';
 import { buildExhibitor, buildFloorPlan } from '../support/factories';
 import { renderWithSession } from '../support/renderWithSession';
 
@@ -78,15 +79,44 @@ test('useFairDownload is notDownloaded offline for a fair that was never downloa
   expect(await screen.findByText('notDownloaded')).toBeOnTheScreen();
 });
 
-test('useFairDownload is error when the server fails during the first download', async () => {
-  const body = { errorCode: 'internal_error', detail: 'The server failed.' };
+test('useFairDownload is notDownloaded with no wait for a request while offline', async () => {
+  const { services } = await renderWithSession(
+    <HookOutput useOutput={useDownloadStatus} />,
+    {
+      catalog: null,
+      configureApi: api =>
+        api.on('POST /auth/refresh', () => new Promise(() => {})),
+    },
+  );
+
+  act(() => services.networkMonitor.setConnected(false));
+
+  expect(await screen.findByText('notDownloaded')).toBeOnTheScreen();
+});
+
+test('useFairDownload is error when the server is unavailable during the first download', async () => {
+  const body = { errorCode: 'unavailable', detail: 'Try again.' };
 
   await renderWithSession(<HookOutput useOutput={useDownloadStatus} />, {
     catalog: null,
-    configureApi: api => api.on('POST /auth/refresh', { status: 500, body }),
+    configureApi: api => api.on('POST /auth/refresh', { status: 503, body }),
   });
 
   expect(await screen.findByText('error')).toBeOnTheScreen();
+});
+
+test("useSyncRefresh shows the server's message when the sync fails", async () => {
+  const body = { errorCode: 'unavailable', detail: 'The server is busy.' };
+  function RefreshButton() {
+    return <Text onPress={useSyncRefresh().refresh}>Refresh</Text>;
+  }
+  await renderWithSession(<RefreshButton />, {
+    configureApi: api => api.on('POST /auth/refresh', { status: 503, body }),
+  });
+
+  fireEvent.press(screen.getByText('Refresh'));
+
+  expect(await screen.findByText('The server is busy.')).toBeOnTheScreen();
 });
 
 test('useMediaUri returns the downloaded file of the hall image', async () => {

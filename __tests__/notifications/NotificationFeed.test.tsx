@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import EventSource from 'react-native-sse';
 
 import {
@@ -75,6 +75,18 @@ test.each([
     expect(syncCatalog).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('reports a notification while the sync of the fair hangs', async () => {
+  const { api, feed, syncCatalog, onNotification } = await createFeed();
+  syncCatalog.mockReturnValue(new Promise(() => {}));
+  api.on(POLL_ROUTE, { body: buildDelta([Date.now() + 1]) });
+
+  void feed.poll();
+
+  await waitFor(() => expect(onNotification).toHaveBeenCalled(), {
+    timeout: 10_000,
+  });
+});
 
 test('replaces the stream after a failed poll', async () => {
   const { api, feed, pollDelta } = await createFeed();

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { isConnectionError } from '../api/ApiError';
@@ -5,6 +6,7 @@ import { isFairDownloaded } from '../db/catalogRepository';
 import { cursors } from '../db/schema';
 import { useRequiredActiveFair } from './useActiveFair';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useIsOffline } from './useIsOffline';
 import { useSession } from './useSession';
 
 export interface FairDownload {
@@ -12,19 +14,6 @@ export interface FairDownload {
   status: 'downloading' | 'notDownloaded' | 'error' | 'ready';
   error: Error | null;
   retry(): void;
-}
-
-function getStatus(
-  isDownloaded: boolean | undefined,
-  error: Error | null,
-): FairDownload['status'] {
-  if (isDownloaded) {
-    return 'ready';
-  }
-  if (error === null) {
-    return 'downloading';
-  }
-  return isConnectionError(error) ? 'notDownloaded' : 'error';
 }
 
 /** Whether the active fair's data is on the device, and if not, why. */
@@ -40,12 +29,28 @@ export function useFairDownload(): FairDownload {
     query.data === false ? state.error : null,
   );
   const error = query.error ?? syncError;
+  const isOffline = useIsOffline();
+  const retrySync = useMutation({ mutationFn: () => syncEngine.sync() });
+
+  function getStatus(): FairDownload['status'] {
+    if (query.data) {
+      return 'ready';
+    }
+    if (error !== null) {
+      return isConnectionError(error) ? 'notDownloaded' : 'error';
+    }
+    // Offline, only a retry that the user asked for is worth the request timeout.
+    return query.data === false && isOffline && !retrySync.isPending
+      ? 'notDownloaded'
+      : 'downloading';
+  }
+
   return {
-    status: getStatus(query.data, error),
+    status: getStatus(),
     error,
     retry: () => {
       void query.refetch();
-      void syncEngine.sync();
+      retrySync.mutate();
     },
   };
 }

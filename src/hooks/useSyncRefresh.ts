@@ -1,5 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { getErrorMessage, isConnectionError } from '../api/ApiError';
+import { useSnackbar } from '../components/Snackbar';
 import { useSession } from './useSession';
 
 export interface SyncRefresh {
@@ -11,9 +13,15 @@ export interface SyncRefresh {
 export function useSyncRefresh(): SyncRefresh {
   const { syncEngine } = useSession();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(() => {
+  const showSnackbar = useSnackbar();
+  const refresh = useCallback(async () => {
     setIsRefreshing(true);
-    void syncEngine.sync().then(() => setIsRefreshing(false));
-  }, [syncEngine]);
+    const { error } = await syncEngine.sync();
+    setIsRefreshing(false);
+    // The offline bar already reports a connection error.
+    if (error !== null && !isConnectionError(error)) {
+      showSnackbar({ message: getErrorMessage(error) });
+    }
+  }, [showSnackbar, syncEngine]);
   return { isRefreshing, refresh };
 }

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import EventSource from 'react-native-sse';
 import { hasErrorCode } from '../api/ApiError';
 import {
@@ -15,6 +14,8 @@ import type { UserSession } from '../session/UserSession';
 
 export const POLL_INTERVAL_MS = 30_000;
 
+const MAX_BANNER_DELAY_MS = 2_000;
+
 type StreamEventName = 'delta' | 'fair_not_found';
 
 /**
@@ -23,7 +24,6 @@ type StreamEventName = 'delta' | 'fair_not_found';
  */
 export class NotificationFeed {
   private readonly startedAtMs = Date.now();
-  private readonly deltaMutex = new Mutex();
   private pollTimer?: ReturnType<typeof setInterval>;
   private stream?: EventSource<StreamEventName>;
   private isStreamHealthy = false;
@@ -47,7 +47,7 @@ export class NotificationFeed {
     this.stream?.close();
   }
 
-  /** Never rejects: the next poll repeats the request from the stored cursor. */
+  /** After a failure, the next poll repeats the request from the stored cursor. */
   async poll(): Promise<void> {
     const { apiClient, database } = this.session;
     try {
@@ -91,20 +91,21 @@ export class NotificationFeed {
     });
   }
 
-  private applyDelta(delta: NotificationDelta): Promise<void> {
-    return this.deltaMutex.runExclusive(async () => {
-      if (this.isStopped) {
-        return;
-      }
-      const newNotifications = await this.session.database.runInTransaction(
-        transaction => storeNotificationDelta(transaction, this.fairId, delta),
-      );
-      // The sync comes first, so that a banner links to current data.
-      await this.syncFairRevision(delta.fairRevision);
-      newNotifications
-        .filter(notification => this.wasSentAfterStart(notification))
-        .forEach(notification => this.onNotification(notification));
-    });
+  private async applyDelta(delta: NotificationDelta): Promise<void> {
+    if (this.isStopped) {
+      return;
+    }
+    const newNotifications = await this.session.database.runInTransaction(
+      transaction => storeNotificationDelta(transaction, this.fairId, delta),
+    );
+    // A banner should link to current data, but a slow sync must not hold it back.
+    await Promise.race([
+      this.syncFairRevision(delta.fairRevision),
+      new Promise<void>(resolve => setTimeout(resolve, MAX_BANNER_DELAY_MS)),
+    ]);
+    newNotifications
+      .filter(notification => this.wasSentAfterStart(notification))
+      .forEach(notification => this.onNotification(notification));
   }
 
   private async syncFairRevision(fairRevision: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { desc, eq } from 'drizzle-orm';
+import { useSnackbar } from '../components/Snackbar';
 import { markNotificationsRead } from '../db/notificationRepository';
 import { notifications } from '../db/schema';
 import { useRequiredActiveFair } from '../hooks/useActiveFair';
@@ -28,6 +29,11 @@ export function useUnreadCount(): number {
   return data.filter(notification => !notification.isRead).length;
 }
 
-export function useMarkNotificationsRead(): (ids: string[]) => Promise<void> {
-  return useDatabaseWrite(markNotificationsRead);
+export function useMarkNotificationsRead(): (ids: string[]) => void {
+  const markRead = useDatabaseWrite(markNotificationsRead);
+  const showSnackbar = useSnackbar();
+  return ids =>
+    void markRead(ids).catch(() =>
+      showSnackbar({ message: 'Couldn’t mark as read on this phone.' }),
+    );
 }

@@ -10,7 +10,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   const markNotificationsRead = useMarkNotificationsRead();
 
   return ({ id, targetType, targetId }) => {
-    void markNotificationsRead([id]);
+    markNotificationsRead([id]);
     if (targetType === 'exhibitor' && targetId) {
       navigation.navigate('ExhibitorDetail', { exhibitorId: targetId });
     } else if (targetType === 'tip' && targetId) {
