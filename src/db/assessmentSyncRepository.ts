@@ -22,8 +22,18 @@ type QueuedAssessment = { assessment: AssessmentRow; entry: OutboxEntry };
 /** The recruiter and the exhibitor that a delta was fetched for. */
 type DeltaOwner = { userId: string; exhibitorId: string };
 
-/** Rejections that end when the user has a membership at the exhibitor again. */
-const ACCESS_ERROR_CODES = ['membership_required', 'exhibitor_mismatch'];
+/** Rejections that end with no edit: by a new membership, or after an hour. */
+const TEMPORARY_ERROR_CODES = [
+  'membership_required',
+  'exhibitor_mismatch',
+  'rate_limit_exceeded',
+];
+
+/** Rejections of a deletion after which the user has no row left to delete. */
+const UNREACHABLE_ROW_ERROR_CODES = [
+  'membership_required',
+  'assessment_not_found',
+];
 
 export function getAssessmentCursorKey(exhibitorId: string): string {
   return `assessments:${exhibitorId}`;
@@ -54,9 +64,9 @@ export function storeAssessments(
 }
 
 /**
- * A soft-deleted row is not listed, so its rejection would be invisible. With
- * no access to the exhibitor the row just stays deleted on this phone; after
- * any other rejection the server may still have it, so it is listed again.
+ * A soft-deleted row is not listed, so its rejection would be invisible. A row
+ * that is out of the user's reach just stays deleted on this phone; after any
+ * other rejection the server may still have it, so it is listed again.
  */
 export async function resolveRejectedDeletions(
   transaction: Transaction,
@@ -67,7 +77,7 @@ export async function resolveRejectedDeletions(
     if (!assessment.deleted || entry.rejectionCode === null) {
       continue;
     }
-    if (ACCESS_ERROR_CODES.includes(entry.rejectionCode)) {
+    if (UNREACHABLE_ROW_ERROR_CODES.includes(entry.rejectionCode)) {
       await deleteEntries(transaction, 'assessment', [assessment.id]);
     } else {
       await updateDeletedFlags(transaction, [assessment.id], false);
@@ -80,7 +90,7 @@ export async function applyAssessmentDelta(
   delta: Delta<Assessment>,
   owner: DeltaOwner,
 ): Promise<void> {
-  await requeueAccessRejections(transaction, owner.exhibitorId);
+  await requeueTemporaryRejections(transaction, owner.exhibitorId);
   if (delta.isSnapshot) {
     await reconcileSnapshot(transaction, delta.items, owner);
   }
@@ -127,7 +137,7 @@ export async function purgeFormerColleagues(
   }
 }
 
-async function requeueAccessRejections(
+async function requeueTemporaryRejections(
   transaction: Transaction,
   exhibitorId: string,
 ): Promise<void> {
@@ -138,7 +148,7 @@ async function requeueAccessRejections(
     .where(
       and(
         eq(assessments.exhibitorId, exhibitorId),
-        inArray(outbox.rejectionCode, ACCESS_ERROR_CODES),
+        inArray(outbox.rejectionCode, TEMPORARY_ERROR_CODES),
       ),
     );
   await enqueueWrites(
