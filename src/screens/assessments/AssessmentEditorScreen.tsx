@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -25,7 +27,9 @@ export function AssessmentEditorScreen({
     return (
       <Screen header={header}>
         {error ? (
-          <ErrorState error={error} onRetry={refetch} />
+          <ScrollContent>
+            <ErrorState error={error} onRetry={refetch} />
+          </ScrollContent>
         ) : (
           <EditorSkeleton />
         )}
@@ -35,13 +39,13 @@ export function AssessmentEditorScreen({
 
   if (data === null) {
     return (
-      <Screen header={header}>
+      <ScrollScreen header={header}>
         <EmptyState
           icon="trash"
           title="This assessment was removed."
           action={{ label: 'Back to assessments', onPress: navigation.goBack }}
         />
-      </Screen>
+      </ScrollScreen>
     );
   }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import type { Membership } from '../../api/types';
 import { ErrorState } from '../../components/ErrorState';
+import { ScrollContent } from '../../components/ScrollContent';
 import { EditorSkeleton } from './EditorSkeleton';
 import { useStartAssessment } from './useStartAssessment';
 
@@ -27,7 +28,9 @@ export function LinkedCandidate({
   useEffect(() => startOnMount(), []);
 
   return error ? (
-    <ErrorState error={error} onRetry={startAssessment} />
+    <ScrollContent>
+      <ErrorState error={error} onRetry={startAssessment} />
+    </ScrollContent>
   ) : (
     <EditorSkeleton />
   );

@@ -28,14 +28,14 @@ export function NewAssessmentScreen({
 
   if (user.role !== 'recruiter') {
     return (
-      <Screen header={header}>
+      <ScrollScreen header={header}>
         <EmptyState
           icon="qr-code"
           title="This link is for recruiters."
           message="Recruiters scan a profile code to record who they met at their booth."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
-      </Screen>
+      </ScrollScreen>
     );
   }
 
