@@ -1,14 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
-import { colors, radii, spacing } from '../utils/theme';
-import { AppText } from './AppText';
+import { colors, fonts, radii, spacing } from '../utils/theme';
 import { FieldError } from './FieldError';
 
 export const CODE_LENGTH = 6;
-
-// The boxes have a fixed size.
-const MAX_CHARACTER_FONT_SCALE = 1.5;
 
 type CodeInputProps = {
   label: string;
@@ -22,12 +19,6 @@ type CodeInputProps = {
 
 const INVALID_CHARACTERS = { numeric: /\D/g, alphanumeric: /[^A-Z\d]/g };
 
-const KEYBOARD_PROPS = {
-  numeric: { inputMode: 'numeric', autoComplete: 'one-time-code' },
-  alphanumeric: { autoCapitalize: 'characters', autoComplete: 'off' },
-} as const;
-
-/** One transparent text input over a row of boxes. A screen reader sees only the input. */
 export function CodeInput({
   label,
   type,
@@ -36,10 +27,11 @@ export function CodeInput({
   errorMessage,
   autoFocus = true,
 }: CodeInputProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  const inputRef = useRef<OtpInputRef>(null);
 
-  // `maxLength` would truncate a pasted "123 456" before its space is removed.
+  // OtpInput keeps the characters of its boxes in its own state.
+  useEffect(() => inputRef.current?.setValue(value), [value]);
+
   function normalizeInput(text: string): void {
     const code = text
       .toUpperCase()
@@ -52,41 +44,38 @@ export function CodeInput({
 
   return (
     <View style={styles.field}>
-      <View>
-        <View aria-hidden style={styles.boxes}>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.box,
-                isFocused && index === activeIndex && styles.activeBox,
-                Boolean(errorMessage) && styles.invalidBox,
-              ]}
-            >
-              <AppText
-                variant="headline"
-                maxFontSizeMultiplier={MAX_CHARACTER_FONT_SCALE}
-              >
-                {value[index]}
-              </AppText>
-            </View>
-          ))}
-        </View>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(errorMessage)}
-          accessibilityHint={errorMessage}
-          value={value}
-          onChangeText={normalizeInput}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          autoFocus={autoFocus}
-          autoCorrect={false}
-          caretHidden
-          style={[StyleSheet.absoluteFill, styles.input]}
-          {...KEYBOARD_PROPS[type]}
-        />
-      </View>
+      <OtpInput
+        ref={inputRef}
+        type={type}
+        numberOfDigits={CODE_LENGTH}
+        autoFocus={autoFocus}
+        hideStick
+        focusColor={errorMessage ? colors.danger : colors.accent}
+        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.5 }}
+        textInputProps={{
+          'aria-label': label,
+          value,
+          onChangeText: normalizeInput,
+          // A length limit would truncate a pasted "123 456" before its space is removed.
+          maxLength: undefined,
+          autoCapitalize: 'characters',
+          autoCorrect: false,
+          caretHidden: true,
+          style: styles.input,
+          ...(type === 'numeric'
+            ? { autoComplete: 'one-time-code' }
+            : { autoComplete: 'off', textContentType: 'none' }),
+        }}
+        theme={{
+          containerStyle: styles.boxes,
+          pinCodeContainerStyle: {
+            ...styles.box,
+            ...(errorMessage ? styles.invalidBox : null),
+          },
+          focusedPinCodeContainerStyle: styles.focusedBox,
+          pinCodeTextStyle: styles.character,
+        }}
+      />
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   );
@@ -94,19 +83,17 @@ export function CodeInput({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  boxes: { flexDirection: 'row', gap: 6 },
-  // At an opacity of 0, iOS sends the input no touches and TalkBack skips it.
+  boxes: { gap: 6 },
+  // TalkBack skips the input at the library's opacity of 0.
   input: { opacity: 0.02, color: 'transparent' },
   box: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     height: 58,
     borderRadius: radii.md,
-    borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
-  activeBox: { borderWidth: 2, borderColor: colors.accent },
   invalidBox: { borderColor: colors.danger },
+  focusedBox: { borderWidth: 2 },
+  character: { fontFamily: fonts.heading, fontSize: 24, color: colors.heading },
 });
