@@ -200,7 +200,7 @@ test('the booth list replaces a plan whose image fails, until the download succe
   await device.openTab('Floor Plan');
 
   const list = page.getByTestId('booth-list');
-  await expect(list.getByText('The map couldn’t be loaded')).toBeVisible();
+  await expect(list.getByText('Couldn’t load the map')).toBeVisible();
   await expect(list.getByRole('img', { name: 'Booth B2' })).toBeVisible();
   await device.restoreRequests();
   await device.setOffline(true);

@@ -73,7 +73,7 @@ test('floor plan: a shared booth with long names', async ({
 
   await device.failRequests('**/media/*');
   await api.uploadFloorPlan(fair.id, [{ label: 'D1-B-13', x: 0.5, y: 0.5 }]);
-  await expect(page.getByText('The map couldn’t be loaded')).toBeVisible({
+  await expect(page.getByText('Couldn’t load the map')).toBeVisible({
     timeout: 45_000,
   });
   await captureScreen('floor-plan-image-error');

@@ -7,7 +7,7 @@ export async function openInviteRequest(page: Page) {
 }
 
 export async function fillInviteRequest(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill('Dana Whitfield');
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Dana Whitfield');
   await page.getByRole('textbox', { name: 'Work e-mail' }).fill(email);
   await page
     .getByRole('textbox', { name: 'Organization' })

@@ -18,7 +18,7 @@ export function RequestErrorNotice({
       <Notice
         icon="cloud-offline"
         title="Needs connection"
-        message="Check your signal."
+        message="Check your Wi-Fi or mobile data."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     );

@@ -13,7 +13,7 @@ async function renderFilledForm() {
   });
   render(<App services={services} />);
   fireEvent.press(await screen.findByText('Request Skip The Line invite'));
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Dana Reyes');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Dana Reyes');
   fireEvent.changeText(
     screen.getByLabelText('Work e-mail'),
     'dana@example.com',
@@ -62,7 +62,7 @@ test('shows the message of a duplicate request and keeps the typed text', async 
   expect(
     await screen.findByText('A request is already pending.'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dana Reyes');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Dana Reyes');
 });
 
 test('asks before discarding a typed request', async () => {

@@ -65,7 +65,7 @@ export function AccountMenu(): ReactElement {
         isVisible={dialog === 'delete'}
         icon="trash-outline"
         title="Delete your account?"
-        message="Your profile, favorites and notes are erased from all your phones. Recruiters keep their assessments, without your name. This cannot be undone."
+        message="Your profile, favorites and notes are erased from all your phones. Recruiters keep their assessments, without your name. This can’t be undone."
         confirmLabel="Delete my account"
         isDestructive
         isLoading={deleteAccount.isPending}

@@ -45,7 +45,7 @@ export function ContactUsScreen({
         <EmptyState
           icon="paper-plane"
           title="Message sent"
-          message="Thank you. It is with the team now."
+          message="Thank you. It’s with the team now."
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </ScrollScreen>
@@ -86,8 +86,8 @@ export function ContactUsScreen({
         <FormTextField
           control={control}
           name="replyEmail"
-          label="E-mail for our reply"
-          hint="Optional. Without it we cannot answer."
+          label="E-mail (optional)"
+          hint="We need it to answer you."
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

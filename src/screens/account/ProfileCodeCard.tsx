@@ -64,7 +64,7 @@ export function ProfileCodeCard({
           </AppText>
         </View>
         <AppText variant="secondary" align="center">
-          Showing this code to a recruiter shares your profile and e-mail.
+          This code shares your profile and e-mail.
         </AppText>
       </View>
       {resumeUrl ? (

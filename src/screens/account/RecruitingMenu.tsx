@@ -13,7 +13,7 @@ export function RecruitingMenu(): ReactElement {
         <MenuRow
           icon="key-outline"
           title="Enter an invite code"
-          subtitle="Join your organization's booth"
+          subtitle="Join your organization’s booth"
           onPress={() => navigation.navigate('InviteCode')}
         />
         <MenuRow

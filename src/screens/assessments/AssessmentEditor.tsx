@@ -55,7 +55,7 @@ export function AssessmentEditor({
       ...editor.form.getValues(),
       ...editor.codeMatch,
     });
-    showSnackbar({ message: `Saved ${name}` });
+    showSnackbar({ message: `Assessment of ${name} saved.` });
     navigation.dispatch(StackActions.replace('NewAssessment'));
   }
 
@@ -118,7 +118,7 @@ export function AssessmentEditor({
         {hasRestoredChanges && (
           <Notice
             icon="create"
-            message="This has changes that you haven’t saved."
+            message="You have unsaved changes."
             action={{
               label: 'Discard changes',
               onPress: discardRestoredChanges,

@@ -111,7 +111,7 @@ export function useAssessmentEditor({
         );
       }
       showSnackbar({
-        message: 'Assessment deleted',
+        message: 'Assessment deleted.',
         action: { label: 'Undo', onPress: undoDeletion },
         extraBottomOffset: FLOATING_BUTTON_CLEARANCE,
       });

@@ -10,11 +10,11 @@ import type {
   ExhibitorSearchRow,
   ExhibitorSort,
 } from '../../db/exhibitorSearch';
+import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import { ExhibitorAvatar } from './ExhibitorAvatar';
 import {
   formatBooth,
-  formatCount,
   formatSalary,
   formatTypeAndLocation,
 } from './exhibitorLabels';
@@ -26,7 +26,7 @@ interface ExhibitorRowProps {
   onOpen: (exhibitorId: string) => void;
 }
 
-/** The figure that the list is sorted by; otherwise openings, where no match tag takes the space. */
+/** The figure that the list is sorted by; otherwise open positions, where no match tag takes the space. */
 function formatFigure(
   { startingSalary, openPositions, isGoodMatch }: ExhibitorSearchRow,
   sort: ExhibitorSort,
@@ -36,7 +36,7 @@ function formatFigure(
   }
   return openPositions === null || (isGoodMatch && sort !== 'openPositions')
     ? null
-    : formatCount(openPositions, 'opening');
+    : formatCount(openPositions, 'position');
 }
 
 export const ExhibitorRow = memo(function ExhibitorRowContent({

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import type { Facet } from '../../db/exhibitorSearchCriteria';
+import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import {
   FACET_LABELS,
-  formatCount,
   formatFacetValue,
   formatNumber,
 } from './exhibitorLabels';

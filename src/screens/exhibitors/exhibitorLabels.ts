@@ -2,6 +2,7 @@ import type { Exhibitor } from '../../api/types';
 import type { ExhibitorSort } from '../../db/exhibitorSearch';
 import type { Facet } from '../../db/exhibitorSearchCriteria';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
+import { formatCount } from '../../utils/formatCount';
 
 export const TYPE_LABELS: Record<Exhibitor['type'], string> = {
   public: 'Public school',
@@ -57,18 +58,13 @@ export function formatSalary(salary: number): string {
   return `$${formatNumber(salary)}`;
 }
 
-/** For example "1 opening" or "1,265 exhibitors". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** For example "Booth 104 · 24 openings". */
-export function formatBoothAndOpenings({
+/** For example "Booth 104 · 24 positions". */
+export function formatBoothAndPositions({
   boothLabel,
   openPositions,
 }: ExhibitorListing): string {
   const booth = formatBooth(boothLabel);
   return openPositions === null
     ? booth
-    : `${booth} · ${formatCount(openPositions, 'opening')}`;
+    : `${booth} · ${formatCount(openPositions, 'position')}`;
 }

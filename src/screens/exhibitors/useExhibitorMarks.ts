@@ -16,7 +16,7 @@ export function useExhibitorMarks(exhibitor: ExhibitorListing): ExhibitorMarks {
   const { id: exhibitorId, isFavorite, isVisited } = exhibitor;
 
   function showSaveError(): void {
-    showSnackbar({ message: 'That didn’t save on this phone. Try again.' });
+    showSnackbar({ message: 'Couldn’t save on this phone. Try again.' });
   }
 
   return {

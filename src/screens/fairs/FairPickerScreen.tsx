@@ -69,10 +69,7 @@ export function FairPickerScreen({
         />
       )}
       {selection.isError && (
-        <Notice
-          tone="danger"
-          message="The fair could not be opened. Try again."
-        />
+        <Notice tone="danger" message="Couldn’t open the fair. Try again." />
       )}
       {fairs && hasRefreshed && (
         <RequestErrorNotice error={error} onRetry={refreshFairs} />

@@ -15,7 +15,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { shadows, spacing } from '../../utils/theme';
 import {
   formatBooth,
-  formatBoothAndOpenings,
+  formatBoothAndPositions,
   formatTypeAndLocation,
 } from '../exhibitors/exhibitorLabels';
 import { isOwnBooth, type Viewer } from './boothPins';
@@ -150,7 +150,7 @@ export function StopCard({
         <CardExhibitor
           key={exhibitor.id}
           exhibitor={exhibitor}
-          subtitle={formatBoothAndOpenings(exhibitor)}
+          subtitle={formatBoothAndPositions(exhibitor)}
           layout={getSeekerLayout(stop)}
           onToggleVisited={() => onSelect({ id: stop.id, wasVisited: false })}
         />

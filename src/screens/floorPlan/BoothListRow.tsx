@@ -10,7 +10,7 @@ import type { BoothGroup } from '../../db/floorPlanQueries';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import {
   formatBooth,
-  formatBoothAndOpenings,
+  formatBoothAndPositions,
   formatTypeAndLocation,
 } from '../exhibitors/exhibitorLabels';
 import { FavoriteButton } from '../exhibitors/FavoriteButton';
@@ -74,7 +74,7 @@ function StopLine({
     <View style={styles.line}>
       <ExhibitorLink
         exhibitor={exhibitor}
-        subtitle={formatBoothAndOpenings(exhibitor)}
+        subtitle={formatBoothAndPositions(exhibitor)}
       />
       <VisitedButton exhibitor={exhibitor} onPress={toggleVisited} />
     </View>

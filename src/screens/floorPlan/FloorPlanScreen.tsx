@@ -72,7 +72,7 @@ export function FloorPlanScreen(): ReactElement {
     return plan ? (
       <Notice
         icon="map-outline"
-        message="The map couldn’t be loaded, so booths are listed instead."
+        message="Couldn’t load the map, so booths are listed instead."
         action={{ label: 'Retry', onPress: () => setFailedImageUri(undefined) }}
       />
     ) : (

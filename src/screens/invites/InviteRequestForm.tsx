@@ -88,7 +88,7 @@ export function InviteRequestForm({
       <FormTextField
         control={control}
         name="name"
-        label="Name"
+        label="Full name"
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"

@@ -51,7 +51,7 @@ export function InviteRequestScreen({
       ) : (
         <EmptyState
           icon="flash"
-          title="No fair takes requests yet"
+          title="No fair takes requests yet."
           message="Skip The Line opens when an organizer invites recruiters to an upcoming fair."
           action={{
             label: 'Contact Us',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { emailSchema } from '../../utils/emailSchema';
 
 const MAX_NAME_LENGTH = 200;
-const TOO_LONG_MESSAGE = `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+const TOO_LONG_MESSAGE = `Use at most ${MAX_NAME_LENGTH} characters.`;
 
 export const inviteRequestSchema = z.object({
   name: z

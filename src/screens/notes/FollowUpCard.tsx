@@ -60,7 +60,9 @@ export function FollowUpCard({ followUp }: Props): ReactElement {
           isChecked={followUp.isFollowedUp}
           onChange={isFollowedUp =>
             updateVisit({ exhibitorId, isFollowedUp }).catch(() =>
-              showSnackbar({ message: 'That change could not be saved.' }),
+              showSnackbar({
+                message: 'Couldn’t save on this phone. Try again.',
+              }),
             )
           }
         />

@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { StackHeader } from '../../components/StackHeader';
-import type { RootScreenProps } from '../../navigation/routes';
 import { FollowUpCard } from './FollowUpCard';
 import { groupByFair } from './followUpLists';
+import { useBrowseAction } from './useBrowseAction';
 import { useFollowUps } from './useFollowUps';
 
-export function FollowUpScreen({
-  navigation,
-}: RootScreenProps<'FollowUp'>): ReactElement {
+export function FollowUpScreen(): ReactElement {
   const query = useFollowUps();
+  const browseAction = useBrowseAction();
   const followUps = query.data ?? [];
   const doneCount = followUps.filter(({ isFollowedUp }) => isFollowedUp).length;
 
   const header = (
     <StackHeader title="Follow-up">
       {followUps.length > 0 && (
-        <AppText variant="secondary" align="center">
-          {doneCount} of {followUps.length} followed up
-        </AppText>
+        <ProgressBar
+          title="Progress"
+          summary={`${doneCount} of ${followUps.length} followed up`}
+          fraction={doneCount / followUps.length}
+        />
       )}
     </StackHeader>
   );
@@ -37,8 +38,8 @@ export function FollowUpScreen({
               <EmptyState
                 icon="mail"
                 title="Nobody to follow up with yet."
-                message="Exhibitors that you mark visited or write a note on are listed here, each with a thank-you draft."
-                action={{ label: 'Go back', onPress: navigation.goBack }}
+                message="Mark an exhibitor visited or write a note, and a thank-you draft is ready here."
+                action={browseAction}
               />
             </ScrollContent>
           ) : (

@@ -74,7 +74,7 @@ function LoadedNoteField({
         <Notice
           tone="danger"
           title="This note is not saved"
-          message="Free up some space on this phone, then retry."
+          message="Free up some storage and try again."
           action={{ label: 'Retry', onPress: retrySave }}
         />
       )}

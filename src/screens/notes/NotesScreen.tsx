@@ -19,12 +19,14 @@ import {
   searchNotes,
 } from './followUpLists';
 import { NoteSummary } from './NoteSummary';
+import { useBrowseAction } from './useBrowseAction';
 import { useFollowUps } from './useFollowUps';
 
 export function NotesScreen({
   navigation,
 }: RootScreenProps<'Notes'>): ReactElement {
   const query = useFollowUps();
+  const browseAction = useBrowseAction();
   const shareCsv = useShareCsv();
   const showSnackbar = useSnackbar();
   const [searchText, setSearchText] = useState('');
@@ -37,8 +39,7 @@ export function NotesScreen({
         table: buildNotesTable(notes),
       },
       {
-        onError: () =>
-          showSnackbar({ message: 'The file could not be shared.' }),
+        onError: () => showSnackbar({ message: 'Couldn’t share the file.' }),
       },
     );
 
@@ -50,7 +51,7 @@ export function NotesScreen({
             icon="document-text"
             title="No notes yet."
             message="Open an exhibitor and write under “My notes”. Notes from every fair are kept here."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
+            action={browseAction}
           />
         </ScrollContent>
       );
@@ -62,7 +63,7 @@ export function NotesScreen({
           <EmptyState
             icon="search"
             title="No notes match."
-            message="Try another word, an exhibitor or a fair."
+            message="Check the spelling, or try another word."
             action={{
               label: 'Show all notes',
               onPress: () => setSearchText(''),

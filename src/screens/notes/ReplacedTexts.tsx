@@ -37,7 +37,7 @@ export function ReplacedTexts({
       <Notice
         tone="neutral"
         icon="time-outline"
-        message={`This note was also edited on another device. We kept ${formatCount(restorableTexts.length, 'other version')}.`}
+        message={`This note was also edited on another phone. We kept ${formatCount(restorableTexts.length, 'other version')}.`}
         action={{ label: 'View', onPress: () => setIsSheetVisible(true) }}
       />
       <BottomSheet

@@ -24,6 +24,6 @@ export function useSendThankYou(): (exhibitor: FollowUp['exhibitor']) => void {
         .openUrl(buildMailtoUrl(exhibitor.contactEmail, draft))
         .catch(() => shareSheet.shareText(draft));
     },
-    onError: () => showSnackbar({ message: 'The draft could not be opened.' }),
+    onError: () => showSnackbar({ message: 'Couldn’t open the draft.' }),
   }).mutate;
 }
