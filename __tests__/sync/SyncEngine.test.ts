@@ -123,6 +123,18 @@ describe('when only the account request fails', () => {
     expect(countRequests('PUT /favorites')).toBe(1);
   });
 
+  test('the fairs are still pulled', async () => {
+    await session.syncEngine.sync();
+
+    expect(countRequests('GET /fairs')).toBe(1);
+  });
+
+  test('the favorites, whose cursor reveals a restore, are not pulled', async () => {
+    await session.syncEngine.sync();
+
+    expect(countRequests('GET /favorites')).toBe(0);
+  });
+
   test('the sync reports the failure', async () => {
     const { error } = await session.syncEngine.sync();
 

@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import { intersection } from 'es-toolkit/array';
 import { throttle } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 
@@ -17,6 +18,8 @@ import { syncResources } from './syncResources';
 
 /** Autosave commits far more often than a shared network should carry. */
 const MIN_PUSH_INTERVAL_MS = 3_000;
+
+const FAIR_RESOURCES = [fairListSync, catalogSync];
 
 /** No response, a refused token or an unavailable server. */
 function affectsEveryRequest(error: unknown): boolean {
@@ -76,7 +79,7 @@ export class SyncEngine {
 
   /** Pulls only the fair's content: a change to it reaches every open app at once. */
   syncCatalog(): Promise<TaskOutcome> {
-    return this.requestPulls([fairListSync, catalogSync]);
+    return this.requestPulls(FAIR_RESOURCES);
   }
 
   /** No timer runs in the background; a write made there is still pushed once. */
@@ -122,21 +125,8 @@ export class SyncEngine {
     }
     const pulls = this.duePulls;
     this.duePulls = new Set();
-    const syncResource = async (resource: SyncResource): Promise<void> => {
-      await resource.push?.(this.context);
-      if (pulls.has(resource)) {
-        await resource.pull(this.context);
-      }
-    };
     try {
-      // First, because the other resources need the current memberships.
-      const accountRun = syncResource(accountSync);
-      await accountRun.catch(error => {
-        if (affectsEveryRequest(error)) {
-          throw error;
-        }
-      });
-      await settleAll([accountRun, ...syncResources.map(syncResource)]);
+      await this.syncAllResources([...pulls]);
       this.store.setState({ error: null });
     } catch (error) {
       pulls.forEach(resource => this.duePulls.add(resource));
@@ -146,6 +136,36 @@ export class SyncEngine {
       if (pulls.has(catalogSync)) {
         void this.imageTask.requestRun();
       }
+    }
+  }
+
+  /** Pushes every resource and pulls those in `pulls`. */
+  private async syncAllResources(pulls: SyncResource[]): Promise<void> {
+    try {
+      await this.syncResource(accountSync, pulls);
+    } catch (error) {
+      if (!affectsEveryRequest(error)) {
+        // Pulls of the user's data wait for the account: they need the current
+        // memberships, and they replace the cursor that reveals a restore.
+        const fairPulls = intersection(pulls, FAIR_RESOURCES);
+        await Promise.allSettled(
+          syncResources.map(resource => this.syncResource(resource, fairPulls)),
+        );
+      }
+      throw error;
+    }
+    await settleAll(
+      syncResources.map(resource => this.syncResource(resource, pulls)),
+    );
+  }
+
+  private async syncResource(
+    resource: SyncResource,
+    pulls: SyncResource[],
+  ): Promise<void> {
+    await resource.push?.(this.context);
+    if (pulls.includes(resource)) {
+      await resource.pull(this.context);
     }
   }
 

@@ -4,7 +4,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useSnackbar } from '../../components/Snackbar';
 import { useSaveNote } from '../../hooks/useSaveNote';
 
-export const AUTOSAVE_DELAY_MS = 400;
+const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2_000;
 
 export interface NoteAutosave {
