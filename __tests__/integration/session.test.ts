@@ -132,6 +132,15 @@ test('sign-out deletes the database when everything is synced', async () => {
   expect(await device.services.tokenStore.getToken()).toBeNull();
 });
 
+test('sign-out deletes exported files', async () => {
+  const { fileStore } = device.services;
+  await fileStore.writeExportFile('notes.csv', 'Private note');
+
+  await device.manager.signOut(device.session);
+
+  expect(fileStore.exportFiles.size).toBe(0);
+});
+
 test('a token with no database, as after a reinstallation, starts signed out', async () => {
   await device.manager.stop();
   device.services.databaseStorage.files.clear();

@@ -14,6 +14,10 @@ export class IndexedDbFileStore implements FileStore {
     return uri;
   }
 
+  async deleteExportFiles(): Promise<void> {
+    this.exportFiles.clear();
+  }
+
   async downloadImage(url: string, fileName: string): Promise<void> {
     const response = await fetch(url, { cache: 'no-store' });
     const image = await response.blob();

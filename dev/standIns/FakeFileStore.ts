@@ -13,6 +13,10 @@ export class FakeFileStore implements FileStore {
     return uri;
   }
 
+  async deleteExportFiles(): Promise<void> {
+    this.exportFiles.clear();
+  }
+
   async downloadImage(url: string, fileName: string): Promise<void> {
     this.images.set(fileName, url);
   }

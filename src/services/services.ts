@@ -31,6 +31,7 @@ export interface SqliteDriver {
 export interface FileStore {
   /** Writes `content` as UTF-8 and returns the URI of the file. */
   writeExportFile(fileName: string, content: string): Promise<string>;
+  deleteExportFiles(): Promise<void>;
   /**
    * Stores the image at `url` in a persistent directory. Rejects, and leaves no
    * file, unless the response is complete, has status 200 and an `image/*` type.

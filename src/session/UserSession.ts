@@ -119,10 +119,13 @@ export class UserSession {
         (await countUnsentItems(this.database.reader)) === 0);
     await this.database.close();
     this.queryClient.clear();
+    const { services, user } = this.options;
     if (shouldDelete) {
-      const { services, user } = this.options;
       await deleteUserDatabase(services.sqliteDriver, user.authSubject);
       await this.activeFair.deleteStoredFair();
+    }
+    if (retention !== 'keep') {
+      await services.fileStore.deleteExportFiles();
     }
   }
 

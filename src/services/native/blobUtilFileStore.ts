@@ -11,9 +11,20 @@ const IDLE_TIMEOUT_MS = 15_000;
 
 const { fs } = ReactNativeBlobUtil;
 
+/** On Android, react-native-share can read private files only from the cache directory. */
+function getExportDirectory(): string {
+  return `${fs.dirs.CacheDir}/exports`;
+}
+
 /** AppDelegate.swift excludes this directory from backups by name. */
 function getImagePath(fileName: string): string {
   return `${fs.dirs.DocumentDir}/images/${fileName}`;
+}
+
+async function deleteIfExists(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
 }
 
 function formatFileUri(path: string): string {
@@ -45,10 +56,13 @@ async function downloadToFile(
 
 export const blobUtilFileStore: FileStore = {
   async writeExportFile(fileName, content) {
-    // On Android, react-native-share can read private files only from the cache directory.
-    const path = `${fs.dirs.CacheDir}/exports/${fileName}`;
+    const path = `${getExportDirectory()}/${fileName}`;
     await fs.writeFile(path, content, 'utf8');
     return formatFileUri(path);
+  },
+
+  deleteExportFiles() {
+    return deleteIfExists(getExportDirectory());
   },
 
   async downloadImage(url, fileName) {
@@ -69,9 +83,7 @@ export const blobUtilFileStore: FileStore = {
         await fs.mv(temporaryPath, path);
       }
     } finally {
-      if (await fs.exists(temporaryPath)) {
-        await fs.unlink(temporaryPath);
-      }
+      await deleteIfExists(temporaryPath);
     }
   },
 
