@@ -39,10 +39,11 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
 
 async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
+    # Sign-in locks the codes and then the user. The opposite order here would deadlock with it.
+    await delete_sign_in_codes(session, user.email)
     await lock_user(session, user.id)
     profile = await session.get(SeekerProfile, user.id)
     await anonymize_user_assessments(session, user.id)
-    await delete_sign_in_codes(session, user.email)
     await delete_user_invites(session, user.id, user.email)
     await delete_queued_mail(session, user.email)
     session.add(

@@ -12,6 +12,7 @@ from tests.support.api_calls import (
     put_note,
     request_code,
     sign_in,
+    verify_code,
 )
 
 
@@ -81,3 +82,17 @@ async def test_writes_concurrent_with_deletion_leave_no_data(client, database, s
     )
 
     assert await find_tables_containing(database, seeker.id, "private") == {"deleted_account"}
+
+
+async def test_deletion_does_not_deadlock_with_a_sign_in(client, factory, mail_sink):
+    for _ in range(10):
+        seeker = await factory.create_seeker()
+        await request_code(client, seeker.email)
+
+        deletion, verification = await asyncio.gather(
+            client.delete("/me", headers=seeker.headers),
+            verify_code(client, seeker.email, mail_sink.get_sign_in_code(seeker.email)),
+        )
+
+        assert deletion.status_code == 204
+        assert verification.status_code in (200, 401)
