@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.exhibitors.categories import sort_grade_levels
+from fairplanner.exhibitors.errors import ExhibitorNotFoundError
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import ExhibitorCreate, ExhibitorUpdate, ExhibitorWithBooth
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
@@ -19,7 +20,6 @@ from fairplanner.floor_plans.models import Booth
 from fairplanner.media.images import reencode_image
 from fairplanner.media.storage import store_image
 from fairplanner.media.worker_processes import run_file_parser
-from fairplanner.user_records.service import ExhibitorNotFoundError
 
 MAX_LOGO_BYTES = 2 * 2**20
 MAX_LOGO_SIDE_PX = 512

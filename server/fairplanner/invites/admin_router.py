@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.core.database import SessionDep
+from fairplanner.exhibitors.errors import ExhibitorNotFoundError
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.fairs.dependencies import FairDep
 from fairplanner.invites.codes import find_invite_codes, issue_invite_codes, revoke_code
@@ -20,7 +21,6 @@ from fairplanner.invites.schemas import (
     InviteRequestDetail,
     MembershipDetail,
 )
-from fairplanner.user_records.service import ExhibitorNotFoundError
 
 router = APIRouter(prefix="/admin", tags=[ApiTag.RECRUITERS], dependencies=[Depends(require_admin)])
 

@@ -9,18 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.core.batches import BatchResponse, BatchResult, InvalidItem
 from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.deltas import read_delta_range
-from fairplanner.core.errors import NotFoundError
 from fairplanner.core.schemas import Delta, SchemaT
+from fairplanner.exhibitors.errors import ExhibitorNotFoundError
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.fairs.models import Fair
 from fairplanner.user_records.models import UserRecord
 from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
 from fairplanner.users.locking import increment_user_revision
-
-
-class ExhibitorNotFoundError(NotFoundError):
-    def __init__(self) -> None:
-        super().__init__("exhibitor_not_found", "This exhibitor does not exist.")
 
 
 async def load_exhibitor_summaries(
