@@ -13,7 +13,8 @@ import { SlideIn } from './SlideIn';
 
 const SLIDE_OFFSET = 160;
 
-type SheetProps = {
+type BottomSheetProps = {
+  isVisible: boolean;
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -23,72 +24,63 @@ type SheetProps = {
 
 export function BottomSheet({
   isVisible,
-  ...sheetProps
-}: SheetProps & { isVisible: boolean }): ReactElement {
-  return (
-    <Overlay
-      isVisible={isVisible}
-      label={sheetProps.title}
-      onClose={sheetProps.onClose}
-      contentStyle={styles.overlay}
-    >
-      <Sheet {...sheetProps} />
-    </Overlay>
-  );
-}
-
-/** Mounts each time the overlay opens, which resets the drag offset. */
-function Sheet({
   title,
   onClose,
   children,
   footer,
   headerAction,
-}: SheetProps): ReactElement {
+}: BottomSheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { gesture, dragOffset } = useSwipeToDismiss(onClose);
+  const { gesture, dragOffset } = useSwipeToDismiss(isVisible, onClose);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
   }));
 
   return (
-    <SlideIn offset={SLIDE_OFFSET} style={styles.slide}>
-      <Animated.View
-        style={[styles.sheet, { paddingBottom: bottom }, dragStyle]}
-      >
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false}>
-            <View style={styles.dragHandle} />
-            <View style={styles.header}>
-              <AppText
-                variant="figure"
-                headingLevel={2}
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              {headerAction}
-              <IconButton
-                icon="close"
-                label="Close"
-                variant="plain"
-                color="secondary"
-                onPress={onClose}
-              />
-            </View>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      onClose={onClose}
+      contentStyle={styles.overlay}
+    >
+      <SlideIn offset={SLIDE_OFFSET} style={styles.slide}>
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: bottom }, dragStyle]}
         >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
-    </SlideIn>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false}>
+              <View style={styles.dragHandle} />
+              <View style={styles.header}>
+                <AppText
+                  variant="figure"
+                  headingLevel={2}
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                {headerAction}
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  variant="plain"
+                  color="secondary"
+                  onPress={onClose}
+                />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </SlideIn>
+    </Overlay>
   );
 }
 

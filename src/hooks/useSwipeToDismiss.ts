@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   useSharedValue,
@@ -16,7 +17,10 @@ const DISMISS_VELOCITY = 800;
 type SwipeToDismiss = { gesture: PanGesture; dragOffset: SharedValue<number> };
 
 /** Calls `onDismiss` after a long or fast downward swipe. After any other, `dragOffset` returns to 0. */
-export function useSwipeToDismiss(onDismiss: () => void): SwipeToDismiss {
+export function useSwipeToDismiss(
+  isVisible: boolean,
+  onDismiss: () => void,
+): SwipeToDismiss {
   const dragOffset = useSharedValue(0);
   const gesture = Gesture.Pan()
     .activeOffsetY(ACTIVATION_DISTANCE)
@@ -30,6 +34,13 @@ export function useSwipeToDismiss(onDismiss: () => void): SwipeToDismiss {
         dragOffset.set(withTiming(0, { duration: durations.fast }));
       }
     });
+
+  // A dismissed view fades out where it was released, so the offset resets when it reappears.
+  useEffect(() => {
+    if (isVisible) {
+      dragOffset.set(0);
+    }
+  }, [dragOffset, isVisible]);
 
   return { gesture, dragOffset };
 }
