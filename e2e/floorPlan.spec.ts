@@ -225,3 +225,20 @@ test('a recruiter sees their own booth marked and can change nothing', async ({
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
+
+test('"Show on map" scrolls the booth list when the image fails', async ({
+  api,
+  device,
+  page,
+}) => {
+  const { fair } = await createHall(api, buildBooths(6, 10));
+  await device.failRequests('**/media/*');
+  await device.signIn(await api.createSeeker(), fair);
+  await openExhibitor(page, 'School 45');
+
+  await page.getByRole('button', { name: 'Show on map' }).click();
+
+  await expect(
+    page.getByTestId('booth-list').getByRole('img', { name: 'Booth B45' }),
+  ).toBeInViewport();
+});

@@ -23,6 +23,7 @@ import type { Stop } from './visitStops';
 interface BoothListRowProps {
   group: BoothGroup | Stop;
   viewer: Viewer;
+  isSelected: boolean;
 }
 
 interface ExhibitorLineProps {
@@ -114,10 +115,11 @@ function BoothLine({ exhibitor, viewer }: ExhibitorLineProps): ReactElement {
 export const BoothListRow = memo(function BoothListRowContent({
   group,
   viewer,
+  isSelected,
 }: BoothListRowProps): ReactElement {
   const isStop = 'stopNumber' in group;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isSelected && styles.selectedCard]}>
       {isStop ? (
         <StopNumber stop={group} />
       ) : (
@@ -146,6 +148,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
+  selectedCard: { borderColor: colors.accent },
   boothLabel: {
     minWidth: sizes.control,
     maxWidth: '30%',

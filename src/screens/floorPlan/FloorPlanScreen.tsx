@@ -105,6 +105,7 @@ export function FloorPlanScreen(): ReactElement {
         hall={hall}
         boothFilter={view.boothFilter}
         viewer={viewer}
+        selection={view.selection}
         notice={renderNotice()}
       />
     );
