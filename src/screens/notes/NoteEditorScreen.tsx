@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
+import { NoteAvatar } from './NoteAvatar';
 import { NoteField } from './NoteField';
 import { useNoteExhibitor } from './useNoteExhibitor';
 
@@ -25,7 +25,7 @@ export function NoteEditorScreen({
     >
       {exhibitor && (
         <Card style={styles.card}>
-          <Avatar name={exhibitor.name} />
+          <NoteAvatar exhibitor={exhibitor} />
           <View style={styles.text}>
             <AppText variant="row">{exhibitor.name}</AppText>
             <AppText variant="secondary">{exhibitor.fairName}</AppText>

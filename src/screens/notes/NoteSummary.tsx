@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import type { FollowUp } from '../../db/followUpQueries';
 import { spacing } from '../../utils/theme';
+import { NoteAvatar } from './NoteAvatar';
 
 interface Props {
   followUp: FollowUp;
@@ -16,7 +16,7 @@ export function NoteSummary({
 }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Avatar name={exhibitor.name} size={44} />
+      <NoteAvatar exhibitor={exhibitor} />
       <View style={styles.text}>
         <AppText variant="row" numberOfLines={2}>
           {exhibitor.name}
