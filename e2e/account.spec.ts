@@ -1,3 +1,4 @@
+import { createCandidate } from './support/assessments';
 import { expect, test } from './support/fixtures';
 import {
   getNoteInput,
@@ -124,4 +125,20 @@ test('signs the other phone out when the account is deleted', async ({
   await expect(
     secondDevice.page.getByRole('button', { name: 'Send my code' }),
   ).toBeVisible();
+});
+
+test('opens the résumé from the profile card', async ({
+  api,
+  device,
+  page,
+}) => {
+  const seeker = await createCandidate(api);
+  await device.signIn(seeker, await api.createFair());
+  await device.openTab('Me');
+
+  await page.getByRole('button', { name: 'My résumé' }).click();
+
+  await expect
+    .poll(() => device.getOpenedUrls())
+    .toEqual([seeker.user.profile!.resumeUrl]);
 });

@@ -228,3 +228,17 @@ test('first download', async ({ api, device, page, captureScreen }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('assessments-loading');
 });
+
+test('QR link opened by a seeker', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair();
+  const seeker = await createCandidate(api);
+  await device.signIn(seeker, fair);
+  await device.openDeepLink(buildCandidateLink(seeker, fair));
+  await expect(page.getByText('This link is for recruiters.')).toBeVisible();
+  await captureScreen('new-assessment-seeker');
+});

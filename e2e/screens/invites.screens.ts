@@ -2,8 +2,10 @@ import { createUniqueEmail } from '../../dev/backend/BackendClient';
 import { expect, test } from '../support/fixtures';
 import {
   approveInviteRequest,
+  declineInviteRequest,
   fillInviteRequest,
   openInviteRequest,
+  sendInviteRequest,
 } from '../support/inviteSteps';
 
 test('Skip The Line with no fair', async ({ device, page, captureScreen }) => {
@@ -43,6 +45,31 @@ test('Skip The Line', async ({ api, device, page, captureScreen }) => {
     page.getByRole('button', { name: 'Enter invite code' }),
   ).toBeVisible();
   await captureScreen('invite-request-approved');
+});
+
+test('Skip The Line offline and declined', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  await api.createFair({ name: 'Spring Educator Fair' });
+  const email = createUniqueEmail('dana');
+  await device.launch();
+  await openInviteRequest(page);
+  await expect(page.getByRole('radio')).toBeChecked();
+  await device.setOffline(true);
+  await sendInviteRequest(page, email);
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await captureScreen('invite-request-offline');
+
+  await device.setOffline(false);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Pending')).toBeVisible();
+  await declineInviteRequest(api, email);
+  await page.getByRole('button', { name: 'Check status' }).click();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
+  await captureScreen('invite-request-declined');
 });
 
 test('Invite Code', async ({ api, device, page, captureScreen }) => {

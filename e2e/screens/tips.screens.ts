@@ -11,6 +11,10 @@ test('Tips', async ({ api, device, page, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'Attire' })).toBeVisible();
   await captureScreen('tips');
 
+  await device.setOffline(true);
+  await captureScreen('tips-offline');
+  await device.setOffline(false);
+
   await page.getByRole('button', { name: /pitch/i }).first().click();
   await captureScreen('tip-article');
 
@@ -28,4 +32,22 @@ test('Tips', async ({ api, device, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByText('No tips for this fair yet.')).toBeVisible();
   await captureScreen('tips-empty');
+});
+
+test('Tips and Floor Plan after a failed download', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await device.failRequests('**/fairs/*/*');
+  await device.signIn(await api.createSeeker(), await api.createFair());
+  await device.openTab('Tips');
+  await expect(retryButton).toBeVisible();
+  await captureScreen('tips-error');
+
+  await device.openTab('Floor Plan');
+  await expect(retryButton).toBeVisible();
+  await captureScreen('floor-plan-error');
 });

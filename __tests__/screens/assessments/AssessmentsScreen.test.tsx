@@ -42,6 +42,28 @@ test('does not report an empty list before the first pull', async () => {
   expect(screen.queryByText('No assessments yet.')).toBeNull();
 });
 
+test('shows no totals before the first pull', async () => {
+  await renderList();
+
+  await screen.findByText('Needs connection');
+  expect(screen.root).toHaveTextContent(/–Met–Interview–Maybe/);
+});
+
+test('shows every row again after the search is cleared', async () => {
+  await renderList([buildAssessment()]);
+  await fireEventAsync.press(await screen.findByLabelText('Search'));
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Search assessments'),
+    'zebra',
+  );
+
+  await fireEventAsync.press(
+    await screen.findByText('Clear search and filters'),
+  );
+
+  expect(await screen.findByText('Sam Okafor')).toBeOnTheScreen();
+});
+
 test('syncs on pull-to-refresh', async () => {
   const { session } = await renderList([buildAssessment()]);
   await screen.findByText('Sam Okafor');
