@@ -9,6 +9,14 @@ import {
   type TextVariant,
 } from '../utils/theme';
 
+// Headings scale less than body text, as the system's do, so that a long word still fits a line.
+const HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.25,
+  headline: 1.5,
+  figure: 1.6,
+};
+
 type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -31,7 +39,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         color && { color: colors[color] },

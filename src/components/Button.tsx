@@ -8,7 +8,6 @@ import {
 
 import {
   colors,
-  radii,
   shadows,
   sizes,
   spacing,
@@ -93,7 +92,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill on one line, and no oval when the label wraps.
+    borderRadius: sizes.control / 2,
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
   primary: { backgroundColor: colors.primary, boxShadow: shadows.primary },

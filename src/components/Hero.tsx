@@ -7,8 +7,6 @@ import { colors, gradients, shadows, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-// Larger than this, a single word of the title no longer fits a line.
-const MAX_TITLE_FONT_SCALE = 1.5;
 const NO_BREAK_SPACE = '\u00a0';
 
 type HeroProps = {
@@ -51,7 +49,6 @@ export function Hero({
         variant={isCompact ? 'title' : 'display'}
         align="center"
         headingLevel={1}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.text}
       >
         {title}{' '}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { colors, spacing } from '../utils/theme';
+import { colors, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,7 +22,12 @@ export function OfflineBar(): ReactNode {
   return (
     <View role="status" style={styles.bar}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <AppText variant="label" color="warning" style={styles.message}>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="label"
+        color="warning"
+        style={styles.message}
+      >
         {OFFLINE_MESSAGE}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../utils/theme';
+import { colors, radii, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 
 type ProgressBarProps = {
@@ -20,10 +20,19 @@ export function ProgressBar({
   return (
     <View accessible aria-live="polite" style={styles.container}>
       <View style={styles.labels}>
-        <AppText variant="overline" color="primary">
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          variant="overline"
+          color="primary"
+        >
           {title}
         </AppText>
-        <AppText variant="caption">{summary}</AppText>
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          variant="caption"
+        >
+          {summary}
+        </AppText>
       </View>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${fraction * 100}%` }]} />

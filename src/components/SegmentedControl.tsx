@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../utils/theme';
+import { colors, radii, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -32,6 +32,7 @@ export function SegmentedControl<Value>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'secondary'}
                 align="center"

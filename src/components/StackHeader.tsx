@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../utils/theme';
+import { sizes, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -30,6 +30,7 @@ export function StackHeader({
         <View style={styles.title}>
           {title ? (
             <AppText
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               variant="section"
               align="center"
               headingLevel={1}

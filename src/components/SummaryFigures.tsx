@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing, type ColorName } from '../utils/theme';
 import { AppText } from './AppText';
 
-const MIN_FIGURE_WIDTH = 80;
+const MIN_FIGURE_WIDTHS = { center: 80, start: 60 };
 // Above this scale three figures wrap on a small phone, where a divider would start a row.
 const MAX_DIVIDED_FONT_SCALE = 1.2;
 
@@ -33,7 +33,7 @@ export function SummaryFigures({
           accessible
           style={[
             styles.figure,
-            { flexBasis: MIN_FIGURE_WIDTH * fontScale },
+            { flexBasis: MIN_FIGURE_WIDTHS[align] * fontScale },
             isCentered && styles.centered,
             hasDividers && index > 0 && styles.divider,
           ]}

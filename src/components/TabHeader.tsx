@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRequiredActiveFair } from '../hooks/useActiveFair';
 import { formatDate } from '../utils/dateFormat';
-import { spacing } from '../utils/theme';
+import { spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TitleHeader, type TitleHeaderProps } from './TitleHeader';
@@ -28,6 +28,7 @@ function FairSwitcher(): ReactElement {
       style={styles.switcher}
     >
       <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         variant="label"
         color="primary"
         numberOfLines={1}
@@ -35,7 +36,12 @@ function FairSwitcher(): ReactElement {
       >
         {fair.name}
       </AppText>
-      <AppText variant="label" color="primary" style={styles.date}>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="label"
+        color="primary"
+        style={styles.date}
+      >
         · {date}
       </AppText>
       <Icon name="chevron-down" size={14} />

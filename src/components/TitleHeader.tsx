@@ -4,9 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
-// The header does not scroll, so a doubled title would take the space of the content.
-const MAX_TITLE_FONT_SCALE = 1.4;
-
 export type TitleHeaderProps = {
   title: string;
   /** Shown above the title. */
@@ -27,11 +24,7 @@ export function TitleHeader({
       <View style={styles.row}>
         <View style={styles.titles}>
           {eyebrow}
-          <AppText
-            variant="title"
-            headingLevel={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-          >
+          <AppText variant="title" headingLevel={1}>
             {title}
           </AppText>
         </View>

@@ -38,13 +38,16 @@ function defineTab(
 
 const TAB_OPTIONS: Record<keyof TabParamList, BottomTabNavigationOptions> = {
   Exhibitors: defineTab('Exhibitors', 'school-outline', 'school'),
+  // The labels with a `minWidth` need more than a fifth of the bar on a small phone.
   Assessments: {
     ...defineTab('Assessments', 'clipboard-outline', 'clipboard'),
-    // The label is wider than a fifth of the bar on a small phone.
     tabBarItemStyle: { minWidth: 82 },
   },
   Export: defineTab('Export', 'share-outline', 'share'),
-  FloorPlan: defineTab('Floor Plan', 'map-outline', 'map'),
+  FloorPlan: {
+    ...defineTab('Floor Plan', 'map-outline', 'map'),
+    tabBarItemStyle: { minWidth: 68 },
+  },
   Tips: defineTab('Tips', 'bulb-outline', 'bulb'),
   Me: defineTab('Me', 'person-outline', 'person'),
 };

@@ -99,6 +99,8 @@ export const fonts = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll or must fit a fixed width, where doubled text would crowd out the content. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 function defineTextStyle(
   fontFamily: string,

@@ -56,8 +56,7 @@ export function ProfileCodeCard({
             variant="display"
             color="primary"
             align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            allowFontScaling={false}
             style={styles.code}
           >
             {profileCode}
@@ -81,6 +80,6 @@ export function ProfileCodeCard({
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md },
   text: { alignSelf: 'stretch', gap: spacing.xxs },
-  // With a fixed lineHeight, adjustsFontSizeToFit can shrink the code to a few points on iOS.
-  code: { fontSize: 42, lineHeight: undefined, letterSpacing: 6 },
+  // As large as six wide letters allow on a small phone, so it does not scale.
+  code: { fontSize: 40, lineHeight: 50, letterSpacing: 5 },
 });

@@ -85,7 +85,7 @@ function AssessmentCardContent({
             <AppText
               variant="secondary"
               color={sync.color}
-              numberOfLines={1}
+              numberOfLines={isOwn ? undefined : 1}
               style={styles.status}
             >
               {status}

@@ -55,7 +55,7 @@ export function AssessmentEditor({
       ...editor.form.getValues(),
       ...editor.codeMatch,
     });
-    showSnackbar({ message: `Assessment of ${name} saved.` });
+    showSnackbar({ message: `Saved ${name}.` });
     navigation.dispatch(StackActions.replace('NewAssessment'));
   }
 

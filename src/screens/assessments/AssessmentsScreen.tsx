@@ -79,5 +79,9 @@ export function AssessmentsScreen({
 }
 
 const styles = StyleSheet.create({
-  floatingButton: { position: 'absolute', right: spacing.page },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.page,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -35,12 +35,14 @@ export function ExportActions({
             <Button
               label="Retry"
               variant="secondary"
+              size="compact"
               isLoading={isSyncing}
               onPress={state.syncAndShare}
             />
             <Button
               label={`Share ${formatCount(rowCount, 'saved row')}`}
               isDisabled={rowCount === 0}
+              size="compact"
               isLoading={isSharing}
               style={styles.mainAction}
               onPress={state.shareLocalRows}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
-import { spacing } from '../../utils/theme';
 import { ExhibitorAvatar } from '../exhibitors/ExhibitorAvatar';
 import { FavoriteButton } from '../exhibitors/FavoriteButton';
 import { useExhibitorMarks } from '../exhibitors/useExhibitorMarks';
@@ -79,13 +79,12 @@ export function CardExhibitor({
             />
             <FavoriteButton exhibitor={exhibitor} variant="plain" />
           </View>
-          <View style={styles.actions}>
+          <ButtonRow>
             <Button
               label="Add note"
               icon="create-outline"
               variant="secondary"
               size="compact"
-              style={styles.action}
               onPress={openNote}
             />
             <Button
@@ -93,10 +92,9 @@ export function CardExhibitor({
               icon={exhibitor.isVisited ? 'arrow-undo-outline' : 'checkmark'}
               variant={exhibitor.isVisited ? 'secondary' : 'primary'}
               size="compact"
-              style={styles.action}
               onPress={handleVisitedPress}
             />
-          </View>
+          </ButtonRow>
         </>
       );
   }
@@ -104,6 +102,4 @@ export function CardExhibitor({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { useSnackbar } from '../../components/Snackbar';
@@ -32,14 +33,13 @@ export function FollowUpCard({ followUp }: Props): ReactElement {
       >
         <NoteSummary followUp={followUp} />
       </Touchable>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="Thank-you"
           aria-label={`Thank-you draft for ${name}`}
           icon="mail-outline"
           variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
           size="compact"
-          style={styles.action}
           onPress={() => sendThankYou(followUp.exhibitor)}
         />
         {website !== null && (
@@ -49,11 +49,10 @@ export function FollowUpCard({ followUp }: Props): ReactElement {
             icon="globe-outline"
             variant="secondary"
             size="compact"
-            style={styles.action}
             onPress={() => openLink(website)}
           />
         )}
-      </View>
+      </ButtonRow>
       <View style={styles.check}>
         <CheckboxRow
           label="Followed up"
@@ -73,8 +72,6 @@ export function FollowUpCard({ followUp }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 130 },
   check: {
     paddingTop: spacing.xs,
     borderTopWidth: 1,
