@@ -14,7 +14,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
         icon="cloud-offline"
         tone="warning"
         title="Needs connection"
-        message="Check your Wi-Fi or mobile data."
+        message="Check your Wi-Fi or signal."
         action={action}
       />
     );

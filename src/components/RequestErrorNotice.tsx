@@ -18,7 +18,7 @@ export function RequestErrorNotice({
       <Notice
         icon="cloud-offline"
         title="Needs connection"
-        message="Check your Wi-Fi or mobile data."
+        message="Check your Wi-Fi or signal."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     );

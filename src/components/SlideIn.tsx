@@ -3,6 +3,7 @@ import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -14,13 +15,13 @@ type SlideInProps = ViewProps & {
   offset: number;
 };
 
-/** Slides to its position when it mounts. Reanimated skips the motion when the user has reduced it. */
+/** Slides to its position when it mounts. With reduced motion, it starts there. */
 export function SlideIn({
   offset,
   style,
   ...viewProps
 }: SlideInProps): ReactElement {
-  const translateY = useSharedValue(offset);
+  const translateY = useSharedValue(useReducedMotion() ? 0 : offset);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: translateY.get() }],
   }));

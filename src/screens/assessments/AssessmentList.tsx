@@ -107,7 +107,7 @@ export function AssessmentList({
         icon="search"
         title="No assessments match."
         message="Check the spelling, or remove a filter."
-        action={{
+        secondaryAction={{
           label: 'Clear search and filters',
           onPress: clearSearchAndFilter,
         }}
