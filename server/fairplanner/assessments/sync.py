@@ -147,6 +147,8 @@ async def push_and_pull(
     assessments = await find_assessments(
         session, membership.exhibitor_id, delta_range.filter_revision(Assessment.revision)
     )
+    # Closing the session would roll back, which discards psycopg's prepared statements.
+    await session.commit()
     delta = delta_range.build_delta(
         (assessment for assessment in assessments if not assessment.deleted),
         (assessment.id for assessment in assessments if assessment.deleted),

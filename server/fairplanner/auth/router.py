@@ -8,7 +8,7 @@ from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.auth.schemas import CodeRequest, CodeVerification, SignInResponse
 from fairplanner.auth.sign_in_codes import consume_sign_in_code, send_sign_in_code
 from fairplanner.auth.tokens import create_token
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import DatabaseDep, SessionDep
 from fairplanner.core.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.core.settings import Settings, SettingsDep
 from fairplanner.invites.redemption import redeem_invite_code
@@ -34,7 +34,7 @@ async def _build_sign_in_response(
 @router.post("/request-code", status_code=HTTPStatus.NO_CONTENT)
 async def request_code(
     body: CodeRequest,
-    session: SessionDep,
+    database: DatabaseDep,
     settings: SettingsDep,
     limiter: RateLimiterDep,
     client_ip: ClientIp,
@@ -45,7 +45,7 @@ async def request_code(
         limiter.count_success(CODES_PER_HOUR, body.email),
         limiter.count_success(ip_limit, client_ip),
     ):
-        await send_sign_in_code(session, settings, body.email)
+        await send_sign_in_code(database, settings, body.email)
 
 
 @router.post("/verify")

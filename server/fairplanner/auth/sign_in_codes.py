@@ -2,12 +2,13 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete
+from sqlalchemy import bindparam, delete, insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.models import SignInCode
 from fairplanner.core.clock import get_current_time
+from fairplanner.core.database import Database
 from fairplanner.core.errors import UnauthorizedError, UnavailableError
 from fairplanner.core.settings import Settings
 from fairplanner.mail.transport import MailDeliveryError, send_mail
@@ -32,23 +33,23 @@ def _compute_hmac(settings: Settings, email: str, code: str) -> str:
     return hmac.new(key, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-async def send_sign_in_code(session: AsyncSession, settings: Settings, email: str) -> None:
+async def send_sign_in_code(database: Database, settings: Settings, email: str) -> None:
     code = f"{secrets.randbelow(1_000_000):06d}"
     sign_in_code = SignInCode(
         email=email,
         code_hmac=_compute_hmac(settings, email, code),
         expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     )
-    session.add(sign_in_code)
-    # Committing first returns the connection to the pool for the duration of the SMTP exchange.
-    await session.commit()
+    # Autocommit, so that no connection is held during the SMTP exchange.
+    await database.execute_autocommit(insert(SignInCode), sign_in_code.model_dump())
     try:
         body = MAIL_BODY.format(code=code, minutes=CODE_LIFETIME_MINUTES)
         await send_mail(settings, email, MAIL_SUBJECT, body)
     except MailDeliveryError:
         # An unsent code counts against no limit, so it must not remain guessable.
-        await session.exec(delete(SignInCode).where(col(SignInCode.id) == sign_in_code.id))
-        await session.commit()
+        await database.execute_autocommit(
+            delete(SignInCode).where(col(SignInCode.id) == sign_in_code.id)
+        )
         detail = "We could not send the code. Check the address and try again in a moment."
         raise UnavailableError("mail_unavailable", detail) from None
 

@@ -49,6 +49,13 @@ class Database:
         self.create_session = async_sessionmaker(
             self._session_engine, class_=AsyncSession, expire_on_commit=False
         )
+        # READ COMMITTED takes a snapshot per statement, so reads gain nothing from a transaction.
+        # Its ROLLBACK would also make psycopg discard the connection's prepared statements.
+        self.create_read_session = async_sessionmaker(
+            self._session_engine.execution_options(isolation_level="AUTOCOMMIT"),
+            class_=AsyncSession,
+            expire_on_commit=False,
+        )
 
     async def execute_autocommit(
         self, statement: Executable, parameters: Mapping[str, Any] | None = None
@@ -70,8 +77,9 @@ async def get_database(request: Request) -> Database:
 DatabaseDep = Annotated[Database, Depends(get_database)]
 
 
-async def get_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
-    async with database.create_session() as session:
+async def get_session(request: Request, database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+    is_read = request.method == "GET"
+    async with database.create_read_session() if is_read else database.create_session() as session:
         yield session
 
 

@@ -41,7 +41,7 @@ class FairDeltaReader:
     async def _load_delta(
         self, table: type[FairContent], schema: type[ApiSchema]
     ) -> Delta[ApiSchema]:
-        async with self.database.create_session() as session:
+        async with self.database.create_read_session() as session:
             result = await session.exec(
                 select(table)
                 .where(table.fair_id == self.delta_range.cursor.scope_id)

@@ -81,7 +81,7 @@ class FeedBroadcaster:
         # A stream that opens during the read waits for the next one, because this one can be
         # older than its client's cursor.
         subscriptions = list(self._subscriptions.get(fair_id, ()))
-        async with self._database.create_session() as session:
+        async with self._database.create_read_session() as session:
             try:
                 feed = await load_feed(session, fair_id)
             except FairNotFoundError:

@@ -15,11 +15,11 @@ from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
 from fairplanner.users.locking import lock_user
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
-from fairplanner.users.schemas import UserUpdate
-from fairplanner.users.service import assign_seeker_role
+from fairplanner.users.schemas import UserPublic, UserUpdate
+from fairplanner.users.service import assign_seeker_role, build_user_public
 
 
-async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> None:
+async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> UserPublic:
     await lock_user(session, user.id)
     if changes.role is not None:
         await assign_seeker_role(session, user)
@@ -34,7 +34,9 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
         )
     if changes.display_name is not None or changes.profile is not None:
         await revise_user_assessments(session, user.id)
+    updated_user = await build_user_public(session, user)
     await session.commit()
+    return updated_user
 
 
 async def delete_account(session: AsyncSession, user: User) -> None:

@@ -19,8 +19,7 @@ async def get_me(user: CurrentUser, session: SessionDep) -> UserPublic:
 
 @router.patch("")
 async def update_me(body: UserUpdate, user: CurrentUser, session: SessionDep) -> UserPublic:
-    await update_account(session, user, body)
-    return await build_user_public(session, user)
+    return await update_account(session, user, body)
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
