@@ -31,6 +31,11 @@ class DeltaRange:
     def is_snapshot(self) -> bool:
         return self.since_revision is None
 
+    @property
+    def is_empty(self) -> bool:
+        """True if the scope has not been written since, so that no row needs to be read."""
+        return self.cursor.revision == (self.since_revision or 0)
+
     def filter_revision(self, revision_column: int | None) -> ColumnElement[bool]:
         """Return the WHERE condition for a model's `revision_column`, such as `Note.revision`."""
         if self.since_revision is None:

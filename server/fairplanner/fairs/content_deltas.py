@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, exists
 from sqlmodel import col, select
 
 from fairplanner.auth.dependencies import TokenClaimsDep, load_user
+from fairplanner.auth.tokens import TokenClaims
 from fairplanner.core.database import Database, DatabaseDep
 from fairplanner.core.deltas import DeltaRange, SinceQuery
 from fairplanner.core.models import FairContent
@@ -54,13 +55,7 @@ class FairDeltaReader:
         )
 
 
-async def get_fair_delta_reader(
-    request: Request,
-    claims: TokenClaimsDep,
-    database: DatabaseDep,
-    fair_id: UUID,
-    since: SinceQuery = None,
-) -> FairDeltaReader:
+async def read_fair_cursor(database: Database, claims: TokenClaims, fair_id: UUID) -> Cursor:
     """Authenticate the user, require a published fair and read its cursor."""
     result = await database.execute_autocommit(
         _SELECT_CURSOR_AND_ACCESS, {"scope_id": fair_id, "user_id": claims.user_id}
@@ -71,7 +66,17 @@ async def get_fair_delta_reader(
             await load_user(session, claims)
     if not is_fair_published:
         raise FairNotFoundError
-    cursor = Cursor(epoch, fair_id, revision)
+    return Cursor(epoch, fair_id, revision)
+
+
+async def get_fair_delta_reader(
+    request: Request,
+    claims: TokenClaimsDep,
+    database: DatabaseDep,
+    fair_id: UUID,
+    since: SinceQuery = None,
+) -> FairDeltaReader:
+    cursor = await read_fair_cursor(database, claims, fair_id)
     return FairDeltaReader(request, database, DeltaRange(cursor, cursor.resolve_since(since)))
 
 

@@ -31,11 +31,11 @@ class NotificationFeed:
         """Return a NotificationDelta as JSON. Streams with the same `since` share the work."""
         since_revision = self.cursor.resolve_since(since)
         if since_revision not in self._json_by_revision:
-            delta = self._build_delta(since_revision)
+            delta = self.build_delta(since_revision)
             self._json_by_revision[since_revision] = delta.model_dump_json()
         return self._json_by_revision[since_revision]
 
-    def _build_delta(self, since_revision: int | None) -> NotificationDelta:
+    def build_delta(self, since_revision: int | None) -> NotificationDelta:
         rows = [row for row in self.notifications if row.revision > (since_revision or 0)]
         delta = DeltaRange(self.cursor, since_revision).build_delta(
             (NotificationPublic.model_validate(row) for row in rows if not row.is_deleted),

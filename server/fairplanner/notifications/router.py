@@ -7,14 +7,17 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import get_current_user, require_admin
-from fairplanner.core.database import SessionDep
+from fairplanner.auth.dependencies import TokenClaimsDep, require_admin
+from fairplanner.core.database import Database, DatabaseDep, SessionDep
 from fairplanner.core.deltas import SinceQuery
+from fairplanner.core.response_cache import ResponseCache
+from fairplanner.core.revisions import Cursor, read_cursor
 from fairplanner.core.schemas import ErrorResponse
+from fairplanner.fairs.content_deltas import read_fair_cursor
 from fairplanner.fairs.dependencies import FairDep
-from fairplanner.fairs.service import FairNotFoundError, get_published_fair
+from fairplanner.fairs.service import FairNotFoundError
 from fairplanner.notifications.broadcaster import FeedBroadcaster
-from fairplanner.notifications.feed import load_feed
+from fairplanner.notifications.feed import get_notification_scope_id, load_feed
 from fairplanner.notifications.schemas import (
     NotificationCreate,
     NotificationDelta,
@@ -32,7 +35,7 @@ EVENT_STREAM_TYPE = "text/event-stream"
 # Closes the stream of a client that has stopped reading.
 SEND_TIMEOUT_SECONDS = 30
 
-router = APIRouter(tags=[ApiTag.APP], dependencies=[Depends(get_current_user)])
+router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(
     prefix="/admin", tags=[ApiTag.NOTIFICATIONS], dependencies=[Depends(require_admin)]
 )
@@ -49,10 +52,28 @@ async def _generate_events(
     yield ServerSentEvent(error.model_dump_json(), event=error.error_code)
 
 
+async def _get_poll_response(
+    request: Request, database: Database, fair_cursor: Cursor, since: str | None
+) -> Response:
+    """Every open app polls, and most polls have the same answer, so it is cached."""
+    fair_id = fair_cursor.scope_id
+    async with database.create_read_session() as session:
+        cursor = await read_cursor(session, get_notification_scope_id(fair_id))
+    since_revision = cursor.resolve_since(since)
+
+    async def load_delta() -> NotificationDelta:
+        async with database.create_read_session() as session:
+            return (await load_feed(session, fair_id)).build_delta(since_revision)
+
+    cache: ResponseCache = request.app.state.response_cache
+    return await cache.get_response(request, (cursor, fair_cursor, since_revision), load_delta)
+
+
 @router.get("/notifications", response_model=NotificationDelta)
 async def list_notifications(
     request: Request,
-    session: SessionDep,
+    claims: TokenClaimsDep,
+    database: DatabaseDep,
     fair_id: Annotated[UUID, Query(alias="fairId")],
     since: SinceQuery = None,
 ) -> Response:
@@ -62,12 +83,11 @@ async def list_notifications(
     after every change to the notifications or the fair. If the fair is unpublished, the stream
     ends with a `fair_not_found` event.
     """
+    fair_cursor = await read_fair_cursor(database, claims, fair_id)
     if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
-        await get_published_fair(session, fair_id)
         events = _generate_events(request.app.state.feed_broadcaster, fair_id, since)
         return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
-    feed = await load_feed(session, fair_id)
-    return Response(feed.serialize_delta(since), media_type="application/json")
+    return await _get_poll_response(request, database, fair_cursor, since)
 
 
 @admin_router.post("/fairs/{fair_id}/notifications", status_code=HTTPStatus.CREATED)

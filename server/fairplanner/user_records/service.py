@@ -57,6 +57,8 @@ async def read_record_delta(
     schema: type[SchemaT],
 ) -> Delta[SchemaT]:
     delta_range = await read_delta_range(session, user_id, since)
+    if delta_range.is_empty:
+        return delta_range.build_delta([])
     result = await session.exec(
         select(table).where(table.user_id == user_id, delta_range.filter_revision(table.revision))
     )

@@ -20,6 +20,7 @@ def settings(shared_settings, cluster):
     return shared_settings.model_copy(
         update={
             "database_url": PostgresDsn(cluster.url),
+            "code_requests_per_ip_per_hour": 40,
             "invite_requests_per_ip_per_hour": 7,
             "feedback_per_ip_per_hour": 7,
         }

@@ -15,6 +15,18 @@ async def test_code_limit_holds(client, seeker):
     assert statuses == {204: 5, 429: 15}
 
 
+async def test_code_limit_per_ip_address_holds(client, settings):
+    limit = settings.code_requests_per_ip_per_hour
+    headers = {"X-Forwarded-For": "192.0.2.1"}
+
+    statuses = await count_statuses(
+        client.post("/auth/request-code", json={"email": f"s{index}@example.org"}, headers=headers)
+        for index in range(limit + 10)
+    )
+
+    assert statuses == {204: limit, 429: 10}
+
+
 async def test_failed_sign_in_limit_holds(client, seeker):
     statuses = await count_statuses(verify_code(client, seeker.email, "wrong") for _ in range(25))
 
