@@ -1,5 +1,5 @@
 def main() -> None:
-    # Every spawned process, such as a file parser, imports this module again, so it stays light.
+    # Deferred, because every spawned process, such as a file parser, imports this module again.
     from fairplanner.commands import run_command
 
     run_command()

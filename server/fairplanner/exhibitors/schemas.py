@@ -42,7 +42,7 @@ class ExhibitorWithBooth(ExhibitorPublic):
 
 
 class ExhibitorFields(AdminRequest):
-    """The defaults are also the values that an empty spreadsheet cell stands for."""
+    """The defaults are also the values that an empty spreadsheet cell maps to."""
 
     type: ExhibitorType = ExhibitorType.OTHER
     city: ShortText = ""

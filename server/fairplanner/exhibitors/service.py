@@ -15,7 +15,7 @@ from fairplanner.exhibitors.errors import ExhibitorNotFoundError
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import ExhibitorCreate, ExhibitorUpdate, ExhibitorWithBooth
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
-from fairplanner.floor_plans.hall import Hall, lock_hall
+from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
 from fairplanner.floor_plans.models import Booth
 from fairplanner.media.images import reencode_image
 from fairplanner.media.storage import store_image
@@ -43,24 +43,26 @@ async def find_exhibitors(
 async def add_exhibitor(
     session: AsyncSession, fair_id: UUID, values: ExhibitorCreate
 ) -> ExhibitorWithBooth:
-    hall = await lock_hall(session, fair_id, [values.booth_label] if values.booth_label else [])
+    editor = await lock_floor_plan(
+        session, fair_id, [values.booth_label] if values.booth_label else []
+    )
     exhibitor = Exhibitor(fair_id=fair_id, name=values.name)
-    return await _save_exhibitor(session, hall, exhibitor, values.model_dump(by_alias=False))
+    return await _save_exhibitor(session, editor, exhibitor, values.model_dump(by_alias=False))
 
 
 async def edit_exhibitor(
     session: AsyncSession, exhibitor_id: UUID, changes: ExhibitorUpdate
 ) -> ExhibitorWithBooth:
-    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id, changes.booth_label)
+    editor, exhibitor = await _lock_exhibitor(session, exhibitor_id, changes.booth_label)
     values = changes.model_dump(by_alias=False, exclude_unset=True)
     values["name"] = changes.name or exhibitor.name
-    return await _save_exhibitor(session, hall, exhibitor, values)
+    return await _save_exhibitor(session, editor, exhibitor, values)
 
 
 async def withdraw_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> None:
-    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
     exhibitor.is_deleted = True
-    exhibitor.revision, exhibitor.updated_at = hall.revision, get_current_time()
+    exhibitor.revision, exhibitor.updated_at = editor.revision, get_current_time()
     await session.commit()
 
 
@@ -72,30 +74,32 @@ async def store_logo(upload_directory: Path, content: bytes) -> str:
 async def set_logo_url(
     session: AsyncSession, exhibitor_id: UUID, logo_url: str | None
 ) -> ExhibitorWithBooth:
-    hall, exhibitor = await _lock_exhibitor(session, exhibitor_id)
-    return await _save_exhibitor(session, hall, exhibitor, {"logo_url": logo_url})
+    editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
+    return await _save_exhibitor(session, editor, exhibitor, {"logo_url": logo_url})
 
 
 async def _lock_exhibitor(
     session: AsyncSession, exhibitor_id: UUID, booth_label: str | None = None
-) -> tuple[Hall, Exhibitor]:
+) -> tuple[FloorPlanEditor, Exhibitor]:
     if exhibitor := await session.get(Exhibitor, exhibitor_id):
-        hall = await lock_hall(session, exhibitor.fair_id, [booth_label] if booth_label else [])
+        editor = await lock_floor_plan(
+            session, exhibitor.fair_id, [booth_label] if booth_label else []
+        )
         # Another writer may have changed the row while this one waited for the lock.
         await session.refresh(exhibitor)
         if not exhibitor.is_deleted:
-            return hall, exhibitor
+            return editor, exhibitor
     raise ExhibitorNotFoundError
 
 
 async def _save_exhibitor(
-    session: AsyncSession, hall: Hall, exhibitor: Exhibitor, changes: Mapping[str, Any]
+    session: AsyncSession, editor: FloorPlanEditor, exhibitor: Exhibitor, changes: Mapping[str, Any]
 ) -> ExhibitorWithBooth:
-    values = {**changes, "revision": hall.revision, "updated_at": get_current_time()}
+    values = {**changes, "revision": editor.revision, "updated_at": get_current_time()}
     previous_booth_id = exhibitor.booth_id
     if "booth_label" in values:
         label = values.pop("booth_label")
-        values["booth_id"] = hall.get_or_create_booth(label).id if label else None
+        values["booth_id"] = editor.get_or_create_booth(label).id if label else None
         await session.flush()
     if "grade_levels" in values:
         values["grade_levels"] = sort_grade_levels(values["grade_levels"])
@@ -106,7 +110,7 @@ async def _save_exhibitor(
     session.add(exhibitor.sqlmodel_update(values))
     await session.flush()
     if previous_booth_id != exhibitor.booth_id:
-        await hall.delete_vacated_booths([previous_booth_id])
+        await editor.delete_vacated_booths([previous_booth_id])
     [saved_exhibitor] = await find_exhibitors(session, col(Exhibitor.id) == exhibitor.id)
     await session.commit()
     return saved_exhibitor

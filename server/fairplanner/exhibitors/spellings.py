@@ -16,7 +16,7 @@ class SpellingIndex:
     def __init__(self, stored_values: Iterable[str], new_values: Iterable[str]) -> None:
         """`stored_values` belong to exhibitors that are not being written, and take priority."""
         counts = Counter(new_values)
-        # Later entries overwrite earlier ones: "Math" beats "MATH", which beats "math".
+        # Later entries overwrite earlier ones, so the precedence is "Math", "MATH", "math".
         ranked_values = sorted(
             counts, key=lambda value: (not value.islower(), counts[value], value)
         )

@@ -7,7 +7,7 @@ from fairplanner.user_records.models import UserRecord
 
 
 class Favorite(UserRecord, table=True):
-    """An unstarred row is kept, because its `updated_at` must outrank an older queued star."""
+    """An unstarred row is kept, because its `updated_at` must be compared with a queued star's."""
 
     is_favorite: bool
     created_at: datetime = Field(default_factory=get_current_time)

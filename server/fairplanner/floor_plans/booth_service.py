@@ -9,7 +9,7 @@ from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, NotFoundError
 from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.coordinates import read_booth_coordinates
-from fairplanner.floor_plans.hall import Hall, lock_hall
+from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
 from fairplanner.floor_plans.labels import ENTRANCE_KEYS, get_label_key
 from fairplanner.floor_plans.models import Booth
 from fairplanner.floor_plans.positions import build_point
@@ -26,67 +26,71 @@ async def import_coordinates(
     sheet_name: str,
 ) -> PositionReport:
     """Position the booths that the file lists. A row with no coordinates moves nothing."""
-    hall = await lock_hall(session, fair_id)
-    image_size = (hall.plan.source_width_px, hall.plan.source_height_px) if hall.plan else None
+    editor = await lock_floor_plan(session, fair_id)
+    image_size = (
+        (editor.plan.source_width_px, editor.plan.source_height_px) if editor.plan else None
+    )
     coordinates = await run_file_parser(
         read_booth_coordinates, content, column_mapping, sheet_name, image_size
     )
     warnings = list(coordinates.warnings)
     for label, position in coordinates.positions.items():
         if get_label_key(label) not in ENTRANCE_KEYS:
-            booth = hall.get_or_create_booth(label)
-            hall.move_booth(booth, position or booth.position)
-        elif hall.plan:
-            hall.move_entrance(position or hall.plan.entrance_position)
+            booth = editor.get_or_create_booth(label)
+            editor.move_booth(booth, position or booth.position)
+        elif editor.plan:
+            editor.move_entrance(position or editor.plan.entrance_position)
         else:
             warnings.append("The entrance was not set. Import it again after the floor plan.")
     await session.commit()
-    return build_position_report(hall, warnings)
+    return build_position_report(editor, warnings)
 
 
 async def add_booth(session: AsyncSession, fair_id: UUID, values: BoothCreate) -> Booth:
-    hall = await lock_hall(session, fair_id, [values.label])
-    _check_label_is_unused(hall, values.label, owner=None)
-    booth = hall.get_or_create_booth(values.label)
-    hall.move_booth(booth, build_point(values.x, values.y) or booth.position)
+    editor = await lock_floor_plan(session, fair_id, [values.label])
+    _check_label_is_unused(editor, values.label, owner=None)
+    booth = editor.get_or_create_booth(values.label)
+    editor.move_booth(booth, build_point(values.x, values.y) or booth.position)
     await session.commit()
     return booth
 
 
 async def edit_booth(session: AsyncSession, booth_id: UUID, changes: BoothUpdate) -> Booth:
-    hall, booth = await _lock_booth(session, booth_id, changes.label)
+    editor, booth = await _lock_booth(session, booth_id, changes.label)
     if changes.label:
-        _check_label_is_unused(hall, changes.label, owner=booth)
-        booth.label, booth.revision = changes.label, hall.revision
-        hall.move_booth(booth, booth.position or hall.find_label_position(booth.label))
+        _check_label_is_unused(editor, changes.label, owner=booth)
+        booth.label, booth.revision = changes.label, editor.revision
+        editor.move_booth(booth, booth.position or editor.find_label_position(booth.label))
     if "x" in changes.model_fields_set:
-        hall.move_booth(booth, build_point(changes.x, changes.y))
+        editor.move_booth(booth, build_point(changes.x, changes.y))
     await session.commit()
     return booth
 
 
 async def remove_booth(session: AsyncSession, booth_id: UUID) -> None:
-    hall, booth = await _lock_booth(session, booth_id)
-    booth.is_deleted, booth.revision = True, hall.revision
+    editor, booth = await _lock_booth(session, booth_id)
+    booth.is_deleted, booth.revision = True, editor.revision
     await session.exec(
         update(Exhibitor)
         .where(col(Exhibitor.booth_id) == booth_id)
-        .values(booth_id=None, revision=hall.revision, updated_at=get_current_time())
+        .values(booth_id=None, revision=editor.revision, updated_at=get_current_time())
     )
     await session.commit()
 
 
 async def _lock_booth(
     session: AsyncSession, booth_id: UUID, new_label: str | None = None
-) -> tuple[Hall, Booth]:
+) -> tuple[FloorPlanEditor, Booth]:
     if booth := await session.get(Booth, booth_id):
-        hall = await lock_hall(session, booth.fair_id, [booth.label, new_label or booth.label])
-        if hall.find_booth(booth.label) is booth:
-            return hall, booth
+        editor = await lock_floor_plan(
+            session, booth.fair_id, [booth.label, new_label or booth.label]
+        )
+        if editor.find_booth(booth.label) is booth:
+            return editor, booth
     raise NotFoundError("booth_not_found", "This booth does not exist.")
 
 
-def _check_label_is_unused(hall: Hall, label: str, owner: Booth | None) -> None:
-    booth = hall.find_booth(label)
+def _check_label_is_unused(editor: FloorPlanEditor, label: str, owner: Booth | None) -> None:
+    booth = editor.find_booth(label)
     if booth is not None and booth is not owner:
         raise ConflictError("booth_exists", f"Booth {booth.label} already exists.")

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.floor_plans.hall import (
-    Hall,
+from fairplanner.floor_plans.editor import (
+    FloorPlanEditor,
     find_booths,
     find_floor_plan,
     find_printed_position,
-    lock_hall,
+    lock_floor_plan,
     require_floor_plan,
     sort_booths,
 )
@@ -36,9 +36,9 @@ async def replace_floor_plan(
             f"Page {page_number} of {plan_file.page_count} is used. pageNumber selects another."
         )
 
-    hall = await lock_hall(session, fair_id)
-    previous = hall.plan
-    # Uploading the same file again must not undo the pins that were moved by hand.
+    editor = await lock_floor_plan(session, fair_id)
+    previous = editor.plan
+    # Uploading the same file again must not undo the pins that were moved manually.
     if previous and (previous.image_url, previous.label_positions) == (
         image_url,
         plan_file.label_positions,
@@ -46,20 +46,22 @@ async def replace_floor_plan(
         plan = previous
     else:
         previous_labels = previous.label_positions if previous else {}
-        plan = await _save_plan(session, hall, plan_file, image_url)
-        kept_labels = _reposition_pins(hall, plan, previous_labels)
+        plan = await _save_plan(session, editor, plan_file, image_url)
+        kept_labels = _reposition_pins(editor, plan, previous_labels)
         if previous and kept_labels:
             warnings.append(
                 "These pins keep their position from the previous plan, so check them in the "
                 f"preview: {', '.join(kept_labels)}."
             )
     await session.commit()
-    report = build_position_report(hall, warnings + describe_unpositioned_booths(hall, hall.booths))
+    report = build_position_report(
+        editor, warnings + describe_unpositioned_booths(editor, editor.booths)
+    )
     return FloorPlanReport(**dict(FloorPlanPublic.model_validate(plan)), **dict(report))
 
 
 async def _save_plan(
-    session: AsyncSession, hall: Hall, plan_file: PlanFile, image_url: str
+    session: AsyncSession, editor: FloorPlanEditor, plan_file: PlanFile, image_url: str
 ) -> FloorPlan:
     image = plan_file.image
     values: dict[str, Any] = {
@@ -69,19 +71,21 @@ async def _save_plan(
         "source_width_px": image.source_size[0],
         "source_height_px": image.source_size[1],
         "label_positions": plan_file.label_positions,
-        "revision": hall.revision,
+        "revision": editor.revision,
     }
-    if hall.plan:
-        return hall.plan.sqlmodel_update(values | {"version": hall.plan.version + 1})
-    hall.plan = FloorPlan(fair_id=hall.fair_id, **values)
-    session.add(hall.plan)
+    if editor.plan:
+        return editor.plan.sqlmodel_update(values | {"version": editor.plan.version + 1})
+    editor.plan = FloorPlan(fair_id=editor.fair_id, **values)
+    session.add(editor.plan)
     await session.flush()
-    for booth in hall.booths:
-        booth.floor_plan_id, booth.revision = hall.plan.id, hall.revision
-    return hall.plan
+    for booth in editor.booths:
+        booth.floor_plan_id, booth.revision = editor.plan.id, editor.revision
+    return editor.plan
 
 
-def _reposition_pins(hall: Hall, plan: FloorPlan, previous_labels: LabelPositions) -> list[str]:
+def _reposition_pins(
+    editor: FloorPlanEditor, plan: FloorPlan, previous_labels: LabelPositions
+) -> list[str]:
     """Move each pin to its printed label, and return the labels of pins that stay unconfirmed."""
     kept_labels = []
 
@@ -94,9 +98,9 @@ def _reposition_pins(hall: Hall, plan: FloorPlan, previous_labels: LabelPosition
         kept_labels.append(name)
         return current
 
-    for booth in sort_booths(hall.booths):
-        hall.move_booth(booth, choose_position(booth.label, (booth.label,), booth.position))
-    hall.move_entrance(choose_position("Entrance", ENTRANCE_KEYS, plan.entrance_position))
+    for booth in sort_booths(editor.booths):
+        editor.move_booth(booth, choose_position(booth.label, (booth.label,), booth.position))
+    editor.move_entrance(choose_position("Entrance", ENTRANCE_KEYS, plan.entrance_position))
     return kept_labels
 
 
@@ -108,10 +112,10 @@ def _find_first_position(label_positions: LabelPositions, labels: tuple[str, ...
 async def set_entrance(
     session: AsyncSession, fair_id: UUID, position: Position | None
 ) -> FloorPlanPublic:
-    hall = await lock_hall(session, fair_id, labels=[])
-    hall.move_entrance(Point(position.x, position.y) if position else None)
+    editor = await lock_floor_plan(session, fair_id, labels=[])
+    editor.move_entrance(Point(position.x, position.y) if position else None)
     await session.commit()
-    return FloorPlanPublic.model_validate(hall.plan)
+    return FloorPlanPublic.model_validate(editor.plan)
 
 
 async def render_preview(session: AsyncSession, upload_directory: Path, fair_id: UUID) -> bytes:

@@ -2,14 +2,14 @@
 
 from collections.abc import Iterable
 
-from fairplanner.floor_plans.hall import Hall, sort_booths
+from fairplanner.floor_plans.editor import FloorPlanEditor, sort_booths
 from fairplanner.floor_plans.labels import get_label_key
 from fairplanner.floor_plans.models import Booth
 from fairplanner.floor_plans.schemas import PositionReport
 
 
-def build_position_report(hall: Hall, warnings: list[str]) -> PositionReport:
-    booths = sort_booths(hall.booths)
+def build_position_report(editor: FloorPlanEditor, warnings: list[str]) -> PositionReport:
+    booths = sort_booths(editor.booths)
     return PositionReport(
         positioned_labels=[booth.label for booth in booths if booth.position],
         unpositioned_labels=[booth.label for booth in booths if not booth.position],
@@ -17,19 +17,19 @@ def build_position_report(hall: Hall, warnings: list[str]) -> PositionReport:
     )
 
 
-def describe_unpositioned_booths(hall: Hall, booths: Iterable[Booth]) -> list[str]:
+def describe_unpositioned_booths(editor: FloorPlanEditor, booths: Iterable[Booth]) -> list[str]:
     """Return warnings about those of `booths` that the floor plan could not position."""
     labels = [booth.label for booth in sort_booths(booths) if not booth.position]
-    if hall.plan is None or not labels:
+    if editor.plan is None or not labels:
         return []
-    if not hall.plan.label_positions:
+    if not editor.plan.label_positions:
         return [
             "The floor plan has no text to find booths by. "
             f"Import coordinates for: {', '.join(labels)}."
         ]
     labels_by_problem: dict[str, list[str]] = {}
     for label in labels:
-        occurrence_count = len(hall.plan.label_positions.get(get_label_key(label), []))
+        occurrence_count = len(editor.plan.label_positions.get(get_label_key(label), []))
         if occurrence_count != 1:
             problem = "printed more than once" if occurrence_count else "not printed"
             labels_by_problem.setdefault(problem, []).append(label)

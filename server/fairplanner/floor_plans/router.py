@@ -12,8 +12,8 @@ from fairplanner.core.settings import SettingsDep
 from fairplanner.fairs.content_deltas import FairDeltaReaderDep
 from fairplanner.fairs.dependencies import FairDep
 from fairplanner.floor_plans import booth_service, plan_service
+from fairplanner.floor_plans.editor import find_booths, sort_booths
 from fairplanner.floor_plans.forms import FloorPlanUpload
-from fairplanner.floor_plans.hall import find_booths, sort_booths
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.plan_file import MAX_PLAN_BYTES
 from fairplanner.floor_plans.schemas import (

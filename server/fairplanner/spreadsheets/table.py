@@ -22,7 +22,7 @@ class TableFormat:
     """Known headers by field."""
     required_fields: Sequence[str]
     link_fields: Sequence[str] = ()
-    """Fields in which a hyperlink with a caption, such as "Apply here", stands for its address."""
+    """Fields in which a hyperlink with a caption, such as "Apply here", maps to its address."""
 
 
 @dataclass(frozen=True)
@@ -70,7 +70,7 @@ def read_table(
 def _index_headers(
     table_format: TableFormat, column_mapping: Mapping[str, str | None]
 ) -> dict[str, list[str]]:
-    """Return the fields that each normalized header stands for."""
+    """Return the fields that each normalized header maps to."""
     known_fields = table_format.header_spellings
     if unknown_fields := [field for field in column_mapping if field not in known_fields]:
         raise InvalidInputError(

@@ -28,7 +28,7 @@ async def foreign_recruiter(factory, other_exhibitor):
 
 
 @pytest.fixture
-async def overwrite(client, recruiter, fair, exhibitor):
+async def later_edit(client, recruiter, fair, exhibitor):
     """A later edit, to a rating of 1, of `recruiter`'s stored assessment with a rating of 4."""
     item = build_assessment(exhibitor, overall=4)
     await push_assessment(client, recruiter, fair, item)
@@ -36,7 +36,7 @@ async def overwrite(client, recruiter, fair, exhibitor):
 
 
 @pytest.fixture
-async def moved_recruiter(client, admin_client, recruiter, other_exhibitor, overwrite):
+async def moved_recruiter(client, admin_client, recruiter, other_exhibitor, later_edit):
     issued_code = await issue_invite_code(admin_client, other_exhibitor)
     (await redeem_invite_code(client, recruiter, issued_code["inviteCode"])).raise_for_status()
     return recruiter
@@ -46,28 +46,30 @@ async def list_ratings(client, account, fair):
     return [row["overall"] for row in (await sync_assessments(client, account, fair))["items"]]
 
 
-async def test_colleague_reads_the_assessment(client, colleague, fair, overwrite):
+async def test_colleague_reads_the_assessment(client, colleague, fair, later_edit):
     [row] = (await sync_assessments(client, colleague, fair))["items"]
 
-    assert (row["id"], row["recruiterName"]) == (overwrite["id"], "Dana Ortiz")
+    assert (row["id"], row["recruiterName"]) == (later_edit["id"], "Dana Ortiz")
 
 
-async def test_colleague_cannot_overwrite(client, colleague, fair, overwrite):
-    result = await push_assessment(client, colleague, fair, overwrite)
+async def test_colleague_cannot_overwrite(client, colleague, fair, later_edit):
+    result = await push_assessment(client, colleague, fair, later_edit)
 
     assert result["errorCode"] == "assessment_forbidden"
     assert await list_ratings(client, colleague, fair) == [4]
 
 
 @pytest.mark.parametrize("rating", [1, 9], ids=["valid content", "invalid content"])
-async def test_colleague_cannot_delete(client, colleague, fair, overwrite, rating):
-    await push_assessment(client, colleague, fair, overwrite | {"overall": rating, "deleted": True})
+async def test_colleague_cannot_delete(client, colleague, fair, later_edit, rating):
+    await push_assessment(
+        client, colleague, fair, later_edit | {"overall": rating, "deleted": True}
+    )
 
     assert await list_ratings(client, colleague, fair) == [4]
 
 
-async def test_moved_recruiter_cannot_delete(client, moved_recruiter, colleague, fair, overwrite):
-    await push_assessment(client, moved_recruiter, fair, overwrite | {"deleted": True})
+async def test_moved_recruiter_cannot_delete(client, moved_recruiter, colleague, fair, later_edit):
+    await push_assessment(client, moved_recruiter, fair, later_edit | {"deleted": True})
 
     assert await list_ratings(client, colleague, fair) == [4]
 
@@ -82,19 +84,19 @@ async def test_colleagues_assessing_one_seeker_make_two_records(
     assert await list_ratings(client, recruiter, fair) == [4, 4]
 
 
-async def test_seeker_can_neither_read_nor_overwrite(client, seeker, colleague, fair, overwrite):
-    response = await post_sync(client, seeker, fair, overwrite)
+async def test_seeker_can_neither_read_nor_overwrite(client, seeker, colleague, fair, later_edit):
+    response = await post_sync(client, seeker, fair, later_edit)
 
     assert (response.status_code, response.json()["errorCode"]) == (403, "membership_required")
     assert await list_ratings(client, colleague, fair) == [4]
 
 
 async def test_revoked_recruiter_can_neither_read_nor_overwrite(
-    client, admin_client, recruiter, colleague, fair, overwrite
+    client, admin_client, recruiter, colleague, fair, later_edit
 ):
     await revoke_membership(admin_client, fair, recruiter)
 
-    response = await post_sync(client, recruiter, fair, overwrite)
+    response = await post_sync(client, recruiter, fair, later_edit)
 
     assert (response.status_code, response.json()["errorCode"]) == (403, "membership_required")
     assert await list_ratings(client, colleague, fair) == [4]
@@ -120,18 +122,18 @@ async def test_foreign_recruiter_reads_nothing_with_the_exhibitors_cursor(
 
 
 async def test_foreign_recruiter_cannot_write_for_the_exhibitor(
-    client, recruiter, foreign_recruiter, fair, overwrite
+    client, recruiter, foreign_recruiter, fair, later_edit
 ):
-    result = await push_assessment(client, foreign_recruiter, fair, overwrite)
+    result = await push_assessment(client, foreign_recruiter, fair, later_edit)
 
     assert (result["errorCode"], result["item"]) == ("exhibitor_mismatch", None)
     assert await list_ratings(client, recruiter, fair) == [4]
 
 
 async def test_foreign_recruiter_cannot_claim_the_id(
-    client, recruiter, foreign_recruiter, fair, other_exhibitor, overwrite
+    client, recruiter, foreign_recruiter, fair, other_exhibitor, later_edit
 ):
-    item = overwrite | {"exhibitorId": str(other_exhibitor.id)}
+    item = later_edit | {"exhibitorId": str(other_exhibitor.id)}
 
     result = await push_assessment(client, foreign_recruiter, fair, item)
 
@@ -140,9 +142,9 @@ async def test_foreign_recruiter_cannot_claim_the_id(
 
 
 async def test_moved_recruiter_takes_no_assessments_along(
-    client, moved_recruiter, colleague, fair, other_exhibitor, overwrite
+    client, moved_recruiter, colleague, fair, other_exhibitor, later_edit
 ):
-    item = overwrite | {"exhibitorId": str(other_exhibitor.id)}
+    item = later_edit | {"exhibitorId": str(other_exhibitor.id)}
 
     await push_assessment(client, moved_recruiter, fair, item)
 

@@ -46,7 +46,7 @@ class ListEntry:
     external_id: str | None
     name: str
     values: dict[str, FieldValue]
-    """Values by attribute, for the file's columns only. None stands for an empty cell."""
+    """Values by attribute, for the file's columns only. None represents an empty cell."""
 
     @property
     def identity(self) -> tuple[str, str]:

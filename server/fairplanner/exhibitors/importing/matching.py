@@ -1,4 +1,4 @@
-"""Decides which stored exhibitor each entry of a list stands for."""
+"""Decides which stored exhibitor each entry of a list maps to."""
 
 from collections import Counter, defaultdict
 from collections.abc import Sequence
@@ -76,7 +76,7 @@ def _match_by_id(
         if entry.external_id is None or entry.external_id not in exhibitors_by_id:
             continue
         exhibitor = exhibitors_by_id[entry.external_id]
-        # Following renumbered ids would hand one exhibitor's notes and assessments to another.
+        # Following renumbered ids would reassign one exhibitor's notes and assessments.
         if entry.identity[0] != exhibitor.identity[0] and entry.identity[0] in stored_names:
             raise build_cell_error(
                 entry.row_number,

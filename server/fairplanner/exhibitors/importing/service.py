@@ -23,7 +23,7 @@ from fairplanner.exhibitors.importing.planning import (
 )
 from fairplanner.exhibitors.importing.schemas import ImportReport
 from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.floor_plans.hall import Hall, lock_hall
+from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
 from fairplanner.floor_plans.models import Booth
 from fairplanner.floor_plans.reports import describe_unpositioned_booths
 from fairplanner.invites.models import Membership
@@ -42,15 +42,15 @@ async def apply_exhibitor_list(
     is_dry_run: bool,
     remove_missing: bool,
 ) -> ImportReport:
-    hall = await lock_hall(session, fair_id)
-    state = await _load_state(session, hall)
+    editor = await lock_floor_plan(session, fair_id)
+    state = await _load_state(session, editor)
     plan = await asyncio.to_thread(plan_import, exhibitor_list, state, remove_missing)
     # A dry run writes too and rolls back, so that it reports what the import would.
-    booths = await _write_plan(session, hall, plan)
+    booths = await _write_plan(session, editor, plan)
     warnings = [
         *exhibitor_list.warnings.values(),
         *plan.warnings,
-        *describe_unpositioned_booths(hall, booths),
+        *describe_unpositioned_booths(editor, booths),
     ]
     # Committing advances the fair's revision, which makes every open phone sync.
     if is_dry_run or not (plan.changes or plan.new_external_ids):
@@ -73,7 +73,7 @@ async def apply_exhibitor_list(
     )
 
 
-async def _load_state(session: AsyncSession, hall: Hall) -> FairState:
+async def _load_state(session: AsyncSession, editor: FloorPlanEditor) -> FairState:
     is_protected = or_(
         exists().where(col(Note.exhibitor_id) == Exhibitor.id, col(Note.text) != ""),
         exists().where(col(Membership.exhibitor_id) == Exhibitor.id),
@@ -83,7 +83,7 @@ async def _load_state(session: AsyncSession, hall: Hall) -> FairState:
     result: CursorResult[*tuple[Any, ...]] = await connection.execute(
         select(Exhibitor, col(Booth.label).label("booth_label"), is_protected.label("is_protected"))
         .outerjoin(Booth)
-        .where(col(Exhibitor.fair_id) == hall.fair_id)
+        .where(col(Exhibitor.fair_id) == editor.fair_id)
         .order_by(col(Exhibitor.name), col(Exhibitor.id))
     )
     rows = result.mappings().all()
@@ -98,23 +98,25 @@ async def _load_state(session: AsyncSession, hall: Hall) -> FairState:
             )
             for row in rows
         ],
-        booth_labels=[booth.label for booth in hall.booths],
+        booth_labels=[booth.label for booth in editor.booths],
         protected_ids={row["id"] for row in rows if row["is_protected"]},
     )
 
 
-async def _write_plan(session: AsyncSession, hall: Hall, plan: ImportPlan) -> list[Booth]:
+async def _write_plan(
+    session: AsyncSession, editor: FloorPlanEditor, plan: ImportPlan
+) -> list[Booth]:
     """Write `plan`, and return the booths of the exhibitors that it creates or changes."""
-    stamp = {"revision": hall.revision, "updated_at": get_current_time()}
+    stamp = {"revision": editor.revision, "updated_at": get_current_time()}
     booths: dict[UUID, Booth] = {}
     for offset in range(0, len(plan.writes), _BATCH_SIZE):
         rows = []
         for write in plan.writes[offset : offset + _BATCH_SIZE]:
             booth = None
             if isinstance(label := write.values["booth_label"], str):
-                booth = hall.get_or_create_booth(label)
+                booth = editor.get_or_create_booth(label)
                 booths[booth.id] = booth
-            rows.append(_build_row(hall.fair_id, write, booth) | stamp)
+            rows.append(_build_row(editor.fair_id, write, booth) | stamp)
         await session.flush()
         await _upsert_exhibitors(session, rows)
     if plan.new_external_ids:
@@ -129,8 +131,8 @@ async def _write_plan(session: AsyncSession, hall: Hall, plan: ImportPlan) -> li
         .where(col(Exhibitor.id).in_(plan.removed_ids))
         .values(is_deleted=True, **stamp)
     )
-    vacated_booths = filter(None, map(hall.find_booth, plan.vacated_labels))
-    await hall.delete_vacated_booths([booth.id for booth in vacated_booths])
+    vacated_booths = filter(None, map(editor.find_booth, plan.vacated_labels))
+    await editor.delete_vacated_booths([booth.id for booth in vacated_booths])
     return list(booths.values())
 
 

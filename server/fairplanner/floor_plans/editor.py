@@ -54,7 +54,7 @@ def find_printed_position(label_positions: LabelPositions, label: str) -> Point 
     return None
 
 
-class Hall:
+class FloorPlanEditor:
     """Holds the fair's revision lock, and stamps every row that it changes with `revision`."""
 
     def __init__(
@@ -117,10 +117,12 @@ class Hall:
         )
 
 
-async def lock_hall(
+async def lock_floor_plan(
     session: AsyncSession, fair_id: UUID, labels: Collection[str] | None = None
-) -> Hall:
-    """`labels` limits the hall to the booths that the caller looks up; None loads all."""
+) -> FloorPlanEditor:
+    """`labels` limits the editor to the booths that the caller looks up; None loads all."""
     revision = await increment_fair_revision(session, fair_id)
     plan = await find_floor_plan(session, fair_id)
-    return Hall(session, fair_id, revision, plan, await find_booths(session, fair_id, labels))
+    return FloorPlanEditor(
+        session, fair_id, revision, plan, await find_booths(session, fair_id, labels)
+    )
