@@ -1,9 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
+import { delay } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApiClient, type ApiClient } from '../api/apiClient';
-import { hasErrorCode, type ApiError } from '../api/ApiError';
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import { type ApiError, hasErrorCode } from '../api/ApiError';
 import type { ServerClock } from '../api/ServerClock';
 import type { Fair, User } from '../api/types';
 import { getAccount, storeAccount } from '../db/accountRepository';
@@ -16,6 +17,7 @@ import { SyncEngine } from '../sync/SyncEngine';
 import { ActiveFair } from './ActiveFair';
 import type { Connectivity } from './Connectivity';
 import type { FairList } from './FairList';
+import { deleteInviteRequests } from './inviteRequestStorage';
 import {
   buildMediaQueryKey,
   createQueryClient,
@@ -29,7 +31,7 @@ export type SignOutReason = 'expired' | 'accountDeleted';
 
 export type DataRetention = 'keep' | 'keepIfUnsent' | 'delete';
 
-export interface UserSessionOptions {
+interface UserSessionOptions {
   services: Services;
   clock: ServerClock;
   connectivity: Connectivity;
@@ -112,7 +114,7 @@ export class UserSession {
     await this.syncEngine.stop();
     // React unmounts the screens before the next macrotask, and an editor
     // saves its text when it unmounts.
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await delay(0);
     const shouldDelete =
       retention === 'delete' ||
       (retention === 'keepIfUnsent' &&
@@ -123,6 +125,7 @@ export class UserSession {
     if (shouldDelete) {
       await deleteUserDatabase(services.sqliteDriver, user.authSubject);
       await this.activeFair.deleteStoredFair();
+      await deleteInviteRequests(services.keyValueStore, user);
     }
     if (retention !== 'keep') {
       await services.fileStore.deleteExportFiles();

@@ -10,11 +10,9 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAuthStatus } from '../../hooks/useAuthStatus';
+import type { StoredInviteRequest } from '../../session/inviteRequestStorage';
 import { spacing } from '../../utils/theme';
-import {
-  useInviteStatusCheck,
-  type StoredInviteRequest,
-} from './useInviteRequest';
+import { useInviteStatusCheck } from './useInviteRequest';
 
 const STATUS_CONTENT = {
   pending: {
@@ -42,10 +40,10 @@ const STATUS_CONTENT = {
   },
 } as const;
 
-type InviteRequestStatusProps = {
+interface InviteRequestStatusProps {
   request: StoredInviteRequest;
   onNewRequest: () => void;
-};
+}
 
 export function InviteRequestStatus({
   request,

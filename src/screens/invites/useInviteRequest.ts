@@ -1,36 +1,37 @@
 import {
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { createInviteRequest, fetchInviteRequest } from '../../api/invitesApi';
-import type { Fair, InviteRequest } from '../../api/types';
+import type { Fair, InviteRequest, User } from '../../api/types';
 import { useApiClient } from '../../hooks/useApiClient';
+import { useOptionalSession } from '../../hooks/useSession';
 import { useServices } from '../../services/ServicesContext';
-import { readJsonItem, writeJsonItem } from '../../session/jsonStorage';
+import {
+  readInviteRequest,
+  type StoredInviteRequest,
+  writeInviteRequest,
+} from '../../session/inviteRequestStorage';
 import type { InviteRequestValues } from './inviteRequestSchema';
 
-const STORAGE_KEY = 'inviteRequest';
 const STORED_REQUEST_QUERY_KEY = ['storedInviteRequest'];
 
-/** The server returns only id and status, so the phone keeps what the request was about. */
-export type StoredInviteRequest = InviteRequest & {
-  email: string;
-  organization: string;
-  fairName: string;
-};
+function useRequester(): User | null {
+  return useOptionalSession()?.userStore.getState() ?? null;
+}
 
-/** Reads the latest request sent from this phone. It belongs to no account, since it is made before sign-in. */
+/** Reads the latest request that the current user sent from this phone. */
 export function useStoredInviteRequest(): UseQueryResult<StoredInviteRequest | null> {
   const { keyValueStore } = useServices();
+  const requester = useRequester();
 
   return useQuery({
     queryKey: STORED_REQUEST_QUERY_KEY,
-    queryFn: () =>
-      readJsonItem<StoredInviteRequest>(keyValueStore, STORAGE_KEY),
+    queryFn: () => readInviteRequest(keyValueStore, requester),
   });
 }
 
@@ -39,9 +40,10 @@ function useStoreInviteRequest(): (
 ) => Promise<void> {
   const { keyValueStore } = useServices();
   const queryClient = useQueryClient();
+  const requester = useRequester();
 
   return async request => {
-    await writeJsonItem(keyValueStore, STORAGE_KEY, request);
+    await writeInviteRequest(keyValueStore, requester, request);
     queryClient.setQueryData(STORED_REQUEST_QUERY_KEY, request);
   };
 }
