@@ -107,10 +107,11 @@ export async function listImageUrls(
   return [...hallImages, ...logos].flatMap(image => image.url ?? []);
 }
 
-function findCatalogSummary(
+/** Omits the exhibitors that are withdrawn or not downloaded. */
+export function listCatalogSummaries(
   reader: Reader,
-  exhibitorId: string,
-): Promise<ExhibitorSummary | undefined> {
+  exhibitorIds: string[],
+): Promise<ExhibitorSummary[]> {
   return reader
     .select({
       id: exhibitors.id,
@@ -123,8 +124,7 @@ function findCatalogSummary(
     })
     .from(exhibitors)
     .innerJoin(fairs, eq(fairs.id, exhibitors.fairId))
-    .where(eq(exhibitors.id, exhibitorId))
-    .get();
+    .where(inArray(exhibitors.id, exhibitorIds));
 }
 
 async function findStoredSummary(
@@ -150,7 +150,7 @@ export async function getExhibitorSummary(
   exhibitorId: string,
 ): Promise<ExhibitorSummary> {
   return (
-    (await findCatalogSummary(reader, exhibitorId)) ??
+    (await listCatalogSummaries(reader, [exhibitorId]))[0] ??
     (await findStoredSummary(reader, notes, exhibitorId)) ??
     (await findStoredSummary(reader, visits, exhibitorId)) ?? {
       id: exhibitorId,

@@ -1,10 +1,13 @@
-import type { Note } from '../api/types';
+import { keyBy } from 'es-toolkit/array';
+
+import type { ExhibitorSummary } from '../api/types';
+import { listCatalogSummaries } from './catalogRepository';
 import type { Reader } from './database';
 import { notes, visits } from './schema';
 
 /** An exhibitor that the user visited or wrote a note on. */
 export interface FollowUp {
-  exhibitor: Note['exhibitor'];
+  exhibitor: ExhibitorSummary;
   /** Empty when there is no note. */
   noteText: string;
   isVisited: boolean;
@@ -44,7 +47,16 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
       isFollowedUp: visit?.isFollowedUp ?? false,
     });
   }
+  // A row's own summary dates from its last write, so the catalog's takes precedence.
+  const summaries = keyBy(
+    await listCatalogSummaries(reader, [...followUpsById.keys()]),
+    summary => summary.id,
+  );
   return [...followUpsById.values()]
+    .map(followUp => ({
+      ...followUp,
+      exhibitor: summaries[followUp.exhibitor.id] ?? followUp.exhibitor,
+    }))
     .filter(followUp => followUp.isVisited || followUp.noteText !== '')
     .sort(compareFollowUps);
 }

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+
 import { type FollowUp, listFollowUps } from '../../db/followUpQueries';
-import { notes, visits } from '../../db/schema';
+import { exhibitors, notes, visits } from '../../db/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
 export function useFollowUps(): UseQueryResult<FollowUp[]> {
   return useDatabaseQuery({
     queryKey: ['followUps'],
-    tables: [notes, visits],
+    tables: [notes, visits, exhibitors],
     queryFn: listFollowUps,
   });
 }
