@@ -51,6 +51,7 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     ignores: ['__tests__/**', 'e2e/**'],
     rules: {
+      '@typescript-eslint/consistent-type-definitions': 'error',
       '@typescript-eslint/explicit-function-return-type': [
         'error',
         { allowExpressions: true },
@@ -60,11 +61,11 @@ module.exports = [
   },
   restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], [devImports]),
   restrictImports(
-    ['src/{screens,components,navigation}/**/*.tsx'],
+    ['src/{screens,components,navigation,notifications}/**/*.tsx'],
     [devImports, apiImports, repositoryImports],
   ),
   restrictImports(
-    ['src/{api,db,services,sync,utils}/**/*.{ts,tsx}'],
+    ['src/{api,db,services,session,sync,utils}/**/*.{ts,tsx}'],
     [devImports, userInterfaceImports],
   ),
 ];

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
-import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import { OWNERSHIP_OPTIONS } from '../assessments/assessmentLabels';
 import { ExportPreview } from './ExportPreview';
+import { FileSummary } from './FileSummary';
 import type { AssessmentExportState } from './useAssessmentExport';
 
 const FLAG_OPTIONS = [
@@ -63,46 +60,7 @@ export function ExportOptionsForm({
   );
 }
 
-function FileSummary({
-  state: { rows, fileName, options },
-}: {
-  state: AssessmentExportState;
-}): ReactElement {
-  const rowCount = rows?.length;
-  const emptyMessage = options.isFlaggedOnly
-    ? 'No assessment is flagged Interview or Maybe.'
-    : 'Save an assessment first.';
-
-  return (
-    <Card style={styles.summary}>
-      <IconBadge
-        icon="document-text"
-        size={56}
-        tone={rowCount ? 'primary' : 'neutral'}
-      />
-      <View role="status" style={styles.summaryText}>
-        {rowCount === undefined ? (
-          <Skeleton width="60%" height={24} />
-        ) : (
-          <>
-            <AppText variant="figure">
-              {rowCount > 0
-                ? formatCount(rowCount, 'assessment')
-                : 'Nothing to export.'}
-            </AppText>
-            <AppText variant="secondary" numberOfLines={2}>
-              {rowCount > 0 ? fileName : emptyMessage}
-            </AppText>
-          </>
-        )}
-      </View>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center' },
-  summaryText: { flex: 1, gap: spacing.xxs },
   columns: { paddingVertical: spacing.sm },
 });

@@ -11,16 +11,16 @@ import {
 } from '../assessments/assessmentLabels';
 import { getCandidateName } from '../assessments/assessmentValues';
 
-export type ExportOptions = {
+export interface ExportOptions {
   isFlaggedOnly: boolean;
   ownership: Ownership;
   hasDetailColumns: boolean;
-};
+}
 
-type Column = {
+interface Column {
   header: string;
   getCell: (assessment: LocalAssessment, timeZone: string) => CsvCell;
-};
+}
 
 const DEFAULT_COLUMNS: Column[] = [
   { header: 'Seeker name', getCell: getCandidateName },

@@ -1,15 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import {
-  type LocalAssessment,
   listAssessments,
+  type LocalAssessment,
 } from '../../db/assessmentRepository';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import { useShareCsv } from '../../hooks/useShareCsv';
 import { buildCsvFileName } from '../../utils/csv';
-import { useAssessments } from '../assessments/useAssessmentQueries';
+import {
+  useAssessments,
+  useHasPulledAssessments,
+} from '../assessments/useAssessmentQueries';
 import type { RecruitingContext } from '../assessments/useRecruitingContext';
 import {
   buildAssessmentTable,
@@ -17,13 +21,16 @@ import {
   selectExportRows,
 } from './assessmentTable';
 
-export type AssessmentExportState = {
+export interface AssessmentExportState {
   options: ExportOptions;
   setOptions: (options: ExportOptions) => void;
   hasTeam: boolean;
   fileName: string;
   /** The rows on this phone that `options` select; undefined while loading. */
   rows: LocalAssessment[] | undefined;
+  /** False until the first pull, when an empty `rows` does not mean that there are none. */
+  isDownloaded: boolean;
+  loadError: Error | null;
   /** True when the server is unreachable or the last sync failed. */
   isSyncUnavailable: boolean;
   syncError: Error | null;
@@ -32,7 +39,7 @@ export type AssessmentExportState = {
   hasShareFailed: boolean;
   syncAndShare: () => void;
   shareLocalRows: () => void;
-};
+}
 
 const DEFAULT_OPTIONS: ExportOptions = {
   isFlaggedOnly: false,
@@ -47,7 +54,11 @@ export function useAssessmentExport({
   timeZone,
 }: RecruitingContext): AssessmentExportState {
   const { database, syncEngine, userId } = useSession();
-  const { data: assessments } = useAssessments(scope);
+  const { data: assessments, error: loadError } = useAssessments(scope);
+  const { data: hasPulled } = useHasPulledAssessments(
+    membership?.exhibitorId ?? '',
+  );
+  const lastSyncError = useStore(syncEngine.store, state => state.error);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const isOffline = useIsOffline();
   const shareCsv = useShareCsv();
@@ -84,14 +95,17 @@ export function useAssessmentExport({
     },
   });
 
+  const syncError = sync.error ?? lastSyncError;
   return {
     options,
     setOptions,
     hasTeam: membership !== null,
     fileName,
     rows: assessments && selectRows(assessments),
-    isSyncUnavailable: isOffline || sync.isError,
-    syncError: sync.error,
+    isDownloaded: membership === null || hasPulled === true,
+    loadError,
+    isSyncUnavailable: isOffline || syncError !== null,
+    syncError,
     isSyncing: sync.isPending,
     isSharing: share.isPending,
     hasShareFailed: share.isError,
