@@ -14,7 +14,7 @@ export const UPLOAD_DIRECTORY = path.join(STATE_DIRECTORY, 'uploads');
 /** Each checkout has its own database, because it has its own uploads and migrations. */
 export const DATABASE_NAME = `fairplanner_dev_${createHash('sha256').update(PROJECT_DIRECTORY).digest('hex').slice(0, 8)}`;
 
-export interface DevelopmentState {
+interface DevelopmentState {
   secrets: Secrets;
   isSeeded: boolean;
 }

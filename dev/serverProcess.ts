@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { PROJECT_DIRECTORY } from './paths';
 import { waitUntil } from './waitUntil';
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   name: string;
   command: string;
   args: string[];

@@ -16,7 +16,7 @@ import { formatLoopbackUrl, LOOPBACK_HOST } from './ports';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
-export interface StaticPreview {
+interface StaticPreview {
   url: string;
   stop: () => void;
 }

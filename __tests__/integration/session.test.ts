@@ -1,14 +1,14 @@
 import type { Account } from '../../dev/backend/BackendClient';
 import { waitUntil } from '../../dev/waitUntil';
+import { redeemInviteCode } from '../../src/api/usersApi';
 import { getAccount } from '../../src/db/accountRepository';
 import { exhibitors } from '../../src/db/schema';
-import { redeemInviteCode } from '../../src/api/usersApi';
 import {
   backend,
   createExpiredToken,
   createFairWithExhibitors,
-  fetchServerNotes,
   type FairFixture,
+  fetchServerNotes,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 

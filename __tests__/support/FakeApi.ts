@@ -1,6 +1,6 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Method and path, such as `GET /fairs`. */
   route: string;
   params: unknown;

@@ -7,7 +7,7 @@ import { openUserDatabase } from '../../src/session/userDatabase';
 import { buildFair, buildUser } from './factories';
 import { FakeApi } from './FakeApi';
 import { createFakeServices } from './fakeServices';
-import { storeCatalog, type Catalog } from './testDatabase';
+import { type Catalog, storeCatalog } from './testDatabase';
 
 const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 

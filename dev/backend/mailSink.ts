@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
 import { formatLoopbackUrl, LOOPBACK_HOST } from '../ports';
 import type { MailMessage } from './mailMessage';
 
-export interface MailSink {
+interface MailSink {
   smtpPort: number;
   /** `GET /?to=<address>` lists the messages, oldest first; `to` is optional. */
   inboxUrl: string;

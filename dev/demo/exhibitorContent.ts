@@ -76,7 +76,7 @@ export const INCENTIVES = [
   'On-site child care',
 ];
 
-export interface OrganizationKind {
+interface OrganizationKind {
   type: ExhibitorRow['type'];
   nameSuffix: string;
   gradeLevels: string[];

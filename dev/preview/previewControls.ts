@@ -1,12 +1,12 @@
 import type { SharedText } from '../../src/services/services';
 
-export interface SharedFileContent {
+interface SharedFileContent {
   fileName: string;
   content: string;
 }
 
 /** What the app has handed to the system since it started. */
-export interface PreviewOutput {
+interface PreviewOutput {
   sharedFiles: SharedFileContent[];
   sharedTexts: SharedText[];
   openedUrls: string[];

@@ -14,7 +14,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   clock: ServerClock;
   /** Cancels pending and later requests. */

@@ -4,11 +4,11 @@ import type { AssessmentInput, Seeker } from './types';
 
 type AssessmentSyncResponse = components['schemas']['AssessmentSyncResponse'];
 
-type AssessmentSyncRequest = {
+interface AssessmentSyncRequest {
   fairId: string;
   since?: string;
   items: AssessmentInput[];
-};
+}
 
 export async function syncAssessments(
   client: ApiClient,

@@ -3,7 +3,7 @@ import type { NotificationDelta } from './types';
 
 const NOTIFICATIONS_PATH = '/notifications';
 
-export interface StreamRequest {
+interface StreamRequest {
   url: string;
   headers: Record<string, string>;
 }

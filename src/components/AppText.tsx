@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
+  type ColorName,
   colors,
   MAX_FONT_SCALE,
-  typography,
-  type ColorName,
   type TextVariant,
+  typography,
 } from '../utils/theme';
 
 // Headings scale less than body text, as the system's do, so that a long word still fits a line.

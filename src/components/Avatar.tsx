@@ -1,16 +1,16 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { getInitials, getMonogramColors } from '../utils/monogram';
 import { colors, fonts } from '../utils/theme';
 
-type AvatarProps = {
+interface AvatarProps {
   name: string;
   imageUri?: string | null;
   size?: number;
   shape?: 'rounded' | 'circle';
-};
+}
 
 /** Shows the image, or a monogram of `name` when there is none or it fails to load. */
 export function Avatar({

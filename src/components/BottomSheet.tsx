@@ -13,14 +13,14 @@ import { SlideIn } from './SlideIn';
 
 const SLIDE_OFFSET = 160;
 
-type BottomSheetProps = {
+interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
   children: ReactNode;
   footer?: ReactNode;
   headerAction?: ReactNode;
-};
+}
 
 export function BottomSheet({
   isVisible,

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
-  StyleSheet,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
 import {
+  type ColorName,
   colors,
   shadows,
   sizes,
   spacing,
-  type ColorName,
 } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export type Action = { label: string; onPress: () => void };
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger';
 

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../utils/theme';
 import { Touchable } from './Touchable';
 
-type CardProps = {
+interface CardProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
   'aria-label'?: string;
-};
+}
 
 export function Card({
   style,

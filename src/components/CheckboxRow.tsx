@@ -6,13 +6,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type CheckboxRowProps = {
+interface CheckboxRowProps {
   label: string;
   description?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   role?: 'checkbox' | 'radio';
-};
+}
 
 const ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },

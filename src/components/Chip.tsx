@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ChipProps = {
+interface ChipProps {
   label: string;
   onPress: () => void;
   /** When given, the chip is a checkbox. */
@@ -16,7 +16,7 @@ type ChipProps = {
   icon?: IconName;
   trailingIcon?: IconName;
   'aria-label'?: string;
-};
+}
 
 export function Chip({
   label,

@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
 
-type DialogProps = {
+interface DialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
@@ -20,7 +20,7 @@ type DialogProps = {
   isDestructive?: boolean;
   isLoading?: boolean;
   children?: ReactNode;
-};
+}
 
 export function Dialog({
   isVisible,

@@ -6,14 +6,17 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+
 import { Dialog } from './Dialog';
 
-interface Props {
+interface DiscardChangesDialogProps {
   hasChanges: boolean;
 }
 
 /** Asks for confirmation before the screen is removed while `hasChanges` is true. */
-export function DiscardChangesDialog({ hasChanges }: Props): ReactElement {
+export function DiscardChangesDialog({
+  hasChanges,
+}: DiscardChangesDialogProps): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(

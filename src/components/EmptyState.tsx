@@ -7,14 +7,14 @@ import {
   radii,
   shadows,
   spacing,
-  tones,
   type Tone,
+  tones,
 } from '../utils/theme';
 import { AppText } from './AppText';
-import { Button, type Action } from './Button';
+import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -23,7 +23,7 @@ type EmptyStateProps = {
   secondaryAction?: Action;
   /** 1 when no header above supplies the screen's title. */
   headingLevel?: 1 | 2;
-};
+}
 
 export function EmptyState({
   icon,

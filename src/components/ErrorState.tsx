@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { getErrorMessage, isConnectionError } from '../api/ApiError';
 import { EmptyState } from './EmptyState';
 
-type ErrorStateProps = { error: unknown; onRetry: () => void };
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const action = { label: 'Retry', onPress: onRetry };

@@ -7,7 +7,10 @@ import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
 import { SkeletonList } from './Skeleton';
 
-type FairDataGateProps = { children: ReactNode; skeleton?: ReactNode };
+interface FairDataGateProps {
+  children: ReactNode;
+  skeleton?: ReactNode;
+}
 
 /** Renders `children` once the active fair's data is on the phone. */
 export function FairDataGate({

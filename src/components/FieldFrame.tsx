@@ -7,14 +7,14 @@ import { FieldError } from './FieldError';
 
 const LABEL_OVERLAP = 8;
 
-type FieldFrameProps = {
+interface FieldFrameProps {
   label: string;
   children: ReactNode;
   errorMessage?: string;
   hint?: string;
   isFocused?: boolean;
   isMultiline?: boolean;
-};
+}
 
 /** The pill border of a form field, with its label on the border and its error or hint below. */
 export function FieldFrame({

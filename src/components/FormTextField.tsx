@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import {
-  useController,
   type Control,
   type FieldPath,
   type FieldValues,
+  useController,
 } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';

@@ -9,13 +9,13 @@ import { Icon, type IconName } from './Icon';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-type HeroProps = {
+interface HeroProps {
   icon: IconName;
   title: string;
   /** The end of the title, in the accent color and on one line. */
   accentTitle: string;
   children: ReactNode;
-};
+}
 
 /** The emblem, two-tone heading and introduction at the top of the sign-in and invite screens. */
 export function Hero({

@@ -4,11 +4,15 @@ import {
 } from '@react-native-vector-icons/ionicons';
 import type { ReactElement } from 'react';
 
-import { colors, type ColorName } from '../utils/theme';
+import { type ColorName, colors } from '../utils/theme';
 
 export type IconName = IoniconsIconName;
 
-type IconProps = { name: IconName; size?: number; color?: ColorName };
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
 
 /** Hidden from screen readers: the enclosing control carries the label. */
 export function Icon({

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, tones, type Tone } from '../utils/theme';
+import { colors, radii, type Tone, tones } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 
-type IconBadgeProps = { icon: IconName; size?: number; tone?: Tone };
+interface IconBadgeProps {
+  icon: IconName;
+  size?: number;
+  tone?: Tone;
+}
 
 export function IconBadge({
   icon,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, sizes, type ColorName } from '../utils/theme';
+import { type ColorName, colors, radii, shadows, sizes } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type IconButtonProps = {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -15,7 +15,7 @@ type IconButtonProps = {
   isDisabled?: boolean;
   /** When given, the button is a checkbox. */
   isChecked?: boolean;
-};
+}
 
 export function IconButton({
   icon,

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colors, radii, spacing, tones, type Tone } from '../utils/theme';
+import { colors, radii, spacing, type Tone, tones } from '../utils/theme';
 import { AppText } from './AppText';
-import { Button, type Action } from './Button';
+import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 
-type NoticeProps = {
+interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;
   icon?: IconName;
   action?: Action;
-};
+}
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { colors, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   Modal,
   Pressable,
+  type StyleProp,
   StyleSheet,
   View,
-  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,13 +15,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../utils/theme';
 
-type OverlayProps = {
+interface OverlayProps {
   isVisible: boolean;
   label: string;
   onClose: () => void;
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;
-};
+}
 
 /** The modal layer of sheets and dialogs. The backdrop, Android's back button and VoiceOver's escape gesture close it. */
 export function Overlay({

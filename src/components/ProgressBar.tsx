@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
-type ProgressBarProps = {
+interface ProgressBarProps {
   title: string;
   /** The progress in words, for example "3 of 8 visited". */
   summary: string;
   /** From 0 to 1. */
   fraction: number;
-};
+}
 
 export function ProgressBar({
   title,

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { getErrorMessage, isConnectionError } from '../api/ApiError';
 import { Notice } from './Notice';
 
-type RequestErrorNoticeProps = { error: unknown; onRetry: () => void };
+interface RequestErrorNoticeProps {
+  error: unknown;
+  onRetry: () => void;
+}
 
 /** Explains why an online-only action failed. Renders nothing when `error` is null. */
 export function RequestErrorNotice({

@@ -6,12 +6,12 @@ import { OfflineBar } from './OfflineBar';
 import { PageBackground } from './PageBackground';
 import { ScreenFooter } from './ScreenFooter';
 
-type ScreenProps = {
+interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   onFooterHeightChange?: (height: number) => void;
-};
+}
 
 /** The frame of every screen. `children` fill the space between `header` and `footer`, with no padding. */
 export function Screen({

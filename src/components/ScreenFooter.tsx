@@ -5,10 +5,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { colors, spacing } from '../utils/theme';
 
-type ScreenFooterProps = {
+interface ScreenFooterProps {
   children: ReactNode;
   onHeightChange?: (height: number) => void;
-};
+}
 
 /** Stays above the tab bar, the home bar and the keyboard. */
 export function ScreenFooter({

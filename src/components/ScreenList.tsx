@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';

@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
   RefreshControl,
-  StyleSheet,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import {
@@ -17,14 +17,14 @@ import { colors, spacing } from '../utils/theme';
 // Leaves room below the caret for the field's error and the button that follows it.
 const KEYBOARD_CLEARANCE = 96;
 
-export type ScrollContentProps = {
+export interface ScrollContentProps {
   children: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   isRefreshing?: boolean;
   onRefresh?: () => void;
   /** The height of the screen's pinned footer, if it has one. */
   footerHeight?: number;
-};
+}
 
 /** The scrolling body of a Screen: page margin, and clear of the keyboard and the tab bar. */
 export function ScrollContent({

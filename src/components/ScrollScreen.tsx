@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Screen } from './Screen';
 import { ScrollContent, type ScrollContentProps } from './ScrollContent';

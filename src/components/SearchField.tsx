@@ -1,19 +1,19 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../utils/theme';
 import { BaseInput } from './BaseInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type SearchFieldProps = {
+interface SearchFieldProps {
   label: string;
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function SearchField({
   label,

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
-type SectionHeadingProps = { title: string; trailing?: ReactNode };
+interface SectionHeadingProps {
+  title: string;
+  trailing?: ReactNode;
+}
 
 export function SectionHeading({
   title,

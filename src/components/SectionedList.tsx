@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import type { SectionRow } from '../utils/sectionRows';
 import { ScreenList } from './ScreenList';
 import { SectionHeading } from './SectionHeading';
 
-interface Props<Item> {
+interface SectionedListProps<Item> {
   rows: SectionRow<Item>[];
   renderItem: (item: Item) => ReactElement;
 }
@@ -13,7 +14,7 @@ interface Props<Item> {
 export function SectionedList<Item>({
   rows,
   renderItem,
-}: Props<Item>): ReactElement {
+}: SectionedListProps<Item>): ReactElement {
   const { isRefreshing, refresh } = useSyncRefresh();
   return (
     <ScreenList

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-type SegmentedControlProps<Value> = {
+interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-};
+}
 
 export function SegmentedControl<Value>({
   label,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,

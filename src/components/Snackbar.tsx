@@ -1,10 +1,10 @@
 import {
   createContext,
+  type ReactElement,
+  type ReactNode,
   useContext,
   useEffect,
   useState,
-  type ReactElement,
-  type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -22,12 +22,12 @@ const ACTION_TIMEOUT_MS = 8000;
 // Keeps the snackbar above the tab bar and above a pinned footer.
 const BOTTOM_CLEARANCE = 88;
 
-type SnackbarContent = {
+interface SnackbarContent {
   message: string;
   action?: Action;
   /** Room for a floating button above the tab bar. */
   extraBottomOffset?: number;
-};
+}
 type ShowSnackbar = (content: SnackbarContent) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);

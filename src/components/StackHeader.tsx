@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-type StackHeaderProps = {
+interface StackHeaderProps {
   title?: string;
   actions?: ReactNode;
   children?: ReactNode;
-};
+}
 
 export function StackHeader({
   title,

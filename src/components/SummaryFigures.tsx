@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing, type ColorName } from '../utils/theme';
+import { type ColorName, colors, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
 const MIN_FIGURE_WIDTHS = { center: 80, start: 60 };
 // Above this scale three figures wrap on a small phone, where a divider would start a row.
 const MAX_DIVIDED_FONT_SCALE = 1.2;
 
-export type Figure = {
+export interface Figure {
   value: string | number;
   label: string;
   color?: ColorName;
-};
+}
 
-type SummaryFiguresProps = { figures: Figure[]; align?: 'center' | 'start' };
+interface SummaryFiguresProps {
+  figures: Figure[];
+  align?: 'center' | 'start';
+}
 
 export function SummaryFigures({
   figures,

@@ -11,12 +11,12 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
-type SwitchRowProps = {
+interface SwitchRowProps {
   label: string;
   description?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-};
+}
 
 /** The whole row is the switch, so that screen readers meet one control with a full-width target. */
 export function SwitchRow({

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRequiredActiveFair } from '../hooks/useActiveFair';
 import { formatDate } from '../utils/dateFormat';
-import { spacing, MAX_COMPACT_FONT_SCALE } from '../utils/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TitleHeader, type TitleHeaderProps } from './TitleHeader';

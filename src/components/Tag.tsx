@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones, type Tone } from '../utils/theme';
+import { colors, radii, spacing, type Tone, tones } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-type TagProps = { label: string; tone?: Tone; icon?: IconName };
+interface TagProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
 
 export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const { foreground, background } = tones[tone];

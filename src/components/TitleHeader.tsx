@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
-export type TitleHeaderProps = {
+export interface TitleHeaderProps {
   title: string;
   /** Shown above the title. */
   eyebrow?: ReactNode;
   actions?: ReactNode;
   children?: ReactNode;
-};
+}
 
 /** The header of a top-level screen: a large title and no back button. */
 export function TitleHeader({

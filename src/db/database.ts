@@ -15,7 +15,7 @@ export type Reader = Pick<
 export type Transaction = Reader &
   Pick<SqliteRemoteDatabase, 'delete' | 'insert' | 'run' | 'update'>;
 
-export type CommitListener = (writtenTableNames: ReadonlySet<string>) => void;
+type CommitListener = (writtenTableNames: ReadonlySet<string>) => void;
 
 /** Matches the write statements that Drizzle generates. */
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;

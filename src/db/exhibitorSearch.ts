@@ -4,16 +4,16 @@ import type { Exhibitor } from '../api/types';
 import type { MatchCriteria } from '../utils/profileMatch';
 import type { Reader } from './database';
 import {
+  type ExhibitorListing,
+  joinExhibitorState,
+  LISTING_COLUMNS,
+} from './exhibitorListing';
+import {
   buildFilterCondition,
   buildGoodMatchExpression,
   type ExhibitorFilters,
   type Facet,
 } from './exhibitorSearchCriteria';
-import {
-  type ExhibitorListing,
-  joinExhibitorState,
-  LISTING_COLUMNS,
-} from './exhibitorListing';
 import { booths, exhibitors } from './schema';
 
 export type ExhibitorSort =

@@ -6,9 +6,9 @@ import { favorites, notes, visits } from './schema';
 
 const USER_DATA_TABLES = { favorite: favorites, note: notes, visit: visits };
 
-export type UserDataResource = keyof typeof USER_DATA_TABLES;
+type UserDataResource = keyof typeof USER_DATA_TABLES;
 
-export interface UserDataItem {
+interface UserDataItem {
   exhibitorId: string;
   updatedAt: string;
 }

@@ -8,7 +8,7 @@ import { getTableName, type Table } from 'drizzle-orm';
 import type { Reader } from '../db/database';
 import { useSession } from './useSession';
 
-export interface DatabaseQueryOptions<TRows, TData> extends Pick<
+interface DatabaseQueryOptions<TRows, TData> extends Pick<
   UseQueryOptions<TRows, Error, TData>,
   'enabled' | 'gcTime' | 'placeholderData' | 'queryKey' | 'select'
 > {

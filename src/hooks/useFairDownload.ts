@@ -9,7 +9,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOffline } from './useIsOffline';
 import { useSession } from './useSession';
 
-export interface FairDownload {
+interface FairDownload {
   /** `notDownloaded` means that the download needs a connection. */
   status: 'downloading' | 'notDownloaded' | 'error' | 'ready';
   error: Error | null;

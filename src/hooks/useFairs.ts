@@ -5,7 +5,7 @@ import type { Fair } from '../api/types';
 import { useSessionContext } from '../session/SessionContext';
 import { useApiClient } from './useApiClient';
 
-export interface FairsResult {
+interface FairsResult {
   /** The saved list, also while `error` is set. Undefined before the first download. */
   fairs: Fair[] | undefined;
   error: Error | null;

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+
 import { useSnackbar } from '../components/Snackbar';
 import { useServices } from '../services/ServicesContext';
 

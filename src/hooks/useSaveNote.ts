@@ -1,5 +1,5 @@
-import { saveNote, type NoteEdit } from '../db/noteRepository';
-import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
+import { type NoteEdit, saveNote } from '../db/noteRepository';
+import { type DatabaseWrite, useDatabaseWrite } from './useDatabaseWrite';
 
 export function useSaveNote(): DatabaseWrite<NoteEdit> {
   return useDatabaseWrite(saveNote);

@@ -3,7 +3,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { buildCsv, type CsvTable } from '../utils/csv';
 
-export type CsvFile = { fileName: string; table: CsvTable };
+interface CsvFile {
+  fileName: string;
+  table: CsvTable;
+}
 
 /** Writes a CSV file and opens the share sheet. Dismissing it is a success. */
 export function useShareCsv(): UseMutationResult<void, Error, CsvFile> {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
+  type SharedValue,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,7 +14,10 @@ const DISMISS_DISTANCE = 80;
 /** In points per second. */
 const DISMISS_VELOCITY = 800;
 
-type SwipeToDismiss = { gesture: PanGesture; dragOffset: SharedValue<number> };
+interface SwipeToDismiss {
+  gesture: PanGesture;
+  dragOffset: SharedValue<number>;
+}
 
 /** Calls `onDismiss` after a long or fast downward swipe. After any other, `dragOffset` returns to 0. */
 export function useSwipeToDismiss(

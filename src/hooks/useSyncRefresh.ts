@@ -4,7 +4,7 @@ import { getErrorMessage, isConnectionError } from '../api/ApiError';
 import { useSnackbar } from '../components/Snackbar';
 import { useSession } from './useSession';
 
-export interface SyncRefresh {
+interface SyncRefresh {
   isRefreshing: boolean;
   refresh(): void;
 }

@@ -1,5 +1,5 @@
-import { updateProfile, type ProfileEdit } from '../db/accountRepository';
-import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
+import { type ProfileEdit, updateProfile } from '../db/accountRepository';
+import { type DatabaseWrite, useDatabaseWrite } from './useDatabaseWrite';
 
 export function useUpdateProfile(): DatabaseWrite<ProfileEdit> {
   return useDatabaseWrite(updateProfile);

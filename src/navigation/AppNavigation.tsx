@@ -9,7 +9,10 @@ import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import type { PendingLink } from './usePendingLink';
 
-type AppNavigationProps = { pendingLink: PendingLink; onReady: () => void };
+interface AppNavigationProps {
+  pendingLink: PendingLink;
+  onReady: () => void;
+}
 
 export function AppNavigation({
   pendingLink,

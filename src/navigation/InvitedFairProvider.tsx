@@ -1,10 +1,10 @@
 import {
   createContext,
+  type ReactElement,
+  type ReactNode,
   useContext,
   useEffect,
   useState,
-  type ReactElement,
-  type ReactNode,
 } from 'react';
 
 import { useSelectFair } from '../hooks/useActiveFair';

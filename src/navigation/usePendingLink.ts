@@ -8,7 +8,10 @@ const LINK_PREFIX = 'fairplanner://';
 
 type AssessParams = NonNullable<RootStackParamList['NewAssessment']>;
 
-export type PendingLink = { params: AssessParams | null; clear: () => void };
+export interface PendingLink {
+  params: AssessParams | null;
+  clear: () => void;
+}
 
 /** Returns the query of a `fairplanner://assess` link, or null for any other URL. NewAssessment validates the values. */
 export function parseAssessLink(url: string): AssessParams | null {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { IconButton } from '../components/IconButton';
 import { useUnreadCount } from './useNotifications';
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
+
 import type { Notification } from '../api/types';
 import { useRequiredActiveFair } from '../hooks/useActiveFair';
 import { NotificationBanner } from './NotificationBanner';

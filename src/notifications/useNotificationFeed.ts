@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+
 import type { Notification } from '../api/types';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useIsOffline } from '../hooks/useIsOffline';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import type { Notification } from '../api/types';
 import { useMarkNotificationsRead } from './useNotifications';
 

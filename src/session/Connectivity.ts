@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** What the operating system reports. */
   isConnected: boolean;
   /** Venue Wi-Fi often connects and then delivers nothing, or a login page. */

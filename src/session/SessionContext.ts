@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { AuthState, SessionManager } from './SessionManager';
 
-export interface SessionContextValue {
+interface SessionContextValue {
   manager: SessionManager;
   authState: AuthState;
 }

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient, type ApiClient } from '../api/apiClient';
-import { verifySignInCode, type SignInCredentials } from '../api/authApi';
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import { type SignInCredentials, verifySignInCode } from '../api/authApi';
 import { ServerClock } from '../api/ServerClock';
 import type { User } from '../api/types';
 import { deleteCurrentUser } from '../api/usersApi';
@@ -14,9 +14,9 @@ import { FairList } from './FairList';
 import { getTokenSubject } from './SessionToken';
 import { openUserDatabase } from './userDatabase';
 import {
-  UserSession,
   type DataRetention,
   type SignOutReason,
+  UserSession,
 } from './UserSession';
 
 export interface SignOutCause {

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
+  type ReactElement,
+  type ReactNode,
   useEffect,
   useMemo,
   useState,
-  type ReactElement,
-  type ReactNode,
 } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 
-import { setBearerToken, type ApiClient } from '../api/apiClient';
+import { type ApiClient, setBearerToken } from '../api/apiClient';
 import type { ServerClock } from '../api/ServerClock';
 import type { TokenStore } from '../services/services';
 

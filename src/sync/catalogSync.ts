@@ -1,5 +1,5 @@
 import { hasErrorCode } from '../api/ApiError';
-import { fetchCatalogDelta, type CatalogEndpoint } from '../api/fairsApi';
+import { type CatalogEndpoint, fetchCatalogDelta } from '../api/fairsApi';
 import {
   buildCatalogCursorKey,
   CATALOG_ENDPOINTS,

@@ -2,7 +2,7 @@ import type { Delta } from '../api/types';
 import { getCursor, setCursor } from '../db/cursorRepository';
 import type { Database, Transaction } from '../db/database';
 
-export interface DeltaSource<TItem> {
+interface DeltaSource<TItem> {
   cursorKey: string;
   fetchDelta(since: string | undefined): Promise<Delta<TItem>>;
   applyDelta(transaction: Transaction, delta: Delta<TItem>): Promise<void>;

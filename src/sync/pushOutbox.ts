@@ -6,15 +6,15 @@ import type { Database, Reader, Transaction } from '../db/database';
 import {
   deleteEntries,
   listPendingEntries,
-  rejectEntry,
   type OutboxEntry,
   type OutboxResource,
+  rejectEntry,
 } from '../db/outboxRepository';
 
 /** The API's limit on items per batch write. */
 const MAX_BATCH_SIZE = 200;
 
-export interface OutboxSender<TItem> {
+interface OutboxSender<TItem> {
   resource: OutboxResource;
   /** Defaults to every pending entry of `resource`. */
   entries?: OutboxEntry[];

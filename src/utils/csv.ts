@@ -4,10 +4,10 @@ import { normalizeSearchText } from './searchText';
 
 export type CsvCell = string | number | null;
 
-export type CsvTable = {
+export interface CsvTable {
   header: string[];
   rows: CsvCell[][];
-};
+}
 
 // Excel decodes a CSV file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -3,7 +3,7 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-export type Fault =
+type Fault =
   | 'none'
   /** The connection is reset before the server sees the request. */
   | 'reset'

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+
 import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import { SectionHeading } from '../../components/SectionHeading';

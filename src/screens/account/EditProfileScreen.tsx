@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { FormTextField } from '../../components/FormTextField';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import { useActiveFair } from '../../hooks/useActiveFair';

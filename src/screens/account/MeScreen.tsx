@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { TabHeader } from '../../components/TabHeader';

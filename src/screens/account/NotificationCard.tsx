@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -15,7 +16,7 @@ const TARGET_ICONS: Record<StoredNotification['targetType'], IconName> = {
   none: 'megaphone-outline',
 };
 
-interface Props {
+interface NotificationCardProps {
   notification: StoredNotification;
   timeZone: string;
   onPress: () => void;
@@ -25,7 +26,7 @@ export function NotificationCard({
   notification: { title, body, sentAt, targetType, isRead },
   timeZone,
   onPress,
-}: Props): ReactElement {
+}: NotificationCardProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconBadge

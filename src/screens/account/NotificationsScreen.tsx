@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+
 import { Notice } from '../../components/Notice';
 import { useProfileSyncState } from '../../hooks/useProfileSyncState';
 

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
 import { type FeedbackInput, sendFeedback } from '../../api/feedbackApi';
 import { useApiClient } from '../../hooks/useApiClient';
 

@@ -24,13 +24,13 @@ import { TotalsCard } from './TotalsCard';
 import { useDrafts } from './useAssessmentQueries';
 import type { RecruitingContext } from './useRecruitingContext';
 
-type AssessmentListProps = {
+interface AssessmentListProps {
   context: RecruitingContext;
   assessments: LocalAssessment[];
   searchText: string;
   onClearSearch: () => void;
   extraBottomPadding?: number;
-};
+}
 
 export function AssessmentList({
   context: { membership, scope, timeZone },

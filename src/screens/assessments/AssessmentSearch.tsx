@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 
-type SearchProps = {
+interface SearchProps {
   /** Null while the search is closed. */
   searchText: string | null;
   onChange: (searchText: string | null) => void;
-};
+}
 
 export function SearchToggle({
   searchText,

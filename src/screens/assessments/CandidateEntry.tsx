@@ -22,12 +22,12 @@ const MODE_OPTIONS = [
 
 type EntryMode = (typeof MODE_OPTIONS)[number]['value'];
 
-type CandidateEntryProps = {
+interface CandidateEntryProps {
   header: ReactNode;
   membership: Membership;
   initialCode: string;
   initialName: string;
-};
+}
 
 export function CandidateEntry({
   header,

@@ -4,10 +4,10 @@ import { useFormContext } from 'react-hook-form';
 import { FormTextField } from '../../components/FormTextField';
 import type { CandidateValues } from '../../utils/assessmentSchema';
 
-type CandidateFieldProps = {
+interface CandidateFieldProps {
   autoFocus?: boolean;
   onSubmitEditing?: () => void;
-};
+}
 
 export function CandidateNameField(props: CandidateFieldProps): ReactElement {
   const { control } = useFormContext<CandidateValues>();

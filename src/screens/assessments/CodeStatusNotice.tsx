@@ -10,12 +10,12 @@ import { Notice } from '../../components/Notice';
 import { colors, spacing } from '../../utils/theme';
 import type { CodeStatus } from './useCandidateEntry';
 
-type CodeStatusNoticeProps = {
+interface CodeStatusNoticeProps {
   status: CodeStatus;
   error: Error | null;
   onSkipCheck: () => void;
   onContinueAsWalkUp: () => void;
-};
+}
 
 export function CodeStatusNotice({
   status,

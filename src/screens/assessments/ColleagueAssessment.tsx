@@ -25,10 +25,10 @@ const RATING_NAMES = [
   'professionalism',
 ] as const;
 
-type ColleagueAssessmentProps = {
+interface ColleagueAssessmentProps {
   header: ReactNode;
   assessment: LocalAssessment;
-};
+}
 
 export function ColleagueAssessment({
   header,

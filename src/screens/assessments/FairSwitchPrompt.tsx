@@ -5,11 +5,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { useSelectFair } from '../../hooks/useActiveFair';
 import { useFairs } from '../../hooks/useFairs';
 
-type FairSwitchPromptProps = {
+interface FairSwitchPromptProps {
   linkedFairId: string;
   activeFair: Fair;
   onStay: () => void;
-};
+}
 
 /** Asks at which fair to file a link that does not name the active fair. */
 export function FairSwitchPrompt({

@@ -6,11 +6,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { EditorSkeleton } from './EditorSkeleton';
 import { useStartAssessment } from './useStartAssessment';
 
-type LinkedCandidateProps = {
+interface LinkedCandidateProps {
   membership: Membership;
   seekerCode: string;
   name: string;
-};
+}
 
 /** Opens the editor for a scanned QR code without waiting for the network. */
 export function LinkedCandidate({

@@ -13,10 +13,10 @@ import {
 import { colors, radii, spacing } from '../../utils/theme';
 import { RATING_LABELS, type RatingName } from './assessmentLabels';
 
-type RatingFieldProps = {
+interface RatingFieldProps {
   control: Control<AssessmentDraftContent, unknown, AssessmentContent>;
   name: RatingName;
-};
+}
 
 export function RatingField({ control, name }: RatingFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });

@@ -10,11 +10,11 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFairs } from '../../hooks/useFairs';
 import { resolveRecruitingContext } from './useRecruitingContext';
 
-export type AssessedFair = {
+interface AssessedFair {
   fairId: string;
   fairName: string;
   assessmentCount: number;
-};
+}
 
 /** Lists the fairs at which the user has a membership or unsent assessments. */
 export function useAssessedFairs(): UseQueryResult<AssessedFair[]> {

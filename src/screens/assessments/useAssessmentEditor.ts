@@ -22,14 +22,14 @@ import { convertToDraftContent, isSameContent } from './assessmentValues';
 import type { StoredAssessment } from './useAssessmentQueries';
 import { useCodeMatch } from './useCodeMatch';
 
-type AssessmentEditorState = {
+interface AssessmentEditorState {
   form: UseFormReturn<AssessmentDraftContent, unknown, AssessmentContent>;
   codeMatch: CodeMatch;
   hasWriteFailed: boolean;
   saveAndClose: (closeEditor: () => void) => Promise<void>;
   deleteAndClose: (closeEditor: () => void) => Promise<void>;
   discardChanges: () => void;
-};
+}
 
 /** Holds the editor's form and writes every change to the draft at once. */
 export function useAssessmentEditor({

@@ -18,7 +18,7 @@ import {
 /** `unchecked`: the server gave no verdict, so the code is checked at sync. */
 export type CodeStatus = 'incomplete' | 'checking' | 'notFound' | 'unchecked';
 
-type CandidateEntryState = {
+interface CandidateEntryState {
   form: UseFormReturn<CandidateValues>;
   seekerCode: string;
   codeStatus: CodeStatus;
@@ -27,7 +27,7 @@ type CandidateEntryState = {
   isStarting: boolean;
   cancelCheck: () => void;
   submitCandidate: () => void;
-};
+}
 
 /** Checks the code as soon as it is complete, and opens the editor on a match. */
 export function useCandidateEntry(

@@ -19,7 +19,7 @@ import type { CandidateValues } from '../../utils/assessmentSchema';
 import { createDraftContent } from './assessmentValues';
 import { buildCodeMatchQuery, UNCHECKED_CODE } from './useCodeMatch';
 
-export type CodeCheck = CodeMatch & {
+type CodeCheck = CodeMatch & {
   /** The user's assessment or draft that already has the code. */
   existingId: string | null;
 };

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -86,14 +86,14 @@ export function RoleChoiceScreen({
   );
 }
 
-type RoleCardProps = {
+interface RoleCardProps {
   icon: IconName;
   tone: Tone;
   title: string;
   description: string;
   isLoading?: boolean;
   onPress: () => void;
-};
+}
 
 function RoleCard({
   icon,

@@ -18,7 +18,7 @@ export interface Hall {
   stops: Stop[];
 }
 
-export async function getHall(reader: Reader, fairId: string): Promise<Hall> {
+async function getHall(reader: Reader, fairId: string): Promise<Hall> {
   const plan = await getFloorPlan(reader, fairId);
   const boothGroups = await listBoothGroups(reader, fairId);
   return { plan, boothGroups, stops: buildStops(boothGroups, plan) };

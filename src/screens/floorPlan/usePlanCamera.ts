@@ -1,5 +1,5 @@
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   Easing,
   type SharedValue,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { type Control, useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '../../api/ApiError';
@@ -30,7 +30,10 @@ function isEmailError(error: unknown): boolean {
   return error instanceof ApiError && error.fields.email !== undefined;
 }
 
-type InviteRequestFormProps = { header: ReactElement; fairs: Fair[] };
+interface InviteRequestFormProps {
+  header: ReactElement;
+  fairs: Fair[];
+}
 
 export function InviteRequestForm({
   header,
@@ -116,7 +119,10 @@ export function InviteRequestForm({
   );
 }
 
-type FairFieldProps = { control: Control<InviteRequestValues>; fairs: Fair[] };
+interface FairFieldProps {
+  control: Control<InviteRequestValues>;
+  fairs: Fair[];
+}
 
 function FairField({ control, fairs }: FairFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'fairId' });

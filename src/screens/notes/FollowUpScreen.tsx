@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../components/QueryContent';

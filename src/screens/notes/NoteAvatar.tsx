@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import type { ExhibitorSummary } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { useMediaUri } from '../../hooks/useMediaUri';

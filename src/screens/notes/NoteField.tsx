@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { CharacterCounter } from '../../components/CharacterCounter';
 import { Notice } from '../../components/Notice';
@@ -16,13 +17,13 @@ import { useNoteAutosave } from './useNoteAutosave';
 
 const MIN_HEIGHT = 132;
 
-interface Props {
+interface NoteFieldProps {
   exhibitorId: string;
   focusesWhenEmpty?: boolean;
 }
 
 /** The user's autosaving note on one exhibitor. */
-export function NoteField(props: Props): ReactElement {
+export function NoteField(props: NoteFieldProps): ReactElement {
   const { data: note, error, refetch } = useNote(props.exhibitorId);
   if (note !== undefined) {
     return <LoadedNoteField key={props.exhibitorId} note={note} {...props} />;
@@ -38,7 +39,7 @@ function LoadedNoteField({
   exhibitorId,
   focusesWhenEmpty = false,
   note,
-}: Props & { note: LocalNote | null }): ReactElement {
+}: NoteFieldProps & { note: LocalNote | null }): ReactElement {
   const { text, saveStatus, changeText, retrySave, setIsFocused } =
     useNoteAutosave(exhibitorId, note?.text ?? '');
   const syncState = note?.syncState;

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { spacing } from '../../utils/theme';
 
-interface Props {
+interface NoteStatusProps {
   isSynced: boolean;
 }
 
-export function NoteStatus({ isSynced }: Props): ReactElement {
+export function NoteStatus({ isSynced }: NoteStatusProps): ReactElement {
   return (
     <View style={styles.status}>
       <Icon

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -13,7 +14,7 @@ import {
   NOTE_MAX_LENGTH,
 } from './noteText';
 
-interface Props {
+interface ReplacedTextsProps {
   text: string;
   replacedTexts: string[];
   /** Receives the note's full new text. */
@@ -25,7 +26,7 @@ export function ReplacedTexts({
   text,
   replacedTexts,
   onRestore,
-}: Props): ReactNode {
+}: ReplacedTextsProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const restorableTexts = listRestorableTexts(text, replacedTexts);
   if (restorableTexts.length === 0) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import type { Action } from '../../components/Button';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';

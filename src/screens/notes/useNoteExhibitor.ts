@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+
 import type { ExhibitorSummary } from '../../api/types';
 import { getExhibitorSummary } from '../../db/catalogRepository';
 import { exhibitors } from '../../db/schema';

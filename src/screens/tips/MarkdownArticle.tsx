@@ -5,6 +5,7 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, fonts, radii, spacing, typography } from '../../utils/theme';
 
@@ -53,12 +54,14 @@ function createRules(openLink: (url: string) => void): RenderRules {
   };
 }
 
-interface Props {
+interface MarkdownArticleProps {
   markdown: string;
 }
 
 /** Renders Markdown. HTML in `markdown` is shown as text. */
-export function MarkdownArticle({ markdown }: Props): ReactElement {
+export function MarkdownArticle({
+  markdown,
+}: MarkdownArticleProps): ReactElement {
   const openLink = useOpenLink();
   const rules = useMemo(() => createRules(openLink), [openLink]);
   return (

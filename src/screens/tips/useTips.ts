@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { eq } from 'drizzle-orm';
+
 import { tips } from '../../db/schema';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
