@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AssessmentContent } from '../../src/utils/assessmentSchema';
 import type { LocalAssessment } from '../../src/db/assessmentRepository';
-import { BASE_TIMESTAMP, FAIR_ID } from './factories';
+import type { AssessmentContent } from '../../src/utils/assessmentSchema';
+import {
+  BASE_TIMESTAMP,
+  buildMembership,
+  buildRecruiter,
+  FAIR_ID,
+} from './factories';
 
 export const EXHIBITOR_ID = '00000000-0000-4000-8000-0000000000e1';
 export const RECRUITER_ID = '00000000-0000-4000-8000-0000000000a1';
@@ -44,6 +49,14 @@ export function buildAssessment(
     syncState: { status: 'synced' },
     ...overrides,
   };
+}
+
+/** The recruiter whom `buildAssessment` names as the author. */
+export function buildAuthor() {
+  return buildRecruiter({
+    id: RECRUITER_ID,
+    memberships: [buildMembership({ exhibitorId: EXHIBITOR_ID })],
+  });
 }
 
 export function buildSeekerDetails(overrides = {}) {

@@ -46,6 +46,10 @@ export function hasErrorCode(error: unknown, errorCode: string): boolean {
   return error instanceof ApiError && error.errorCode === errorCode;
 }
 
+export function hasErrorStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError
     ? error.message

@@ -1,13 +1,13 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
-import { colors, fonts, radii, spacing } from '../utils/theme';
+import { colors, radii, spacing, typography } from '../utils/theme';
 import { FieldError } from './FieldError';
 
 export const CODE_LENGTH = 6;
 
-type CodeInputProps = {
+interface CodeInputProps {
   label: string;
   type: 'numeric' | 'alphanumeric';
   value: string;
@@ -15,7 +15,7 @@ type CodeInputProps = {
   onChangeText: (code: string) => void;
   errorMessage?: string;
   autoFocus?: boolean;
-};
+}
 
 const INVALID_CHARACTERS = { numeric: /\D/g, alphanumeric: /[^A-Z\d]/g };
 
@@ -73,7 +73,7 @@ export function CodeInput({
             ...(errorMessage ? styles.invalidBox : null),
           },
           focusedPinCodeContainerStyle: styles.focusedBox,
-          pinCodeTextStyle: styles.character,
+          pinCodeTextStyle: typography.codeCharacter,
         }}
       />
       {errorMessage ? <FieldError message={errorMessage} /> : null}
@@ -95,5 +95,4 @@ const styles = StyleSheet.create({
   },
   invalidBox: { borderColor: colors.danger },
   focusedBox: { borderWidth: 2 },
-  character: { fontFamily: fonts.heading, fontSize: 24, color: colors.heading },
 });

@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../utils/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { DisclosureIcon } from './DisclosureIcon';
+import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 
-type MenuRowProps = {
+interface MenuRowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
   onPress: () => void;
   tone?: Tone;
   trailing?: ReactNode;
-};
+}
 
 export function MenuRow({
   icon,
@@ -34,7 +35,7 @@ export function MenuRow({
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
       {trailing}
-      <Icon name="chevron-forward" size={18} color="controlBorder" />
+      <DisclosureIcon />
     </Touchable>
   );
 }

@@ -1,19 +1,22 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
 import { SkeletonList } from './Skeleton';
 
-interface Props<Data> {
+interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
   children: (data: Data) => ReactNode;
+  skeleton?: ReactNode;
 }
 
 /** Renders the data of `query`, or its skeleton or error state. */
 export function QueryContent<Data>({
   query,
   children,
-}: Props<Data>): ReactNode {
+  skeleton = <SkeletonList />,
+}: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
@@ -24,5 +27,5 @@ export function QueryContent<Data>({
       </ScrollContent>
     );
   }
-  return <SkeletonList />;
+  return skeleton;
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,12 +9,13 @@ import Animated, {
 
 import { colors, durations, radii, spacing } from '../utils/theme';
 import { Card } from './Card';
+import { LoadingView } from './LoadingView';
 
-type SkeletonProps = {
+interface SkeletonProps {
   width?: DimensionValue;
   height: DimensionValue;
   radius?: number;
-};
+}
 
 export function Skeleton({
   width = '100%',
@@ -48,12 +49,7 @@ export function SkeletonList({
   rowCount?: number;
 }): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.list}
-    >
+    <LoadingView style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton width={48} height={48} radius={radii.md} />
@@ -63,7 +59,7 @@ export function SkeletonList({
           </View>
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

@@ -19,7 +19,7 @@ export function listDrafts(
     .orderBy(desc(assessmentDrafts.updatedAt));
 }
 
-export async function getDraft(
+export async function findDraft(
   reader: Reader,
   id: string,
 ): Promise<AssessmentDraft | null> {

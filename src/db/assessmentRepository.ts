@@ -6,7 +6,7 @@ import type { AssessmentContent } from '../utils/assessmentSchema';
 import {
   type AssessmentDraft,
   deleteDraft,
-  getDraft,
+  findDraft,
   saveDraft,
 } from './assessmentDraftRepository';
 import { upsertRows } from './bulkWrites';
@@ -26,25 +26,28 @@ export type LocalAssessment = AssessmentRow & { syncState: SyncState };
 /** The result of looking up a profile code. Both are unset until it is checked. */
 export type CodeMatch = Pick<AssessmentRow, 'seeker' | 'isCodeUnknown'>;
 
-export type AssessmentScope = {
+export interface AssessmentScope {
   fairId: string;
   /** The exhibitor of the user's membership at the fair, or null with none. */
   exhibitorId: string | null;
-};
+}
 
 export type AssessmentKey = Pick<
   AssessmentRow,
   'id' | 'fairId' | 'exhibitorId'
 >;
 
-type SaveAssessmentInput = {
+interface SaveAssessmentInput {
   key: AssessmentKey;
   recruiter: Pick<User, 'id' | 'displayName'>;
   content: AssessmentContent;
   codeMatch: CodeMatch;
-};
+}
 
-type DeletedAssessment = { id: string; draft: AssessmentDraft | null };
+interface DeletedAssessment {
+  id: string;
+  draft: AssessmentDraft | null;
+}
 
 export const OUTBOX_JOIN_CONDITION = matchOutboxEntry(
   'assessment',
@@ -84,7 +87,7 @@ export async function listUnsentFairIds(reader: Reader): Promise<string[]> {
   return rows.map(row => row.fairId);
 }
 
-export async function getAssessment(
+export async function findAssessment(
   reader: Reader,
   id: string,
 ): Promise<LocalAssessment | null> {
@@ -113,7 +116,7 @@ export async function saveAssessment(
   { key, recruiter, content, codeMatch }: SaveAssessmentInput,
   clock: ServerClock,
 ): Promise<void> {
-  const storedRow = await getAssessmentRow(transaction, key.id);
+  const storedRow = await findAssessmentRow(transaction, key.id);
   const updatedAt = clock.createTimestamp(storedRow?.updatedAt);
   await upsertRows(transaction, assessments, assessments.id, [
     {
@@ -139,7 +142,7 @@ export async function deleteAssessment(
   id: string,
   clock: ServerClock,
 ): Promise<DeletedAssessment> {
-  const draft = await getDraft(transaction, id);
+  const draft = await findDraft(transaction, id);
   await deleteDraft(transaction, id);
   await setDeletedFlag(transaction, id, true, clock);
   return { id, draft };
@@ -162,7 +165,7 @@ async function setDeletedFlag(
   deleted: boolean,
   clock: ServerClock,
 ): Promise<void> {
-  const storedRow = await getAssessmentRow(transaction, id);
+  const storedRow = await findAssessmentRow(transaction, id);
   if (!storedRow) {
     return;
   }
@@ -173,7 +176,7 @@ async function setDeletedFlag(
   await enqueueWrites(transaction, 'assessment', [id]);
 }
 
-function getAssessmentRow(
+function findAssessmentRow(
   reader: Reader,
   id: string,
 ): Promise<AssessmentRow | undefined> {

@@ -17,10 +17,16 @@ import {
 } from './outboxRepository';
 import { assessments, outbox } from './schema';
 
-type QueuedAssessment = { assessment: AssessmentRow; entry: OutboxEntry };
+interface QueuedAssessment {
+  assessment: AssessmentRow;
+  entry: OutboxEntry;
+}
 
 /** The recruiter and the exhibitor that a delta was fetched for. */
-type DeltaOwner = { userId: string; exhibitorId: string };
+interface DeltaOwner {
+  userId: string;
+  exhibitorId: string;
+}
 
 /** Rejections that end with no edit: by a new membership, or after an hour. */
 const TEMPORARY_ERROR_CODES = [
@@ -35,7 +41,7 @@ const UNREACHABLE_ROW_ERROR_CODES = [
   'assessment_not_found',
 ];
 
-export function getAssessmentCursorKey(exhibitorId: string): string {
+export function buildAssessmentCursorKey(exhibitorId: string): string {
   return `assessments:${exhibitorId}`;
 }
 
@@ -133,7 +139,7 @@ export async function purgeFormerColleagues(
     purgedRows.map(row => row.id),
   );
   for (const exhibitorId of new Set(purgedRows.map(row => row.exhibitorId))) {
-    await deleteCursor(transaction, getAssessmentCursorKey(exhibitorId));
+    await deleteCursor(transaction, buildAssessmentCursorKey(exhibitorId));
   }
 }
 

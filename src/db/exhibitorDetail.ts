@@ -3,12 +3,12 @@ import { and, eq, exists, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { Exhibitor, SeekerProfile } from '../api/types';
 import { buildMatchCriteria, type MatchCriteria } from '../utils/profileMatch';
 import type { Reader } from './database';
-import { buildGoodMatchExpression } from './exhibitorSearchCriteria';
 import {
   type ExhibitorListing,
   joinExhibitorState,
   LISTING_COLUMNS,
 } from './exhibitorListing';
+import { buildGoodMatchExpression } from './exhibitorSearchCriteria';
 import { booths, exhibitors, floorPlans } from './schema';
 
 export interface ExhibitorDetail
@@ -20,7 +20,7 @@ export interface ExhibitorDetail
 }
 
 /** Returns null for an exhibitor that is withdrawn or not on this phone. */
-export async function getExhibitorDetail(
+export async function findExhibitorDetail(
   reader: Reader,
   exhibitorId: string,
   profile: SeekerProfile | null,

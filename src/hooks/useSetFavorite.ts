@@ -1,6 +1,6 @@
-import { setFavorite, type FavoriteEdit } from '../db/favoriteRepository';
-import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
+import { type FavoriteEdit, setFavorite } from '../db/favoriteRepository';
+import { useUnawaitedWrite } from './useUnawaitedWrite';
 
-export function useSetFavorite(): DatabaseWrite<FavoriteEdit> {
-  return useDatabaseWrite(setFavorite);
+export function useSetFavorite(): (edit: FavoriteEdit) => void {
+  return useUnawaitedWrite(setFavorite);
 }

@@ -1,6 +1,6 @@
 import { updateVisit, type VisitEdit } from '../db/visitRepository';
-import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
+import { useUnawaitedWrite } from './useUnawaitedWrite';
 
-export function useUpdateVisit(): DatabaseWrite<VisitEdit> {
-  return useDatabaseWrite(updateVisit);
+export function useUpdateVisit(): (edit: VisitEdit) => void {
+  return useUnawaitedWrite(updateVisit);
 }

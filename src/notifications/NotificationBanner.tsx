@@ -1,17 +1,19 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import type { Notification } from '../api/types';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, durations, radii, shadows, spacing } from '../utils/theme';
 
 const BANNER_DURATION_MS = 8_000;
 
-interface Props {
+interface NotificationBannerProps {
   notification: Notification;
   onPress: () => void;
   onDismiss: () => void;
@@ -21,14 +23,15 @@ export function NotificationBanner({
   notification: { title, body },
   onPress,
   onDismiss,
-}: Props): ReactElement {
+}: NotificationBannerProps): ReactElement {
   const insets = useSafeAreaInsets();
 
+  useAnnouncement(`${title}. ${body}`);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
     const timer = setTimeout(onDismiss, BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [title, body, onDismiss]);
+  }, [onDismiss]);
 
   return (
     <Animated.View

@@ -1,4 +1,6 @@
+import { delay } from 'es-toolkit/promise';
 import EventSource from 'react-native-sse';
+
 import { hasErrorCode } from '../api/ApiError';
 import {
   buildNotificationStreamRequest,
@@ -101,7 +103,7 @@ export class NotificationFeed {
     // A banner should link to current data, but a slow sync must not hold it back.
     await Promise.race([
       this.syncFairRevision(delta.fairRevision),
-      new Promise<void>(resolve => setTimeout(resolve, MAX_BANNER_DELAY_MS)),
+      delay(MAX_BANNER_DELAY_MS),
     ]);
     newNotifications
       .filter(notification => this.wasSentAfterStart(notification))

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { desc, eq } from 'drizzle-orm';
-import { useSnackbar } from '../components/Snackbar';
+
 import { markNotificationsRead } from '../db/notificationRepository';
 import { notifications } from '../db/schema';
 import { useRequiredActiveFair } from '../hooks/useActiveFair';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
-import { useDatabaseWrite } from '../hooks/useDatabaseWrite';
+import { useUnawaitedWrite } from '../hooks/useUnawaitedWrite';
 
 export type StoredNotification = typeof notifications.$inferSelect;
 
@@ -30,10 +30,8 @@ export function useUnreadCount(): number {
 }
 
 export function useMarkNotificationsRead(): (ids: string[]) => void {
-  const markRead = useDatabaseWrite(markNotificationsRead);
-  const showSnackbar = useSnackbar();
-  return ids =>
-    void markRead(ids).catch(() =>
-      showSnackbar({ message: 'Couldn’t mark as read on this phone.' }),
-    );
+  return useUnawaitedWrite(
+    markNotificationsRead,
+    'Couldn’t mark as read on this phone.',
+  );
 }

@@ -4,7 +4,7 @@ import { getAccount } from '../db/accountRepository';
 import type { AssessmentRow } from '../db/assessmentRepository';
 import {
   applyAssessmentDelta,
-  getAssessmentCursorKey,
+  buildAssessmentCursorKey,
   listAssessmentRows,
   listQueuedAssessments,
   purgeFormerColleagues,
@@ -54,7 +54,7 @@ export const assessmentSync: SyncResource = {
     await settleAll(
       memberships.map(({ fairId, exhibitorId }) =>
         pullDelta<Assessment>(database, {
-          cursorKey: getAssessmentCursorKey(exhibitorId),
+          cursorKey: buildAssessmentCursorKey(exhibitorId),
           fetchDelta: since =>
             syncAssessments(apiClient, { fairId, since, items: [] }),
           applyDelta: (transaction, delta) =>
@@ -73,7 +73,7 @@ async function pushEntries(
   // The response also carries a delta, which the cursor keeps small.
   const since = await getCursor(
     database.reader,
-    getAssessmentCursorKey(exhibitorId),
+    buildAssessmentCursorKey(exhibitorId),
   );
   await pushOutbox<Assessment>(database, {
     resource: 'assessment',

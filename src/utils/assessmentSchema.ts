@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { PROFILE_CODE_LENGTH } from './profileCode';
+import { shortTextSchema } from './textSchemas';
 
 export const MAX_COMMENT_LENGTH = 2000;
-const MAX_NAME_LENGTH = 200;
-const MAX_CONTACT_LENGTH = 200;
 export const RATING_VALUES = [1, 2, 3, 4, 5] as const;
 
 const RATING_MESSAGE = 'Choose a whole number from 1 to 5.';
@@ -25,15 +24,8 @@ export const candidateSchema = z.object({
       code => code === '' || code.length === PROFILE_CODE_LENGTH,
       `A profile code has ${PROFILE_CODE_LENGTH} characters.`,
     ),
-  walkUpName: z
-    .string()
-    .trim()
-    .min(1, 'Enter the candidate’s name.')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
-  walkUpContact: z
-    .string()
-    .trim()
-    .max(MAX_CONTACT_LENGTH, `Use at most ${MAX_CONTACT_LENGTH} characters.`),
+  walkUpName: shortTextSchema.min(1, 'Enter the candidate’s name.'),
+  walkUpContact: shortTextSchema,
 });
 
 export const assessmentSchema = candidateSchema.extend({
@@ -53,4 +45,4 @@ export type AssessmentDraftContent = z.input<typeof assessmentSchema>;
 /** The editor's fields after validation. */
 export type AssessmentContent = z.output<typeof assessmentSchema>;
 
-export type FollowUp = AssessmentContent['followUp'];
+export type FollowUpDecision = AssessmentContent['followUp'];

@@ -1,10 +1,10 @@
 export const PROFILE_CODE_LENGTH = 6;
 
-export type AssessLinkParams = {
+interface AssessLinkParams {
   profileCode: string;
   name: string;
   fairId?: string;
-};
+}
 
 export function normalizeProfileCode(text: string): string {
   return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
@@ -27,14 +27,14 @@ export function buildAssessLink({
 export function parseAssessLinkParams(
   params: Partial<Record<keyof AssessLinkParams, unknown>> = {},
 ): AssessLinkParams {
-  const profileCode = normalizeProfileCode(readString(params.profileCode));
+  const profileCode = normalizeProfileCode(parseString(params.profileCode));
   return {
     profileCode: profileCode.length === PROFILE_CODE_LENGTH ? profileCode : '',
-    name: readString(params.name),
-    fairId: readString(params.fairId) || undefined,
+    name: parseString(params.name),
+    fairId: parseString(params.fairId) || undefined,
   };
 }
 
-function readString(value: unknown): string {
+function parseString(value: unknown): string {
   return typeof value === 'string' ? value.trim() : '';
 }

@@ -120,6 +120,16 @@ export const typography = {
     ...defineTextStyle(fonts.display, 28, 36, colors.heading),
     letterSpacing: -0.5,
   },
+  // As large as six wide letters allow on a small phone.
+  profileCode: {
+    ...defineTextStyle(fonts.display, 40, 50, colors.primary),
+    letterSpacing: 5,
+  },
+  codeCharacter: {
+    fontFamily: fonts.heading,
+    fontSize: 24,
+    color: colors.heading,
+  },
   headline: {
     ...defineTextStyle(fonts.heading, 22, 28, colors.heading),
     letterSpacing: -0.3,

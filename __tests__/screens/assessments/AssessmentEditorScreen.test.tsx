@@ -5,12 +5,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { getDraft } from '../../../src/db/assessmentDraftRepository';
-import { getAssessment } from '../../../src/db/assessmentRepository';
+import { findDraft } from '../../../src/db/assessmentDraftRepository';
+import { findAssessment } from '../../../src/db/assessmentRepository';
 import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
 import { AssessmentEditorScreen } from '../../../src/screens/assessments/AssessmentEditorScreen';
-import { buildAssessment, RECRUITER_ID } from '../../support/assessments';
-import { buildRecruiter } from '../../support/factories';
+import { buildAssessment, buildAuthor } from '../../support/assessments';
 import { renderWithSession } from '../../support/renderWithSession';
 
 const assessment = buildAssessment({ overall: 4, knowledge: 3 });
@@ -21,7 +20,7 @@ async function renderEditor() {
       route={{ params: { assessmentId: assessment.id } }}
     />,
     {
-      user: buildRecruiter({ id: RECRUITER_ID }),
+      user: buildAuthor(),
       seed: transaction => storeAssessments(transaction, [assessment]),
     },
   );
@@ -61,11 +60,11 @@ test('writes an edit to the draft and leaves the saved row unchanged', async () 
   await pressRating('Overall 2 of 5');
 
   await waitFor(async () =>
-    expect(await getDraft(reader, assessment.id)).toMatchObject({
+    expect(await findDraft(reader, assessment.id)).toMatchObject({
       content: { overall: 2 },
     }),
   );
-  expect(await getAssessment(reader, assessment.id)).toMatchObject({
+  expect(await findAssessment(reader, assessment.id)).toMatchObject({
     overall: 4,
   });
 });

@@ -3,20 +3,12 @@ import { RefreshControl } from 'react-native';
 
 import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
 import { AssessmentsScreen } from '../../../src/screens/assessments/AssessmentsScreen';
-import {
-  buildAssessment,
-  EXHIBITOR_ID,
-  RECRUITER_ID,
-} from '../../support/assessments';
-import { buildMembership, buildRecruiter } from '../../support/factories';
+import { buildAssessment, buildAuthor } from '../../support/assessments';
 import { renderWithSession } from '../../support/renderWithSession';
 
 function renderList(assessments = []) {
   return renderWithSession(<AssessmentsScreen />, {
-    user: buildRecruiter({
-      id: RECRUITER_ID,
-      memberships: [buildMembership({ exhibitorId: EXHIBITOR_ID })],
-    }),
+    user: buildAuthor(),
     seed: transaction => storeAssessments(transaction, assessments),
   });
 }

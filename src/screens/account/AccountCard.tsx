@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -7,13 +8,13 @@ import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { findMembership } from '../../utils/findMembership';
 import { spacing } from '../../utils/theme';
 
 /** Name and organization of a user who has no profile code to show. */
 export function AccountCard(): ReactElement {
   const { displayName, email, role, memberships } = useCurrentUser();
-  const activeFairId = useActiveFair()?.id;
-  const membership = memberships.find(({ fairId }) => fairId === activeFairId);
+  const membership = findMembership(memberships, useActiveFair()?.id);
   const name = displayName || email;
 
   return (

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+
 import { Dialog } from '../../components/Dialog';
 import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
@@ -23,11 +24,11 @@ export function AccountMenu(): ReactElement {
   const deleteAccount = useDeleteAccount();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
 
-  const closeDialog = (): void => {
+  function closeDialog(): void {
     setDialog(null);
     signOut.reset();
     deleteAccount.reset();
-  };
+  }
 
   return (
     <>

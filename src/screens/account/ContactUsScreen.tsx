@@ -2,12 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CharacterCounter } from '../../components/CharacterCounter';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { FormTextField } from '../../components/FormTextField';
+import {
+  EMAIL_INPUT_PROPS,
+  FormTextField,
+} from '../../components/FormTextField';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
@@ -88,10 +92,7 @@ export function ContactUsScreen({
           name="replyEmail"
           label="E-mail (optional)"
           hint="We need it to answer you."
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...EMAIL_INPUT_PROPS}
         />
       )}
       <DiscardChangesDialog hasChanges={message.trim() !== ''} />

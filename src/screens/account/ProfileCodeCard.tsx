@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+
 import type { SeekerProfile } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { joinDetails } from '../../utils/joinDetails';
 import { buildAssessLink } from '../../utils/profileCode';
 import { colors, spacing } from '../../utils/theme';
 
 const QR_CODE_SIZE = 176;
 
-interface Props {
+interface ProfileCodeCardProps {
   displayName: string;
   profile: SeekerProfile;
 }
@@ -20,10 +22,10 @@ interface Props {
 export function ProfileCodeCard({
   displayName,
   profile: { profileCode, certArea, gradePrefs, resumeUrl },
-}: Props): ReactElement {
+}: ProfileCodeCardProps): ReactElement {
   const fairId = useActiveFair()?.id;
   const openLink = useOpenLink();
-  const summary = [certArea, gradePrefs.join(', ')].filter(Boolean).join(' · ');
+  const summary = joinDetails(certArea, gradePrefs.join(', '));
 
   return (
     <Card style={styles.card}>
@@ -53,11 +55,9 @@ export function ProfileCodeCard({
           aria-label={`Profile code ${[...profileCode].join(' ')}`}
         >
           <AppText
-            variant="display"
-            color="primary"
+            variant="profileCode"
             align="center"
             allowFontScaling={false}
-            style={styles.code}
           >
             {profileCode}
           </AppText>
@@ -80,6 +80,4 @@ export function ProfileCodeCard({
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md },
   text: { alignSelf: 'stretch', gap: spacing.xxs },
-  // As large as six wide letters allow on a small phone, so it does not scale.
-  code: { fontSize: 40, lineHeight: 50, letterSpacing: 5 },
 });

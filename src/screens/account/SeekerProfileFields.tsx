@@ -1,6 +1,8 @@
+import { intersection, xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+
 import type { GradeLevel } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
@@ -11,11 +13,13 @@ import { spacing } from '../../utils/theme';
 import { useFairSubjects } from '../exhibitors/useFairSubjects';
 import type { ProfileFormInput, ProfileFormOutput } from './profileSchema';
 
-interface Props {
+interface SeekerProfileFieldsProps {
   control: Control<ProfileFormInput, unknown, ProfileFormOutput>;
 }
 
-export function SeekerProfileFields({ control }: Props): ReactElement {
+export function SeekerProfileFields({
+  control,
+}: SeekerProfileFieldsProps): ReactElement {
   return (
     <>
       <CertAreaField control={control} />
@@ -34,7 +38,7 @@ export function SeekerProfileFields({ control }: Props): ReactElement {
   );
 }
 
-function CertAreaField({ control }: Props): ReactElement {
+function CertAreaField({ control }: SeekerProfileFieldsProps): ReactElement {
   const { field } = useController({ control, name: 'certArea' });
   const suggestions = suggestSubjects(useFairSubjects(), field.value).filter(
     subject => subject !== field.value,
@@ -68,17 +72,13 @@ function CertAreaField({ control }: Props): ReactElement {
   );
 }
 
-function GradePrefsField({ control }: Props): ReactElement {
+function GradePrefsField({ control }: SeekerProfileFieldsProps): ReactElement {
   const { field } = useController({ control, name: 'gradePrefs' });
 
-  const toggleGradeLevel = (toggledLevel: GradeLevel): void =>
-    field.onChange(
-      GRADE_LEVELS.filter(level =>
-        level === toggledLevel
-          ? !field.value.includes(level)
-          : field.value.includes(level),
-      ),
-    );
+  function toggleGradeLevel(level: GradeLevel): void {
+    // `intersection` keeps the order of GRADE_LEVELS.
+    field.onChange(intersection(GRADE_LEVELS, xor(field.value, [level])));
+  }
 
   return (
     <View role="group" aria-label="Grade preference" style={styles.field}>

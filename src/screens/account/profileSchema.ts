@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { GRADE_LEVELS } from '../../utils/gradeLevels';
 
-const shortText = z.string().trim().max(200, 'Use at most 200 characters.');
+import { GRADE_LEVELS } from '../../utils/gradeLevels';
+import { fullNameSchema, shortTextSchema } from '../../utils/textSchemas';
 
 /** People type links without a scheme, and the server requires one. */
 function addDefaultScheme(link: string): string {
@@ -11,8 +11,8 @@ function addDefaultScheme(link: string): string {
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/.]+(\.[^\s/.]+)+(\/\S*)?$/i;
 
 export const profileSchema = z.object({
-  displayName: shortText.min(1, 'Enter your name.'),
-  certArea: shortText,
+  displayName: fullNameSchema,
+  certArea: shortTextSchema,
   gradePrefs: z.array(z.enum(GRADE_LEVELS)),
   resumeUrl: z
     .string()

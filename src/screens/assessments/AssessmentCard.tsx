@@ -10,11 +10,16 @@ import { Tag } from '../../components/Tag';
 import type { LocalAssessment } from '../../db/assessmentRepository';
 import type { SyncState } from '../../db/outboxRepository';
 import { formatTime } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/joinDetails';
 import { type ColorName, colors, radii, spacing } from '../../utils/theme';
 import { FOLLOW_UP_LABELS, FOLLOW_UP_TONES } from './assessmentLabels';
-import { getCandidateName, joinDetails } from './assessmentValues';
+import { getCandidateName } from './assessmentValues';
 
-type SyncAppearance = { icon: IconName; color: ColorName; label: string };
+interface SyncAppearance {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+}
 
 const SYNC_APPEARANCES: Record<SyncState['status'], SyncAppearance> = {
   synced: { icon: 'cloud-done-outline', color: 'secondary', label: 'Synced' },
@@ -22,11 +27,11 @@ const SYNC_APPEARANCES: Record<SyncState['status'], SyncAppearance> = {
   rejected: { icon: 'alert-circle', color: 'danger', label: 'Not synced' },
 };
 
-type AssessmentCardProps = {
+interface AssessmentCardProps {
   assessment: LocalAssessment;
   timeZone: string;
   isOwn: boolean;
-};
+}
 
 export const AssessmentCard = memo(AssessmentCardContent);
 

@@ -8,19 +8,21 @@ import { Chip } from '../../components/Chip';
 import { Tag } from '../../components/Tag';
 import type { AssessmentRow } from '../../db/assessmentRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { joinDetails } from '../../utils/joinDetails';
+import { buildMailtoUrl } from '../../utils/mailtoUrl';
 import { spacing } from '../../utils/theme';
-import { getCandidateName, joinDetails } from './assessmentValues';
+import { getCandidateName } from './assessmentValues';
 
 type Candidate = Pick<
   AssessmentRow,
   'seeker' | 'seekerCode' | 'isCodeUnknown' | 'walkUpName' | 'walkUpContact'
 >;
 
-type CandidateCardProps = {
+interface CandidateCardProps {
   candidate: Candidate;
   action?: ReactNode;
   children?: ReactNode;
-};
+}
 
 export function CandidateCard({
   candidate,
@@ -70,11 +72,7 @@ export function CandidateCard({
             label="E-mail"
             aria-label={`E-mail ${seeker.email}`}
             icon="mail-outline"
-            onPress={() =>
-              openLink(
-                `mailto:${encodeURIComponent(seeker.email).replace('%40', '@')}`,
-              )
-            }
+            onPress={() => openLink(buildMailtoUrl(seeker.email))}
           />
         </View>
       )}

@@ -5,9 +5,13 @@ import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import type { AssessmentDraft } from '../../db/assessmentDraftRepository';
 import { formatTime } from '../../utils/dateFormat';
-import { getCandidateName, joinDetails } from './assessmentValues';
+import { joinDetails } from '../../utils/joinDetails';
+import { getCandidateName } from './assessmentValues';
 
-type DraftListProps = { drafts: AssessmentDraft[]; timeZone: string };
+interface DraftListProps {
+  drafts: AssessmentDraft[];
+  timeZone: string;
+}
 
 export function DraftList({ drafts, timeZone }: DraftListProps): ReactNode {
   const navigation = useNavigation();

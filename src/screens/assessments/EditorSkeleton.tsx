@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LoadingView } from '../../components/LoadingView';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, spacing } from '../../utils/theme';
 
 export function EditorSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.page}
-    >
+    <LoadingView style={styles.page}>
       <Card style={styles.candidate}>
         <Skeleton width={48} height={48} radius={radii.pill} />
         <Skeleton width="55%" height={14} />
@@ -23,7 +19,7 @@ export function EditorSkeleton(): ReactElement {
         <Skeleton width="30%" height={14} />
         <Skeleton height={48} radius={radii.pill} />
       </Card>
-    </View>
+    </LoadingView>
   );
 }
 

@@ -1,9 +1,9 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import type { FollowUp } from '../../utils/assessmentSchema';
-import { spacing } from '../../utils/theme';
+import { ChipRow } from '../../components/ChipRow';
+import type { FollowUpDecision } from '../../utils/assessmentSchema';
 import type { AssessmentFilter, SortOrder } from './assessmentFilter';
 import { FOLLOW_UP_LABELS } from './assessmentLabels';
 
@@ -12,16 +12,16 @@ const SORT_LABELS: Record<SortOrder, string> = {
   rating: 'Top rated',
 };
 
-const FOLLOW_UP_CHIPS: { value: FollowUp; label: string }[] = [
+const FOLLOW_UP_CHIPS: { value: FollowUpDecision; label: string }[] = [
   { value: 'interview', label: FOLLOW_UP_LABELS.interview },
   { value: 'maybe', label: FOLLOW_UP_LABELS.maybe },
   { value: 'none', label: 'No follow-up' },
 ];
 
-type FilterChipsProps = {
+interface FilterChipsProps {
   filter: AssessmentFilter;
   onChange: (filter: AssessmentFilter) => void;
-};
+}
 
 export function FilterChips({
   filter,
@@ -36,23 +36,12 @@ export function FilterChips({
     });
   }
 
-  function toggleFollowUp(followUp: FollowUp): void {
-    onChange({
-      ...filter,
-      followUps: followUps.includes(followUp)
-        ? followUps.filter(value => value !== followUp)
-        : [...followUps, followUp],
-    });
+  function toggleFollowUp(followUp: FollowUpDecision): void {
+    onChange({ ...filter, followUps: xor(followUps, [followUp]) });
   }
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.viewport}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       <Chip
         icon="swap-vertical"
         label={SORT_LABELS[sortOrder]}
@@ -67,11 +56,6 @@ export function FilterChips({
           onPress={() => toggleFollowUp(value)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, marginHorizontal: -spacing.page },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.page },
-});

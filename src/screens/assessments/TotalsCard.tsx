@@ -6,16 +6,16 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SummaryFigures } from '../../components/SummaryFigures';
 import type { LocalAssessment } from '../../db/assessmentRepository';
+import { joinDetails } from '../../utils/joinDetails';
 import { spacing } from '../../utils/theme';
 import { useExhibitorDetail } from '../exhibitors/useExhibitorDetail';
 import { FOLLOW_UP_LABELS } from './assessmentLabels';
-import { joinDetails } from './assessmentValues';
 import { useHasPulledAssessments } from './useAssessmentQueries';
 
-type TotalsCardProps = {
+interface TotalsCardProps {
   membership: Membership;
   assessments: LocalAssessment[];
-};
+}
 
 export function TotalsCard({
   membership,

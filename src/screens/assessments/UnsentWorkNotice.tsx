@@ -19,7 +19,7 @@ export function UnsentWorkNotice({ fairId }: { fairId: string }): ReactNode {
   return (
     unsentCount > 0 && (
       <Notice
-        title={'Not synced'}
+        title="Not synced"
         message={`${formatCount(unsentCount, 'assessment')} kept on this phone`}
         action={{
           label: 'Review',

@@ -1,5 +1,5 @@
 import type { LocalAssessment } from '../../db/assessmentRepository';
-import type { FollowUp } from '../../utils/assessmentSchema';
+import type { FollowUpDecision } from '../../utils/assessmentSchema';
 import { normalizeSearchText } from '../../utils/searchText';
 import { getCandidateName } from './assessmentValues';
 
@@ -7,11 +7,11 @@ export type Ownership = 'mine' | 'team';
 
 export type SortOrder = 'time' | 'rating';
 
-export type AssessmentFilter = {
+export interface AssessmentFilter {
   /** Values combine with OR. An empty array matches every assessment. */
-  followUps: FollowUp[];
+  followUps: FollowUpDecision[];
   sortOrder: SortOrder;
-};
+}
 
 export const DEFAULT_FILTER: AssessmentFilter = {
   followUps: [],

@@ -1,4 +1,4 @@
-import type { FollowUp } from '../../utils/assessmentSchema';
+import type { FollowUpDecision } from '../../utils/assessmentSchema';
 import type { Tone } from '../../utils/theme';
 
 export const RATING_LABELS = {
@@ -10,13 +10,13 @@ export const RATING_LABELS = {
 
 export type RatingName = keyof typeof RATING_LABELS;
 
-export const FOLLOW_UP_LABELS: Record<FollowUp, string> = {
+export const FOLLOW_UP_LABELS: Record<FollowUpDecision, string> = {
   none: 'None',
   maybe: 'Maybe',
   interview: 'Interview',
 };
 
-export const FOLLOW_UP_TONES: Record<FollowUp, Tone> = {
+export const FOLLOW_UP_TONES: Record<FollowUpDecision, Tone> = {
   none: 'neutral',
   maybe: 'warning',
   interview: 'primary',

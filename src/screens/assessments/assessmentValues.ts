@@ -50,8 +50,3 @@ export function isSameContent(
     .keyof()
     .options.every(field => left[field] === right[field]);
 }
-
-/** Joins the non-empty `details` into one line. */
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}

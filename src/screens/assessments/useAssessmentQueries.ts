@@ -2,17 +2,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   type AssessmentDraft,
-  getDraft,
+  findDraft,
   listDrafts,
 } from '../../db/assessmentDraftRepository';
 import {
   type AssessmentKey,
   type AssessmentScope,
-  getAssessment,
+  findAssessment,
   listAssessments,
   type LocalAssessment,
 } from '../../db/assessmentRepository';
-import { getAssessmentCursorKey } from '../../db/assessmentSyncRepository';
+import { buildAssessmentCursorKey } from '../../db/assessmentSyncRepository';
 import { getCursor } from '../../db/cursorRepository';
 import type { Reader } from '../../db/database';
 import {
@@ -25,14 +25,14 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { AssessmentDraftContent } from '../../utils/assessmentSchema';
 import { convertToDraftContent } from './assessmentValues';
 
-export type StoredAssessment = {
+export interface StoredAssessment {
   key: AssessmentKey;
   /** Null until the first save. */
   assessment: LocalAssessment | null;
   /** The draft's content if there is a draft, else the assessment's. */
   content: AssessmentDraftContent;
   hasDraft: boolean;
-};
+}
 
 export function useAssessments(
   scope: AssessmentScope,
@@ -58,7 +58,7 @@ export function useStoredAssessment(
   return useDatabaseQuery({
     queryKey: ['assessment', id],
     tables: [assessments, assessmentDrafts, outbox],
-    queryFn: reader => getStoredAssessment(reader, id),
+    queryFn: reader => findStoredAssessment(reader, id),
     // The editor reads its initial values once, so they must not be stale.
     gcTime: 0,
   });
@@ -67,7 +67,7 @@ export function useStoredAssessment(
 export function useHasPulledAssessments(
   exhibitorId: string,
 ): UseQueryResult<boolean> {
-  const cursorKey = getAssessmentCursorKey(exhibitorId);
+  const cursorKey = buildAssessmentCursorKey(exhibitorId);
   return useDatabaseQuery({
     queryKey: ['hasCursor', cursorKey],
     tables: [cursors],
@@ -75,13 +75,13 @@ export function useHasPulledAssessments(
   });
 }
 
-async function getStoredAssessment(
+async function findStoredAssessment(
   reader: Reader,
   id: string,
 ): Promise<StoredAssessment | null> {
   // The draft is read first: a save between the reads moves it to the assessment.
-  const draft = await getDraft(reader, id);
-  const assessment = await getAssessment(reader, id);
+  const draft = await findDraft(reader, id);
+  const assessment = await findAssessment(reader, id);
   const source =
     draft ??
     (assessment && {

@@ -4,13 +4,14 @@ import type { Fair, Membership } from '../../api/types';
 import type { AssessmentScope } from '../../db/assessmentRepository';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFairs } from '../../hooks/useFairs';
+import { findMembership } from '../../utils/findMembership';
 
-export type RecruitingContext = {
+export interface RecruitingContext {
   fairName: string;
   timeZone: string;
   membership: Membership | null;
   scope: AssessmentScope;
-};
+}
 
 /** Shown for an unpublished fair at which the user has lost their membership. */
 const UNKNOWN_FAIR_NAME = 'Earlier fair';
@@ -31,7 +32,7 @@ export function resolveRecruitingContext(
   memberships: Membership[],
   publishedFairs: Fair[] | undefined,
 ): RecruitingContext {
-  const membership = memberships.find(item => item.fairId === fairId) ?? null;
+  const membership = findMembership(memberships, fairId);
   const fair = publishedFairs?.find(item => item.id === fairId);
   return {
     fairName: fair?.name ?? membership?.fairName ?? UNKNOWN_FAIR_NAME,

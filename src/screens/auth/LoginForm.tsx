@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { ApiError } from '../../api/ApiError';
+import { hasErrorStatus } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import {
   EMAIL_INPUT_PROPS,
@@ -27,11 +27,11 @@ const loginSchema = z.object({
     .transform(code => code || undefined),
 });
 
-type LoginFormProps = {
+interface LoginFormProps {
   defaultEmail: string;
   isInviteExpected: boolean;
   onCodeRequested: (params: RootStackParamList['VerifyCode']) => void;
-};
+}
 
 export function LoginForm({
   defaultEmail,
@@ -51,9 +51,10 @@ export function LoginForm({
     }),
   );
   // Earlier codes stay valid, so reaching the limit on new ones must not block the code screen.
-  const isRateLimited =
-    codeRequest.error instanceof ApiError &&
-    codeRequest.error.status === TOO_MANY_REQUESTS_STATUS;
+  const isRateLimited = hasErrorStatus(
+    codeRequest.error,
+    TOO_MANY_REQUESTS_STATUS,
+  );
 
   return (
     <View style={styles.form}>

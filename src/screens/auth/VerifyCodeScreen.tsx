@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ApiError, getErrorMessage } from '../../api/ApiError';
+import { getErrorMessage, hasErrorStatus } from '../../api/ApiError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeInput } from '../../components/CodeInput';
@@ -22,10 +22,6 @@ import { ResendCodeButton } from './ResendCodeButton';
 
 const UNAUTHORIZED_STATUS = 401;
 
-function isUnauthorizedError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === UNAUTHORIZED_STATUS;
-}
-
 export function VerifyCodeScreen({
   navigation,
   route,
@@ -37,7 +33,7 @@ export function VerifyCodeScreen({
   const signIn = useSignIn();
   const trackInvite = useTrackInvite();
 
-  const isCodeRejected = isUnauthorizedError(signIn.error);
+  const isCodeRejected = hasErrorStatus(signIn.error, UNAUTHORIZED_STATUS);
   const inviteCodeError = getInviteCodeError(signIn.error);
 
   function submitCode(completeCode: string): void {
@@ -50,7 +46,7 @@ export function VerifyCodeScreen({
   }
 
   function prepareCorrection(error: Error): void {
-    if (isUnauthorizedError(error)) {
+    if (hasErrorStatus(error, UNAUTHORIZED_STATUS)) {
       setCode('');
     } else if (getInviteCodeError(error)) {
       setIsInviteFieldVisible(true);

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { LoadingView } from '../../components/LoadingView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
@@ -21,17 +22,12 @@ import { VisitCard } from './VisitCard';
 
 function DetailSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.skeleton}
-    >
+    <LoadingView style={styles.skeleton}>
       <Skeleton height={DETAIL_AVATAR_SIZE} width="70%" radius={radii.card} />
       <Skeleton height={DETAIL_AVATAR_SIZE} radius={radii.card} />
       <Skeleton height={sizes.touchTarget} radius={radii.pill} />
       <Skeleton height={220} radius={radii.card} />
-    </View>
+    </LoadingView>
   );
 }
 

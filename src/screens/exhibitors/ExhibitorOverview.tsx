@@ -7,11 +7,11 @@ import { type Figure, SummaryFigures } from '../../components/SummaryFigures';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import type { ExhibitorDetail } from '../../db/exhibitorDetail';
+import { formatNumber } from '../../utils/formatNumber';
 import { spacing } from '../../utils/theme';
 import { ExhibitorAvatar } from './ExhibitorAvatar';
 import {
   formatBooth,
-  formatNumber,
   formatSalary,
   formatTypeAndLocation,
 } from './exhibitorLabels';

@@ -5,12 +5,9 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import type { Facet } from '../../db/exhibitorSearchCriteria';
 import { formatCount } from '../../utils/formatCount';
+import { formatNumber } from '../../utils/formatNumber';
 import { spacing } from '../../utils/theme';
-import {
-  FACET_LABELS,
-  formatFacetValue,
-  formatNumber,
-} from './exhibitorLabels';
+import { FACET_LABELS, formatFacetValue } from './exhibitorLabels';
 import type { ExhibitorSearchController } from './useExhibitorSearch';
 import { useFacetCounts } from './useFacets';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import type { Facet } from '../../db/exhibitorSearchCriteria';
 import { spacing } from '../../utils/theme';
 import { FACET_LABELS, formatFacetValue } from './exhibitorLabels';
@@ -19,13 +20,7 @@ export function FilterChips({
   onOpenFacet,
 }: FilterChipsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       <Chip
         label="Favorites"
         icon={filters.isFavoritesOnly ? 'star' : 'star-outline'}
@@ -54,15 +49,10 @@ export function FilterChips({
           onPress={() => onOpenFacet(facet)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.page,
-    marginBottom: -spacing.sm,
-  },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  row: { marginBottom: -spacing.sm },
 });

@@ -1,8 +1,10 @@
 import type { Exhibitor } from '../../api/types';
+import type { ExhibitorListing } from '../../db/exhibitorListing';
 import type { ExhibitorSort } from '../../db/exhibitorSearch';
 import type { Facet } from '../../db/exhibitorSearchCriteria';
-import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { formatCount } from '../../utils/formatCount';
+import { formatNumber } from '../../utils/formatNumber';
+import { joinDetails } from '../../utils/joinDetails';
 
 export const TYPE_LABELS: Record<Exhibitor['type'], string> = {
   public: 'Public school',
@@ -45,13 +47,7 @@ export function formatTypeAndLocation({
   if (type === 'other' && location) {
     return location;
   }
-  return [TYPE_LABELS[type], location].filter(Boolean).join(' · ');
-}
-
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
-
-export function formatNumber(value: number): string {
-  return NUMBER_FORMAT.format(value);
+  return joinDetails(TYPE_LABELS[type], location);
 }
 
 export function formatSalary(salary: number): string {

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   type ExhibitorDetail,
-  getExhibitorDetail,
+  findExhibitorDetail,
 } from '../../db/exhibitorDetail';
 import { LISTING_TABLES } from '../../db/exhibitorListing';
 import { floorPlans } from '../../db/schema';
@@ -18,6 +18,6 @@ export function useExhibitorDetail(
   return useDatabaseQuery({
     queryKey: ['exhibitorDetail', exhibitorId, seekerProfile],
     tables: [...LISTING_TABLES, floorPlans],
-    queryFn: reader => getExhibitorDetail(reader, exhibitorId, seekerProfile),
+    queryFn: reader => findExhibitorDetail(reader, exhibitorId, seekerProfile),
   });
 }

@@ -1,4 +1,3 @@
-import { useSnackbar } from '../../components/Snackbar';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { useSetFavorite } from '../../hooks/useSetFavorite';
 import { useUpdateVisit } from '../../hooks/useUpdateVisit';
@@ -12,21 +11,10 @@ interface ExhibitorMarks {
 export function useExhibitorMarks(exhibitor: ExhibitorListing): ExhibitorMarks {
   const setFavorite = useSetFavorite();
   const updateVisit = useUpdateVisit();
-  const showSnackbar = useSnackbar();
   const { id: exhibitorId, isFavorite, isVisited } = exhibitor;
 
-  function showSaveError(): void {
-    showSnackbar({ message: 'Couldn’t save on this phone. Try again.' });
-  }
-
   return {
-    toggleFavorite: () =>
-      void setFavorite({ exhibitorId, isFavorite: !isFavorite }).catch(
-        showSaveError,
-      ),
-    toggleVisited: () =>
-      void updateVisit({ exhibitorId, isVisited: !isVisited }).catch(
-        showSaveError,
-      ),
+    toggleFavorite: () => setFavorite({ exhibitorId, isFavorite: !isFavorite }),
+    toggleVisited: () => updateVisit({ exhibitorId, isVisited: !isVisited }),
   };
 }

@@ -1,6 +1,8 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { xor } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 
+import { LISTING_TABLES } from '../../db/exhibitorListing';
 import {
   countExhibitors,
   type ExhibitorSearch,
@@ -14,7 +16,6 @@ import {
   type ExhibitorFilters,
   type Facet,
 } from '../../db/exhibitorSearchCriteria';
-import { LISTING_TABLES } from '../../db/exhibitorListing';
 import { exhibitors } from '../../db/schema';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -84,14 +85,8 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     results,
     totalCount: totalCountQuery.data ?? 0,
     updateFilters,
-    toggleFacetValue: (facet, value) => {
-      const values = state.filters[facet];
-      updateFilters({
-        [facet]: values.includes(value)
-          ? values.filter(selectedValue => selectedValue !== value)
-          : [...values, value],
-      });
-    },
+    toggleFacetValue: (facet, value) =>
+      updateFilters({ [facet]: xor(state.filters[facet], [value]) }),
     clearFilters: () => updateFilters(EMPTY_FILTERS),
     setSort: sort =>
       setState(current => ({ ...current, sort, rowLimit: SEARCH_PAGE_SIZE })),

@@ -23,10 +23,11 @@ async function listFacetValues(
   reader: Reader,
   fairId: string,
 ): Promise<FacetValues> {
-  const listValues = async (facet: Facet): Promise<string[]> => {
+  async function listValues(facet: Facet): Promise<string[]> {
     const counts = await countFacetValues(reader, fairId, EMPTY_FILTERS, facet);
     return counts.map(({ value }) => value);
-  };
+  }
+
   const types = await listValues('type');
   const gradeLevels = await listValues('gradeLevels');
   return {

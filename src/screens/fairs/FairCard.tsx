@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Fair } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { Icon, type IconName } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
@@ -15,13 +16,13 @@ import {
 import { formatCountdown, isFairUpcoming } from '../../utils/fairSchedule';
 import { colors, radii, spacing } from '../../utils/theme';
 
-type FairCardProps = {
+interface FairCardProps {
   fair: Fair;
   isActive: boolean;
   /** The exhibitor that the user recruits for at this fair. */
   exhibitorName?: string;
   onPress: () => void;
-};
+}
 
 export function FairCard({
   fair,
@@ -55,7 +56,7 @@ export function FairCard({
             />
           </TagList>
         </View>
-        <Icon name="chevron-forward" size={18} color="controlBorder" />
+        <DisclosureIcon />
       </View>
       <View style={styles.details}>
         <DetailLine

@@ -6,14 +6,15 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { groupFairs } from '../../utils/fairSchedule';
+import { findMembership } from '../../utils/findMembership';
 import { FairCard } from './FairCard';
 
-type FairListProps = {
+interface FairListProps {
   fairs: Fair[];
   onSelect: (fair: Fair) => void;
   isRefreshing: boolean;
   onRefresh: () => void;
-};
+}
 
 export function FairList({
   fairs,
@@ -26,7 +27,7 @@ export function FairList({
   const { upcoming, past } = groupFairs(fairs);
 
   function renderFair(fair: Fair): ReactElement {
-    const membership = memberships.find(({ fairId }) => fairId === fair.id);
+    const membership = findMembership(memberships, fair.id);
     return (
       <FairCard
         key={fair.id}

@@ -2,21 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LoadingView } from '../../components/LoadingView';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, spacing } from '../../utils/theme';
 
 export function FairListSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.list}
-    >
+    <LoadingView style={styles.list}>
       <Skeleton width={130} height={18} />
       <FairCardSkeleton />
       <FairCardSkeleton />
-    </View>
+    </LoadingView>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { Tag } from '../../components/Tag';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import type { BoothGroup } from '../../db/floorPlanQueries';
@@ -104,7 +104,7 @@ function BoothLine({ exhibitor, viewer }: ExhibitorLineProps): ReactElement {
           exhibitor.id === viewer.exhibitorId ? (
             <Tag label="Your booth" tone="primary" />
           ) : (
-            <Icon name="chevron-forward" size={18} color="controlBorder" />
+            <DisclosureIcon />
           )
         }
       />

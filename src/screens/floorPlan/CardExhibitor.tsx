@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { IconButton } from '../../components/IconButton';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { ExhibitorAvatar } from '../exhibitors/ExhibitorAvatar';
@@ -48,9 +48,7 @@ export function CardExhibitor({
             exhibitor={exhibitor}
             subtitle={subtitle}
             leading={avatar}
-            trailing={
-              <Icon name="chevron-forward" size={18} color="controlBorder" />
-            }
+            trailing={<DisclosureIcon />}
           />
         </View>
       );

@@ -13,6 +13,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMediaUri } from '../../hooks/useMediaUri';
+import { findMembership } from '../../utils/findMembership';
 import { NoExhibitorsState } from '../exhibitors/NoExhibitorsState';
 import { BoothList } from './BoothList';
 import type { Viewer } from './boothPins';
@@ -28,9 +29,7 @@ const FILTER_OPTIONS: { value: BoothFilter; label: string }[] = [
 
 function useViewer(fairId: string): Viewer {
   const { role, memberships } = useCurrentUser();
-  const exhibitorId = memberships.find(
-    membership => membership.fairId === fairId,
-  )?.exhibitorId;
+  const exhibitorId = findMembership(memberships, fairId)?.exhibitorId;
   return useMemo(
     () => (role === 'recruiter' ? { role, exhibitorId } : { role: 'seeker' }),
     [exhibitorId, role],
@@ -134,11 +133,9 @@ export function FloorPlanScreen(): ReactElement {
       }
     >
       <FairDataGate skeleton={<MapSkeleton />}>
-        {hallQuery.isPending ? (
-          <MapSkeleton />
-        ) : (
-          <QueryContent query={hallQuery}>{renderHall}</QueryContent>
-        )}
+        <QueryContent query={hallQuery} skeleton={<MapSkeleton />}>
+          {renderHall}
+        </QueryContent>
       </FairDataGate>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LoadingView } from '../../components/LoadingView';
 import { Skeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../utils/theme';
@@ -12,18 +13,13 @@ const BLOCK_COUNT = 12;
 export function MapSkeleton(): ReactElement {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.container, { paddingBottom }]}
-    >
+    <LoadingView style={[styles.container, { paddingBottom }]}>
       <Card style={styles.hall}>
         {Array.from({ length: BLOCK_COUNT }, (_, index) => (
           <Skeleton key={index} width="20%" height="28%" />
         ))}
       </Card>
-    </View>
+    </LoadingView>
   );
 }
 

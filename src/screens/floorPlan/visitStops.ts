@@ -17,15 +17,15 @@ export interface BoothSelection {
 }
 
 function sortByVisitOrder(groups: BoothGroup[], plan: HallPlan): BoothGroup[] {
-  const toWaypoint = ({ x, y }: Point): Waypoint => ({
-    x: x * plan.widthPx,
-    y: y * plan.heightPx,
-  });
+  function convertToWaypoint({ x, y }: Point): Waypoint {
+    return { x: x * plan.widthPx, y: y * plan.heightPx };
+  }
+
   const waypoints = groups.flatMap(group =>
-    group.position ? [{ ...toWaypoint(group.position), group }] : [],
+    group.position ? [{ ...convertToWaypoint(group.position), group }] : [],
   );
   const entrance = plan.entrancePosition
-    ? toWaypoint(plan.entrancePosition)
+    ? convertToWaypoint(plan.entrancePosition)
     : undefined;
   return [
     ...computeVisitOrder(waypoints, entrance).map(({ group }) => group),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { IconBadge } from '../../components/IconBadge';
 import { spacing } from '../../utils/theme';
 import { useStoredInviteRequest } from './useInviteRequest';
@@ -27,7 +27,7 @@ export function InviteRequestCard(): ReactElement {
             : 'Request Skip The Line invite'}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="controlBorder" />
+      <DisclosureIcon />
     </Card>
   );
 }

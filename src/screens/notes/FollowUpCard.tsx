@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
-import { useSnackbar } from '../../components/Snackbar';
 import { Touchable } from '../../components/Touchable';
 import type { FollowUp } from '../../db/followUpQueries';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -14,15 +14,14 @@ import { colors, spacing } from '../../utils/theme';
 import { NoteSummary } from './NoteSummary';
 import { useSendThankYou } from './useSendThankYou';
 
-interface Props {
+interface FollowUpCardProps {
   followUp: FollowUp;
 }
 
-export function FollowUpCard({ followUp }: Props): ReactElement {
+export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const sendThankYou = useSendThankYou();
-  const showSnackbar = useSnackbar();
   const updateVisit = useUpdateVisit();
   const { id: exhibitorId, name, website } = followUp.exhibitor;
 
@@ -57,13 +56,7 @@ export function FollowUpCard({ followUp }: Props): ReactElement {
         <CheckboxRow
           label="Followed up"
           isChecked={followUp.isFollowedUp}
-          onChange={isFollowedUp =>
-            updateVisit({ exhibitorId, isFollowedUp }).catch(() =>
-              showSnackbar({
-                message: 'Couldn’t save on this phone. Try again.',
-              }),
-            )
-          }
+          onChange={isFollowedUp => updateVisit({ exhibitorId, isFollowedUp })}
         />
       </View>
     </Card>

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
 import type { FollowUp } from '../../db/followUpQueries';
 import { spacing } from '../../utils/theme';
 import { NoteAvatar } from './NoteAvatar';
 
-interface Props {
+interface NoteSummaryProps {
   followUp: FollowUp;
 }
 
 /** The content of a row that opens the note editor. */
 export function NoteSummary({
   followUp: { exhibitor, noteText },
-}: Props): ReactElement {
+}: NoteSummaryProps): ReactElement {
   return (
     <View style={styles.row}>
       <NoteAvatar exhibitor={exhibitor} />
@@ -25,7 +26,7 @@ export function NoteSummary({
           {noteText || 'Visited. Add a note while you remember.'}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="controlBorder" />
+      <DisclosureIcon />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -32,7 +33,7 @@ export function NotesScreen({
   const [searchText, setSearchText] = useState('');
   const notes = (query.data ?? []).filter(hasNote);
 
-  const exportNotes = (): void =>
+  function exportNotes(): void {
     shareCsv.mutate(
       {
         fileName: buildCsvFileName('Fair notes'),
@@ -42,8 +43,9 @@ export function NotesScreen({
         onError: () => showSnackbar({ message: 'Couldn’t share the file.' }),
       },
     );
+  }
 
-  const renderContent = (): ReactElement => {
+  function renderContent(): ReactElement {
     if (notes.length === 0) {
       return (
         <ScrollContent>
@@ -88,7 +90,7 @@ export function NotesScreen({
         )}
       />
     );
-  };
+  }
 
   const header =
     notes.length === 0 ? (

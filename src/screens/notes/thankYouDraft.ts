@@ -1,8 +1,8 @@
-import type { FollowUp } from '../../db/followUpQueries';
+import type { ExhibitorSummary } from '../../api/types';
 import type { SharedText } from '../../services/services';
 
 export function buildThankYouDraft(
-  exhibitor: FollowUp['exhibitor'],
+  exhibitor: ExhibitorSummary,
   seekerName: string,
 ): SharedText {
   const paragraphs = [
@@ -15,12 +15,4 @@ export function buildThankYouDraft(
     subject: `Thank you for your time at ${exhibitor.fairName}`,
     message: paragraphs.join('\n\n').trim(),
   };
-}
-
-/** Percent-encodes every part and uses CRLF line breaks, as RFC 6068 requires. */
-export function buildMailtoUrl(address: string, draft: SharedText): string {
-  const recipient = encodeURIComponent(address).replace('%40', '@');
-  const subject = encodeURIComponent(draft.subject);
-  const body = encodeURIComponent(draft.message.replace(/\n/g, '\r\n'));
-  return `mailto:${recipient}?subject=${subject}&body=${body}`;
 }

@@ -1,21 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
+
+import type { ExhibitorSummary } from '../../api/types';
 import { useSnackbar } from '../../components/Snackbar';
-import type { FollowUp } from '../../db/followUpQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServices } from '../../services/ServicesContext';
-import { buildMailtoUrl, buildThankYouDraft } from './thankYouDraft';
+import { buildMailtoUrl } from '../../utils/mailtoUrl';
+import { buildThankYouDraft } from './thankYouDraft';
 
 /**
  * Opens a thank-you draft in the mail app, or in the share sheet when the
  * exhibitor has no contact address or the phone has no mail app.
  */
-export function useSendThankYou(): (exhibitor: FollowUp['exhibitor']) => void {
+export function useSendThankYou(): (exhibitor: ExhibitorSummary) => void {
   const { linking, shareSheet } = useServices();
   const { displayName } = useCurrentUser();
   const showSnackbar = useSnackbar();
 
   return useMutation({
-    mutationFn: (exhibitor: FollowUp['exhibitor']) => {
+    mutationFn: (exhibitor: ExhibitorSummary) => {
       const draft = buildThankYouDraft(exhibitor, displayName);
       if (exhibitor.contactEmail === null) {
         return shareSheet.shareText(draft);

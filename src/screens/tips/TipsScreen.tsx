@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { EmptyState } from '../../components/EmptyState';
 import { FairDataGate } from '../../components/FairDataGate';
 import { MenuGroup } from '../../components/MenuGroup';
@@ -40,19 +41,21 @@ export function TipsScreen(): ReactElement {
   const query = useTips();
   const { refresh } = useSyncRefresh();
 
-  const renderGroup = (group: TipGroup): ReactElement => (
-    <MenuGroup>
-      {group.tips.map(tip => (
-        <MenuRow
-          key={tip.id}
-          icon={TIP_CATEGORIES[tip.category].icon}
-          title={tip.title}
-          subtitle={formatReadingTime(tip.bodyMarkdown)}
-          onPress={() => navigation.navigate('TipArticle', { tipId: tip.id })}
-        />
-      ))}
-    </MenuGroup>
-  );
+  function renderGroup(group: TipGroup): ReactElement {
+    return (
+      <MenuGroup>
+        {group.tips.map(tip => (
+          <MenuRow
+            key={tip.id}
+            icon={TIP_CATEGORIES[tip.category].icon}
+            title={tip.title}
+            subtitle={formatReadingTime(tip.bodyMarkdown)}
+            onPress={() => navigation.navigate('TipArticle', { tipId: tip.id })}
+          />
+        ))}
+      </MenuGroup>
+    );
+  }
 
   return (
     <Screen header={<TabHeader title="Tips" actions={<NotificationBell />} />}>
