@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { useSnackbar } from '../../components/Snackbar';
 import { useSaveNote } from '../../hooks/useSaveNote';
 
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2_000;
 
-export interface NoteAutosave {
+interface NoteAutosave {
   text: string;
   /** Whether `text` is in SQLite. */
   saveStatus: 'saved' | 'saving' | 'failed';
@@ -61,7 +62,7 @@ export function useNoteAutosave(
   async function saveOrOfferRetry(): Promise<void> {
     if (!(await saveText())) {
       showSnackbar({
-        message: 'Your note is not saved. Free up some space.',
+        message: 'Your note is not saved. Free up some storage and try again.',
         action: { label: 'Retry', onPress: saveOrOfferRetry },
       });
     }
