@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { App } from '../App';
@@ -18,7 +18,7 @@ test('recovers from an error at start when the user restarts the app', async () 
     .mockRejectedValueOnce(new Error('The keychain is locked.'));
   render(<App services={services} />);
 
-  fireEvent.press(
+  await fireEventAsync.press(
     await screen.findByRole('button', { name: 'Restart the app' }),
   );
 
@@ -43,7 +43,7 @@ test('announces the offline bar once, however many screens are mounted', async (
   render(<App services={await createSignedInServices()} />);
   await screen.findByText('Offline — showing saved data.');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Tips' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Tips' }));
 
   await screen.findByRole('heading', { name: 'Tips' });
   expect(announce.mock.calls).toEqual([['Offline — showing saved data.']]);

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -21,3 +22,7 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: timer => clearInterval(timer),
 });
+
+// The library's own cleanup first yields to the event loop, in which timers
+// would update the mounted tree outside `act`.
+afterEach(cleanupAsync);

@@ -1,4 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  render,
+  screen,
+} from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { buildUser } from '../../support/factories';
@@ -12,14 +17,16 @@ async function renderLogin() {
   return services;
 }
 
-function submitEmail(email: string) {
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send my code' }));
+async function submitEmail(email: string) {
+  await fireEventAsync.changeText(screen.getByLabelText('E-mail'), email);
+  await fireEventAsync.press(
+    screen.getByRole('button', { name: 'Send my code' }),
+  );
 }
 
 async function renderCodeScreen() {
   const services = await renderLogin();
-  submitEmail('maya@example.com');
+  await submitEmail('maya@example.com');
   await screen.findByLabelText('Six-digit code');
   return services;
 }
@@ -29,7 +36,7 @@ afterEach(() => jest.useRealTimers());
 test('sends the address trimmed and in lower case', async () => {
   const { api } = await renderLogin();
 
-  submitEmail('  Maya@Example.com ');
+  await submitEmail('  Maya@Example.com ');
 
   await screen.findByLabelText('Six-digit code');
   expect(api.requests).toMatchObject([{ body: { email: 'maya@example.com' } }]);
@@ -38,7 +45,7 @@ test('sends the address trimmed and in lower case', async () => {
 test('sends nothing for a malformed address', async () => {
   const { api } = await renderLogin();
 
-  submitEmail('maya@');
+  await submitEmail('maya@');
 
   expect(
     await screen.findByText(/Enter a valid e-mail address/),
@@ -52,9 +59,9 @@ test('still offers the code screen when new codes are rate limited', async () =>
     status: 429,
     body: { errorCode: 'rate_limited', detail: 'Too many codes.' },
   });
-  submitEmail('maya@example.com');
+  await submitEmail('maya@example.com');
 
-  fireEvent.press(
+  await fireEventAsync.press(
     await screen.findByRole('button', {
       name: 'Enter a code I already received',
     }),
@@ -69,7 +76,10 @@ test('signs in with a pasted code that contains spaces', async () => {
   const token = buildToken(user);
   api.on('POST /auth/verify', { body: { token, user } });
 
-  fireEvent.changeText(screen.getByLabelText('Six-digit code'), ' 123 456\n');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Six-digit code'),
+    ' 123 456\n',
+  );
 
   await screen.findByText('Choose your fair');
   expect(api.requests[1]?.body).toEqual({
@@ -86,7 +96,10 @@ test('clears a rejected code and shows the reason', async () => {
     body: { errorCode: 'code_invalid', detail: 'That code is wrong.' },
   });
 
-  fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Six-digit code'),
+    '123456',
+  );
 
   expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
@@ -95,7 +108,10 @@ test('clears a rejected code and shows the reason', async () => {
 test('keeps the code when the request gets no response', async () => {
   await renderCodeScreen();
 
-  fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Six-digit code'),
+    '123456',
+  );
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('123456');
@@ -104,11 +120,13 @@ test('keeps the code when the request gets no response', async () => {
 test('offers a resend after the countdown, then counts down again', async () => {
   await renderLogin();
   jest.useFakeTimers();
-  submitEmail('maya@example.com');
+  await submitEmail('maya@example.com');
   await screen.findByText('Resend code in 0:30');
 
   act(() => jest.advanceTimersByTime(30_000));
-  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+  await fireEventAsync.press(
+    screen.getByRole('button', { name: 'Resend code' }),
+  );
 
   expect(await screen.findByText('Resend code in 0:30')).toBeOnTheScreen();
 });

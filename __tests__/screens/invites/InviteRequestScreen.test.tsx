@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { buildFair } from '../../support/factories';
@@ -12,21 +12,26 @@ async function renderFilledForm() {
     body: { id: 'request-1', status: 'pending' },
   });
   render(<App services={services} />);
-  fireEvent.press(await screen.findByText('Request Skip The Line invite'));
-  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Dana Reyes');
-  fireEvent.changeText(
+  await fireEventAsync.press(
+    await screen.findByText('Request Skip The Line invite'),
+  );
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Full name'),
+    'Dana Reyes',
+  );
+  await fireEventAsync.changeText(
     screen.getByLabelText('Work e-mail'),
     'dana@example.com',
   );
-  fireEvent.changeText(
+  await fireEventAsync.changeText(
     screen.getByLabelText('Organization'),
     'Cedar Ridge ISD',
   );
   return services;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+async function pressButton(name: string) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 test('shows the format error when the server rejects the e-mail', async () => {
@@ -40,7 +45,7 @@ test('shows the format error when the server rejects the e-mail', async () => {
     },
   });
 
-  pressButton('Send request');
+  await pressButton('Send request');
 
   expect(
     await screen.findByText(/Enter a valid e-mail address/),
@@ -57,7 +62,7 @@ test('shows the message of a duplicate request and keeps the typed text', async 
     },
   });
 
-  pressButton('Send request');
+  await pressButton('Send request');
 
   expect(
     await screen.findByText('A request is already pending.'),
@@ -68,19 +73,21 @@ test('shows the message of a duplicate request and keeps the typed text', async 
 test('asks before discarding a typed request', async () => {
   await renderFilledForm();
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
 });
 
 test('shows the stored status offline after a restart', async () => {
   const services = await renderFilledForm();
-  pressButton('Send request');
+  await pressButton('Send request');
   await screen.findByText('Request received');
   screen.unmount();
 
   render(<App services={services} />);
-  fireEvent.press(await screen.findByText('Check your Skip The Line request'));
+  await fireEventAsync.press(
+    await screen.findByText('Check your Skip The Line request'),
+  );
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
@@ -91,9 +98,9 @@ test('leads from an approved request to Login with the address and the invite fi
   api.on('GET /invite-requests/request-1', {
     body: { id: 'request-1', status: 'approved' },
   });
-  pressButton('Send request');
+  await pressButton('Send request');
 
-  fireEvent.press(
+  await fireEventAsync.press(
     await screen.findByRole('button', { name: 'Enter invite code' }),
   );
 
