@@ -1,8 +1,8 @@
 import { createCandidate } from './support/assessments';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   getNoteInput,
-  goBack,
   openExhibitorDetail,
   openFromMe,
   startSeeker,
@@ -52,7 +52,7 @@ test('asks before discarding profile edits', async ({ api, device, page }) => {
   const nameInput = page.getByRole('textbox', { name: 'Full name' });
   await nameInput.fill('Maya R. Ortiz');
 
-  await goBack(page);
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await expect(nameInput).toHaveValue('Maya R. Ortiz');
@@ -85,7 +85,7 @@ test('keeps an unsent note through sign-out', async ({ api, device, page }) => {
   await openExhibitorDetail(page);
   await device.setOffline(true);
   await getNoteInput(page).fill('Not sent yet');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await openFromMe(device, 'Sign out');
   await expect(page.getByText('1 unsent change')).toBeVisible();
   await page

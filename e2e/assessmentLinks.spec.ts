@@ -6,11 +6,10 @@ import {
   createCandidate,
   getAssessmentRows,
   getProfileCode,
-  pressButton,
   rateAndSave,
-  selectOption,
   syncOnServer,
 } from './support/assessments';
+import { pressButton, selectOption } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function saveInThreeTaps(page: Page) {

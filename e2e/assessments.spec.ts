@@ -4,15 +4,13 @@ import {
   enterCode,
   getAssessmentRows,
   getProfileCode,
-  pressButton,
   rateAndSave,
-  revokeMembership,
-  selectOption,
+  type RecruitingBooth,
   startWalkUp,
   startWithName,
   syncOnServer,
-  type RecruitingBooth,
 } from './support/assessments';
+import { pressButton, selectOption } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 let booth: RecruitingBooth;
@@ -226,36 +224,47 @@ test("shows a colleague's assessment read-only under Whole team", async ({
   );
 });
 
-test('searches, filters and sorts the list', async ({ api, device, page }) => {
-  await syncOnServer(api, booth, [
-    { walkUpName: 'Mei Larsen', overall: 2, followUp: 'maybe' },
-    {
-      walkUpName: 'Mei Okafor',
-      overall: 5,
-      followUp: 'maybe',
-      createdAt: '2020-01-01T00:00:00Z',
-    },
-    { walkUpName: 'Mei Brooks' },
-    { walkUpName: 'Amira Haddad', followUp: 'maybe' },
-  ]);
-  await device.restart();
+test.describe('with four assessments', () => {
+  test.beforeEach(async ({ api, device }) => {
+    await syncOnServer(api, booth, [
+      { walkUpName: 'Mei Larsen', overall: 2, followUp: 'maybe' },
+      {
+        walkUpName: 'Mei Okafor',
+        overall: 5,
+        followUp: 'maybe',
+        createdAt: '2020-01-01T00:00:00Z',
+      },
+      { walkUpName: 'Mei Brooks' },
+      { walkUpName: 'Amira Haddad', followUp: 'maybe' },
+    ]);
+    await device.restart();
+  });
 
-  await pressButton(page, 'Search');
-  await page.getByLabel('Search assessments').fill('mei');
-  await page.getByRole('checkbox', { name: 'Maybe' }).click();
-  await pressButton(page, 'Sort: Newest');
+  test('combines a search and a follow-up filter', async ({ page }) => {
+    await pressButton(page, 'Search');
+    await page.getByLabel('Search assessments').fill('mei');
+    await page.getByRole('checkbox', { name: 'Maybe' }).click();
 
-  await expect(getAssessmentRows(page)).toHaveCount(2);
-  await expect
-    .poll(async () => {
-      const topRow = await getAssessmentRows(page, 'Mei Okafor').boundingBox();
-      const bottomRow = await getAssessmentRows(
-        page,
-        'Mei Larsen',
-      ).boundingBox();
-      return bottomRow!.y - topRow!.y;
-    })
-    .toBeGreaterThan(0);
+    await expect(getAssessmentRows(page)).toHaveCount(2);
+  });
+
+  test('sorts by rating', async ({ page }) => {
+    await pressButton(page, 'Sort: Newest');
+
+    await expect
+      .poll(async () => {
+        const topRow = await getAssessmentRows(
+          page,
+          'Mei Okafor',
+        ).boundingBox();
+        const bottomRow = await getAssessmentRows(
+          page,
+          'Mei Larsen',
+        ).boundingBox();
+        return bottomRow!.y - topRow!.y;
+      })
+      .toBeGreaterThan(0);
+  });
 });
 
 test("keeps a revoked recruiter's unsent assessment with the reason", async ({
@@ -266,7 +275,7 @@ test("keeps a revoked recruiter's unsent assessment with the reason", async ({
   await device.setOffline(true);
   await startWalkUp(page, 'Sam Okafor');
   await rateAndSave(page);
-  await revokeMembership(api, booth.recruiter);
+  await api.revokeMembership(booth.recruiter);
 
   await device.setOffline(false);
 

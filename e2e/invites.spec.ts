@@ -2,6 +2,7 @@ import {
   type BackendClient,
   createUniqueEmail,
 } from '../dev/backend/BackendClient';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   approveInviteRequest,
@@ -19,7 +20,7 @@ async function createExhibitor(api: BackendClient) {
   return exhibitor!;
 }
 
-test('acceptance 7: the e-mail "bad@" shows a format error and sends nothing', async ({
+test('the e-mail "bad@" shows a format error and sends nothing', async ({
   api,
   device,
   page,
@@ -41,7 +42,7 @@ test('acceptance 7: the e-mail "bad@" shows a format error and sends nothing', a
   expect(postedUrls).toEqual([]);
 });
 
-test('acceptance 8: an approved invite code at sign-in leads straight to the recruiter tabs', async ({
+test('an approved invite code at sign-in leads straight to the recruiter tabs', async ({
   api,
   device,
   page,
@@ -126,7 +127,7 @@ test('lets a mistyped invite code be corrected without a new sign-in code', asyn
   await expect(page.getByRole('alert')).toContainText(/invite code/i);
 
   await page.getByRole('textbox', { name: 'Invite code' }).fill(inviteCode);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
 
   await expect(page.getByRole('tab', { name: 'Assessments' })).toBeVisible();
 });

@@ -1,13 +1,12 @@
 import Papa from 'papaparse';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   EXHIBITOR_NAME,
   getNoteInput,
-  goBack,
   openExhibitorDetail,
   openFromMe,
-  putNote,
   startSeeker,
 } from './support/seekerSteps';
 
@@ -43,7 +42,7 @@ test('keeps a note when the screen closes mid-word', async ({
   await openExhibitorDetail(page);
   await getNoteInput(page).pressSequentially('Bring transcr');
 
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   await openFromMe(device, 'My notes');
   await expect(
@@ -59,7 +58,7 @@ test('restores the text that lost a conflict', async ({
   const { seeker, exhibitor } = await startSeeker(api, device);
   await openExhibitorDetail(page);
   await device.setOffline(true);
-  await putNote(api, seeker.token, exhibitor.id, 'Written on the tablet');
+  await api.putNote(seeker, exhibitor.id, 'Written on the tablet');
   await getNoteInput(page).fill('Written on the phone');
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await device.setOffline(false);
@@ -78,10 +77,8 @@ test('lists a note on a withdrawn exhibitor on a new device', async ({
   createDevice,
 }) => {
   const { fair, seeker, exhibitor } = await startSeeker(api, device);
-  await putNote(api, seeker.token, exhibitor.id, 'Friendly principal');
-  await api.admin.DELETE('/admin/exhibitors/{exhibitor_id}', {
-    params: { path: { exhibitor_id: exhibitor.id } },
-  });
+  await api.putNote(seeker, exhibitor.id, 'Friendly principal');
+  await api.withdrawExhibitor(exhibitor.id);
 
   const newDevice = await createDevice();
   await newDevice.signIn(seeker, fair);
@@ -94,7 +91,7 @@ test('lists a note on a withdrawn exhibitor on a new device', async ({
 test.describe('with a stored note', () => {
   test.beforeEach(async ({ api, device }) => {
     const { seeker, exhibitor } = await startSeeker(api, device);
-    await putNote(api, seeker.token, exhibitor.id, '=Private "thought"');
+    await api.putNote(seeker, exhibitor.id, '=Private "thought"');
     await device.restart();
   });
 

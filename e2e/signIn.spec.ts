@@ -6,7 +6,7 @@ import {
   requestSignInCode,
 } from './support/signInSteps';
 
-test('acceptance 1: a new seeker signs in, picks the fair and sees its exhibitors', async ({
+test('a new seeker signs in, picks the fair and sees its exhibitors', async ({
   api,
   device,
   page,

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { getCursor, setCursor } from '../../src/db/cursorRepository';
 import type { Database } from '../../src/db/database';
 import { openTestDatabase } from '../support/testDatabase';
@@ -12,7 +14,7 @@ function startFailingTransaction() {
   return database
     .runInTransaction(async transaction => {
       await setCursor(transaction, 'rolledBack', 'value');
-      await new Promise(resolve => setTimeout(resolve, 10));
+      await sleep(10);
       throw new Error('Failed');
     })
     .catch(error => error);
@@ -31,7 +33,7 @@ test('a rollback does not discard a concurrent write', async () => {
 
 test('a read does not see an uncommitted write', async () => {
   startFailingTransaction();
-  await new Promise(resolve => setTimeout(resolve, 5));
+  await sleep(5);
 
   expect(await getCursor(database.reader, 'rolledBack')).toBeUndefined();
 });

@@ -60,7 +60,7 @@ beforeEach(async () => {
 
 afterEach(() => database.close());
 
-function search({ filters = {}, ...options } = {}) {
+function runSearch({ filters = {}, ...options } = {}) {
   return searchExhibitors(database.reader, {
     fairId: FAIR_ID,
     filters: { ...EMPTY_FILTERS, ...filters },
@@ -72,7 +72,7 @@ function search({ filters = {}, ...options } = {}) {
 }
 
 async function searchNames(options?) {
-  return (await search(options)).rows.map(row => row.name);
+  return (await runSearch(options)).rows.map(row => row.name);
 }
 
 function listNames(...exhibitors) {
@@ -136,7 +136,7 @@ describe('filters', () => {
   });
 
   test('the result count includes rows past the limit', async () => {
-    const { rows, resultCount } = await search({ rowLimit: 2 });
+    const { rows, resultCount } = await runSearch({ rowLimit: 2 });
 
     expect([rows.length, resultCount]).toEqual([2, 4]);
   });
@@ -179,7 +179,9 @@ describe('good match', () => {
     ['accepts an exhibitor with no grade levels', ['Art'], ['Middle'], [FERN]],
     ['accepts any grade with no preference', ['Math'], [], [ALDER, BRIGHT]],
   ])('%s', async (_, subjects, gradeLevels, expected) => {
-    const { rows } = await search({ matchCriteria: { subjects, gradeLevels } });
+    const { rows } = await runSearch({
+      matchCriteria: { subjects, gradeLevels },
+    });
 
     expect(listNames(...rows.filter(row => row.isGoodMatch))).toEqual(
       listNames(...expected),

@@ -9,7 +9,6 @@ import {
   fetchServerAssessments,
   grantMembership,
   listVisibleAssessments,
-  revokeMembership,
 } from './support/assessments';
 import {
   backend,
@@ -40,7 +39,7 @@ beforeEach(async () => {
   await device.sync();
   device.proxy.fault = 'reset';
   unsentId = await assessCandidate(device, cedar, { comment: 'Unsent' });
-  await revokeMembership(account);
+  await backend.revokeMembership(account);
 });
 
 describe('a revoked recruiter', () => {

@@ -1,8 +1,4 @@
-import { Client } from 'pg';
-
-import { type Account, BackendClient } from '../../dev/backend/BackendClient';
-import type { Backend } from '../../dev/backend/backendProcesses';
-import { startBackend } from '../../dev/backend/startBackend';
+import type { Account } from '../../dev/backend/BackendClient';
 import { deleteAssessment } from '../../src/db/assessmentRepository';
 import {
   assessCandidate,
@@ -10,12 +6,13 @@ import {
   listVisibleAssessments,
 } from './support/assessments';
 import { createFairWithExhibitors, type FairFixture } from './support/backend';
+import {
+  type DedicatedBackend,
+  startDedicatedBackend,
+} from './support/dedicatedBackend';
 import { TestDevice } from './support/TestDevice';
 
-// A new epoch affects every client, so this file has a server of its own.
-let server: Backend;
-let client: BackendClient;
-let postgres: Client;
+let server: DedicatedBackend;
 let fair: FairFixture['fair'];
 let cedar: FairFixture['cedar'];
 let account: Account;
@@ -23,37 +20,31 @@ let device: TestDevice;
 let backedUpId: string;
 
 beforeAll(async () => {
-  server = await startBackend();
-  client = new BackendClient(server.connection);
-  postgres = new Client(server.connection.databaseUrl);
-  await postgres.connect();
+  server = await startDedicatedBackend();
 });
 
-afterAll(async () => {
-  await postgres.end();
-  await server.stop();
-});
+afterAll(() => server.stop());
 
 beforeEach(async () => {
-  ({ fair, cedar } = await createFairWithExhibitors(client));
-  account = await client.createRecruiter(cedar);
-  device = await TestDevice.signIn(account, fair, client);
+  ({ fair, cedar } = await createFairWithExhibitors(server.client));
+  account = await server.client.createRecruiter(cedar);
+  device = await TestDevice.signIn(account, fair, server.client);
   backedUpId = await assessCandidate(device, cedar, { comment: 'Backed up' });
   await device.sync();
-  await postgres.query('create table backup_assessment as table assessment');
+  await server.postgres.query(
+    'create table backup_assessment as table assessment',
+  );
 });
 
 async function restoreAndResync() {
   await device.sync();
-  await postgres.query(`
+  await server.postgres.query(`
     delete from assessment;
     insert into assessment table backup_assessment;
     drop table backup_assessment;
   `);
-  await server.runCommand('rotate-epoch');
-  // The first sync queues what the snapshot lacks, and the second pushes it.
-  await device.sync();
-  await device.sync();
+  await server.rotateEpoch();
+  await device.resendMissingRows();
 }
 
 test('a phone sends back the assessments and edits that the backup lacks', async () => {
@@ -62,7 +53,11 @@ test('a phone sends back the assessments and edits that the backup lacks', async
 
   await restoreAndResync();
 
-  const assessments = await fetchServerAssessments(account, fair.id, client);
+  const assessments = await fetchServerAssessments(
+    account,
+    fair.id,
+    server.client,
+  );
   expect(assessments.map(item => item.comment).sort()).toEqual([
     'Edited',
     'New',
@@ -74,14 +69,16 @@ test('a phone repeats a deletion that the backup lacks', async () => {
 
   await restoreAndResync();
 
-  expect(await fetchServerAssessments(account, fair.id, client)).toEqual([]);
+  expect(await fetchServerAssessments(account, fair.id, server.client)).toEqual(
+    [],
+  );
 });
 
 test("a phone does not send back a colleague's assessment", async () => {
   const colleagueDevice = await TestDevice.signIn(
-    await client.createRecruiter(cedar),
+    await server.client.createRecruiter(cedar),
     fair,
-    client,
+    server.client,
   );
   await assessCandidate(colleagueDevice, cedar);
   await colleagueDevice.sync();

@@ -10,7 +10,6 @@ import {
   backend,
   createFairWithExhibitors,
   type FairFixture,
-  unpublishFair,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 
@@ -210,7 +209,7 @@ test("a deletion reaches a colleague's phone", async () => {
 
 test('assessments of an unpublished fair still sync', async () => {
   const colleagueDevice = await signInColleague();
-  await unpublishFair(fair.id);
+  await backend.unpublishFair(fair.id);
 
   const id = await assessCandidate(device, cedar);
   await device.sync();

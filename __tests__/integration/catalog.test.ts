@@ -6,8 +6,6 @@ import { booths, exhibitors, floorPlans, tips } from '../../src/db/schema';
 import {
   backend,
   createFairWithExhibitors,
-  unpublishFair,
-  withdrawExhibitor,
   type FairFixture,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
@@ -27,26 +25,34 @@ test('selecting a fair downloads its exhibitors, booths and tips', async () => {
   expect(await device.reader.$count(tips)).toBeGreaterThanOrEqual(8);
 });
 
-test('a sync stores a new floor plan and downloads its image', async () => {
-  await backend.uploadFloorPlan(fixture.fair.id, [
-    { label: '101', x: 0.25, y: 0.75 },
-  ]);
+describe('after the organizer uploads a floor plan', () => {
+  beforeEach(async () => {
+    await backend.uploadFloorPlan(fixture.fair.id, [
+      { label: '101', x: 0.25, y: 0.75 },
+    ]);
+    await device.sync();
+  });
 
-  await device.sync();
+  test('a sync stores the booth positions', async () => {
+    expect(
+      await device.reader.select().from(booths).where(eq(booths.label, '101')),
+    ).toMatchObject([{ x: 0.25, y: 0.75 }]);
+  });
 
-  const floorPlan = await device.reader.select().from(floorPlans).get();
-  const { images } = device.services.fileStore;
-  await waitUntil('the hall image', async () => images.size > 0);
-  expect([...images.values()]).toEqual([
-    device.services.apiBaseUrl + floorPlan!.imageUrl,
-  ]);
-  expect(
-    await device.reader.select().from(booths).where(eq(booths.label, '101')),
-  ).toMatchObject([{ x: 0.25, y: 0.75 }]);
+  test('a sync downloads the hall image', async () => {
+    const floorPlan = await device.reader.select().from(floorPlans).get();
+    const { images } = device.services.fileStore;
+
+    await waitUntil('the hall image', async () => images.size > 0);
+
+    expect([...images.values()]).toEqual([
+      device.services.apiBaseUrl + floorPlan!.imageUrl,
+    ]);
+  });
 });
 
 test('a sync removes a withdrawn exhibitor', async () => {
-  await withdrawExhibitor(fixture.cedar.id);
+  await backend.withdrawExhibitor(fixture.cedar.id);
 
   await device.sync();
 
@@ -56,7 +62,7 @@ test('a sync removes a withdrawn exhibitor', async () => {
 });
 
 test("syncCatalog requests only the fair's content", async () => {
-  await withdrawExhibitor(fixture.cedar.id);
+  await backend.withdrawExhibitor(fixture.cedar.id);
   device.proxy.routes.length = 0;
 
   await device.session.syncEngine.syncCatalog();
@@ -80,18 +86,26 @@ test('a sync updates the details of the active fair', async () => {
   });
 });
 
-test('an unpublished fair stops being active, after a restart too', async () => {
-  await unpublishFair(fixture.fair.id);
-
-  await device.sync();
-
-  expect(device.session.activeFair.store.getState()).toEqual({
-    fair: null,
-    unpublishedFair: fixture.fair,
+describe('an unpublished fair', () => {
+  beforeEach(async () => {
+    await backend.unpublishFair(fixture.fair.id);
+    await device.sync();
   });
-  device.proxy.fault = 'reset';
-  await device.restart();
-  expect(device.session.activeFair.getFair()).toBeNull();
+
+  test('stops being active', () => {
+    expect(device.session.activeFair.store.getState()).toEqual({
+      fair: null,
+      unpublishedFair: fixture.fair,
+    });
+  });
+
+  test('is not active after an offline restart', async () => {
+    device.proxy.fault = 'reset';
+
+    await device.restart();
+
+    expect(device.session.activeFair.getFair()).toBeNull();
+  });
 });
 
 test('a fair selected offline is not downloaded', async () => {

@@ -1,11 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Account } from '../../dev/backend/BackendClient';
 import { deleteCursor } from '../../src/db/cursorRepository';
 import { saveNote } from '../../src/db/noteRepository';
 import {
   backend,
   createFairWithExhibitors,
-  fetchServerNotes,
   type FairFixture,
+  fetchServerNotes,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 
@@ -26,13 +28,14 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Writes as another device with a correct clock that never pulled the note. */
-async function putNoteElsewhere(text: string) {
-  await backend.createUserClient(account.token).PUT('/notes/{exhibitor_id}', {
-    params: { path: { exhibitor_id: fixture.cedar.id } },
-    // The server clamps a future value to its own time.
-    body: { text, updatedAt: '2100-01-01T00:00:00Z' },
-  });
+function putNoteElsewhere(text: string) {
+  // The server clamps a future value to its own time, which no test mocks.
+  return backend.putNote(
+    account,
+    fixture.cedar.id,
+    text,
+    '2100-01-01T00:00:00Z',
+  );
 }
 
 function setDeviceClockError(errorMs: number) {
@@ -173,8 +176,6 @@ describe.each([
 ])('a device whose clock is a day %s', (_, errorMs) => {
   /** Exceeds the error of an offset measured from a one-second `Date` header. */
   const ORDERING_GAP_MS = 3_000;
-  const waitForOrderingGap = () =>
-    new Promise(resolve => setTimeout(resolve, ORDERING_GAP_MS));
 
   beforeEach(async () => {
     setDeviceClockError(errorMs);
@@ -185,7 +186,7 @@ describe.each([
 
   test('wins with an offline edit that is really later', async () => {
     await putNoteElsewhere('earlier');
-    await waitForOrderingGap();
+    await sleep(ORDERING_GAP_MS);
     await device.editNote(fixture.cedar.id, 'later');
 
     await device.reconnect();

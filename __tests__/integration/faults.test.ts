@@ -8,8 +8,8 @@ import { exhibitors } from '../../src/db/schema';
 import {
   backend,
   createFairWithExhibitors,
-  fetchServerNotes,
   type FairFixture,
+  fetchServerNotes,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 
@@ -54,16 +54,25 @@ test.each(['captivePortal', 'serverError', 'reset'] as const)(
   },
 );
 
-test('a captive portal counts as offline and leaves the cache and the clock unchanged', async () => {
-  device.proxy.fault = 'captivePortal';
+describe('a captive portal', () => {
+  beforeEach(async () => {
+    device.proxy.fault = 'captivePortal';
+    await device.attemptSync();
+  });
 
-  await device.attemptSync();
+  test('counts as offline', () => {
+    expect(device.isOffline).toBe(true);
+  });
 
-  expect(device.isOffline).toBe(true);
-  expect(await device.reader.$count(exhibitors)).toBe(2);
-  expect(Math.abs(device.session.clock.getTime() - Date.now())).toBeLessThan(
-    60_000,
-  );
+  test('leaves the cache unchanged', async () => {
+    expect(await device.reader.$count(exhibitors)).toBe(2);
+  });
+
+  test('leaves the clock unchanged', () => {
+    const clockErrorMs = device.session.clock.getTime() - Date.now();
+
+    expect(Math.abs(clockErrorMs)).toBeLessThan(60_000);
+  });
 });
 
 test('a server that never answers counts as offline after the timeout', async () => {
@@ -97,21 +106,12 @@ test('a failed sync is retried with no trigger', async () => {
 
   device.proxy.fault = 'none';
 
-  await waitUntil(
-    'an empty outbox',
-    async () => (await device.countUnsentItems()) === 0,
-  );
+  await device.waitForEmptyOutbox();
   expect(device.isOffline).toBe(false);
 });
 
 test('a pull loses no row that commits after a later write has started', async () => {
-  const api = backend.createUserClient(account.token);
-  const putNote = (exhibitorId: string, text: string) =>
-    api.PUT('/notes/{exhibitor_id}', {
-      params: { path: { exhibitor_id: exhibitorId } },
-      body: { text, updatedAt: new Date().toISOString() },
-    });
-  await putNote(fixture.cedar.id, 'initial');
+  await backend.putNote(account, fixture.cedar.id, 'initial');
   // The row lock stalls the first write after it has taken its revision.
   const postgres = new Client(backend.connection.databaseUrl);
   await postgres.connect();
@@ -119,14 +119,14 @@ test('a pull loses no row that commits after a later write has started', async (
   await postgres.query('select from note where user_id = $1 for update', [
     account.user.id,
   ]);
-  const stalledWrite = putNote(fixture.cedar.id, 'stalled');
+  const stalledWrite = backend.putNote(account, fixture.cedar.id, 'stalled');
   await waitUntil('the first write to wait for the lock', async () => {
     const { rowCount } = await postgres.query(
       'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
     );
     return rowCount! > 0;
   });
-  const laterWrite = putNote(fixture.lakeview.id, 'later');
+  const laterWrite = backend.putNote(account, fixture.lakeview.id, 'later');
   await device.sync();
   await postgres.end();
   await Promise.all([stalledWrite, laterWrite]);

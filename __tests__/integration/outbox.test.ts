@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Account } from '../../dev/backend/BackendClient';
-import { waitUntil } from '../../dev/waitUntil';
 import { getAccount, updateProfile } from '../../src/db/accountRepository';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
 import {
   backend,
   createFairWithExhibitors,
-  fetchServerNotes,
-  unpublishFair,
-  withdrawExhibitor,
   type FairFixture,
+  fetchServerNotes,
 } from './support/backend';
 import { TestDevice } from './support/TestDevice';
 
@@ -52,10 +49,7 @@ test('a write is pushed with no explicit sync and no pull', async () => {
 
   await device.setFavorite(fixture.cedar.id, true);
 
-  await waitUntil(
-    'an empty outbox',
-    async () => (await device.countUnsentItems()) === 0,
-  );
+  await device.waitForEmptyOutbox();
   expect(device.proxy.routes).toEqual(['PUT /favorites']);
 });
 
@@ -100,42 +94,49 @@ test('a note edited while its push is in flight is pushed again with no conflict
 
   await device.editNote(exhibitorId, 'first');
 
-  await waitUntil(
-    'an empty outbox',
-    async () => (await device.countUnsentItems()) === 0,
-  );
+  await device.waitForEmptyOutbox();
   expect(await device.getNote(exhibitorId)).toMatchObject({ text: 'second' });
   expect(await fetchServerNotes(account.token)).toMatchObject([
     { text: 'second', replacedTexts: [] },
   ]);
 });
 
-test('a rejected note keeps its text and the server message, and blocks no other note', async () => {
+describe('a rejected note', () => {
   const overlongText = 'x'.repeat(4001);
-  await device.editNote(fixture.cedar.id, overlongText);
-  await device.editNote(fixture.lakeview.id, 'valid');
 
-  await device.sync();
+  beforeEach(() => device.editNote(fixture.cedar.id, overlongText));
 
-  expect(await device.getNote(fixture.cedar.id)).toMatchObject({
-    text: overlongText,
-    syncState: { status: 'rejected', message: expect.stringMatching(/4,?000/) },
+  test("keeps its text and the server's message", async () => {
+    await device.sync();
+
+    expect(await device.getNote(fixture.cedar.id)).toMatchObject({
+      text: overlongText,
+      syncState: {
+        status: 'rejected',
+        message: expect.stringMatching(/4,?000/),
+      },
+    });
   });
-  expect(await fetchServerNotes(account.token)).toMatchObject([
-    { text: 'valid' },
-  ]);
-});
 
-test('a rejected note is pushed again after it is corrected', async () => {
-  await device.editNote(fixture.cedar.id, 'x'.repeat(4001));
-  await device.sync();
+  test('blocks no other note', async () => {
+    await device.editNote(fixture.lakeview.id, 'valid');
+    await device.sync();
 
-  await device.editNote(fixture.cedar.id, 'corrected');
-  await device.sync();
+    expect(await fetchServerNotes(account.token)).toMatchObject([
+      { text: 'valid' },
+    ]);
+  });
 
-  expect(await fetchServerNotes(account.token)).toMatchObject([
-    { text: 'corrected' },
-  ]);
+  test('is pushed again after it is corrected', async () => {
+    await device.sync();
+
+    await device.editNote(fixture.cedar.id, 'corrected');
+    await device.sync();
+
+    expect(await fetchServerNotes(account.token)).toMatchObject([
+      { text: 'corrected' },
+    ]);
+  });
 });
 
 test('a rejected favorite blocks no other item of its batch', async () => {
@@ -203,11 +204,11 @@ test('an outbox larger than the batch limit is accepted in full', async () => {
 test.each([
   [
     'its exhibitor is withdrawn',
-    ({ cedar }: FairFixture) => withdrawExhibitor(cedar.id),
+    ({ cedar }: FairFixture) => backend.withdrawExhibitor(cedar.id),
   ],
   [
     'its fair is unpublished',
-    ({ fair }: FairFixture) => unpublishFair(fair.id),
+    ({ fair }: FairFixture) => backend.unpublishFair(fair.id),
   ],
 ])('a queued note is accepted after %s', async (_, removeContent) => {
   const removedFixture = await createFairWithExhibitors();

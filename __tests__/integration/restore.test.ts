@@ -1,12 +1,12 @@
-import { Client } from 'pg';
-
-import { BackendClient, type Account } from '../../dev/backend/BackendClient';
-import type { Backend } from '../../dev/backend/backendProcesses';
-import { startBackend } from '../../dev/backend/startBackend';
+import type { Account } from '../../dev/backend/BackendClient';
 import { getAccount, updateProfile } from '../../src/db/accountRepository';
 import { exhibitors } from '../../src/db/schema';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
 import { createFairWithExhibitors, type FairFixture } from './support/backend';
+import {
+  type DedicatedBackend,
+  startDedicatedBackend,
+} from './support/dedicatedBackend';
 import { TestDevice } from './support/TestDevice';
 
 const RESTORED_TABLES = [
@@ -17,51 +17,38 @@ const RESTORED_TABLES = [
   'revision_counter',
 ];
 
-// A new epoch affects every client, so this file has a server of its own.
-let server: Backend;
-let client: BackendClient;
-let postgres: Client;
+let server: DedicatedBackend;
 let fixture: FairFixture;
 let account: Account;
 let device: TestDevice;
 
 beforeAll(async () => {
-  server = await startBackend();
-  client = new BackendClient(server.connection);
-  postgres = new Client(server.connection.databaseUrl);
-  await postgres.connect();
+  server = await startDedicatedBackend();
 });
 
-afterAll(async () => {
-  await postgres.end();
-  await server.stop();
-});
+afterAll(() => server.stop());
 
 beforeEach(async () => {
-  fixture = await createFairWithExhibitors(client);
-  account = await client.createSeeker();
-  device = await TestDevice.signIn(account, fixture.fair, client);
+  fixture = await createFairWithExhibitors(server.client);
+  account = await server.client.createSeeker();
+  device = await TestDevice.signIn(account, fixture.fair, server.client);
 });
 
 async function createBackup() {
   for (const table of RESTORED_TABLES) {
-    await postgres.query(`create table backup_${table} as table ${table}`);
+    await server.postgres.query(
+      `create table backup_${table} as table ${table}`,
+    );
   }
 }
 
 async function restoreBackup() {
   for (const table of RESTORED_TABLES) {
-    await postgres.query(`delete from ${table}`);
-    await postgres.query(`insert into ${table} table backup_${table}`);
-    await postgres.query(`drop table backup_${table}`);
+    await server.postgres.query(`delete from ${table}`);
+    await server.postgres.query(`insert into ${table} table backup_${table}`);
+    await server.postgres.query(`drop table backup_${table}`);
   }
-  await server.runCommand('rotate-epoch');
-}
-
-/** The first sync queues what the snapshots lack, and the second pushes it. */
-async function resync(target: TestDevice) {
-  await target.sync();
-  await target.sync();
+  await server.rotateEpoch();
 }
 
 test('a device sends back the rows that the backup lacks', async () => {
@@ -73,9 +60,13 @@ test('a device sends back the rows that the backup lacks', async () => {
   await device.sync();
   await restoreBackup();
 
-  await resync(device);
+  await device.resendMissingRows();
 
-  const newDevice = await TestDevice.signIn(account, fixture.fair, client);
+  const newDevice = await TestDevice.signIn(
+    account,
+    fixture.fair,
+    server.client,
+  );
   expect(await newDevice.getNote(exhibitorId)).toMatchObject({
     text: 'After the backup',
   });
@@ -94,12 +85,16 @@ test('a note that the backup lacks is kept when another device edits the restore
   await device.sync();
   device.proxy.fault = 'reset';
   await restoreBackup();
-  const newDevice = await TestDevice.signIn(account, fixture.fair, client);
+  const newDevice = await TestDevice.signIn(
+    account,
+    fixture.fair,
+    server.client,
+  );
   await newDevice.editNote(exhibitorId, 'After the restore');
   await newDevice.sync();
 
   device.proxy.fault = 'none';
-  await resync(device);
+  await device.resendMissingRows();
 
   expect(await device.getNote(exhibitorId)).toMatchObject({
     text: 'After the restore',
@@ -114,9 +109,11 @@ test('a device sends back a profile edit that the backup lacks', async () => {
   await device.sync();
   await restoreBackup();
 
-  await resync(device);
+  await device.resendMissingRows();
 
-  const { data } = await client.createUserClient(account.token).GET('/me');
+  const { data } = await server.client
+    .createUserClient(account.token)
+    .GET('/me');
   expect(data).toMatchObject(edit);
 });
 
@@ -124,23 +121,25 @@ test('a seeker whose account the backup lacks keeps their role and profile', asy
   const edit = { displayName: 'Maya Ortiz', profile: { certArea: 'Biology' } };
   await device.write(updateProfile, edit);
   await device.sync();
-  await postgres.query('delete from user_account where id = $1', [
+  await server.postgres.query('delete from user_account where id = $1', [
     account.user.id,
   ]);
-  await server.runCommand('rotate-epoch');
+  await server.rotateEpoch();
 
-  await resync(device);
+  await device.resendMissingRows();
 
-  const { data } = await client.createUserClient(account.token).GET('/me');
+  const { data } = await server.client
+    .createUserClient(account.token)
+    .GET('/me');
   expect(data).toMatchObject({ ...edit, role: 'seeker' });
   expect(await getAccount(device.reader)).toEqual(data);
 });
 
 test('a snapshot removes an exhibitor that the backup lacks', async () => {
-  await postgres.query('delete from exhibitor where id = $1', [
+  await server.postgres.query('delete from exhibitor where id = $1', [
     fixture.cedar.id,
   ]);
-  await server.runCommand('rotate-epoch');
+  await server.rotateEpoch();
 
   await device.sync();
 

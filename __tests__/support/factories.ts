@@ -6,12 +6,11 @@ import type {
   Fair,
   FloorPlan,
   Membership,
-  Tip,
   User,
 } from '../../src/api/types';
 
 export const FAIR_ID = '00000000-0000-4000-8000-000000000001';
-export const FLOOR_PLAN_ID = '00000000-0000-4000-8000-000000000002';
+const FLOOR_PLAN_ID = '00000000-0000-4000-8000-000000000002';
 export const BASE_TIMESTAMP = '2030-04-13T14:00:00.000Z';
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -118,18 +117,6 @@ export function buildFloorPlan(overrides: Partial<FloorPlan> = {}): FloorPlan {
     heightPx: 1400,
     version: 1,
     entrancePosition: null,
-    ...overrides,
-  };
-}
-
-export function buildTip(overrides: Partial<Tip> = {}): Tip {
-  return {
-    id: randomUUID(),
-    fairId: FAIR_ID,
-    category: 'attire',
-    title: 'What to wear',
-    bodyMarkdown: 'Wear comfortable shoes.',
-    order: 0,
     ...overrides,
   };
 }

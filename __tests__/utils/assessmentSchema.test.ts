@@ -1,16 +1,7 @@
 import { assessmentSchema } from '../../src/utils/assessmentSchema';
+import { buildContent } from '../support/assessments';
 
-const VALID_CONTENT = {
-  seekerCode: '',
-  walkUpName: 'Sam Okafor',
-  walkUpContact: '',
-  overall: 4,
-  communication: null,
-  knowledge: null,
-  professionalism: null,
-  followUp: 'none',
-  comment: '',
-};
+const VALID_CONTENT = buildContent();
 
 function getFirstErrorMessage(overrides) {
   const result = assessmentSchema.safeParse({ ...VALID_CONTENT, ...overrides });

@@ -97,13 +97,17 @@ export class BackendClient {
     return data!;
   }
 
+  async unpublishFair(fairId: string): Promise<void> {
+    await this.admin.PATCH('/admin/fairs/{fair_id}', {
+      params: { path: { fair_id: fairId } },
+      body: { published: false },
+    });
+  }
+
   async unpublishAllFairs(): Promise<void> {
     const { data: fairs } = await this.anonymous.GET('/fairs');
     for (const fair of fairs!) {
-      await this.admin.PATCH('/admin/fairs/{fair_id}', {
-        params: { path: { fair_id: fair.id } },
-        body: { published: false },
-      });
+      await this.unpublishFair(fair.id);
     }
   }
 
@@ -124,6 +128,12 @@ export class BackendClient {
       data!.map(exhibitor => [exhibitor.name, exhibitor]),
     );
     return rows.map(row => exhibitorsByName.get(row.name)!);
+  }
+
+  async withdrawExhibitor(exhibitorId: string): Promise<void> {
+    await this.admin.DELETE('/admin/exhibitors/{exhibitor_id}', {
+      params: { path: { exhibitor_id: exhibitorId } },
+    });
   }
 
   async uploadLogo(exhibitorId: string, png: Buffer): Promise<void> {
@@ -209,5 +219,25 @@ export class BackendClient {
       displayName,
     });
     return this.signIn(email, inviteCode);
+  }
+
+  /** Revokes the recruiter's first membership. */
+  async revokeMembership({ user }: Account): Promise<void> {
+    await this.admin.DELETE('/admin/memberships/{membership_id}', {
+      params: { path: { membership_id: user.memberships[0]!.id } },
+    });
+  }
+
+  /** Writes as another device of the account that has never pulled the note. */
+  async putNote(
+    { token }: Account,
+    exhibitorId: string,
+    text: string,
+    updatedAt = new Date().toISOString(),
+  ): Promise<void> {
+    await this.createUserClient(token).PUT('/notes/{exhibitor_id}', {
+      params: { path: { exhibitor_id: exhibitorId } },
+      body: { text, updatedAt },
+    });
   }
 }

@@ -1,5 +1,6 @@
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { goBack, openFromMe, sendNotification } from '../support/seekerSteps';
+import { openFromMe, sendNotification } from '../support/seekerSteps';
 
 test('Me for a seeker', async ({ demo, device, page, captureScreen }) => {
   await device.signIn(demo.seeker, demo.fair);
@@ -28,7 +29,7 @@ test('Me for a seeker', async ({ demo, device, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Enter your name.')).toBeVisible();
   await captureScreen('profile-errors');
-  await goBack(page);
+  await pressButton(page, 'Back');
   await expect(page.getByText('Discard what you typed?')).toBeVisible();
   await captureScreen('profile-discard');
 });
@@ -70,7 +71,7 @@ test('Contact Us', async ({ device, page, captureScreen }) => {
   await page
     .getByRole('textbox', { name: 'Message' })
     .fill('My code does not arrive at my university address.');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await expect(page.getByText('Needs connection')).toBeVisible();
   await captureScreen('contact-offline');
 
@@ -89,7 +90,7 @@ test('Notifications', async ({ api, device, page, captureScreen }) => {
   await openFromMe(device, 'Notifications');
   await expect(page.getByText('No notifications yet.')).toBeVisible();
   await captureScreen('notifications-empty');
-  await goBack(page);
+  await pressButton(page, 'Back');
 
   const dismissButton = page.getByRole('button', {
     name: 'Dismiss notification',

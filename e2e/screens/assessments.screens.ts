@@ -6,14 +6,12 @@ import {
   enterCode,
   getAssessmentRows,
   getProfileCode,
-  pressButton,
   rateAndSave,
-  revokeMembership,
-  selectOption,
+  type RecruitingBooth,
   startWalkUp,
   syncOnServer,
-  type RecruitingBooth,
 } from '../support/assessments';
+import { pressButton, selectOption } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME =
@@ -197,7 +195,7 @@ test('revoked membership', async ({ api, device, page, captureScreen }) => {
   await device.setOffline(true);
   await startWalkUp(page, 'Sam Okafor');
   await rateAndSave(page);
-  await revokeMembership(api, booth.recruiter);
+  await api.revokeMembership(booth.recruiter);
   await device.setOffline(false);
   await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
   await captureScreen('assessments-no-membership');

@@ -125,9 +125,7 @@ test('exhibitors: long, sparse and withdrawn', async ({
   await openExhibitor(page, 'Pine School');
   await captureScreen('exhibitor-detail-sparse');
 
-  await api.admin.DELETE('/admin/exhibitors/{exhibitor_id}', {
-    params: { path: { exhibitor_id: sparseExhibitor.id } },
-  });
+  await api.withdrawExhibitor(sparseExhibitor.id);
   await expect(page.getByText('Exhibitor no longer listed')).toBeVisible({
     timeout: 45_000,
   });

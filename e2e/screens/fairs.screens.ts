@@ -63,10 +63,7 @@ test('Fair Picker with fairs', async ({ api, device, page, captureScreen }) => {
   await expect(page.getByText('Not downloaded yet')).toBeVisible();
   await captureScreen('fair-not-downloaded');
 
-  await api.admin.PATCH('/admin/fairs/{fair_id}', {
-    params: { path: { fair_id: longNamedFair.id } },
-    body: { published: false },
-  });
+  await api.unpublishFair(longNamedFair.id);
   await device.setOffline(false);
   await expect(page.getByText('Fair no longer available')).toBeVisible();
   await captureScreen('fair-picker-unpublished');

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/controls';
 import { openExhibitor, starExhibitors } from '../support/exhibitors';
 import { expect, test } from '../support/fixtures';
 import { getPins, tapPin } from '../support/floorPlan';
@@ -26,7 +27,7 @@ test('floor plan: all booths and the walking order', async ({
   );
   await device.openTab('Floor Plan');
   for (const visitedCount of [1, 2]) {
-    await page.getByRole('button', { name: 'Visited', exact: true }).click();
+    await pressButton(page, 'Visited');
     await expect(
       page.getByText(new RegExp(`^${visitedCount} of`)),
     ).toBeVisible();

@@ -1,10 +1,6 @@
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  getNoteInput,
-  goBack,
-  openFromMe,
-  putNote,
-} from '../support/seekerSteps';
+import { getNoteInput, openFromMe } from '../support/seekerSteps';
 
 const NOTE_TEXTS = [
   'Met Ms. Alvarez. Two openings in 7th grade math; demo lessons start in March.',
@@ -23,7 +19,7 @@ test('Notes and Follow-up with no entries', async ({
   await expect(page.getByText('No notes yet.')).toBeVisible();
   await captureScreen('notes-empty');
 
-  await goBack(page);
+  await pressButton(page, 'Back');
   await openFromMe(device, 'Follow-up');
   await expect(page.getByText('Nobody to follow up with yet.')).toBeVisible();
   await captureScreen('follow-up-empty');
@@ -38,21 +34,16 @@ test('Notes and Follow-up', async ({
 }) => {
   const { seeker, exhibitors } = demo;
   for (const [index, text] of NOTE_TEXTS.entries()) {
-    await putNote(api, seeker.token, exhibitors[index * 7]!.id, text);
+    await api.putNote(seeker, exhibitors[index * 7]!.id, text);
   }
-  await putNote(
-    api,
-    seeker.token,
-    exhibitors[0]!.id,
-    'Interview on Tuesday at 3:30.',
-  );
+  await api.putNote(seeker, exhibitors[0]!.id, 'Interview on Tuesday at 3:30.');
   await device.signIn(seeker, demo.fair);
   await openFromMe(device, 'Follow-up');
   await page.getByRole('checkbox', { name: 'Followed up' }).first().click();
   await expect(page.getByText('1 of 3 followed up')).toBeVisible();
   await captureScreen('follow-up');
 
-  await goBack(page);
+  await pressButton(page, 'Back');
   await openFromMe(device, 'My notes');
   await captureScreen('notes');
   await page.getByLabel('Search notes').fill('robotics club');

@@ -11,6 +11,7 @@ import type {
 } from '../../dev/backend/BackendClient';
 import type { Assessment, AssessmentInput } from '../../src/api/types';
 import { buildAssessLink } from '../../src/utils/profileCode';
+import { pressButton, selectOption } from './controls';
 import type { Device } from './Device';
 
 export interface RecruitingBooth {
@@ -83,23 +84,6 @@ export async function syncOnServer(
       },
     });
   return data!.items;
-}
-
-export async function revokeMembership(
-  api: BackendClient,
-  { user }: Account,
-): Promise<void> {
-  await api.admin.DELETE('/admin/memberships/{membership_id}', {
-    params: { path: { membership_id: user.memberships[0]!.id } },
-  });
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
 }
 
 export async function enterCode(

@@ -32,22 +32,6 @@ export function getNoteInput(page: Page) {
   return page.getByRole('textbox', { name: 'My notes' });
 }
 
-export async function goBack(page: Page) {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-}
-
-export async function putNote(
-  api: BackendClient,
-  token: string,
-  exhibitorId: string,
-  text: string,
-) {
-  await api.createUserClient(token).PUT('/notes/{exhibitor_id}', {
-    params: { path: { exhibitor_id: exhibitorId } },
-    body: { text, updatedAt: new Date().toISOString() },
-  });
-}
-
 export async function sendNotification(
   api: BackendClient,
   fairId: string,

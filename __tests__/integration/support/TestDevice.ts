@@ -2,13 +2,13 @@ import type {
   Account,
   BackendClient,
 } from '../../../dev/backend/BackendClient';
+import { waitUntil } from '../../../dev/waitUntil';
 import { requestSignInCode } from '../../../src/api/authApi';
-import type { ServerClock } from '../../../src/api/ServerClock';
 import type { Fair } from '../../../src/api/types';
-import type { Transaction } from '../../../src/db/database';
 import { listFavorites, setFavorite } from '../../../src/db/favoriteRepository';
 import { findNote, saveNote } from '../../../src/db/noteRepository';
 import { countUnsentItems } from '../../../src/db/outboxRepository';
+import type { RepositoryWrite } from '../../../src/hooks/useDatabaseWrite';
 import { isOffline } from '../../../src/session/Connectivity';
 import { SessionManager } from '../../../src/session/SessionManager';
 import {
@@ -87,6 +87,12 @@ export class TestDevice {
     return (await this.session.syncEngine.sync()).error;
   }
 
+  /** The first sync queues the rows that the server lacks, and the second pushes them. */
+  async resendMissingRows() {
+    await this.sync();
+    await this.sync();
+  }
+
   async reconnect() {
     this.proxy.fault = 'none';
     await this.sync();
@@ -105,11 +111,7 @@ export class TestDevice {
   }
 
   write<TInput, TResult>(
-    write: (
-      transaction: Transaction,
-      input: TInput,
-      clock: ServerClock,
-    ) => Promise<TResult>,
+    write: RepositoryWrite<TInput, TResult>,
     input: TInput,
   ) {
     const { clock, database } = this.session;
@@ -139,5 +141,12 @@ export class TestDevice {
 
   countUnsentItems() {
     return countUnsentItems(this.reader);
+  }
+
+  waitForEmptyOutbox() {
+    return waitUntil(
+      'an empty outbox',
+      async () => (await this.countUnsentItems()) === 0,
+    );
   }
 }

@@ -8,6 +8,7 @@ import {
   saveAssessment,
 } from '../../../src/db/assessmentRepository';
 import type { AssessmentContent } from '../../../src/utils/assessmentSchema';
+import { findMembership } from '../../../src/utils/findMembership';
 import { buildContent } from '../../support/assessments';
 import { backend } from './backend';
 import type { TestDevice } from './TestDevice';
@@ -34,7 +35,7 @@ export async function listVisibleAssessments(
   fairId: string,
 ) {
   const { memberships } = await getAccount(device.reader);
-  const membership = memberships.find(item => item.fairId === fairId);
+  const membership = findMembership(memberships, fairId);
   return listAssessments(device.reader, {
     fairId,
     exhibitorId: membership?.exhibitorId ?? null,
@@ -50,12 +51,6 @@ export async function fetchServerAssessments(
     .createUserClient(token)
     .POST('/assessments/sync', { body: { fairId, items: [] } });
   return data!.items;
-}
-
-export async function revokeMembership({ user }: Account) {
-  await backend.admin.DELETE('/admin/memberships/{membership_id}', {
-    params: { path: { membership_id: user.memberships[0]!.id } },
-  });
 }
 
 export async function grantMembership(

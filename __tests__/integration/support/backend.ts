@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
 
 import {
-  BackendClient,
   type Account,
+  BackendClient,
 } from '../../../dev/backend/BackendClient';
 
 /** The server that globalSetup started, shared by all test files. */
@@ -23,19 +23,6 @@ export type FairFixture = Awaited<ReturnType<typeof createFairWithExhibitors>>;
 
 export async function fetchServerNotes(token: string) {
   return (await backend.createUserClient(token).GET('/notes')).data!.items;
-}
-
-export async function withdrawExhibitor(exhibitorId: string) {
-  await backend.admin.DELETE('/admin/exhibitors/{exhibitor_id}', {
-    params: { path: { exhibitor_id: exhibitorId } },
-  });
-}
-
-export async function unpublishFair(fairId: string) {
-  await backend.admin.PATCH('/admin/fairs/{fair_id}', {
-    params: { path: { fair_id: fairId } },
-    body: { published: false },
-  });
 }
 
 /** Returns the account's token, expired a minute ago and signed with the server's key. */

@@ -24,7 +24,10 @@ async function renderNoteField() {
     input,
     services,
     session,
-    database,
+    failNextWrite: () =>
+      jest
+        .spyOn(database, 'runInTransaction')
+        .mockRejectedValueOnce(new Error('database or disk is full')),
     getStoredText: async () =>
       (await findNote(database.reader, exhibitor.id))?.text,
     replaceStoredText: (text: string) =>
@@ -82,10 +85,8 @@ test('shows a synced text after the field is blurred', async () => {
 });
 
 test('saves the text on retry after a failed save', async () => {
-  const { input, database, getStoredText } = await renderNoteField();
-  jest
-    .spyOn(database, 'runInTransaction')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+  const { input, failNextWrite, getStoredText } = await renderNoteField();
+  failNextWrite();
   fireEvent.changeText(input, 'Do not lose this');
   await screen.findByText('This note is not saved');
 
@@ -96,10 +97,8 @@ test('saves the text on retry after a failed save', async () => {
 });
 
 test('saves on closing a text whose save had failed', async () => {
-  const { input, database, getStoredText } = await renderNoteField();
-  jest
-    .spyOn(database, 'runInTransaction')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+  const { input, failNextWrite, getStoredText } = await renderNoteField();
+  failNextWrite();
   fireEvent.changeText(input, 'Do not lose this');
   await screen.findByText('This note is not saved');
 
@@ -109,10 +108,8 @@ test('saves on closing a text whose save had failed', async () => {
 });
 
 test('offers a retry when the save on closing fails', async () => {
-  const { input, database, getStoredText } = await renderNoteField();
-  jest
-    .spyOn(database, 'runInTransaction')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+  const { input, failNextWrite, getStoredText } = await renderNoteField();
+  failNextWrite();
   fireEvent.changeText(input, 'Do not lose this');
   screen.rerender(<></>);
 
