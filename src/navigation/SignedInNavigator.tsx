@@ -1,5 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 
 import type { Fair, User } from '../api/types';
 import { useActiveFair } from '../hooks/useActiveFair';
@@ -112,7 +116,12 @@ function HomeTabs({
   useEffect(() => {
     if (params) {
       clear();
-      navigation.navigate('NewAssessment', params);
+      // Navigating to the focused route would only set its params, which skips its discard dialog.
+      navigation.dispatch(({ routes, index }) =>
+        routes[index]?.name === 'NewAssessment'
+          ? StackActions.replace('NewAssessment', params)
+          : CommonActions.navigate('NewAssessment', params),
+      );
     }
   }, [params, clear, navigation]);
 

@@ -7,6 +7,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/routes';
+import { findMembership } from '../../utils/findMembership';
 import { parseAssessLinkParams } from '../../utils/profileCode';
 import { CandidateEntry } from './CandidateEntry';
 import { FairSwitchPrompt } from './FairSwitchPrompt';
@@ -21,9 +22,7 @@ export function NewAssessmentScreen({
   const link = parseAssessLinkParams(route.params);
   const user = useCurrentUser();
   const activeFair = useRequiredActiveFair();
-  const membership = user.memberships.find(
-    item => item.fairId === activeFair.id,
-  );
+  const membership = findMembership(user.memberships, activeFair.id);
   const header = <StackHeader title="New assessment" />;
 
   if (user.role !== 'recruiter') {
@@ -59,12 +58,10 @@ export function NewAssessmentScreen({
     );
   }
 
-  // The keys restart the flow when another link arrives while this screen is open.
   if (link.profileCode && link.name) {
     return (
       <Screen header={header}>
         <LinkedCandidate
-          key={link.profileCode}
           membership={membership}
           seekerCode={link.profileCode}
           name={link.name}
@@ -75,7 +72,6 @@ export function NewAssessmentScreen({
 
   return (
     <CandidateEntry
-      key={link.profileCode}
       header={header}
       membership={membership}
       initialCode={link.profileCode}
