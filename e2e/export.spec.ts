@@ -2,13 +2,12 @@ import {
   createBooth,
   getAssessmentRows,
   parseSharedCsv,
-  pressButton,
   rateAndSave,
-  selectOption,
+  type RecruitingBooth,
   startWalkUp,
   syncOnServer,
-  type RecruitingBooth,
 } from './support/assessments';
+import { pressButton, selectOption } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 let booth: RecruitingBooth;
@@ -113,10 +112,14 @@ test('shares the file on Retry after a failed sync', async ({
 }) => {
   await startWalkUp(page, 'Sam Okafor');
   await rateAndSave(page);
-  await device.failRequests('**/assessments/sync');
+  await expect(getAssessmentRows(page)).toHaveText(/Synced/);
+  // Opening the tab starts a sync, whose failure would replace "Share CSV".
+  const openingSync = page.waitForResponse('**/assessments/sync');
   await device.openTab('Export');
+  await (await openingSync).finished();
+  await device.failRequests('**/assessments/sync');
   await pressButton(page, 'Share CSV');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
   await device.restoreRequests();
 
   await pressButton(page, 'Retry');
