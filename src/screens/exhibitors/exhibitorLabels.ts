@@ -37,16 +37,13 @@ export function formatBooth(boothLabel: string | null): string {
   return boothLabel === null ? 'Booth to be announced' : `Booth ${boothLabel}`;
 }
 
-/** For example "District · Salem, OR". The type "Other" shows only when nothing else does. */
+/** For example "District · Salem, OR". */
 export function formatTypeAndLocation({
   type,
   city,
   state,
 }: ExhibitorListing): string {
   const location = [city, state].filter(Boolean).join(', ');
-  if (type === 'other' && location) {
-    return location;
-  }
   return joinDetails(TYPE_LABELS[type], location);
 }
 
