@@ -9,9 +9,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from fairplanner.core.database import Database
-from fairplanner.core.request_log import LOG_CONFIG
-from fairplanner.core.revisions import rotate_epoch
 from fairplanner.core.settings import DatabaseSettings, Settings
+from fairplanner.http.request_log import LOG_CONFIG
+from fairplanner.sync.revisions import rotate_epoch
 
 GRACEFUL_SHUTDOWN_SECONDS = 15
 # Above a proxy's usual 60 s, and above the app's 30 s poll so that it reuses its connection.

@@ -8,17 +8,12 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+from fairplanner.accounts import router as accounts
+from fairplanner.accounts import sign_in_router as sign_in
 from fairplanner.api_docs.page import API_DESCRIPTION, add_api_page
 from fairplanner.api_docs.tags import OPENAPI_TAGS
 from fairplanner.assessments import router as assessments
-from fairplanner.auth import router as auth
-from fairplanner.core import health
-from fairplanner.core.body_limit import BodyLimitMiddleware
-from fairplanner.core.cache_control import NoStoreMiddleware
 from fairplanner.core.database import Database
-from fairplanner.core.error_handlers import register_error_handlers
-from fairplanner.core.request_log import RequestLogMiddleware
-from fairplanner.core.response_cache import GZIP_LEVEL, ResponseCache
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.core.settings import Settings
 from fairplanner.exhibitors import router as exhibitors
@@ -26,17 +21,23 @@ from fairplanner.fairs import router as fairs
 from fairplanner.favorites import router as favorites
 from fairplanner.feedback import router as feedback
 from fairplanner.floor_plans import router as floor_plans
+from fairplanner.http import health
+from fairplanner.http.body_limit import BodyLimitMiddleware
+from fairplanner.http.cache_control import NoStoreMiddleware
+from fairplanner.http.error_handlers import register_error_handlers
+from fairplanner.http.request_log import RequestLogMiddleware
 from fairplanner.invites import admin_router as invites_admin
 from fairplanner.invites import router as invites
 from fairplanner.media import router as media
+from fairplanner.memberships import router as memberships
 from fairplanner.notes import router as notes
 from fairplanner.notifications import router as notifications
 from fairplanner.notifications.broadcaster import FeedBroadcaster
 from fairplanner.notifications.listener import run_listener
 from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
+from fairplanner.sync.response_cache import GZIP_LEVEL, ResponseCache
 from fairplanner.tips import router as tips
-from fairplanner.users import router as users
 from fairplanner.visits import router as visits
 
 # A smaller body fits in one packet anyway.
@@ -45,8 +46,8 @@ MIN_GZIP_BYTES = 1400
 ROUTERS = [
     health.router,
     fairs.router,
-    auth.router,
-    users.router,
+    sign_in.router,
+    accounts.router,
     favorites.router,
     notes.router,
     visits.router,
@@ -63,6 +64,7 @@ ROUTERS = [
     floor_plans.admin_router,
     tips.admin_router,
     invites_admin.router,
+    memberships.admin_router,
     notifications.admin_router,
     statistics.admin_router,
     feedback.admin_router,

@@ -5,10 +5,10 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 from sqlmodel import SQLModel
 
-from fairplanner.core.models import DatabaseEpoch
 from fairplanner.core.settings import Settings
 from fairplanner.main import create_app
 from fairplanner.migrations.runner import apply_migrations
+from fairplanner.sync.models import DatabaseEpoch
 from tests.support.databases import create_temporary_database
 from tests.support.factories import Factory, build_headers
 from tests.support.mail_sink import MailSink

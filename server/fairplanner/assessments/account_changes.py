@@ -7,8 +7,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import DELETED_ACCOUNT_NAME, Assessment
-from fairplanner.core.models import RevisionCounter
-from fairplanner.core.revisions import increment_revisions
+from fairplanner.sync.models import RevisionCounter
+from fairplanner.sync.revisions import increment_revisions
 from fairplanner.users.models import SeekerProfile
 
 

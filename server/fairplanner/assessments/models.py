@@ -4,7 +4,8 @@ from uuid import UUID
 
 from sqlmodel import Field
 
-from fairplanner.core.models import Entity, Revisioned, build_enum_type
+from fairplanner.core.models import Entity, build_enum_type
+from fairplanner.sync.models import Revisioned
 
 DELETED_ACCOUNT_NAME = "Deleted account"
 

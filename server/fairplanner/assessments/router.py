@@ -11,8 +11,8 @@ from fairplanner.assessments.seekers import get_seeker_by_code
 from fairplanner.assessments.sync import push_and_pull
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import SessionDep
-from fairplanner.core.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
-from fairplanner.invites.memberships import require_any_membership
+from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
+from fairplanner.memberships.service import require_any_membership
 
 router = APIRouter(tags=[ApiTag.APP])
 

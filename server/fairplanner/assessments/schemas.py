@@ -5,10 +5,11 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
 
 from fairplanner.assessments.models import FollowUp
-from fairplanner.core.batches import BatchItems, BatchResult
+from fairplanner.catalog.categories import GradeLevel
 from fairplanner.core.fields import Boolean, ShortText, Text, Timestamp
-from fairplanner.core.schemas import ApiSchema, Delta
-from fairplanner.exhibitors.categories import GradeLevel
+from fairplanner.core.schemas import ApiSchema
+from fairplanner.sync.batches import BatchItems, BatchResult
+from fairplanner.sync.deltas import Delta
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH
 
 MIN_RATING = 1

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.schemas import SeekerPublic
 from fairplanner.core.errors import NotFoundError, RateLimitError
-from fairplanner.core.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
+from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 
 

@@ -12,7 +12,7 @@ from fairplanner.assessments.models import DELETED_ACCOUNT_NAME, Assessment
 from fairplanner.assessments.schemas import AssessmentDeletion, AssessmentWrite
 from fairplanner.assessments.seekers import CodeMatches
 from fairplanner.core.clock import clamp_to_current_time
-from fairplanner.invites.models import Membership
+from fairplanner.memberships.models import Membership
 
 _IMMUTABLE_COLUMNS = {"id", "recruiter_id", "exhibitor_id", "fair_id", "created_at"}
 _insert = insert(Assessment)

@@ -22,13 +22,13 @@ from fairplanner.assessments.seekers import (
     match_codes,
 )
 from fairplanner.assessments.storage import delete_assessments, upsert_assessments
-from fairplanner.core.batches import BatchResult, InvalidItem, parse_items
-from fairplanner.core.deltas import read_delta_range
 from fairplanner.core.errors import ForbiddenError, NotFoundError, RateLimitError
-from fairplanner.core.rate_limits import RateLimiter
-from fairplanner.core.revisions import increment_revision
-from fairplanner.invites.memberships import require_membership
-from fairplanner.invites.models import Membership
+from fairplanner.http.rate_limits import RateLimiter
+from fairplanner.memberships.models import Membership
+from fairplanner.memberships.service import require_membership
+from fairplanner.sync.batches import BatchResult, InvalidItem, parse_items
+from fairplanner.sync.deltas import read_delta_range
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.users.models import User
 
 Item = AssessmentWrite | AssessmentDeletion | InvalidItem

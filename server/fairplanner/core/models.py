@@ -1,8 +1,7 @@
-from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Enum, String
+from sqlalchemy import Enum, String
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
@@ -31,41 +30,3 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 class Entity(SQLModel):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-
-
-class Revisioned(SQLModel):
-    """A row that deltas deliver. `revision` is its scope's counter at the last write."""
-
-    revision: int = Field(default=0, sa_type=BigInteger)
-
-
-class FairContent(Entity, Revisioned):
-    """A row in a fair's revision scope. A deleted row remains as a tombstone."""
-
-    fair_id: UUID = Field(foreign_key="fair.id", index=True)
-    is_deleted: bool = False
-
-
-class DatabaseEpoch(SQLModel, table=True):
-    """A single row whose `epoch` changes when the database is restored from a backup."""
-
-    __tablename__ = "database_epoch"
-
-    epoch: UUID = Field(primary_key=True)
-
-
-class RevisionCounter(SQLModel, table=True):
-    """The revision of a fair, a user or an exhibitor. A missing row means revision 0."""
-
-    __tablename__ = "revision_counter"
-
-    scope_id: UUID = Field(primary_key=True)
-    revision: int = Field(sa_type=BigInteger)
-
-
-class RateLimitWindow(SQLModel, table=True):
-    __tablename__ = "rate_limit_window"
-
-    key: str = Field(primary_key=True)
-    attempt_count: int
-    expires_at: datetime

@@ -1,5 +1,4 @@
-from typing import Generic, TypeVar
-from uuid import UUID
+from typing import TypeVar
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -25,13 +24,6 @@ class AdminRequest(ApiSchema):
 
 
 SchemaT = TypeVar("SchemaT", bound=ApiSchema)
-
-
-class Delta(ApiSchema, Generic[SchemaT]):
-    items: list[SchemaT]
-    deleted_ids: list[UUID]
-    cursor: str
-    is_snapshot: bool
 
 
 class ErrorResponse(ApiSchema):

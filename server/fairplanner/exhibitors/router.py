@@ -7,27 +7,27 @@ from sqlmodel import col
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.content_deltas import FairDeltaReaderDep
+from fairplanner.catalog.dependencies import FairDep
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.database import SessionDep
 from fairplanner.core.fields import ShortText
-from fairplanner.core.schemas import Delta
 from fairplanner.core.settings import SettingsDep
 from fairplanner.exhibitors import service
 from fairplanner.exhibitors.importing.forms import ExhibitorImportForm
 from fairplanner.exhibitors.importing.parsing import parse_exhibitor_list
 from fairplanner.exhibitors.importing.schemas import ImportReport
 from fairplanner.exhibitors.importing.service import apply_exhibitor_list
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import (
     ExhibitorCreate,
     ExhibitorPublic,
     ExhibitorUpdate,
     ExhibitorWithBooth,
 )
-from fairplanner.fairs.content_deltas import FairDeltaReaderDep
-from fairplanner.fairs.dependencies import FairDep
 from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
 from fairplanner.media.worker_processes import run_file_parser
 from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES
+from fairplanner.sync.deltas import Delta
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(

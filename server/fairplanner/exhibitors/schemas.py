@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
+from fairplanner.catalog.categories import ExhibitorType, GradeLevel
 from fairplanner.core.fields import Count, Email, Name, ShortText, Text, WebUrl
 from fairplanner.core.schemas import AdminRequest, ApiSchema
-from fairplanner.exhibitors.categories import ExhibitorType, GradeLevel
 from fairplanner.floor_plans.schemas import BoothLabel
 
 Description = Annotated[Text, Field(max_length=10_000)]

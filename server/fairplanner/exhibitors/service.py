@@ -9,10 +9,10 @@ from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.categories import sort_grade_levels
+from fairplanner.catalog.errors import ExhibitorNotFoundError
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
-from fairplanner.exhibitors.categories import sort_grade_levels
-from fairplanner.exhibitors.errors import ExhibitorNotFoundError
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.exhibitors.schemas import ExhibitorCreate, ExhibitorUpdate, ExhibitorWithBooth
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
 from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan

@@ -5,11 +5,12 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Fair
+from fairplanner.catalog.service import get_fair
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.core.revisions import increment_fair_revision
-from fairplanner.fairs.models import Fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
-from fairplanner.fairs.service import find_fairs, get_fair
+from fairplanner.fairs.service import find_fairs
+from fairplanner.sync.revisions import increment_fair_revision
 from fairplanner.tips.default_articles import build_default_articles
 
 

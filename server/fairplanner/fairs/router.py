@@ -6,9 +6,9 @@ from sqlmodel import col
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.models import Fair
 from fairplanner.core.database import SessionDep
 from fairplanner.fairs.editing import add_fair, edit_fair
-from fairplanner.fairs.models import Fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
 from fairplanner.fairs.service import find_fairs
 

@@ -2,12 +2,11 @@ from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.core.batches import BatchResponse, parse_items
 from fairplanner.core.database import SessionDep
-from fairplanner.core.deltas import SinceQuery
-from fairplanner.core.schemas import Delta
 from fairplanner.favorites.models import Favorite
 from fairplanner.favorites.schemas import FavoriteBatch, FavoritePublic, FavoriteWrite
+from fairplanner.sync.batches import BatchResponse, parse_items
+from fairplanner.sync.deltas import Delta, SinceQuery
 from fairplanner.user_records.service import merge_records, read_record_delta
 
 router = APIRouter(prefix="/favorites", tags=[ApiTag.APP])

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from fairplanner.core.batches import BatchItems
 from fairplanner.core.fields import Boolean
 from fairplanner.core.schemas import ApiSchema
+from fairplanner.sync.batches import BatchItems
 from fairplanner.user_records.schemas import UserRecordWrite
 
 

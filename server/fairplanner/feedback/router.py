@@ -5,10 +5,10 @@ from fastapi import APIRouter, Depends
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import OptionalUser, require_admin
 from fairplanner.core.database import SessionDep
-from fairplanner.core.rate_limits import ClientIp, RateLimit, RateLimiterDep
 from fairplanner.core.settings import SettingsDep
 from fairplanner.feedback.schemas import FeedbackCreate, FeedbackPublic, FeedbackReceipt
 from fairplanner.feedback.service import add_feedback, find_feedback
+from fairplanner.http.rate_limits import ClientIp, RateLimit, RateLimiterDep
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(

@@ -5,9 +5,9 @@ from sqlalchemy import update
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, NotFoundError
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.coordinates import read_booth_coordinates
 from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
 from fairplanner.floor_plans.labels import ENTRANCE_KEYS, get_label_key

@@ -7,12 +7,12 @@ from sqlalchemy import and_, exists, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.errors import NotFoundError
-from fairplanner.core.revisions import increment_fair_revision
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.labels import get_label_key, get_label_sort_key
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.positions import LabelPositions, Point
+from fairplanner.sync.revisions import increment_fair_revision
 
 
 async def find_floor_plan(session: AsyncSession, fair_id: UUID) -> FloorPlan | None:

@@ -4,8 +4,8 @@ from sqlalchemy import Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from fairplanner.core.models import FairContent
 from fairplanner.floor_plans.positions import LabelPositions, Point, build_point
+from fairplanner.sync.models import FairContent
 
 
 class FloorPlan(FairContent, table=True):

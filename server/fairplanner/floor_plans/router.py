@@ -6,11 +6,10 @@ from fastapi import APIRouter, Depends, File, Response
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.content_deltas import FairDeltaReaderDep
+from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import SessionDep
-from fairplanner.core.schemas import Delta
 from fairplanner.core.settings import SettingsDep
-from fairplanner.fairs.content_deltas import FairDeltaReaderDep
-from fairplanner.fairs.dependencies import FairDep
 from fairplanner.floor_plans import booth_service, plan_service
 from fairplanner.floor_plans.editor import find_booths, sort_booths
 from fairplanner.floor_plans.forms import FloorPlanUpload
@@ -28,6 +27,7 @@ from fairplanner.floor_plans.schemas import (
 from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
 from fairplanner.spreadsheets.forms import SpreadsheetUpload
 from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES
+from fairplanner.sync.deltas import Delta
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(

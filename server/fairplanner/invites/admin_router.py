@@ -6,12 +6,16 @@ from fastapi import APIRouter, Depends, Query
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.dependencies import FairDep
+from fairplanner.catalog.errors import ExhibitorNotFoundError
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.database import SessionDep
-from fairplanner.exhibitors.errors import ExhibitorNotFoundError
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.dependencies import FairDep
-from fairplanner.invites.codes import find_invite_codes, issue_invite_codes, revoke_code
-from fairplanner.invites.memberships import end_membership, find_fair_memberships
+from fairplanner.invites.codes import (
+    end_membership,
+    find_invite_codes,
+    issue_invite_codes,
+    revoke_code,
+)
 from fairplanner.invites.models import InviteRequestStatus
 from fairplanner.invites.requests import approve_request, decline_request, find_requests
 from fairplanner.invites.schemas import (
@@ -19,7 +23,6 @@ from fairplanner.invites.schemas import (
     InviteCodesCreate,
     InviteRequestApproval,
     InviteRequestDetail,
-    MembershipDetail,
 )
 
 router = APIRouter(prefix="/admin", tags=[ApiTag.RECRUITERS], dependencies=[Depends(require_admin)])
@@ -74,12 +77,6 @@ async def revoke_invite_code(invite_code_id: UUID, session: SessionDep) -> None:
     """Revoke a code. If someone has used it, they lose their recruiter access too."""
     await revoke_code(session, invite_code_id)
     await session.commit()
-
-
-@router.get("/fairs/{fair_id}/memberships")
-async def list_memberships(fair: FairDep, session: SessionDep) -> list[MembershipDetail]:
-    """List who has recruiter access, by exhibitor."""
-    return await find_fair_memberships(session, fair.id)
 
 
 @router.delete("/memberships/{membership_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -9,13 +9,14 @@ from sqlalchemy import delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
+from fairplanner.catalog.service import get_fair
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import NotFoundError
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.service import get_fair
 from fairplanner.invites.messages import enqueue_invite_mail
-from fairplanner.invites.models import InviteCode, Membership
+from fairplanner.invites.models import InviteCode
 from fairplanner.invites.schemas import InviteRecipient
+from fairplanner.memberships.models import Membership
 from fairplanner.users.profile_codes import generate_code
 
 INVITE_CODE_LENGTH = 12
@@ -64,3 +65,13 @@ async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
         raise NotFoundError("invite_code_not_found", "This invite code does not exist.")
     invite_code.revoked_at = invite_code.revoked_at or get_current_time()
     await session.exec(delete(Membership).where(col(Membership.invite_code_id) == invite_code_id))
+
+
+async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
+    """Delete the membership and revoke its invite code. The caller commits."""
+    membership = await session.get(Membership, membership_id)
+    if membership is None:
+        raise NotFoundError("membership_not_found", "This membership does not exist.")
+    if membership.invite_code_id:
+        await revoke_code(session, membership.invite_code_id)
+    await session.exec(delete(Membership).where(col(Membership.id) == membership_id))

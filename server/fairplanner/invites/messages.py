@@ -2,9 +2,8 @@
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.settings import Settings
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.models import Fair
 from fairplanner.invites.models import InviteCode, InviteRequest
 from fairplanner.mail.queue import enqueue_mail, enqueue_organizer_mail
 

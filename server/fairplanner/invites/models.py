@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from fairplanner.core.clock import get_current_time
@@ -52,16 +52,4 @@ class InviteCode(Entity, table=True):
     )
     redeemed_at: datetime | None = None
     revoked_at: datetime | None = None
-    created_at: datetime = Field(default_factory=get_current_time)
-
-
-class Membership(Entity, table=True):
-    __table_args__ = (UniqueConstraint("user_id", "fair_id"),)
-
-    user_id: UUID = Field(foreign_key="user_account.id", ondelete="CASCADE")
-    exhibitor_id: UUID = Field(foreign_key="exhibitor.id", index=True)
-    fair_id: UUID = Field(foreign_key="fair.id")
-    invite_code_id: UUID | None = Field(
-        default=None, foreign_key="invite_code.id", ondelete="SET NULL"
-    )
     created_at: datetime = Field(default_factory=get_current_time)

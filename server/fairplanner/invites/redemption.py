@@ -4,13 +4,14 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.account_changes import revise_user_assessments
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.core.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.invites.codes import format_invite_code
-from fairplanner.invites.memberships import end_membership, find_membership
-from fairplanner.invites.models import InviteCode, Membership
+from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
+from fairplanner.invites.codes import end_membership, format_invite_code
+from fairplanner.invites.models import InviteCode
+from fairplanner.memberships.models import Membership
+from fairplanner.memberships.service import find_membership
 from fairplanner.users.locking import lock_user
 from fairplanner.users.models import User, UserRole
 

@@ -7,10 +7,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
+from fairplanner.catalog.service import get_fair, get_published_fair
 from fairplanner.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fairplanner.core.settings import Settings
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.service import get_fair, get_published_fair
 from fairplanner.invites.codes import issue_invite_codes
 from fairplanner.invites.messages import enqueue_decline_mail, enqueue_request_mail
 from fairplanner.invites.models import InviteCode, InviteRequest, InviteRequestStatus

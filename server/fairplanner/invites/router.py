@@ -4,15 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import SessionDep
-from fairplanner.core.rate_limits import ClientIp, RateLimit, RateLimiterDep
 from fairplanner.core.settings import SettingsDep
-from fairplanner.invites.redemption import redeem_invite_code
+from fairplanner.http.rate_limits import ClientIp, RateLimit, RateLimiterDep
 from fairplanner.invites.requests import add_request, get_request
-from fairplanner.invites.schemas import InviteRequestCreate, InviteRequestReceipt, MembershipCreate
-from fairplanner.users.schemas import UserPublic
-from fairplanner.users.service import build_user_public
+from fairplanner.invites.schemas import InviteRequestCreate, InviteRequestReceipt
 
 router = APIRouter(tags=[ApiTag.APP])
 
@@ -35,13 +31,3 @@ async def create_invite_request(
 async def get_invite_request(request_id: UUID, session: SessionDep) -> InviteRequestReceipt:
     """Return the status of a request. The invite code travels only by e-mail."""
     return InviteRequestReceipt.model_validate(await get_request(session, request_id))
-
-
-@router.post("/me/memberships")
-async def create_membership(
-    body: MembershipCreate, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
-) -> UserPublic:
-    """Redeem an invite code, in any letter case and with any separators."""
-    await redeem_invite_code(session, limiter, user, body.invite_code)
-    await session.commit()
-    return await build_user_public(session, user)

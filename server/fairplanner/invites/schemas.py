@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
-from fairplanner.core.batches import MAX_BATCH_SIZE
 from fairplanner.core.fields import Email, Name, ShortText
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.invites.models import InviteRequestStatus
+from fairplanner.sync.batches import MAX_BATCH_SIZE
 
 
 class InviteRequestCreate(ApiSchema):
@@ -68,16 +68,3 @@ class InviteCodePublic(ApiSchema):
     created_at: datetime
     redeemed_at: datetime | None
     revoked_at: datetime | None
-
-
-class MembershipCreate(ApiSchema):
-    invite_code: ShortText
-
-
-class MembershipDetail(ApiSchema):
-    id: UUID
-    exhibitor_id: UUID
-    exhibitor_name: str
-    display_name: str
-    email: str
-    created_at: datetime

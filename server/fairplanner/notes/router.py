@@ -5,11 +5,10 @@ from fastapi import APIRouter
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import SessionDep
-from fairplanner.core.deltas import SinceQuery
-from fairplanner.core.schemas import Delta
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import NotePublic, NoteWrite
 from fairplanner.notes.service import save_note
+from fairplanner.sync.deltas import Delta, SinceQuery
 from fairplanner.user_records.service import read_record_delta
 
 router = APIRouter(prefix="/notes", tags=[ApiTag.APP])

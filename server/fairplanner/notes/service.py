@@ -2,8 +2,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.core.clock import clamp_to_current_time
-from fairplanner.exhibitors.errors import ExhibitorNotFoundError
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import NotePublic, NoteWrite
 from fairplanner.user_records.service import load_exhibitor_summaries, serialize_record

@@ -6,8 +6,8 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
+from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.core.database import Database
-from fairplanner.fairs.service import FairNotFoundError
 from fairplanner.notifications.feed import NotificationFeed, load_feed
 
 logger = logging.getLogger(__name__)

@@ -6,11 +6,11 @@ from uuid import UUID, uuid5
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.core.deltas import DeltaRange
-from fairplanner.core.revisions import Cursor, read_cursor
-from fairplanner.fairs.service import get_published_fair
+from fairplanner.catalog.service import get_published_fair
 from fairplanner.notifications.models import Notification
 from fairplanner.notifications.schemas import NotificationDelta, NotificationPublic
+from fairplanner.sync.deltas import DeltaRange
+from fairplanner.sync.revisions import Cursor, read_cursor
 
 
 def get_notification_scope_id(fair_id: UUID) -> UUID:

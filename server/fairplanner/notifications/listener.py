@@ -11,8 +11,8 @@ from psycopg import sql
 from pydantic import PostgresDsn
 
 from fairplanner.core.database import CONNECT_TIMEOUT_SECONDS
-from fairplanner.core.revisions import FAIR_REVISION_CHANNEL
 from fairplanner.notifications.broadcaster import RETRY_SECONDS, FeedBroadcaster
+from fairplanner.sync.revisions import FAIR_REVISION_CHANNEL
 
 logger = logging.getLogger(__name__)
 

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from sqlmodel import Field
 
-from fairplanner.core.models import FairContent, build_enum_type
+from fairplanner.core.models import build_enum_type
+from fairplanner.sync.models import FairContent
 
 
 class TargetType(StrEnum):

@@ -8,14 +8,11 @@ from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import TokenClaimsDep, require_admin
+from fairplanner.catalog.content_deltas import read_fair_cursor
+from fairplanner.catalog.dependencies import FairDep
+from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.core.database import Database, DatabaseDep, SessionDep
-from fairplanner.core.deltas import SinceQuery
-from fairplanner.core.response_cache import ResponseCache
-from fairplanner.core.revisions import Cursor, read_cursor
 from fairplanner.core.schemas import ErrorResponse
-from fairplanner.fairs.content_deltas import read_fair_cursor
-from fairplanner.fairs.dependencies import FairDep
-from fairplanner.fairs.service import FairNotFoundError
 from fairplanner.notifications.broadcaster import FeedBroadcaster
 from fairplanner.notifications.feed import get_notification_scope_id, load_feed
 from fairplanner.notifications.schemas import (
@@ -30,6 +27,9 @@ from fairplanner.notifications.service import (
     find_notifications,
     remove_notification,
 )
+from fairplanner.sync.deltas import SinceQuery
+from fairplanner.sync.response_cache import ResponseCache
+from fairplanner.sync.revisions import Cursor, read_cursor
 
 EVENT_STREAM_TYPE = "text/event-stream"
 # Closes the stream of a client that has stopped reading.

@@ -5,8 +5,9 @@ from uuid import UUID
 from pydantic import ConfigDict, Field
 
 from fairplanner.core.fields import Name, Text, Timestamp
-from fairplanner.core.schemas import AdminRequest, ApiSchema, Delta
+from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.notifications.models import TargetType
+from fairplanner.sync.deltas import Delta
 
 NotificationBody = Annotated[Text, Field(min_length=1, max_length=1000)]
 

@@ -6,14 +6,14 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, InvalidInputError, NotFoundError
-from fairplanner.core.models import FairContent
-from fairplanner.core.revisions import increment_revision, notify_fair_change
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.notifications.feed import get_notification_scope_id
 from fairplanner.notifications.models import Notification, TargetType
 from fairplanner.notifications.schemas import NotificationCreate, NotificationUpdate
+from fairplanner.sync.models import FairContent
+from fairplanner.sync.revisions import increment_revision, notify_fair_change
 from fairplanner.tips.models import TipArticle
 
 _TARGET_TABLES: dict[TargetType, type[FairContent]] = {

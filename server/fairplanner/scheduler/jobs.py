@@ -11,9 +11,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.sign_in_codes import purge_expired_sign_in_codes
 from fairplanner.core.database import Database
-from fairplanner.core.error_handlers import DATABASE_OUTAGE_ERRORS
-from fairplanner.core.rate_limits import purge_expired_rate_limits
 from fairplanner.core.settings import Settings
+from fairplanner.http.error_handlers import DATABASE_OUTAGE_ERRORS
+from fairplanner.http.rate_limits import purge_expired_rate_limits
 from fairplanner.mail.queue import deliver_due_mail
 from fairplanner.notifications.service import send_due_notifications
 

@@ -2,8 +2,8 @@ from fastapi import APIRouter, Depends
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import SessionDep
-from fairplanner.fairs.dependencies import FairDep
 from fairplanner.statistics.schemas import FairStatistics
 from fairplanner.statistics.service import compute_statistics
 

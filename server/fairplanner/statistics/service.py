@@ -6,9 +6,9 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import Assessment
-from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.favorites.models import Favorite
-from fairplanner.invites.models import Membership
+from fairplanner.memberships.models import Membership
 from fairplanner.notes.models import Note
 from fairplanner.statistics.schemas import ExhibitorStatistics, FairStatistics
 from fairplanner.visits.models import Visit

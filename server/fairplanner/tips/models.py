@@ -2,7 +2,8 @@ from enum import StrEnum
 
 from sqlmodel import Field
 
-from fairplanner.core.models import FairContent, build_enum_type
+from fairplanner.core.models import build_enum_type
+from fairplanner.sync.models import FairContent
 
 
 class TipCategory(StrEnum):

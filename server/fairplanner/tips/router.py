@@ -5,10 +5,10 @@ from fastapi import APIRouter, Depends, Response
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
+from fairplanner.catalog.content_deltas import FairDeltaReaderDep
+from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import SessionDep
-from fairplanner.core.schemas import Delta
-from fairplanner.fairs.content_deltas import FairDeltaReaderDep
-from fairplanner.fairs.dependencies import FairDep
+from fairplanner.sync.deltas import Delta
 from fairplanner.tips.models import TipArticle
 from fairplanner.tips.schemas import TipCreate, TipPublic, TipUpdate
 from fairplanner.tips.service import add_tip, edit_tip, find_tips, remove_tip

@@ -5,7 +5,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import NotFoundError
-from fairplanner.core.revisions import increment_fair_revision
+from fairplanner.sync.revisions import increment_fair_revision
 from fairplanner.tips.models import TipArticle
 from fairplanner.tips.schemas import TipCreate, TipUpdate
 

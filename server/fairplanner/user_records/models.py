@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Field
 
-from fairplanner.core.models import Revisioned
+from fairplanner.sync.models import Revisioned
 
 
 class UserRecord(Revisioned):

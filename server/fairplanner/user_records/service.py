@@ -6,13 +6,12 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.core.batches import BatchResponse, BatchResult, InvalidItem
+from fairplanner.catalog.errors import ExhibitorNotFoundError
+from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.clock import clamp_to_current_time
-from fairplanner.core.deltas import read_delta_range
-from fairplanner.core.schemas import Delta, SchemaT
-from fairplanner.exhibitors.errors import ExhibitorNotFoundError
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.models import Fair
+from fairplanner.core.schemas import SchemaT
+from fairplanner.sync.batches import BatchResponse, BatchResult, InvalidItem
+from fairplanner.sync.deltas import Delta, read_delta_range
 from fairplanner.user_records.models import UserRecord
 from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
 from fairplanner.users.locking import increment_user_revision

@@ -5,7 +5,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import UnauthorizedError
-from fairplanner.core.revisions import increment_revision
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.users.models import User
 
 _LOCK_USER = (

@@ -4,8 +4,9 @@ from datetime import UTC, datetime
 import pytest
 
 from fairplanner.floor_plans.models import Booth, FloorPlan
-from fairplanner.invites.models import InviteCode, InviteRequest, Membership
+from fairplanner.invites.models import InviteCode, InviteRequest
 from fairplanner.media.storage import MEDIA_URL_PREFIX
+from fairplanner.memberships.models import Membership
 from fairplanner.notifications.models import Notification
 from fairplanner.tips.models import TipArticle, TipCategory
 from tests.support.factories import ONE_HOUR

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from fairplanner.core.revisions import rotate_epoch
+from fairplanner.sync.revisions import rotate_epoch
 from tests.support.api_calls import get_delta
 from tests.support.statements import record_statements
 

@@ -1,7 +1,7 @@
 import asyncio
 from collections import Counter
 
-from fairplanner.core.body_limit import MEBIBYTE
+from fairplanner.http.body_limit import MEBIBYTE
 from tests.support.api_calls import request_code, verify_code
 
 

@@ -5,7 +5,7 @@ from functools import partial
 
 import pytest
 
-from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.catalog.models import Exhibitor
 from tests.faults.polling import TIMEOUT_SECONDS, send_with_retry, wait_until
 from tests.support.api_calls import put_note
 from tests.support.server_process import run_cli

@@ -5,9 +5,9 @@ import pytest
 from alembic import command
 from httpx import ASGITransport, AsyncClient
 
-from fairplanner.core.revisions import read_cursor
 from fairplanner.main import create_app
 from fairplanner.migrations.runner import apply_migrations, build_alembic_config
+from fairplanner.sync.revisions import read_cursor
 from tests.support.api_calls import sign_in
 from tests.support.databases import create_temporary_database
 from tests.support.factories import build_headers

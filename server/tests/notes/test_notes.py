@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from fairplanner.exhibitors.models import Exhibitor
+from fairplanner.catalog.models import Exhibitor
 from tests.support.api_calls import get_delta, put_note
 from tests.support.factories import BASE_TIMESTAMP, ONE_HOUR
 

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from sqlmodel import select
 
 from fairplanner.auth.models import SignInCode
-from fairplanner.core.models import RateLimitWindow
+from fairplanner.http.models import RateLimitWindow
 from fairplanner.mail.models import QueuedMail
 from fairplanner.scheduler.jobs import purge_expired_rows, run_scheduler
 from tests.faults.polling import TIMEOUT_SECONDS, wait_until

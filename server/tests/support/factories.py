@@ -3,10 +3,9 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from fairplanner.auth.tokens import create_token
-from fairplanner.core.revisions import increment_fair_revision
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.models import Fair
-from fairplanner.invites.models import Membership
+from fairplanner.catalog.models import Exhibitor, Fair
+from fairplanner.memberships.models import Membership
+from fairplanner.sync.revisions import increment_fair_revision
 from fairplanner.users.models import SeekerProfile, User, UserRole
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH, generate_code
 

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 from pydantic.alias_generators import to_snake
 
+from fairplanner.catalog.categories import ExhibitorType
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.exhibitors.categories import ExhibitorType
 from fairplanner.exhibitors.importing import values as parsers
 from fairplanner.exhibitors.importing.grades import parse_grade_levels
 from fairplanner.exhibitors.importing.quantities import (

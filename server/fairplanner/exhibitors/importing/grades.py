@@ -2,7 +2,7 @@
 
 import re
 
-from fairplanner.exhibitors.categories import GradeLevel
+from fairplanner.catalog.categories import GradeLevel
 from fairplanner.spreadsheets.cells import normalize_code, reject_date
 
 # Grades are integers: 0 is kindergarten, -1 anything earlier, 13 adult education.

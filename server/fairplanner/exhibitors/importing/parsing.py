@@ -3,8 +3,8 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 
+from fairplanner.catalog.categories import sort_grade_levels
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.exhibitors.categories import sort_grade_levels
 from fairplanner.exhibitors.importing import values as parsers
 from fairplanner.exhibitors.importing.columns import EXHIBITOR_TABLE_FORMAT
 from fairplanner.exhibitors.importing.entries import ListEntry, Warnings, parse_entry

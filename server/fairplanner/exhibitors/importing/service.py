@@ -11,6 +11,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import Assessment
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.exhibitors.importing.matching import StoredExhibitor
 from fairplanner.exhibitors.importing.parsing import ExhibitorList
@@ -22,11 +23,10 @@ from fairplanner.exhibitors.importing.planning import (
     plan_import,
 )
 from fairplanner.exhibitors.importing.schemas import ImportReport
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
 from fairplanner.floor_plans.models import Booth
 from fairplanner.floor_plans.reports import describe_unpositioned_booths
-from fairplanner.invites.models import Membership
+from fairplanner.memberships.models import Membership
 from fairplanner.notes.models import Note
 
 # Building a statement's parameters blocks the event loop, so rows are written in batches.

@@ -6,9 +6,9 @@ from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 
+from fairplanner.catalog.categories import ExhibitorType
 from fairplanner.core.errors import convert_validation_errors
 from fairplanner.core.fields import Email, Name, WebUrl
-from fairplanner.exhibitors.categories import ExhibitorType
 from fairplanner.exhibitors.schemas import Description, ValueList
 from fairplanner.spreadsheets.cells import (
     collapse_whitespace,

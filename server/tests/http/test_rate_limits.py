@@ -1,7 +1,7 @@
 from sqlmodel import select
 
-from fairplanner.core.models import RateLimitWindow
-from fairplanner.core.rate_limits import (
+from fairplanner.http.models import RateLimitWindow
+from fairplanner.http.rate_limits import (
     ONE_DAY,
     ONE_HOUR,
     RateLimit,

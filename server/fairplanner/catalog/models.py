@@ -3,9 +3,21 @@ from uuid import UUID
 
 from sqlmodel import Field
 
+from fairplanner.catalog.categories import ExhibitorType
 from fairplanner.core.clock import get_current_time
-from fairplanner.core.models import STRING_ARRAY, FairContent, build_enum_type
-from fairplanner.exhibitors.categories import ExhibitorType
+from fairplanner.core.models import STRING_ARRAY, Entity, build_enum_type
+from fairplanner.sync.models import FairContent
+
+
+class Fair(Entity, table=True):
+    name: str
+    starts_at: datetime
+    ends_at: datetime
+    time_zone: str
+    venue: str
+    city: str
+    published: bool = False
+    has_recruiter_access: bool = True
 
 
 class Exhibitor(FairContent, table=True):

@@ -1,6 +1,6 @@
+from fairplanner.accounts.schemas import UserPublic
 from fairplanner.core.fields import Email, ShortText
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.users.schemas import UserPublic
 
 
 class CodeRequest(ApiSchema):

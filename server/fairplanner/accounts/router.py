@@ -2,12 +2,15 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
+from fairplanner.accounts.deletion import delete_account
+from fairplanner.accounts.editing import update_account
+from fairplanner.accounts.schemas import MembershipCreate, UserPublic, UserUpdate
+from fairplanner.accounts.service import build_user_public
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import SessionDep
-from fairplanner.users.account import delete_account, update_account
-from fairplanner.users.schemas import UserPublic, UserUpdate
-from fairplanner.users.service import build_user_public
+from fairplanner.http.rate_limits import RateLimiterDep
+from fairplanner.invites.redemption import redeem_invite_code
 
 router = APIRouter(prefix="/me", tags=[ApiTag.APP])
 
@@ -26,3 +29,13 @@ async def update_me(body: UserUpdate, user: CurrentUser, session: SessionDep) ->
 async def delete_me(user: CurrentUser, session: SessionDep) -> None:
     """Delete the account. Its tokens then get 401 `account_deleted`."""
     await delete_account(session, user)
+
+
+@router.post("/memberships")
+async def create_membership(
+    body: MembershipCreate, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+) -> UserPublic:
+    """Redeem an invite code, in any letter case and with any separators."""
+    await redeem_invite_code(session, limiter, user, body.invite_code)
+    await session.commit()
+    return await build_user_public(session, user)

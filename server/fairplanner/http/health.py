@@ -5,8 +5,8 @@ from sqlmodel import select
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.core.database import DatabaseDep
-from fairplanner.core.models import DatabaseEpoch
 from fairplanner.core.schemas import ApiSchema
+from fairplanner.sync.models import DatabaseEpoch
 
 router = APIRouter(tags=[ApiTag.APP])
 

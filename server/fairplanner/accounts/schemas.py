@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from fairplanner.catalog.categories import GradeLevel
 from fairplanner.core.fields import ShortText, WebUrl
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.exhibitors.categories import GradeLevel
 from fairplanner.users.models import UserRole
 
 
@@ -49,3 +49,7 @@ class UserUpdate(ApiSchema):
     display_name: ShortText | None = None
     role: Literal["seeker"] | None = None
     profile: ProfileUpdate | None = None
+
+
+class MembershipCreate(ApiSchema):
+    invite_code: ShortText

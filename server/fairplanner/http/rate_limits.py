@@ -18,7 +18,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.database import Database, DatabaseDep
 from fairplanner.core.errors import ApiError, RateLimitError
-from fairplanner.core.models import RateLimitWindow
+from fairplanner.http.models import RateLimitWindow
 
 ONE_HOUR = timedelta(hours=1)
 ONE_DAY = timedelta(days=1)

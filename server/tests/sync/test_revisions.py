@@ -4,13 +4,13 @@ import random
 import psycopg
 import pytest
 
-from fairplanner.core.deltas import read_delta_range
-from fairplanner.core.revisions import (
+from fairplanner.favorites.models import Favorite
+from fairplanner.sync.deltas import read_delta_range
+from fairplanner.sync.revisions import (
     FAIR_REVISION_CHANNEL,
     increment_fair_revision,
     increment_revision,
 )
-from fairplanner.favorites.models import Favorite
 from fairplanner.user_records import service
 from tests.support.api_calls import build_favorite, get_delta, put_batch
 from tests.support.factories import BASE_TIMESTAMP

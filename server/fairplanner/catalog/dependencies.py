@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import Depends
 
+from fairplanner.catalog.models import Fair
+from fairplanner.catalog.service import get_fair
 from fairplanner.core.database import SessionDep
-from fairplanner.fairs.models import Fair
-from fairplanner.fairs.service import get_fair
 
 
 async def get_path_fair(fair_id: UUID, session: SessionDep) -> Fair:

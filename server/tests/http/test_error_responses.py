@@ -1,8 +1,8 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-from fairplanner.core.body_limit import MEBIBYTE
 from fairplanner.fairs import router
+from fairplanner.http.body_limit import MEBIBYTE
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -13,7 +13,7 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.core.models import DatabaseEpoch, RevisionCounter
+from fairplanner.sync.models import DatabaseEpoch, RevisionCounter
 
 # The payload of a notification on this channel is the fair's id.
 FAIR_REVISION_CHANNEL = "fair_changed"

@@ -10,14 +10,14 @@ from sqlmodel import col, select
 
 from fairplanner.auth.dependencies import TokenClaimsDep, load_user
 from fairplanner.auth.tokens import TokenClaims
+from fairplanner.catalog.errors import FairNotFoundError
+from fairplanner.catalog.models import Fair
 from fairplanner.core.database import Database, DatabaseDep
-from fairplanner.core.deltas import DeltaRange, SinceQuery
-from fairplanner.core.models import FairContent
-from fairplanner.core.response_cache import ResponseCache
-from fairplanner.core.revisions import SELECT_EPOCH_AND_REVISION, Cursor
-from fairplanner.core.schemas import ApiSchema, Delta
-from fairplanner.fairs.models import Fair
-from fairplanner.fairs.service import FairNotFoundError
+from fairplanner.core.schemas import ApiSchema
+from fairplanner.sync.deltas import Delta, DeltaRange, SinceQuery
+from fairplanner.sync.models import FairContent
+from fairplanner.sync.response_cache import ResponseCache
+from fairplanner.sync.revisions import SELECT_EPOCH_AND_REVISION, Cursor
 from fairplanner.users.models import User
 
 # A cache hit costs this one statement.

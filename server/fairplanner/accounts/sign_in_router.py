@@ -3,17 +3,17 @@ from http import HTTPStatus
 from fastapi import APIRouter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.service import assign_default_role, build_user_public, get_or_create_user
+from fairplanner.accounts.sign_in_schemas import CodeRequest, CodeVerification, SignInResponse
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.auth.schemas import CodeRequest, CodeVerification, SignInResponse
 from fairplanner.auth.sign_in_codes import consume_sign_in_code, send_sign_in_code
 from fairplanner.auth.tokens import create_token
 from fairplanner.core.database import DatabaseDep, SessionDep
-from fairplanner.core.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.core.settings import Settings, SettingsDep
+from fairplanner.http.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.invites.redemption import redeem_invite_code
 from fairplanner.users.models import User
-from fairplanner.users.service import assign_default_role, build_user_public, get_or_create_user
 
 # These are per e-mail address, because a whole venue shares one IP address.
 CODES_PER_HOUR = RateLimit("sign-in codes", 5)

@@ -1,6 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, Generic
 from uuid import UUID
 
 from fastapi import Query
@@ -8,12 +8,19 @@ from sqlalchemy import ColumnElement, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.core.revisions import Cursor, read_cursor
-from fairplanner.core.schemas import Delta, SchemaT
+from fairplanner.core.schemas import ApiSchema, SchemaT
+from fairplanner.sync.revisions import Cursor, read_cursor
 
 SinceQuery = Annotated[
     str | None, Query(description="The `cursor` of the previous response. Omit it for a snapshot.")
 ]
+
+
+class Delta(ApiSchema, Generic[SchemaT]):
+    items: list[SchemaT]
+    deleted_ids: list[UUID]
+    cursor: str
+    is_snapshot: bool
 
 
 @dataclass(frozen=True)

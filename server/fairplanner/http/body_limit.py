@@ -4,8 +4,8 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fairplanner.core.error_handlers import build_error_response
 from fairplanner.core.schemas import ErrorResponse
+from fairplanner.http.error_handlers import build_error_response
 
 MEBIBYTE = 1024 * 1024
 MAX_JSON_BODY_BYTES = 2 * MEBIBYTE

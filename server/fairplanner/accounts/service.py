@@ -3,14 +3,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.schemas import MembershipPublic, ProfilePublic, UserPublic
+from fairplanner.catalog.models import Exhibitor, Fair
+from fairplanner.catalog.service import has_upcoming_recruiter_access
 from fairplanner.core.errors import ConflictError
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.fairs.models import Fair
-from fairplanner.fairs.service import has_upcoming_recruiter_access
-from fairplanner.invites.models import Membership
+from fairplanner.memberships.models import Membership
 from fairplanner.users.models import SeekerProfile, User, UserRole
 from fairplanner.users.profile_codes import create_profile_if_missing
-from fairplanner.users.schemas import MembershipPublic, ProfilePublic, UserPublic
 
 # The no-op update makes RETURNING yield an existing row too.
 _UPSERT_USER = (

@@ -1,42 +1,16 @@
-"""Changes that users make to their own account."""
-
 from sqlalchemy import delete
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.account_changes import (
     anonymize_user_assessments,
-    revise_user_assessments,
 )
 from fairplanner.auth.sign_in_codes import delete_sign_in_codes
-from fairplanner.core.errors import ConflictError
-from fairplanner.core.models import RevisionCounter
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
+from fairplanner.sync.models import RevisionCounter
 from fairplanner.users.locking import lock_user
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
-from fairplanner.users.schemas import UserPublic, UserUpdate
-from fairplanner.users.service import assign_seeker_role, build_user_public
-
-
-async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> UserPublic:
-    await lock_user(session, user.id)
-    if changes.role is not None:
-        await assign_seeker_role(session, user)
-    if changes.display_name is not None:
-        user.display_name = changes.display_name
-    if changes.profile is not None:
-        profile = await session.get(SeekerProfile, user.id)
-        if profile is None:
-            raise ConflictError("profile_not_found", "Only job seekers have a profile.")
-        profile.sqlmodel_update(
-            changes.profile.model_dump(mode="json", by_alias=False, exclude_unset=True)
-        )
-    if changes.display_name is not None or changes.profile is not None:
-        await revise_user_assessments(session, user.id)
-    updated_user = await build_user_public(session, user)
-    await session.commit()
-    return updated_user
 
 
 async def delete_account(session: AsyncSession, user: User) -> None:

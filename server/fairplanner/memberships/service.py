@@ -2,15 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.core.errors import ForbiddenError, NotFoundError
-from fairplanner.exhibitors.models import Exhibitor
-from fairplanner.invites.codes import revoke_code
-from fairplanner.invites.models import Membership
-from fairplanner.invites.schemas import MembershipDetail
+from fairplanner.catalog.models import Exhibitor
+from fairplanner.core.errors import ForbiddenError
+from fairplanner.memberships.models import Membership
+from fairplanner.memberships.schemas import MembershipDetail
 from fairplanner.users.models import User
 
 
@@ -59,13 +57,3 @@ async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[Me
         )
         for membership, exhibitor_name, display_name, email in result
     ]
-
-
-async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
-    """Delete the membership and revoke its invite code. The caller commits."""
-    membership = await session.get(Membership, membership_id)
-    if membership is None:
-        raise NotFoundError("membership_not_found", "This membership does not exist.")
-    if membership.invite_code_id:
-        await revoke_code(session, membership.invite_code_id)
-    await session.exec(delete(Membership).where(col(Membership.id) == membership_id))
