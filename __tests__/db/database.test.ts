@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { eq, sql } from 'drizzle-orm';
+
 import { getCursor, setCursor } from '../../src/db/cursorRepository';
 import type { Database } from '../../src/db/database';
+import { booths, exhibitors, favorites } from '../../src/db/schema';
 import { openTestDatabase } from '../support/testDatabase';
 
 let database: Database;
@@ -56,4 +59,19 @@ test('a rollback reports nothing', async () => {
   await startFailingTransaction();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('a reader records the tables of joins and subqueries', async () => {
+  const readTableNames = new Set<string>();
+
+  await database
+    .createReader(readTableNames)
+    .select()
+    .from(exhibitors)
+    .leftJoin(booths, eq(booths.id, exhibitors.boothId))
+    .where(sql`exists (select 1 from ${favorites})`);
+
+  expect(readTableNames).toEqual(
+    new Set(['exhibitors', 'booths', 'favorites']),
+  );
 });

@@ -17,8 +17,9 @@ export type Transaction = Reader &
 
 type CommitListener = (writtenTableNames: ReadonlySet<string>) => void;
 
-/** Matches the write statements that Drizzle generates. */
+/** These match the SQL that Drizzle generates, also from an `sql` template. */
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/g;
 
 function createQueryBuilder(
   execute: SqliteConnection['execute'],
@@ -46,9 +47,19 @@ export class Database {
   private readonly commitListeners = new Set<CommitListener>();
 
   constructor(private readonly connection: SqliteConnection) {
-    this.reader = createQueryBuilder((statement, parameters) =>
-      this.mutex.runExclusive(() => connection.execute(statement, parameters)),
-    );
+    this.reader = this.createReader();
+  }
+
+  /** Returns a reader that adds each table that it reads to `readTableNames`. */
+  createReader(readTableNames?: Set<string>): Reader {
+    return createQueryBuilder((statement, parameters) => {
+      for (const [, tableName] of statement.matchAll(READ_TABLE_PATTERN)) {
+        readTableNames?.add(tableName!);
+      }
+      return this.mutex.runExclusive(() =>
+        this.connection.execute(statement, parameters),
+      );
+    });
   }
 
   async runInTransaction<TResult>(

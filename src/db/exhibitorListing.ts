@@ -14,8 +14,6 @@ export interface ExhibitorListing extends Pick<
   isVisited: boolean;
 }
 
-export const LISTING_TABLES = [exhibitors, booths, favorites, visits];
-
 export const LISTING_COLUMNS = {
   id: exhibitors.id,
   name: exhibitors.name,

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { isConnectionError } from '../api/ApiError';
 import { isFairDownloaded } from '../db/catalogRepository';
-import { cursors } from '../db/schema';
 import { useRequiredActiveFair } from './useActiveFair';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOffline } from './useIsOffline';
@@ -22,7 +21,6 @@ export function useFairDownload(): FairDownload {
   const fairId = useRequiredActiveFair().id;
   const query = useDatabaseQuery({
     queryKey: ['isFairDownloaded', fairId],
-    tables: [cursors],
     queryFn: reader => isFairDownloaded(reader, fairId),
   });
   const syncError = useStore(syncEngine.store, state =>

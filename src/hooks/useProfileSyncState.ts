@@ -2,13 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getProfileSyncState } from '../db/accountRepository';
 import type { SyncState } from '../db/outboxRepository';
-import { outbox } from '../db/schema';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useProfileSyncState(): UseQueryResult<SyncState> {
   return useDatabaseQuery({
     queryKey: ['profileSyncState'],
-    tables: [outbox],
     queryFn: getProfileSyncState,
   });
 }

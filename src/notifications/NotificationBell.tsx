@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../components/IconButton';
-import { useUnreadCount } from './useNotifications';
+import { useUnreadNotificationCount } from './useFairNotifications';
 
 export function NotificationBell(): ReactElement {
   const navigation = useNavigation();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadNotificationCount();
   return (
     <IconButton
       icon="notifications-outline"

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { Notification } from '../api/types';
-import { useIsAppActive } from '../hooks/useIsAppActive';
+import { useIsForeground } from '../hooks/useIsForeground';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useSession } from '../hooks/useSession';
 import { NotificationFeed } from './NotificationFeed';
@@ -12,13 +12,13 @@ export function useNotificationFeed(
   onNotification: (notification: Notification) => void,
 ): void {
   const session = useSession();
-  const isAppActive = useIsAppActive();
+  const isForeground = useIsForeground();
   const isOffline = useIsOffline();
   const feedRef = useRef<NotificationFeed | null>(null);
   const wasOfflineRef = useRef(isOffline);
 
   useEffect(() => {
-    if (!isAppActive) {
+    if (!isForeground) {
       return;
     }
     const feed = new NotificationFeed(session, fairId, onNotification);
@@ -28,7 +28,7 @@ export function useNotificationFeed(
       feed.stop();
       feedRef.current = null;
     };
-  }, [session, fairId, onNotification, isAppActive]);
+  }, [session, fairId, onNotification, isForeground]);
 
   useEffect(() => {
     if (wasOfflineRef.current && !isOffline) {

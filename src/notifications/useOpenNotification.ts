@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Notification } from '../api/types';
-import { useMarkNotificationsRead } from './useNotifications';
+import { useMarkNotificationsRead } from './useFairNotifications';
 
 type NotificationTarget = Pick<Notification, 'id' | 'targetType' | 'targetId'>;
 

@@ -6,9 +6,9 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsForeground } from '../hooks/useIsForeground';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { createQueryClient } from './queryCache';
@@ -29,6 +29,7 @@ export function SessionProvider({
   const [anonymousQueryClient] = useState(createQueryClient);
   const [startError, setStartError] = useState<Error | null>(null);
   const authState = useStore(manager.store);
+  const isForeground = useIsForeground();
   const contextValue = useMemo(
     () => ({ manager, authState }),
     [manager, authState],
@@ -41,11 +42,11 @@ export function SessionProvider({
   }, [manager]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      session?.syncEngine.setForeground(appState === 'active'),
-    );
-    return () => subscription.remove();
-  }, [session]);
+    session?.syncEngine.setForeground(isForeground);
+  }, [session, isForeground]);
+
+  // React runs this cleanup after those of the screens that it removes.
+  useEffect(() => session?.retainDatabase(), [session]);
 
   if (startError !== null) {
     // An error boundary catches only what is thrown while rendering.

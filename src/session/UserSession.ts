@@ -1,6 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
-import { delay } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient } from '../api/apiClient';
@@ -58,6 +57,7 @@ export class UserSession {
   readonly syncEngine: SyncEngine;
   private readonly token: SessionToken;
   private readonly abortController = new AbortController();
+  private databaseRelease = Promise.resolve();
 
   constructor(private readonly options: UserSessionOptions) {
     const { services, clock, connectivity, fairList, database, user } = options;
@@ -109,12 +109,22 @@ export class UserSession {
     void this.syncEngine.sync();
   }
 
+  /**
+   * Makes `close` wait until the returned function is called, because an editor
+   * saves its text when it unmounts.
+   */
+  retainDatabase(): () => void {
+    let release: () => void;
+    this.databaseRelease = new Promise(resolve => {
+      release = resolve;
+    });
+    return () => release();
+  }
+
   async close(retention: DataRetention): Promise<void> {
     this.abortController.abort();
     await this.syncEngine.stop();
-    // React unmounts the screens before the next macrotask, and an editor
-    // saves its text when it unmounts.
-    await delay(0);
+    await this.databaseRelease;
     const shouldDelete =
       retention === 'delete' ||
       (retention === 'keepIfUnsent' &&

@@ -1,10 +1,12 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+  hashKey,
+  type Query,
+  QueryClient,
+  type QueryFilters,
+  type QueryFunctionContext,
+} from '@tanstack/react-query';
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    queryMeta: { tableNames: string[] };
-  }
-}
+const readTableNamesByQuery = new WeakMap<Query, Set<string>>();
 
 export function createQueryClient(): QueryClient {
   // SQLite needs no network, and a failed request is shown with a retry button.
@@ -18,13 +20,24 @@ export function buildMediaQueryKey(mediaUrl: string | null): unknown[] {
   return ['mediaUri', mediaUrl];
 }
 
+/** Returns the set in which a running query records the tables that it reads. */
+export function trackReadTables({
+  client,
+  queryKey,
+}: QueryFunctionContext): Set<string> {
+  const tableNames = new Set<string>();
+  const query = client.getQueryCache().get(hashKey(queryKey))!;
+  readTableNamesByQuery.set(query, tableNames);
+  return tableNames;
+}
+
 /** Matches the queries that read one of `tableNames`. */
 export function matchTableQueries(
   tableNames: ReadonlySet<string>,
 ): QueryFilters {
   return {
     predicate: query =>
-      query.meta?.tableNames.some(name => tableNames.has(name)) ?? false,
+      [...tableNames].some(name => readTableNamesByQuery.get(query)?.has(name)),
   };
 }
 

@@ -84,6 +84,9 @@ export class SyncEngine {
 
   /** No timer runs in the background; a write made there is still pushed once. */
   setForeground(isForeground: boolean): void {
+    if (isForeground === this.isForeground) {
+      return;
+    }
     this.isForeground = isForeground;
     this.requestThrottledPush.flush();
     this.setTimersEnabled(isForeground && !this.isStopped);

@@ -5,7 +5,7 @@ import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useUnreadCount } from '../../notifications/useNotifications';
+import { useUnreadNotificationCount } from '../../notifications/useFairNotifications';
 import { formatCount } from '../../utils/formatCount';
 import { hasNote } from '../notes/followUpLists';
 import { useFollowUps } from '../notes/useFollowUps';
@@ -61,7 +61,7 @@ export function MainMenu(): ReactElement {
 
 function NotificationsRow(): ReactElement {
   const navigation = useNavigation();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadNotificationCount();
   return (
     <MenuRow
       icon="notifications-outline"

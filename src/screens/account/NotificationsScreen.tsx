@@ -11,14 +11,14 @@ import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import {
   type StoredNotification,
   useMarkNotificationsRead,
-  useNotifications,
-} from '../../notifications/useNotifications';
+  useFairNotifications,
+} from '../../notifications/useFairNotifications';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
 import { formatDayHeading } from '../../utils/dateFormat';
 import { buildSectionRows, type SectionRow } from '../../utils/sectionRows';
 import { NotificationCard } from './NotificationCard';
 
-function groupByDay(
+function buildDateSections(
   notifications: StoredNotification[],
   timeZone: string,
 ): SectionRow<StoredNotification>[] {
@@ -33,7 +33,7 @@ function groupByDay(
 
 export function NotificationsScreen(): ReactElement {
   const { timeZone } = useRequiredActiveFair();
-  const query = useNotifications();
+  const query = useFairNotifications();
   const openNotification = useOpenNotification();
   const markNotificationsRead = useMarkNotificationsRead();
   const unreadIds = (query.data ?? [])
@@ -64,7 +64,7 @@ export function NotificationsScreen(): ReactElement {
             </ScrollContent>
           ) : (
             <SectionedList
-              rows={groupByDay(notifications, timeZone)}
+              rows={buildDateSections(notifications, timeZone)}
               renderItem={notification => (
                 <NotificationCard
                   notification={notification}

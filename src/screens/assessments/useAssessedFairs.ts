@@ -4,7 +4,6 @@ import {
   countAssessments,
   listUnsentFairIds,
 } from '../../db/assessmentRepository';
-import { assessmentDrafts, assessments, outbox } from '../../db/schema';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFairs } from '../../hooks/useFairs';
@@ -23,7 +22,6 @@ export function useAssessedFairs(): UseQueryResult<AssessedFair[]> {
 
   return useDatabaseQuery({
     queryKey: ['assessedFairs', memberships, fairs],
-    tables: [assessments, assessmentDrafts, outbox],
     queryFn: async reader => {
       const fairIds = new Set([
         ...memberships.map(membership => membership.fairId),

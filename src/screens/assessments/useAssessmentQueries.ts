@@ -15,12 +15,6 @@ import {
 import { buildAssessmentCursorKey } from '../../db/assessmentSyncRepository';
 import { getCursor } from '../../db/cursorRepository';
 import type { Reader } from '../../db/database';
-import {
-  assessmentDrafts,
-  assessments,
-  cursors,
-  outbox,
-} from '../../db/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { AssessmentDraftContent } from '../../utils/assessmentSchema';
 import { convertToDraftContent } from './assessmentValues';
@@ -39,7 +33,6 @@ export function useAssessments(
 ): UseQueryResult<LocalAssessment[]> {
   return useDatabaseQuery({
     queryKey: ['assessments', scope],
-    tables: [assessments, outbox],
     queryFn: reader => listAssessments(reader, scope),
   });
 }
@@ -47,7 +40,6 @@ export function useAssessments(
 export function useDrafts(fairId: string): UseQueryResult<AssessmentDraft[]> {
   return useDatabaseQuery({
     queryKey: ['assessmentDrafts', fairId],
-    tables: [assessmentDrafts],
     queryFn: reader => listDrafts(reader, fairId),
   });
 }
@@ -57,7 +49,6 @@ export function useStoredAssessment(
 ): UseQueryResult<StoredAssessment | null> {
   return useDatabaseQuery({
     queryKey: ['assessment', id],
-    tables: [assessments, assessmentDrafts, outbox],
     queryFn: reader => findStoredAssessment(reader, id),
     // The editor reads its initial values once, so they must not be stale.
     gcTime: 0,
@@ -70,7 +61,6 @@ export function useHasPulledAssessments(
   const cursorKey = buildAssessmentCursorKey(exhibitorId);
   return useDatabaseQuery({
     queryKey: ['hasCursor', cursorKey],
-    tables: [cursors],
     queryFn: async reader => (await getCursor(reader, cursorKey)) !== undefined,
   });
 }

@@ -4,8 +4,6 @@ import {
   type ExhibitorDetail,
   findExhibitorDetail,
 } from '../../db/exhibitorDetail';
-import { LISTING_TABLES } from '../../db/exhibitorListing';
-import { floorPlans } from '../../db/schema';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
@@ -17,7 +15,6 @@ export function useExhibitorDetail(
   const seekerProfile = role === 'seeker' ? profile : null;
   return useDatabaseQuery({
     queryKey: ['exhibitorDetail', exhibitorId, seekerProfile],
-    tables: [...LISTING_TABLES, floorPlans],
     queryFn: reader => findExhibitorDetail(reader, exhibitorId, seekerProfile),
   });
 }

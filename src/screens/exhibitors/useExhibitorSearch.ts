@@ -2,7 +2,6 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { xor } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 
-import { LISTING_TABLES } from '../../db/exhibitorListing';
 import {
   countExhibitors,
   type ExhibitorSearch,
@@ -16,7 +15,6 @@ import {
   type ExhibitorFilters,
   type Facet,
 } from '../../db/exhibitorSearchCriteria';
-import { exhibitors } from '../../db/schema';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { buildMatchCriteria } from '../../utils/profileMatch';
@@ -55,14 +53,12 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
 
   const totalCountQuery = useDatabaseQuery({
     queryKey: ['exhibitorCount', fairId],
-    tables: [exhibitors],
     queryFn: reader => countExhibitors(reader, fairId, EMPTY_FILTERS),
   });
 
   const search = { ...state, fairId, matchCriteria };
   const results = useDatabaseQuery({
     queryKey: ['exhibitorSearch', search],
-    tables: LISTING_TABLES,
     queryFn: reader => searchExhibitors(reader, search),
     // Rows read earlier would gain their "Good match" tags and total late.
     enabled: !facetValuesQuery.isPending && !totalCountQuery.isPending,

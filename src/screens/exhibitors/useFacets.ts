@@ -10,7 +10,6 @@ import {
   type ExhibitorFilters,
   type Facet,
 } from '../../db/exhibitorSearchCriteria';
-import { booths, exhibitors, favorites } from '../../db/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { GRADE_LEVELS } from '../../utils/gradeLevels';
 import { TYPE_LABELS } from './exhibitorLabels';
@@ -42,7 +41,6 @@ async function listFacetValues(
 export function useFacetValues(fairId: string): UseQueryResult<FacetValues> {
   return useDatabaseQuery({
     queryKey: ['facetValues', fairId],
-    tables: [exhibitors],
     queryFn: reader => listFacetValues(reader, fairId),
   });
 }
@@ -54,7 +52,6 @@ export function useFacetCounts(
 ): UseQueryResult<FacetValueCount[]> {
   return useDatabaseQuery({
     queryKey: ['facetCounts', fairId, filters, facet],
-    tables: [exhibitors, booths, favorites],
     queryFn: reader => countFacetValues(reader, fairId, filters, facet),
     placeholderData: keepPreviousData,
   });

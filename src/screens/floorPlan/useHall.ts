@@ -1,14 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Reader } from '../../db/database';
-import { LISTING_TABLES } from '../../db/exhibitorListing';
 import {
   type BoothGroup,
   getFloorPlan,
   type HallPlan,
   listBoothGroups,
 } from '../../db/floorPlanQueries';
-import { floorPlans } from '../../db/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { buildStops, type Stop } from './visitStops';
 
@@ -27,7 +25,6 @@ async function getHall(reader: Reader, fairId: string): Promise<Hall> {
 export function useHall(fairId: string): UseQueryResult<Hall> {
   return useDatabaseQuery({
     queryKey: ['hall', fairId],
-    tables: [...LISTING_TABLES, floorPlans],
     queryFn: reader => getHall(reader, fairId),
   });
 }

@@ -12,7 +12,6 @@ export function useTips(): UseQueryResult<StoredTip[]> {
   const fairId = useRequiredActiveFair().id;
   return useDatabaseQuery({
     queryKey: ['tips', fairId],
-    tables: [tips],
     queryFn: reader =>
       reader
         .select()

@@ -6,8 +6,8 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** False while the app is in the background. */
-export function useIsAppActive(): boolean {
+/** iOS's `inactive`, as under a permission prompt or the app switcher, is foreground. */
+export function useIsForeground(): boolean {
   return useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState !== 'background',

@@ -10,11 +10,10 @@ import { useUnawaitedWrite } from '../hooks/useUnawaitedWrite';
 export type StoredNotification = typeof notifications.$inferSelect;
 
 /** The active fair's notifications, newest first. */
-export function useNotifications(): UseQueryResult<StoredNotification[]> {
+export function useFairNotifications(): UseQueryResult<StoredNotification[]> {
   const fairId = useRequiredActiveFair().id;
   return useDatabaseQuery({
     queryKey: ['notifications', fairId],
-    tables: [notifications],
     queryFn: reader =>
       reader
         .select()
@@ -24,8 +23,8 @@ export function useNotifications(): UseQueryResult<StoredNotification[]> {
   });
 }
 
-export function useUnreadCount(): number {
-  const { data = [] } = useNotifications();
+export function useUnreadNotificationCount(): number {
+  const { data = [] } = useFairNotifications();
   return data.filter(notification => !notification.isRead).length;
 }
 
