@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Cached modules contain the API address, and Expo keeps the cache between CI builds.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+
 // The preview's SQLite is a WebAssembly asset.
 config.resolver.assetExts.push('wasm');
 

@@ -7,6 +7,8 @@ import { exportBundle } from '../expoCli';
 import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../paths';
 import { runScript } from '../runScript';
 
+const API_URL = 'https://api.example.org';
+
 const HERMES_BINARY_DIRECTORIES: Record<string, string> = {
   'darwin-arm64': 'osx-bin',
   'darwin-x64': 'osx-bin',
@@ -48,9 +50,12 @@ async function compileBytecode(bundlePath: string): Promise<void> {
   );
 }
 
-async function checkReleaseBundle(platform: string): Promise<void> {
+/** Returns the path of the bundle. Its source map is beside it. */
+async function buildReleaseBundle(
+  platform: string,
+  apiUrl: string,
+): Promise<string> {
   const bundlePath = path.join(BUILD_DIRECTORY, platform, 'index.bundle');
-  const sourceMapPath = `${bundlePath}.map`;
   await exportBundle(
     [
       `--platform=${platform}`,
@@ -58,11 +63,29 @@ async function checkReleaseBundle(platform: string): Promise<void> {
       // As in the native builds: Hermes compiles the bundle, so it is not minified.
       '--minify=false',
       `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
+      `--sourcemap-output=${bundlePath}.map`,
     ],
-    { EXPO_PUBLIC_API_URL: 'https://api.example.org' },
+    { EXPO_PUBLIC_API_URL: apiUrl },
   );
-  await requireNoDevModules(sourceMapPath);
+  return bundlePath;
+}
+
+async function requireBuildFailure(apiUrl: string): Promise<void> {
+  const output = await buildReleaseBundle('android', apiUrl).catch(String);
+  if (!output.includes('EXPO_PUBLIC_API_URL must')) {
+    throw new Error(
+      `The address "${apiUrl}" did not fail the release build: ${output}`,
+    );
+  }
+  console.log(`The address "${apiUrl}" fails the build.`);
+}
+
+async function checkReleaseBundle(platform: string): Promise<void> {
+  const bundlePath = await buildReleaseBundle(platform, API_URL);
+  if (!(await readFile(bundlePath, 'utf8')).includes(API_URL)) {
+    throw new Error(`${bundlePath} does not contain ${API_URL}.`);
+  }
+  await requireNoDevModules(`${bundlePath}.map`);
   await compileBytecode(bundlePath);
   const sizeMegabytes = (await stat(bundlePath)).size / 1e6;
   console.log(
@@ -73,4 +96,6 @@ async function checkReleaseBundle(platform: string): Promise<void> {
 runScript(async () => {
   await checkReleaseBundle('android');
   await checkReleaseBundle('ios');
+  await requireBuildFailure('');
+  await requireBuildFailure('http://api.example.org');
 });

@@ -3,6 +3,11 @@
 
   <uses-permission android:name="android.permission.INTERNET"/>
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE"/>
+  <uses-permission android:name="android.permission.CAMERA"/>
+
+  <!-- The permission would otherwise hide the app from devices with no autofocus camera. -->
+  <uses-feature android:name="android.hardware.camera" android:required="false"/>
+  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>
 
   <!-- Libraries declare these for features that the app does not use. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove"/>
