@@ -65,3 +65,16 @@ test.each([
 ])('formats %s for sorting as "%s"', (timestamp, expectedText) => {
   expect(formatSortableDateTime(timestamp, LOS_ANGELES)).toBe(expectedText);
 });
+
+test('shows the phone’s own time and zone when the time zone is unknown', () => {
+  const timestamp = '2027-04-13T15:42:00.000Z';
+  const phoneTime = new Date(timestamp).toLocaleTimeString('en-US', {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+
+  expect(formatDateRange(timestamp, timestamp, 'Future/Zone')).toContain(
+    phoneTime,
+  );
+});

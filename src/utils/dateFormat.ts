@@ -2,6 +2,24 @@ type DateFormatter = (timestamp: string, timeZone: string) => string;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
+/**
+ * Android throws for a time zone that is newer than the phone's system. Times
+ * then show in the phone's own zone, and name it.
+ */
+function createDateTimeFormat(
+  options: Intl.DateTimeFormatOptions,
+  timeZone: string,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat(
+      'en-US',
+      options.hour ? { ...options, timeZoneName: 'short' } : options,
+    );
+  }
+}
+
 /** Caches one Intl.DateTimeFormat per time zone, because constructing one is too slow for list rows. */
 function createFormatter(options: Intl.DateTimeFormatOptions): DateFormatter {
   const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
@@ -9,7 +27,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): DateFormatter {
   return (timestamp, timeZone) => {
     const format =
       formatsByTimeZone.get(timeZone) ??
-      new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+      createDateTimeFormat(options, timeZone);
     formatsByTimeZone.set(timeZone, format);
     return format.format(new Date(timestamp));
   };
