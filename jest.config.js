@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 // These packages are published untranspiled, as are those that the preset lists.
-const UNTRANSPILED_PACKAGES = ['@shopify/flash-list'];
+const UNTRANSPILED_PACKAGES = ['@shopify/flash-list', 'qr/'];
 
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
@@ -28,6 +28,9 @@ module.exports = {
       displayName: 'integration',
       roots: ['<rootDir>/__tests__/integration', '<rootDir>/src'],
       testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      ],
       globalSetup: '<rootDir>/__tests__/integration/support/globalSetup.ts',
       globalTeardown:
         '<rootDir>/__tests__/integration/support/globalTeardown.ts',

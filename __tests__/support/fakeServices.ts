@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeCamera } from '../../dev/standIns/FakeCamera';
 import { FakeFileStore } from '../../dev/standIns/FakeFileStore';
 import { FakeKeyValueStore } from '../../dev/standIns/FakeKeyValueStore';
 import { FakeLinking } from '../../dev/standIns/FakeLinking';
@@ -22,6 +23,7 @@ export async function createFakeServices(apiBaseUrl: string) {
     shareSheet: new FakeShareSheet(),
     networkMonitor: new FakeNetworkMonitor(),
     linking: new FakeLinking(),
+    camera: new FakeCamera(),
     generateUuid: () => randomUUID(),
   };
 }

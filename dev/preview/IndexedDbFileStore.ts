@@ -4,11 +4,14 @@ import type { FileStore } from '../../src/services/services';
 
 export class IndexedDbFileStore implements FileStore {
   /** Content of the export files, by URI. */
-  readonly exportFiles = new Map<string, string>();
+  readonly exportFiles = new Map<string, Uint8Array>();
   private readonly imageUris = new Map<string, string>();
   private readonly imageStore = createStore('images', 'images');
 
-  async writeExportFile(fileName: string, content: string): Promise<string> {
+  async writeExportFile(
+    fileName: string,
+    content: Uint8Array,
+  ): Promise<string> {
     const uri = `memory:///${fileName}`;
     this.exportFiles.set(uri, content);
     return uri;

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray } from 'base64-js';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 
 import type { Services } from '../../src/services/services';
+import { FakeCamera } from '../standIns/FakeCamera';
 import { FakeLinking } from '../standIns/FakeLinking';
 import { FakeNetworkMonitor } from '../standIns/FakeNetworkMonitor';
 import { FakeShareSheet } from '../standIns/FakeShareSheet';
@@ -21,6 +23,14 @@ function createNetworkMonitor(isConnected: boolean): FakeNetworkMonitor {
   return networkMonitor;
 }
 
+async function loadImagePixels(imageUrl: string): Promise<ImageData> {
+  const image = await createImageBitmap(await (await fetch(imageUrl)).blob());
+  const { width, height } = image;
+  const context = new OffscreenCanvas(width, height).getContext('2d')!;
+  context.drawImage(image, 0, 0);
+  return context.getImageData(0, 0, width, height);
+}
+
 /** Creates stand-ins that keep their data in the browser across reloads. */
 export async function createBrowserServices({
   apiUrl,
@@ -35,6 +45,7 @@ export async function createBrowserServices({
   const shareSheet = new FakeShareSheet();
   const networkMonitor = createNetworkMonitor(!isOffline);
   const linking = new FakeLinking(deepLink);
+  const camera = new FakeCamera();
 
   return {
     services: {
@@ -50,18 +61,24 @@ export async function createBrowserServices({
       shareSheet,
       networkMonitor,
       linking,
+      camera,
       generateUuid: randomUUID,
     },
     controls: {
       getOutput: () => ({
         sharedFiles: shareSheet.sharedFiles.map(({ fileName, uri }) => ({
           fileName,
-          content: fileStore.exportFiles.get(uri)!,
+          base64Content: fromByteArray(fileStore.exportFiles.get(uri)!),
         })),
         sharedTexts: shareSheet.sharedTexts,
         openedUrls: linking.openedUrls,
       }),
       openDeepLink: url => linking.emitUrl(url),
+      showImageToCamera: async imageUrl =>
+        camera.showFrame(await loadImagePixels(imageUrl)),
+      setCameraAccess: access => {
+        camera.access = access;
+      },
       setConnected: isConnected => networkMonitor.setConnected(isConnected),
     },
   };

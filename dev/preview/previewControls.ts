@@ -1,8 +1,8 @@
-import type { SharedText } from '../../src/services/services';
+import type { CameraState, SharedText } from '../../src/services/services';
 
 interface SharedFileContent {
   fileName: string;
-  content: string;
+  base64Content: string;
 }
 
 /** What the app has handed to the system since it started. */
@@ -16,6 +16,9 @@ interface PreviewOutput {
 export interface PreviewControls {
   getOutput: () => PreviewOutput;
   openDeepLink: (url: string) => void;
+  /** Holds the image at `imageUrl` in front of the camera. */
+  showImageToCamera: (imageUrl: string) => Promise<void>;
+  setCameraAccess: (access: CameraState['access']) => void;
   setConnected: (isConnected: boolean) => void;
 }
 

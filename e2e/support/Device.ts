@@ -6,6 +6,7 @@ import type {
   Fair,
 } from '../../dev/backend/BackendClient';
 import { formatPreviewPath } from '../../dev/preview/previewControls';
+import type { CameraState } from '../../src/services/services';
 
 type RouteHandler = (route: Route) => unknown;
 
@@ -109,6 +110,21 @@ export class Device {
     );
   }
 
+  /** Holds a PNG in front of the camera until the scanner has seen it. */
+  async showImageToCamera(png: Buffer) {
+    await this.page.evaluate(
+      imageUrl => window.previewControls!.showImageToCamera(imageUrl),
+      `data:image/png;base64,${png.toString('base64')}`,
+    );
+  }
+
+  async setCameraAccess(access: CameraState['access']) {
+    await this.page.evaluate(
+      value => window.previewControls!.setCameraAccess(value),
+      access,
+    );
+  }
+
   async setOffline(isOffline: boolean) {
     this.isOffline = isOffline;
     const apiGlob = `${this.api.connection.apiUrl}/**`;
@@ -152,7 +168,11 @@ export class Device {
   }
 
   async getSharedFiles() {
-    return (await this.getOutput()).sharedFiles;
+    const { sharedFiles } = await this.getOutput();
+    return sharedFiles.map(({ fileName, base64Content }) => {
+      const bytes = Buffer.from(base64Content, 'base64');
+      return { fileName, bytes, content: bytes.toString() };
+    });
   }
 
   async getSharedMessages() {

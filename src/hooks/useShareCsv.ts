@@ -14,7 +14,10 @@ export function useShareCsv(): UseMutationResult<void, Error, CsvFile> {
 
   return useMutation({
     mutationFn: async ({ fileName, table }: CsvFile) => {
-      const uri = await fileStore.writeExportFile(fileName, buildCsv(table));
+      const uri = await fileStore.writeExportFile(
+        fileName,
+        new TextEncoder().encode(buildCsv(table)),
+      );
       await shareSheet.shareFile({ uri, fileName, mimeType: 'text/csv' });
     },
   });

@@ -1,27 +1,11 @@
-import { getStateFromPath } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { LinkingService } from '../services/services';
-import type { RootStackParamList } from './routes';
-
-const LINK_PREFIX = 'fairplanner://';
-
-type AssessParams = NonNullable<RootStackParamList['NewAssessment']>;
+import { type AssessLinkParams, parseAssessLink } from '../utils/profileCode';
 
 export interface PendingLink {
-  params: AssessParams | null;
+  params: AssessLinkParams | null;
   clear: () => void;
-}
-
-/** Returns the query of a `fairplanner://assess` link, or null for any other URL. NewAssessment validates the values. */
-export function parseAssessLink(url: string): AssessParams | null {
-  if (!url.startsWith(LINK_PREFIX)) {
-    return null;
-  }
-  const state = getStateFromPath(url.slice(LINK_PREFIX.length), {
-    screens: { NewAssessment: 'assess' },
-  });
-  return state ? { ...state.routes[0]?.params } : null;
 }
 
 /**
@@ -30,7 +14,7 @@ export function parseAssessLink(url: string): AssessParams | null {
  * container remounts with the session.
  */
 export function usePendingLink(linking: LinkingService): PendingLink {
-  const [params, setParams] = useState<AssessParams | null>(null);
+  const [params, setParams] = useState<AssessLinkParams | null>(null);
   const clear = useCallback(() => setParams(null), []);
 
   useEffect(() => {

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type Unsubscribe = () => void;
 
 /** Secure storage for the bearer token. */
@@ -29,8 +31,8 @@ export interface SqliteDriver {
 }
 
 export interface FileStore {
-  /** Writes `content` as UTF-8 and returns the URI of the file. */
-  writeExportFile(fileName: string, content: string): Promise<string>;
+  /** Returns the URI of the file. */
+  writeExportFile(fileName: string, content: Uint8Array): Promise<string>;
   deleteExportFiles(): Promise<void>;
   /**
    * Stores the image at `url` in a persistent directory. Rejects, and leaves no
@@ -72,6 +74,28 @@ export interface LinkingService {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface CameraState {
+  /** `undetermined`: the system can still ask the user. `missing`: the device has no back camera. */
+  access: 'granted' | 'undetermined' | 'denied' | 'missing';
+  hasTorch: boolean;
+}
+
+export interface QrCameraViewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a QR code is in view. */
+  onScan(text: string): void;
+  onError(error: Error): void;
+}
+
+export interface CameraService {
+  getState(): Promise<CameraState>;
+  /** Shows the system's prompt and resolves once the user has answered. */
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  /** Fills its parent with the back camera's picture. The camera runs while it is mounted. */
+  QrCameraView: ComponentType<QrCameraViewProps>;
+}
+
 /** Everything that depends on the device. The entry point supplies it. */
 export interface Services {
   /** Origin of the API, with no trailing slash. */
@@ -83,5 +107,6 @@ export interface Services {
   shareSheet: ShareSheet;
   networkMonitor: NetworkMonitor;
   linking: LinkingService;
+  camera: CameraService;
   generateUuid(): string;
 }

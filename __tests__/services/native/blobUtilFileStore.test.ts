@@ -16,7 +16,12 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { DocumentDir: '/app/files', CacheDir: '/app/cache' },
     exists: async path => mockFiles.has(path),
-    writeFile: async (path, content) => mockFiles.set(path, content),
+    // The iOS behavior: a string loses its leading byte order mark in the bridge.
+    writeFile: async (path, content, encoding) =>
+      mockFiles.set(
+        path,
+        Buffer.from(content.replace(/^\uFEFF/, ''), encoding).toString(),
+      ),
     unlink: async path => mockFiles.delete(path),
     // The iOS behavior; Android overwrites.
     mv: async (source, target) => {
@@ -53,10 +58,19 @@ jest.mock('react-native-blob-util', () => ({
 beforeEach(() => mockFiles.clear());
 
 test('writes an export to the cache directory and returns its encoded URI', async () => {
-  const uri = await blobUtilFileStore.writeExportFile('Fair #1 é.csv', 'a,b');
+  const uri = await blobUtilFileStore.writeExportFile(
+    'Fair #1 é.csv',
+    Buffer.from('a,b'),
+  );
 
   expect(uri).toBe('file:///app/cache/exports/Fair%20%231%20%C3%A9.csv');
   expect(mockFiles.get('/app/cache/exports/Fair #1 é.csv')).toBe('a,b');
+});
+
+test('keeps the byte order mark of an export', async () => {
+  await blobUtilFileStore.writeExportFile('a.csv', Buffer.from('\uFEFFrésumé'));
+
+  expect(mockFiles.get('/app/cache/exports/a.csv')).toBe('\uFEFFrésumé');
 });
 
 test('finds no image before it is downloaded', async () => {

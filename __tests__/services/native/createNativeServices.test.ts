@@ -5,6 +5,7 @@ jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 

@@ -57,6 +57,23 @@ export function FramePage({ apiUrl, inboxUrl }: FramePageProps): ReactElement {
             <button>Open</button>
           </form>
         </section>
+        <section>
+          <h2>Show an image to the camera</h2>
+          <input
+            type="file"
+            accept="image/*"
+            aria-label="Image of a QR code"
+            onChange={({ target }) => {
+              const [file] = target.files ?? [];
+              if (file) {
+                void getControls()?.showImageToCamera(
+                  URL.createObjectURL(file),
+                );
+              }
+              target.value = '';
+            }}
+          />
+        </section>
         <OutputPanel getControls={getControls} />
         <InboxPanel inboxUrl={inboxUrl} />
       </aside>

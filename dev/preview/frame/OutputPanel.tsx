@@ -21,11 +21,11 @@ export function OutputPanel({ getControls }: OutputPanelProps): ReactNode {
   return (
     <section>
       <h2>Shared and opened by the app</h2>
-      {output.sharedFiles.map(({ fileName, content }, index) => (
+      {output.sharedFiles.map(({ fileName, base64Content }, index) => (
         <a
           key={index}
           download={fileName}
-          href={`data:text/csv;charset=utf-8,${encodeURIComponent(content)}`}
+          href={`data:application/octet-stream;base64,${base64Content}`}
         >
           {fileName}
         </a>

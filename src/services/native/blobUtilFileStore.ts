@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { debounce } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 import ReactNativeBlobUtil, {
@@ -57,7 +58,8 @@ async function downloadToFile(
 export const blobUtilFileStore: FileStore = {
   async writeExportFile(fileName, content) {
     const path = `${getExportDirectory()}/${fileName}`;
-    await fs.writeFile(path, content, 'utf8');
+    // On iOS, text passed to a native module loses a leading byte order mark.
+    await fs.writeFile(path, fromByteArray(content), 'base64');
     return formatFileUri(path);
   },
 

@@ -8,6 +8,7 @@ import { keychainTokenStore } from './keychainTokenStore';
 import { createNetInfoNetworkMonitor } from './netInfoNetworkMonitor';
 import { systemLinking } from './systemLinking';
 import { systemShareSheet } from './systemShareSheet';
+import { visionCamera } from './visionCamera';
 
 export function createNativeServices(apiUrl: string | undefined): Services {
   if (!apiUrl) {
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl: string | undefined): Services {
     shareSheet: systemShareSheet,
     networkMonitor: createNetInfoNetworkMonitor(),
     linking: systemLinking,
+    camera: visionCamera,
     generateUuid: randomUUID,
   };
 }

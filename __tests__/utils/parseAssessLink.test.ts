@@ -1,5 +1,4 @@
-import { parseAssessLink } from '../../src/navigation/usePendingLink';
-import { buildAssessLink } from '../../src/utils/profileCode';
+import { buildAssessLink, parseAssessLink } from '../../src/utils/profileCode';
 
 test.each(['José Nguyễn', 'A&B = C? #1 + 100%'])(
   'reads back the link for the name "%s"',
@@ -10,8 +9,20 @@ test.each(['José Nguyễn', 'A&B = C? #1 + 100%'])(
   },
 );
 
+test('shortens a long name by whole characters', () => {
+  const link = buildAssessLink({
+    profileCode: 'K7MQ4X',
+    name: '𠮷'.repeat(50),
+  });
+
+  expect(parseAssessLink(link)?.name).toBe('𠮷'.repeat(6));
+});
+
 test('accepts a link with no query', () => {
-  expect(parseAssessLink('fairplanner://assess')).toEqual({});
+  expect(parseAssessLink('fairplanner://assess')).toEqual({
+    profileCode: '',
+    name: '',
+  });
 });
 
 test('accepts a link with malformed percent-encoding', () => {
@@ -24,6 +35,7 @@ test.each([
   'fairplanner://',
   'fairplanner://Notes',
   'fairplanner://%',
+  'fairplanner://assessments',
   'https://example.org/assess',
 ])('ignores %s', url => {
   expect(parseAssessLink(url)).toBeNull();
