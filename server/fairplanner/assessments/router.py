@@ -1,4 +1,7 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.assessments.schemas import (
@@ -12,17 +15,24 @@ from fairplanner.assessments.sync import push_and_pull
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import SessionDep
 from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
-from fairplanner.memberships.service import require_any_membership
+from fairplanner.memberships.access_window import require_access_window
 
 router = APIRouter(tags=[ApiTag.APP])
 
 
 @router.get("/seekers/{profile_code}")
 async def get_seeker(
-    profile_code: ProfileCode, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+    profile_code: ProfileCode,
+    user: CurrentUser,
+    session: SessionDep,
+    limiter: RateLimiterDep,
+    fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
 ) -> SeekerPublic:
-    """Return the seeker who showed `profile_code`. The caller needs a membership."""
-    await require_any_membership(session, user.id)
+    """Return the seeker who showed `profile_code`.
+
+    The caller needs a membership within its access window: at `fairId`, or else at any fair.
+    """
+    await require_access_window(session, user.id, fair_id)
     async with limiter.count_failure(FAILED_CODE_ATTEMPTS, user.email):
         return await get_seeker_by_code(session, profile_code)
 

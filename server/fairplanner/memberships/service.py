@@ -34,12 +34,6 @@ async def require_membership(session: AsyncSession, user_id: UUID, fair_id: UUID
     return membership
 
 
-async def require_any_membership(session: AsyncSession, user_id: UUID) -> None:
-    result = await session.exec(select(Membership.id).where(Membership.user_id == user_id).limit(1))
-    if result.first() is None:
-        raise MembershipRequiredError
-
-
 async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[MembershipDetail]:
     result = await session.exec(
         select(Membership, Exhibitor.name, User.display_name, User.email)
