@@ -66,6 +66,8 @@ export function buildSeekerDetails(overrides = {}) {
     certArea: 'Secondary math',
     gradePrefs: [],
     resumeUrl: null,
+    phone: '',
+    university: '',
     ...overrides,
   };
 }

@@ -26,6 +26,8 @@ export function buildUser(overrides: Partial<User> = {}): User {
       certArea: '',
       gradePrefs: [],
       resumeUrl: null,
+      phone: '',
+      university: '',
     },
     memberships: [],
     ...overrides,

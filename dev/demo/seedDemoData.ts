@@ -80,6 +80,8 @@ export async function seedDemoData(
       certArea: 'Math',
       gradePrefs: ['Middle', 'High school'],
       resumeUrl: 'https://example.org/maya-okafor/resume.pdf',
+      phone: '+1 503 555 0142',
+      university: 'Portland State University',
     },
   });
 

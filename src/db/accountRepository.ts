@@ -11,9 +11,7 @@ import { account } from './schema';
 
 export interface ProfileEdit {
   displayName?: string;
-  profile?: Partial<
-    Pick<SeekerProfile, 'certArea' | 'gradePrefs' | 'resumeUrl'>
-  >;
+  profile?: Partial<Omit<SeekerProfile, 'profileCode'>>;
 }
 
 export async function findAccount(reader: Reader): Promise<User | null> {
@@ -43,6 +41,8 @@ export function getEditableFields({ displayName, profile }: User): ProfileEdit {
           certArea: profile.certArea,
           gradePrefs: profile.gradePrefs,
           resumeUrl: profile.resumeUrl,
+          phone: profile.phone,
+          university: profile.university,
         }
       : undefined,
   };

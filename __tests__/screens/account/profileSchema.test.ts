@@ -16,3 +16,14 @@ test.each(['my résumé', 'resume', 'file:///resume.pdf', 'tel:5550100'])(
     expect(resumeUrlSchema.safeParse(input).success).toBe(false);
   },
 );
+
+test.each(['', '+1 512 555 0100', '(512) 555-0100 ext. 12', '020 7946 0018'])(
+  'keeps the phone number %j as typed',
+  input => {
+    expect(profileSchema.shape.phone.parse(input)).toBe(input);
+  },
+);
+
+test.each(['555', 'maya@example.org'])('rejects the phone number %j', input => {
+  expect(profileSchema.shape.phone.safeParse(input).success).toBe(false);
+});

@@ -15,6 +15,8 @@ class ProfilePublic(ApiSchema):
     cert_area: str
     grade_prefs: list[GradeLevel]
     resume_url: str | None
+    phone: str
+    university: str
 
 
 class MembershipPublic(ApiSchema):
@@ -43,6 +45,8 @@ class ProfileUpdate(ApiSchema):
     cert_area: ShortText = ""
     grade_prefs: list[GradeLevel] = Field(default_factory=list, max_length=len(GradeLevel))
     resume_url: WebUrl | None = None
+    phone: ShortText = ""
+    university: ShortText = ""
 
 
 class UserUpdate(ApiSchema):

@@ -36,6 +36,8 @@ class SeekerDetails(ApiSchema):
     cert_area: str
     grade_prefs: list[GradeLevel]
     resume_url: str | None
+    phone: str
+    university: str
 
 
 class SeekerPublic(SeekerDetails):

@@ -31,6 +31,8 @@ class SeekerProfile(SQLModel, table=True):
     cert_area: str = ""
     grade_prefs: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
     resume_url: str | None = None
+    phone: str = ""
+    university: str = ""
 
 
 class DeletedAccount(SQLModel, table=True):

@@ -77,7 +77,17 @@ async def test_profile_update_keeps_omitted_fields(client, seeker):
         "certArea": "Math",
         "gradePrefs": ["Middle"],
         "resumeUrl": "https://example.org/cv",
+        "phone": "",
+        "university": "",
     }
+
+
+async def test_phone_and_university_are_stored_as_typed(client, seeker):
+    profile = {"phone": "020 7946 0018", "university": "Texas State University"}
+
+    response = await patch_me(client, seeker, profile=profile)
+
+    assert response.json()["profile"].items() >= profile.items()
 
 
 async def test_null_resume_url_removes_the_link(client, factory):

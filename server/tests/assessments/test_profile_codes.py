@@ -22,7 +22,7 @@ def unknown_code_batch(exhibitor):
 
 
 async def test_lookup_returns_the_profile_for_a_lower_case_code(client, factory, recruiter):
-    profile = {"cert_area": "Math 4-8", "grade_prefs": ["Middle"]}
+    profile = {"cert_area": "Math 4-8", "grade_prefs": ["Middle"], "phone": "+1 512 555 0100"}
     seeker = await factory.create_seeker(profile)
 
     response = await get_seeker(client, recruiter, seeker.profile_code.lower())
@@ -34,6 +34,8 @@ async def test_lookup_returns_the_profile_for_a_lower_case_code(client, factory,
         "certArea": "Math 4-8",
         "gradePrefs": ["Middle"],
         "resumeUrl": None,
+        "phone": "+1 512 555 0100",
+        "university": "",
     }
 
 

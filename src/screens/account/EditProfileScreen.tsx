@@ -32,6 +32,8 @@ export function EditProfileScreen({
       certArea: user.profile?.certArea ?? '',
       gradePrefs: user.profile?.gradePrefs ?? [],
       resumeUrl: user.profile?.resumeUrl ?? '',
+      phone: user.profile?.phone ?? '',
+      university: user.profile?.university ?? '',
     },
   });
   const submitProfile = handleSubmit(({ displayName, ...profile }) =>

@@ -21,8 +21,9 @@ interface ProfileCodeCardProps {
 
 export function ProfileCodeCard({
   displayName,
-  profile: { profileCode, certArea, gradePrefs, resumeUrl },
+  profile,
 }: ProfileCodeCardProps): ReactElement {
+  const { profileCode, certArea, gradePrefs, resumeUrl } = profile;
   const fairId = useActiveFair()?.id;
   const openLink = useOpenLink();
   const summary = joinDetails(certArea, gradePrefs.join(', '));
@@ -63,7 +64,7 @@ export function ProfileCodeCard({
           </AppText>
         </View>
         <AppText variant="secondary" align="center">
-          This code shares your profile and e-mail.
+          {describeSharedDetails(profile)}
         </AppText>
       </View>
       {resumeUrl ? (
@@ -75,6 +76,20 @@ export function ProfileCodeCard({
       ) : null}
     </Card>
   );
+}
+
+function describeSharedDetails(profile: SeekerProfile): string {
+  const details = [
+    'name',
+    'e-mail',
+    profile.phone && 'phone',
+    profile.university && 'university',
+    profile.certArea && 'certification',
+    profile.gradePrefs.length > 0 && 'grades',
+    profile.resumeUrl && 'résumé link',
+  ].filter(Boolean);
+  const lastDetail = details.pop();
+  return `This code shares your ${details.join(', ')} and ${lastDetail}.`;
 }
 
 const styles = StyleSheet.create({

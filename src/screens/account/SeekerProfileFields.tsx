@@ -34,6 +34,20 @@ export function SeekerProfileFields({
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <FormTextField
+        control={control}
+        name="university"
+        label="University (optional)"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        hint="Recruiters who get your code can call you."
+        inputMode="tel"
+        autoComplete="tel"
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { GRADE_LEVELS } from '../../utils/gradeLevels';
+import { isPhoneNumber } from '../../utils/phoneNumber';
 import { fullNameSchema, shortTextSchema } from '../../utils/textSchemas';
 
 /** People type links without a scheme, and the server requires one. */
@@ -14,6 +15,11 @@ export const profileSchema = z.object({
   displayName: fullNameSchema,
   certArea: shortTextSchema,
   gradePrefs: z.array(z.enum(GRADE_LEVELS)),
+  university: shortTextSchema,
+  phone: shortTextSchema.refine(
+    phone => phone === '' || isPhoneNumber(phone),
+    'Enter a phone number, such as (512) 555-0100.',
+  ),
   resumeUrl: z
     .string()
     .trim()
