@@ -6,6 +6,7 @@ from pydantic import Field, TypeAdapter, ValidationError
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.core.fields import ShortText
 from fairplanner.core.schemas import AdminRequest
+from fairplanner.spreadsheets.reader import TextEncoding
 
 _COLUMN_MAPPING_ADAPTER = TypeAdapter(dict[str, str | None])
 
@@ -22,6 +23,10 @@ class SpreadsheetUpload(AdminRequest):
     ] = ""
     sheet_name: Annotated[
         ShortText, Field(description="Only for a workbook in which several sheets fit.")
+    ] = ""
+    encoding: Annotated[
+        TextEncoding,
+        Field(description="Only for a CSV file whose accented letters come out wrong."),
     ] = ""
 
     def parse_column_mapping(self) -> dict[str, str | None]:

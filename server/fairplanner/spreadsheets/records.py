@@ -8,7 +8,7 @@ from typing import TypeVar
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.spreadsheets.cells import is_placeholder, reject_formula_error
 from fairplanner.spreadsheets.errors import build_cell_error, describe_cell
-from fairplanner.spreadsheets.reader import Row
+from fairplanner.spreadsheets.sheets import Row
 
 ValueT = TypeVar("ValueT")
 
@@ -19,15 +19,17 @@ _ADDRESS = re.compile(r"\S+\.\S+")
 
 @dataclass(frozen=True)
 class Record:
-    """One data row. It holds the cells of mapped columns only."""
-
-    row_number: int
+    row: Row
     cells: Mapping[str, str]
-    """Cell text by field."""
+    """The text of the mapped columns by field."""
     headers: Mapping[str, str]
     """Column header by field."""
     skip_reason: str | None
     """Why the row is not data, if it is not."""
+
+    @property
+    def row_number(self) -> int:
+        return self.row.number
 
     def parse_cell(self, field: str, parse: Callable[[str], ValueT]) -> ValueT | None:
         """Return `parse` applied to the cell of `field`, or None if it is absent or empty."""
@@ -48,7 +50,7 @@ class Record:
 
 
 def _read_cell(row: Row, index: int, is_link: bool) -> str:
-    text = row.cells[index] if index < len(row.cells) else ""
+    text = row.get_cell(index)
     # A typed address wins, because editing a cell's text leaves its old hyperlink behind.
     if is_link and text and not _ADDRESS.fullmatch(text):
         return row.link_targets.get(index, text)
@@ -56,7 +58,11 @@ def _read_cell(row: Row, index: int, is_link: bool) -> str:
 
 
 def build_record(
-    row: Row, column_indexes: Mapping[str, int], headers: dict[str, str], link_fields: Sequence[str]
+    row: Row,
+    column_indexes: Mapping[str, int],
+    headers: dict[str, str],
+    key_field: str,
+    link_fields: Sequence[str],
 ) -> Record:
     cells = {
         field: _read_cell(row, index, is_link=field in link_fields)
@@ -65,8 +71,12 @@ def build_record(
     skip_reason = None
     if not any(cells.values()):
         skip_reason = "The row has no value in an imported column."
+    elif row.is_hidden:
+        skip_reason = "The row is hidden or filtered out."
+    elif column_indexes[key_field] in row.strikethrough_indexes:
+        skip_reason = "The row is crossed out."
     elif cells == headers:
         skip_reason = "The row repeats the headers."
     elif _TOTAL_ROW_LABEL.fullmatch(next(filter(None, row.cells))):
         skip_reason = "The row holds totals."
-    return Record(row.number, cells, headers, skip_reason)
+    return Record(row, cells, headers, skip_reason)
