@@ -10,7 +10,7 @@ from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, NotFoundError
 from fairplanner.floor_plans.coordinates import read_booth_coordinates
 from fairplanner.floor_plans.editor import FloorPlanEditor, lock_floor_plan
-from fairplanner.floor_plans.labels import ENTRANCE_KEYS, get_label_key
+from fairplanner.floor_plans.labels import find_entrance_key
 from fairplanner.floor_plans.models import Booth
 from fairplanner.floor_plans.positions import build_point
 from fairplanner.floor_plans.reports import build_position_report
@@ -35,7 +35,7 @@ async def import_coordinates(
     )
     warnings = list(coordinates.warnings)
     for label, position in coordinates.positions.items():
-        if get_label_key(label) not in ENTRANCE_KEYS:
+        if not find_entrance_key(label):
             booth = editor.get_or_create_booth(label)
             editor.move_booth(booth, position or booth.position)
         elif editor.plan:

@@ -14,14 +14,20 @@ BOOTH_TABLE_FORMAT = TableFormat(
     required_fields=["label", "x", "y"],
     header_spellings={
         "label": ["Label", "Booth", "Booth Label", "Booth No", "Booth Number", "Table"],
-        "x": ["X", "X (px)", "X Position", "X Coordinate"],
-        "y": ["Y", "Y (px)", "Y Position", "Y Coordinate"],
+        "x": ["X", "X (px)", "X Position", "X Coordinate", "Left", "X1", "X Min", "Center X"],
+        "y": ["Y", "Y (px)", "Y Position", "Y Coordinate", "Top", "Y1", "Y Min", "Center Y"],
+        "width": ["Width", "Width (px)", "W"],
+        "height": ["Height", "Height (px)", "H"],
+        "right": ["Right", "X2", "X Max"],
+        "bottom": ["Bottom", "Y2", "Y Max"],
     },
 )
 
 # "1,234" is not matched: three digits after a comma are a group of thousands.
 _DECIMAL_COMMA = re.compile(r"0,\d+|\d+,(\d{1,2}|\d{4,})")
+_PHYSICAL_SIZE = re.compile(r"[\d.,]+ ?(ft\.?|feet|m|['\N{RIGHT SINGLE QUOTATION MARK}])", re.I)
 _MAX_PERCENTAGE = 100
+_EXTENT_FIELDS = {"x": ("width", "right"), "y": ("height", "bottom")}
 
 
 @dataclass(frozen=True)
@@ -75,10 +81,28 @@ def _parse_row(record: Record) -> _CoordinateRow:
         raise record.build_error("label", "Every row needs a booth label.")
     x, y = (record.parse_cell(axis, _parse_coordinate) for axis in "xy")
     if x is not None and y is not None:
-        return _CoordinateRow(record, label, Point(x, y))
+        center = Point(_find_center(record, "x", x), _find_center(record, "y", y))
+        return _CoordinateRow(record, label, center)
     if x is None and y is None:
         return _CoordinateRow(record, label, None)
     raise record.build_error("x" if x is None else "y", "Give both coordinates or neither.")
+
+
+def _find_center(record: Record, axis: str, start: float) -> float:
+    """In a table of rectangles, `start` is the left or top edge."""
+    size_field, end_field = _EXTENT_FIELDS[axis]
+    if "center" in record.headers[axis].casefold():
+        return start
+    if (end := record.parse_cell(end_field, _parse_coordinate)) is not None:
+        return (start + end) / 2
+    size = record.parse_cell(size_field, _parse_size) or 0
+    # Beside a fraction, a size above 1 is in feet or meters and says nothing about the image.
+    return start if 0 < start < 1 < size else start + size / 2
+
+
+def _parse_size(text: str) -> float:
+    """Return 0 for a physical size such as "10 ft"."""
+    return 0 if _PHYSICAL_SIZE.fullmatch(text) else _parse_coordinate(text)
 
 
 def _parse_coordinate(text: str) -> float:

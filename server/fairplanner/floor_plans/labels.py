@@ -7,7 +7,13 @@ from fairplanner.spreadsheets.cells import normalize_code, reject_date
 
 MAX_LABEL_LENGTH = 40
 ENTRANCE_KEYS = ("mainentrance", "entrance")
+"""In order of preference."""
 
+_ENTRANCE = re.compile(
+    r"((?P<main>main|front|attendee|candidate|student|public|job seeker) )?"
+    r"((north|south|east|west|hall|gym|lobby|fair|event|ballroom)( \w)? )?"
+    r"(entrance|entry|entryway|enter|way in)( (here|only|doors?|(and )?exit))?"
+)
 _LABEL_PREFIX = re.compile(r"^((booth|table|stand)s?(?![a-z]))?\s*(no\.)?[\s#:]*", re.I)
 # A remark after a label, as in "A12 (corner)".
 _LABEL_REMARK = re.compile(r"(?<=\d) \([^()\d]{3,}\)")
@@ -46,6 +52,14 @@ def parse_labels(text: str) -> list[str]:
 def get_label_key(label: str) -> str:
     """Return the key under which "A-12", "a 12" and "A012" are the same booth."""
     return _LEADING_ZEROS.sub("", _INSIGNIFICANT_SEPARATOR.sub("", label.casefold()))
+
+
+def find_entrance_key(text: str) -> str | None:
+    """Return one of `ENTRANCE_KEYS` if `text` marks the visitors' entrance, as "ENTRY" does."""
+    match = _ENTRANCE.fullmatch(" ".join(re.findall(r"\w+", text.casefold())))
+    if match is None:
+        return None
+    return ENTRANCE_KEYS[0] if match["main"] else ENTRANCE_KEYS[1]
 
 
 def get_label_sort_key(label: str) -> list[str]:

@@ -1,4 +1,5 @@
 import asyncio
+from base64 import b64encode
 from pathlib import Path
 from typing import Any
 from uuid import UUID
@@ -16,24 +17,41 @@ from fairplanner.floor_plans.editor import (
 )
 from fairplanner.floor_plans.labels import ENTRANCE_KEYS
 from fairplanner.floor_plans.models import FloorPlan
-from fairplanner.floor_plans.plan_file import PlanFile, read_plan_file
+from fairplanner.floor_plans.plan_file import PlanFile, read_page_previews, read_plan_file
 from fairplanner.floor_plans.positions import LabelPositions, Point
 from fairplanner.floor_plans.preview import draw_preview
 from fairplanner.floor_plans.reports import build_position_report, describe_unpositioned_booths
-from fairplanner.floor_plans.schemas import FloorPlanPublic, FloorPlanReport, Position
+from fairplanner.floor_plans.schemas import FloorPlanPublic, FloorPlanReport, PlanPage, Position
 from fairplanner.media.storage import get_image_path, store_image
 from fairplanner.media.worker_processes import run_file_parser
 
 
+async def list_pages(content: bytes) -> list[PlanPage]:
+    return [
+        PlanPage(
+            number=page.number,
+            thumbnail_url=f"data:image/jpeg;base64,{b64encode(page.thumbnail.content).decode()}",
+            label_count=page.label_count,
+            is_default=page.is_default,
+        )
+        for page in await run_file_parser(read_page_previews, content)
+    ]
+
+
 async def replace_floor_plan(
-    session: AsyncSession, upload_directory: Path, fair_id: UUID, content: bytes, page_number: int
+    session: AsyncSession,
+    upload_directory: Path,
+    fair_id: UUID,
+    content: bytes,
+    page_numbers: list[int],
 ) -> FloorPlanReport:
-    plan_file = await run_file_parser(read_plan_file, content, page_number)
+    plan_file = await run_file_parser(read_plan_file, content, page_numbers)
     image_url = await store_image(upload_directory, plan_file.image)
     warnings = []
-    if plan_file.page_count > 1:
+    if not page_numbers and len(plan_file.page_numbers) < plan_file.page_count:
         warnings.append(
-            f"Page {page_number} of {plan_file.page_count} is used. pageNumber selects another."
+            f"Of {plan_file.page_count} pages, the plan shows "
+            f"{', '.join(map(str, plan_file.page_numbers))}. pageNumbers selects others."
         )
 
     editor = await lock_floor_plan(session, fair_id)
@@ -54,9 +72,10 @@ async def replace_floor_plan(
                 f"preview: {', '.join(kept_labels)}."
             )
     await session.commit()
-    report = build_position_report(
-        editor, warnings + describe_unpositioned_booths(editor, editor.booths)
-    )
+    warnings += describe_unpositioned_booths(editor, editor.booths)
+    if plan.entrance_position is None:
+        warnings.append("The entrance is not set, because the plan does not name exactly one.")
+    report = build_position_report(editor, warnings)
     return FloorPlanReport(**dict(FloorPlanPublic.model_validate(plan)), **dict(report))
 
 

@@ -25,7 +25,7 @@ def describe_unpositioned_booths(editor: FloorPlanEditor, booths: Iterable[Booth
     if not editor.plan.label_positions:
         return [
             "The floor plan has no text to find booths by. "
-            f"Import coordinates for: {', '.join(labels)}."
+            f"These booths have no pin: {', '.join(labels)}."
         ]
     labels_by_problem: dict[str, list[str]] = {}
     for label in labels:

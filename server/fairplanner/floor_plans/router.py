@@ -10,9 +10,9 @@ from fairplanner.catalog.content_deltas import FairDeltaReaderDep
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import SessionDep
 from fairplanner.core.settings import SettingsDep
-from fairplanner.floor_plans import booth_service, plan_service
+from fairplanner.floor_plans import booth_service, layout_service, plan_service
 from fairplanner.floor_plans.editor import find_booths, sort_booths
-from fairplanner.floor_plans.forms import FloorPlanUpload
+from fairplanner.floor_plans.forms import FloorPlanFile, FloorPlanUpload
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.plan_file import MAX_PLAN_BYTES
 from fairplanner.floor_plans.schemas import (
@@ -22,6 +22,9 @@ from fairplanner.floor_plans.schemas import (
     FloorPlanPublic,
     FloorPlanReport,
     FloorPlanUpdate,
+    Layout,
+    LayoutUpdate,
+    PlanPage,
     PositionReport,
 )
 from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
@@ -59,8 +62,30 @@ async def upload_floor_plan(
     """Upload or replace the plan. In a PDF, each booth gets a pin where its label is printed."""
     content = await read_upload(form.file, MAX_PLAN_BYTES)
     return await plan_service.replace_floor_plan(
-        session, settings.upload_directory, fair.id, content, form.page_number
+        session, settings.upload_directory, fair.id, content, form.parse_page_numbers()
     )
+
+
+@admin_router.post("/floor-plan-pages", max_body_size=MAX_PLAN_BYTES + MULTIPART_OVERHEAD_BYTES)
+async def list_floor_plan_pages(form: Annotated[FloorPlanFile, File()]) -> list[PlanPage]:
+    """Show the pages of a PDF to choose from, and store nothing. A single page gives no items."""
+    return await plan_service.list_pages(await read_upload(form.file, MAX_PLAN_BYTES))
+
+
+@admin_router.get("/fairs/{fair_id}/layout")
+async def get_layout(fair: FairDep, session: SessionDep) -> Layout:
+    """Return the plan and every booth with its pin and its exhibitors."""
+    return await layout_service.read_layout(session, fair.id)
+
+
+@admin_router.patch("/fairs/{fair_id}/layout")
+async def save_layout(fair: FairDep, body: LayoutUpdate, session: SessionDep) -> Layout:
+    """Move any number of pins and the entrance as one change. An unknown label adds a booth.
+
+    Repeating the call is safe. It is a 409, and nothing is saved, if the plan was replaced or
+    someone else moved one of these pins.
+    """
+    return await layout_service.save_layout(session, fair.id, body)
 
 
 @admin_router.post(
@@ -72,7 +97,8 @@ async def import_booths(
     """Set pins from a spreadsheet with the columns `label`, `x` and `y`.
 
     Coordinates count from the top left corner, in fractions (0 to 1) or in pixels of the
-    uploaded image. A row labelled `Entrance` sets the entrance.
+    uploaded image. With `width` and `height`, or `right` and `bottom`, the pin is the center of
+    that rectangle. A row labelled `Entrance` sets the entrance.
     """
     content = await read_upload(form.file, MAX_SPREADSHEET_BYTES)
     return await booth_service.import_coordinates(

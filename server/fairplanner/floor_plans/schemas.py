@@ -1,13 +1,15 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
 from fairplanner.core.fields import Fraction, Name
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.floor_plans.labels import parse_label
 
 BoothLabel = Annotated[Name, AfterValidator(parse_label)]
+
+_MAX_MOVE_COUNT = 10_000
 
 
 class Position(ApiSchema):
@@ -78,3 +80,39 @@ class BoothUpdate(BoothPosition):
     model_config = ConfigDict(json_schema_extra={"examples": [{"x": 0.2, "y": 0.27}]})
 
     label: BoothLabel | None = None
+
+
+class PlanPage(ApiSchema):
+    number: int
+    thumbnail_url: str
+    """A data URL."""
+    label_count: int
+    is_default: bool
+
+
+class LayoutBooth(ApiSchema):
+    label: str
+    position: Position | None
+    exhibitor_names: list[str]
+
+
+class Layout(ApiSchema):
+    plan: FloorPlanPublic | None
+    booths: list[LayoutBooth]
+
+
+class PinMove(AdminRequest):
+    """`previousPosition` is where the caller last saw the pin. Null stands for no pin."""
+
+    position: Position | None
+    previous_position: Position | None
+
+
+class BoothMove(PinMove):
+    label: BoothLabel
+
+
+class LayoutUpdate(AdminRequest):
+    plan_version: int
+    booths: Annotated[list[BoothMove], Field(max_length=_MAX_MOVE_COUNT)] = []
+    entrance: PinMove | None = None

@@ -151,3 +151,20 @@ async def test_booth_cannot_be_renamed_to_a_label_in_use(admin_client, fair, boo
     response = await admin_client.patch(f"/admin/booths/{booth['id']}", json={"label": "a1"})
 
     assert response.status_code == 409
+
+
+@pytest.mark.parametrize(
+    ("header", "line"),
+    [
+        ("Booth,X,Y,Width,Height", "A1,1600,60,800,80"),
+        ("Booth,X,Y,Width,Height", "A1,0.2,0.25,0.1,0.5"),
+        ("Booth,Left,Top,Right,Bottom", "A1,1600,60,2400,140"),
+        ("Booth,Center X,Center Y,Width,Height", "A1,2000,100,800,80"),
+        ("Booth,X,Y,Width,Height", "A1,0.25,0.5,10,8"),
+        ("Booth,X,Y,Width,Height", "A1,2000,100,10 ft,8 ft"),
+    ],
+)
+async def test_rectangle_is_pinned_at_its_center(admin_client, fair, floor_plan, header, line):
+    await post_booth_file(admin_client, fair, header, line)
+
+    assert await get_booth_position(admin_client, fair, "A1") == pytest.approx((0.25, 0.5))

@@ -184,3 +184,18 @@ async def test_corrected_label_gets_its_printed_position(admin_client, fair):
 
     position = await get_booth_position(admin_client, fair, "104")
     assert position == pytest.approx((0.2, 0.3), abs=0.005)
+
+
+async def test_missing_entrance_is_reported(admin_client, fair):
+    response = await put_floor_plan(admin_client, fair, build_pdf(("104", 0.2, 0.3)))
+
+    assert "entrance is not set" in response.json()["warnings"][0]
+
+
+async def test_page_numbers_stack_the_pages(admin_client, fair):
+    document = build_pdf_document()
+    document.add_page()
+
+    response = await put_floor_plan(admin_client, fair, bytes(document.output()), pageNumbers="1,2")
+
+    assert response.json()["heightPx"] / response.json()["widthPx"] == pytest.approx(1.5, abs=0.01)

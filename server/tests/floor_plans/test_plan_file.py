@@ -12,7 +12,7 @@ BOOTH_GRID = [("104", 0.2, 0.3), ("105", 0.25, 0.3), ("106", 0.2, 0.33), ("107",
 
 
 def read_positions(content):
-    return read_plan_file(content, page_number=1).label_positions
+    return read_plan_file(content).label_positions
 
 
 def edit_page(content, edit):
@@ -87,7 +87,7 @@ def test_label_drawn_twice_for_a_shadow_is_one_occurrence():
 
 def test_page_number_past_the_end_is_rejected():
     with pytest.raises(InvalidInputError, match="ends at 1"):
-        read_plan_file(build_pdf(), page_number=2)
+        read_plan_file(build_pdf(), page_numbers=[2])
 
 
 def test_password_protected_pdf_is_rejected():
