@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.errors import ConflictError
-from fairplanner.exhibitors.models import Exhibitor
 from fairplanner.floor_plans.editor import (
     find_booths,
     find_floor_plan,

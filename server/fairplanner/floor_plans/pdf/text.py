@@ -13,7 +13,7 @@ import pypdfium2.raw as pdfium_api
 # Distances are in line heights.
 PHRASE_GAP = 0.8
 _WORD_GAP = 0.2
-_MAX_GLYPH_OVERLAP = 0.25
+_MAX_GLYPH_OVERLAP = 0.15
 _MAX_LINE_OFFSET = 0.3
 # Text that is drawn twice within this distance, as for a shadow, is one word.
 _DUPLICATE_DISTANCE = 0.3
