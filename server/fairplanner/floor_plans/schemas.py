@@ -114,5 +114,5 @@ class BoothMove(PinMove):
 
 class LayoutUpdate(AdminRequest):
     plan_version: int
-    booths: Annotated[list[BoothMove], Field(max_length=_MAX_MOVE_COUNT)] = []
+    booths: Annotated[list[BoothMove], Field(max_length=_MAX_MOVE_COUNT, default_factory=list)]
     entrance: PinMove | None = None
