@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { fontFiles } from './src/assets/fontFiles';
 import { CrashFallback } from './src/components/CrashFallback';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { InvitedFairProvider } from './src/navigation/InvitedFairProvider';
 import { usePendingLink } from './src/navigation/usePendingLink';
@@ -46,6 +47,7 @@ export function App({ services }: { services: Services }): ReactNode {
           </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -13,6 +13,7 @@ interface IconButtonProps {
   color?: ColorName;
   hasBadge?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   /** When given, the button is a checkbox. */
   isChecked?: boolean;
 }
@@ -25,6 +26,7 @@ export function IconButton({
   color = variant === 'filled' ? 'onPrimary' : 'primary',
   hasBadge = false,
   isDisabled = false,
+  isRepeatable,
   isChecked,
 }: IconButtonProps): ReactElement {
   return (
@@ -33,6 +35,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >

@@ -14,6 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../utils/theme';
+import { acceptPress, DoubleTapGuard } from './DoubleTapGuard';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -53,7 +54,11 @@ export function Overlay({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={event => {
+              if (acceptPress(event)) {
+                onClose();
+              }
+            }}
             style={StyleSheet.absoluteFill}
           />
           <View
@@ -67,6 +72,7 @@ export function Overlay({
             {children}
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,14 +9,19 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { sizes } from '../utils/theme';
+import { acceptPress } from './DoubleTapGuard';
 
 type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
+  /** Counts both taps of a double tap, as a zoom button or a stepper must. */
+  isRepeatable?: boolean;
 };
 
-/** The base of every control: a minimum touch target and press feedback. */
+/** The base of every control: a minimum touch target, press feedback, and one press per double tap. */
 export function Touchable({
   style,
+  isRepeatable = false,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -24,6 +29,11 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      onPress={event => {
+        if (isRepeatable || acceptPress(event)) {
+          onPress?.(event);
+        }
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -60,9 +60,14 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
   );
   const renderRow = useCallback(
     ({ item }: { item: ExhibitorSearchRow }) => (
-      <ExhibitorRow exhibitor={item} sort={sort} onOpen={openExhibitor} />
+      <ExhibitorRow
+        exhibitor={item}
+        sort={sort}
+        isFavoritesOnly={filters.isFavoritesOnly}
+        onOpen={openExhibitor}
+      />
     ),
-    [openExhibitor, sort],
+    [filters.isFavoritesOnly, openExhibitor, sort],
   );
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

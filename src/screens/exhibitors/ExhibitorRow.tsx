@@ -23,6 +23,7 @@ import { FavoriteButton } from './FavoriteButton';
 interface ExhibitorRowProps {
   exhibitor: ExhibitorSearchRow;
   sort: ExhibitorSort;
+  isFavoritesOnly: boolean;
   onOpen: (exhibitorId: string) => void;
 }
 
@@ -42,6 +43,7 @@ function formatFigure(
 export const ExhibitorRow = memo(function ExhibitorRowContent({
   exhibitor,
   sort,
+  isFavoritesOnly,
   onOpen,
 }: ExhibitorRowProps): ReactElement {
   const figure = formatFigure(exhibitor, sort);
@@ -72,7 +74,11 @@ export const ExhibitorRow = memo(function ExhibitorRowContent({
           </TagList>
         </View>
       </Touchable>
-      <FavoriteButton exhibitor={exhibitor} variant="plain" />
+      <FavoriteButton
+        exhibitor={exhibitor}
+        variant="plain"
+        offersUndo={isFavoritesOnly}
+      />
     </Card>
   );
 });

@@ -9,11 +9,13 @@ import Animated, {
 import { IconButton } from '../../components/IconButton';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { durations } from '../../utils/theme';
-import { useExhibitorMarks } from './useExhibitorMarks';
+import { useExhibitorToggles } from './useExhibitorToggles';
 
 interface FavoriteButtonProps {
   exhibitor: ExhibitorListing;
   variant: 'plain' | 'raised';
+  /** Set where removing the star removes the row. */
+  offersUndo?: boolean;
 }
 
 const PEAK_SCALE = 1.3;
@@ -21,8 +23,9 @@ const PEAK_SCALE = 1.3;
 export function FavoriteButton({
   exhibitor,
   variant,
+  offersUndo,
 }: FavoriteButtonProps): ReactElement {
-  const { toggleFavorite } = useExhibitorMarks(exhibitor);
+  const { toggleFavorite } = useExhibitorToggles(exhibitor, { offersUndo });
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],

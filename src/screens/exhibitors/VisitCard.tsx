@@ -10,7 +10,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
 import { useHall } from '../floorPlan/useHall';
 import { findNextStop, formatProgress } from '../floorPlan/visitStops';
-import { useExhibitorMarks } from './useExhibitorMarks';
+import { useExhibitorToggles } from './useExhibitorToggles';
 
 /** Marks the exhibitor visited; for a favorite, also shows progress and leads to the next stop. */
 export function VisitCard({
@@ -20,7 +20,7 @@ export function VisitCard({
 }): ReactElement {
   const navigation =
     useNavigation<RootScreenProps<'ExhibitorDetail'>['navigation']>();
-  const { toggleVisited } = useExhibitorMarks(exhibitor);
+  const { toggleVisited } = useExhibitorToggles(exhibitor);
   const stops = useHall(exhibitor.fairId).data?.stops ?? [];
   const stop = stops.find(({ exhibitors }) =>
     exhibitors.some(({ id, isFavorite }) => isFavorite && id === exhibitor.id),

@@ -14,7 +14,7 @@ import {
   formatTypeAndLocation,
 } from '../exhibitors/exhibitorLabels';
 import { FavoriteButton } from '../exhibitors/FavoriteButton';
-import { useExhibitorMarks } from '../exhibitors/useExhibitorMarks';
+import { useExhibitorToggles } from '../exhibitors/useExhibitorToggles';
 import type { Viewer } from './boothPins';
 import { ExhibitorLink } from './ExhibitorLink';
 import { VisitedButton } from './VisitedButton';
@@ -70,7 +70,7 @@ function StopLine({
 }: {
   exhibitor: ExhibitorListing;
 }): ReactElement {
-  const { toggleVisited } = useExhibitorMarks(exhibitor);
+  const { toggleVisited } = useExhibitorToggles(exhibitor);
   return (
     <View style={styles.line}>
       <ExhibitorLink

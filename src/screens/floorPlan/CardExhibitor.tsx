@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { ExhibitorAvatar } from '../exhibitors/ExhibitorAvatar';
 import { FavoriteButton } from '../exhibitors/FavoriteButton';
-import { useExhibitorMarks } from '../exhibitors/useExhibitorMarks';
+import { useExhibitorToggles } from '../exhibitors/useExhibitorToggles';
 import { ExhibitorLink } from './ExhibitorLink';
 import { VisitedButton } from './VisitedButton';
 
@@ -28,7 +28,7 @@ export function CardExhibitor({
   onToggleVisited,
 }: CardExhibitorProps): ReactElement {
   const navigation = useNavigation();
-  const { toggleVisited } = useExhibitorMarks(exhibitor);
+  const { toggleVisited } = useExhibitorToggles(exhibitor);
   const avatar = <ExhibitorAvatar exhibitor={exhibitor} size={44} />;
 
   function openNote(): void {

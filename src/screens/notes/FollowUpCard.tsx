@@ -8,8 +8,9 @@ import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Touchable } from '../../components/Touchable';
 import type { FollowUp } from '../../db/followUpQueries';
+import { updateVisit } from '../../db/visitRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useUpdateVisit } from '../../hooks/useUpdateVisit';
+import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { colors, spacing } from '../../utils/theme';
 import { NoteSummary } from './NoteSummary';
 import { useSendThankYou } from './useSendThankYou';
@@ -22,7 +23,7 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const sendThankYou = useSendThankYou();
-  const updateVisit = useUpdateVisit();
+  const writeVisit = useUnawaitedWrite(updateVisit);
   const { id: exhibitorId, name, website } = followUp.exhibitor;
 
   return (
@@ -56,7 +57,7 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
         <CheckboxRow
           label="Followed up"
           isChecked={followUp.isFollowedUp}
-          onChange={isFollowedUp => updateVisit({ exhibitorId, isFollowedUp })}
+          onChange={isFollowedUp => writeVisit({ exhibitorId, isFollowedUp })}
         />
       </View>
     </Card>

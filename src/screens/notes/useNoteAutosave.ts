@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { useSaveNote } from '../../hooks/useSaveNote';
+import { saveNote } from '../../db/noteRepository';
+import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2_000;
@@ -27,7 +28,7 @@ export function useNoteAutosave(
   exhibitorId: string,
   storedText: string,
 ): NoteAutosave {
-  const saveNote = useSaveNote();
+  const writeNote = useDatabaseWrite(saveNote);
   const showSnackbar = useSnackbar();
   const [draft, setDraft] = useState<string | null>(null);
   const [savedDraft, setSavedDraft] = useState<string | null>(null);
@@ -46,7 +47,7 @@ export function useNoteAutosave(
     const baseText = baseTextRef.current;
     baseTextRef.current = text;
     try {
-      await saveNote({ exhibitorId, text, baseText });
+      await writeNote({ exhibitorId, text, baseText });
     } catch {
       baseTextRef.current = baseText;
       setHasFailed(true);
