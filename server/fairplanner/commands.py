@@ -77,7 +77,7 @@ def rotate_database_epoch() -> None:
     """Make every phone download again and send back its data. Run this after a restore."""
 
     async def run_rotation(database: Database) -> None:
-        async with database.create_session() as session:
+        async with database.create_session.begin() as session:
             await rotate_epoch(session)
         await database.close()
 

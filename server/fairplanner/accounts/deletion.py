@@ -6,18 +6,19 @@ from fairplanner.assessments.account_changes import (
     anonymize_user_assessments,
 )
 from fairplanner.auth.sign_in_codes import delete_sign_in_codes
+from fairplanner.auth.tokens import TokenClaims
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
 from fairplanner.sync.models import RevisionCounter
-from fairplanner.users.locking import lock_user
+from fairplanner.users.lookup import lock_user
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 
 
-async def delete_account(session: AsyncSession, user: User) -> None:
+async def delete_account(session: AsyncSession, claims: TokenClaims) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
     # Sign-in locks the codes and then the user. The opposite order here would deadlock with it.
-    await delete_sign_in_codes(session, user.email)
-    await lock_user(session, user.id)
+    await delete_sign_in_codes(session, claims.email)
+    user = await lock_user(session, claims.user_id)
     profile = await session.get(SeekerProfile, user.id)
     await anonymize_user_assessments(session, user.id)
     await delete_user_invites(session, user.id, user.email)
@@ -27,4 +28,3 @@ async def delete_account(session: AsyncSession, user: User) -> None:
     )
     await session.exec(delete(RevisionCounter).where(col(RevisionCounter.scope_id) == user.id))
     await session.exec(delete(User).where(col(User.id) == user.id))
-    await session.commit()

@@ -6,12 +6,10 @@ from fairplanner.assessments.account_changes import (
     revise_user_assessments,
 )
 from fairplanner.core.errors import ConflictError
-from fairplanner.users.locking import lock_user
 from fairplanner.users.models import SeekerProfile, User
 
 
 async def update_account(session: AsyncSession, user: User, changes: UserUpdate) -> UserPublic:
-    await lock_user(session, user.id)
     if changes.role is not None:
         await assign_seeker_role(session, user)
     if changes.display_name is not None:
@@ -25,6 +23,4 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
         )
     if changes.display_name is not None or changes.profile is not None:
         await revise_user_assessments(session, user.id)
-    updated_user = await build_user_public(session, user)
-    await session.commit()
-    return updated_user
+    return await build_user_public(session, user)

@@ -57,3 +57,9 @@ class UserUpdate(ApiSchema):
 
 class MembershipCreate(ApiSchema):
     invite_code: ShortText
+
+
+class AccountRecovery(ApiSchema):
+    profile_code: ShortText | None = Field(
+        default=None, description="A seeker's previous code, which is kept if it is still free."
+    )

@@ -9,7 +9,7 @@ from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.auth.sign_in_codes import consume_sign_in_code, send_sign_in_code
 from fairplanner.auth.tokens import create_token
-from fairplanner.core.database import DatabaseDep, SessionDep
+from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.settings import Settings, SettingsDep
 from fairplanner.http.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.invites.redemption import redeem_invite_code
@@ -50,7 +50,7 @@ async def request_code(
 
 @router.post("/verify")
 async def verify_code(
-    body: CodeVerification, session: SessionDep, settings: SettingsDep, limiter: RateLimiterDep
+    body: CodeVerification, session: WriteSession, settings: SettingsDep, limiter: RateLimiterDep
 ) -> SignInResponse:
     """Exchange a code for a token. An invalid invite code leaves the sign-in code usable."""
     async with (
@@ -62,14 +62,12 @@ async def verify_code(
     if body.invite_code:
         await redeem_invite_code(session, limiter, user, body.invite_code)
     await assign_default_role(session, user)
-    response = await _build_sign_in_response(session, settings, user)
-    await session.commit()
-    return response
+    return await _build_sign_in_response(session, settings, user)
 
 
 @router.post("/refresh")
 async def refresh_token(
-    user: CurrentUser, session: SessionDep, settings: SettingsDep
+    user: CurrentUser, session: ReadSession, settings: SettingsDep
 ) -> SignInResponse:
     """Exchange a valid token for one that lasts another 30 days."""
     return await _build_sign_in_response(session, settings, user)

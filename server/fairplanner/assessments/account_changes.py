@@ -22,7 +22,7 @@ async def _lock_seeker(session: AsyncSession, user_id: UUID) -> ColumnElement[bo
 
 
 async def revise_user_assessments(session: AsyncSession, user_id: UUID) -> None:
-    """Put the assessments by or about the user into the next delta. The caller commits."""
+    """Put the assessments by or about the user into the next delta."""
     shows_user = await _lock_seeker(session, user_id) | (col(Assessment.recruiter_id) == user_id)
     result = await session.exec(select(Assessment.exhibitor_id).where(shows_user).distinct())
     exhibitor_ids = result.all()

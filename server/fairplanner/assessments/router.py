@@ -12,8 +12,8 @@ from fairplanner.assessments.schemas import (
 )
 from fairplanner.assessments.seekers import get_seeker_by_code
 from fairplanner.assessments.sync import push_and_pull
-from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.core.database import SessionDep
+from fairplanner.auth.dependencies import CurrentUser, LockedUser
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
 from fairplanner.memberships.access_window import require_access_window
 
@@ -24,7 +24,7 @@ router = APIRouter(tags=[ApiTag.APP])
 async def get_seeker(
     profile_code: ProfileCode,
     user: CurrentUser,
-    session: SessionDep,
+    session: ReadSession,
     limiter: RateLimiterDep,
     fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
 ) -> SeekerPublic:
@@ -39,7 +39,7 @@ async def get_seeker(
 
 @router.post("/assessments/sync")
 async def sync_assessments(
-    body: AssessmentSyncRequest, user: CurrentUser, session: SessionDep, limiter: RateLimiterDep
+    body: AssessmentSyncRequest, user: LockedUser, session: WriteSession, limiter: RateLimiterDep
 ) -> AssessmentSyncResponse:
     """Store the caller's assessments, and return the delta of their exhibitor at `fairId`."""
     return await push_and_pull(session, limiter, user, body)

@@ -70,10 +70,10 @@ async def count_code_attempts(
     for index, code in enumerate(new_codes):
         if not has_unused_attempt:
             try:
-                await limiter.consume(FAILED_CODE_ATTEMPTS, email)
+                await limiter.count_attempt(FAILED_CODE_ATTEMPTS, email)
             except RateLimitError as error:
                 return dict.fromkeys(new_codes[index:], error)
         has_unused_attempt = not matches.is_unknown(code)
     if has_unused_attempt:
-        await limiter.refund(FAILED_CODE_ATTEMPTS, email)
+        await limiter.uncount_attempt(FAILED_CODE_ATTEMPTS, email)
     return {}

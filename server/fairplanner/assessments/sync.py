@@ -84,7 +84,7 @@ def _recover_deletions(items: Sequence[Item], raw_items: Sequence[object]) -> li
 async def _store_items(
     session: AsyncSession, membership: Membership, items: Sequence[Item], matches: CodeMatches
 ) -> dict[UUID, AssessmentPublic]:
-    """Commit the valid `items`, and return the stored rows of those that belong to the member."""
+    """Store the valid `items`, and return the stored rows of those that belong to the member."""
     writes = [item for item in items if isinstance(item, AssessmentWrite)]
     deletions = [item for item in items if isinstance(item, AssessmentDeletion)]
     item_ids = [item.id for item in items if not isinstance(item, InvalidItem)]
@@ -93,7 +93,6 @@ async def _store_items(
     revision = await increment_revision(session, membership.exhibitor_id)
     await upsert_assessments(session, membership, revision, writes, matches)
     await delete_assessments(session, membership, revision, deletions)
-    await session.commit()
     stored_assessments = await find_assessments(
         session,
         membership.exhibitor_id,
@@ -147,8 +146,6 @@ async def push_and_pull(
     assessments = await find_assessments(
         session, membership.exhibitor_id, delta_range.filter_revision(Assessment.revision)
     )
-    # Closing the session would roll back, which discards psycopg's prepared statements.
-    await session.commit()
     delta = delta_range.build_delta(
         (assessment for assessment in assessments if not assessment.deleted),
         (assessment.id for assessment in assessments if assessment.deleted),

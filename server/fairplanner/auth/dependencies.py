@@ -3,15 +3,13 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims, decode_token
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.core.settings import SettingsDep
-from fairplanner.users.locking import AccountDeletedError
-from fairplanner.users.models import DeletedAccount, User
+from fairplanner.users.lookup import get_user, lock_user
+from fairplanner.users.models import User
 
 user_bearer = HTTPBearer(
     scheme_name="UserToken", description="The `token` from `POST /auth/verify`.", auto_error=False
@@ -32,35 +30,20 @@ async def get_token_claims(credentials: UserCredentials, settings: SettingsDep) 
 TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def load_user(session: AsyncSession, claims: TokenClaims) -> User:
-    """Return the user of a verified token.
-
-    An account that is neither stored nor deleted is newer than a restored backup. It is created
-    again under the same id, so that its phones can send back their data.
-    """
-    if user := await session.get(User, claims.user_id):
-        return user
-    if await session.get(DeletedAccount, claims.user_id):
-        raise AccountDeletedError
-    await session.exec(
-        insert(User).values(id=claims.user_id, email=claims.email).on_conflict_do_nothing()
-    )
-    await session.commit()
-    if user := await session.get(User, claims.user_id):
-        return user
-    raise InvalidTokenError
+async def get_current_user(claims: TokenClaimsDep, session: ReadSession) -> User:
+    return await get_user(session, claims.user_id)
 
 
-async def get_current_user(claims: TokenClaimsDep, session: SessionDep) -> User:
-    return await load_user(session, claims)
+async def lock_current_user(claims: TokenClaimsDep, session: WriteSession) -> User:
+    return await lock_user(session, claims.user_id)
 
 
-async def get_optional_user(
-    credentials: UserCredentials, settings: SettingsDep, session: SessionDep
+async def lock_optional_user(
+    credentials: UserCredentials, settings: SettingsDep, session: WriteSession
 ) -> User | None:
     """Treat a missing or unusable token as anonymous."""
     try:
-        return await load_user(session, await get_token_claims(credentials, settings))
+        return await lock_current_user(await get_token_claims(credentials, settings), session)
     except UnauthorizedError:
         return None
 
@@ -71,5 +54,7 @@ async def require_admin(credentials: AdminCredentials, settings: SettingsDep) ->
         raise UnauthorizedError("admin_token_invalid", "This call needs the admin token.")
 
 
+# CurrentUser belongs to the request's ReadSession, the other two to its WriteSession.
 CurrentUser = Annotated[User, Depends(get_current_user)]
-OptionalUser = Annotated[User | None, Depends(get_optional_user)]
+LockedUser = Annotated[User, Depends(lock_current_user)]
+OptionalUser = Annotated[User | None, Depends(lock_optional_user)]

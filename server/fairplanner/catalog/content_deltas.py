@@ -8,7 +8,7 @@ from fastapi import Depends, Request, Response
 from sqlalchemy import bindparam, exists
 from sqlmodel import col, select
 
-from fairplanner.auth.dependencies import TokenClaimsDep, load_user
+from fairplanner.auth.dependencies import TokenClaimsDep
 from fairplanner.auth.tokens import TokenClaims
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.catalog.models import Fair
@@ -18,6 +18,7 @@ from fairplanner.sync.deltas import Delta, DeltaRange, SinceQuery
 from fairplanner.sync.models import FairContent
 from fairplanner.sync.response_cache import ResponseCache
 from fairplanner.sync.revisions import SELECT_EPOCH_AND_REVISION, Cursor
+from fairplanner.users.lookup import get_user
 from fairplanner.users.models import User
 
 # A cache hit costs this one statement.
@@ -62,8 +63,8 @@ async def read_fair_cursor(database: Database, claims: TokenClaims, fair_id: UUI
     )
     epoch, revision, is_user_stored, is_fair_published = result.one()
     if not is_user_stored:
-        async with database.create_session() as session:
-            await load_user(session, claims)
+        async with database.create_read_session() as session:
+            await get_user(session, claims.user_id)
     if not is_fair_published:
         raise FairNotFoundError
     return Cursor(epoch, fair_id, revision)

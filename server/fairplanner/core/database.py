@@ -18,6 +18,12 @@ def build_driver_url(database_url: PostgresDsn) -> URL:
     return make_url(str(database_url)).set(drivername="postgresql+psycopg")
 
 
+def build_libpq_url(database_url: PostgresDsn) -> str:
+    """Return `database_url` without a SQLAlchemy driver suffix, which libpq rejects."""
+    url = make_url(str(database_url)).set(drivername="postgresql")
+    return url.render_as_string(hide_password=False)
+
+
 def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngine:
     return create_async_engine(
         url,
@@ -25,6 +31,8 @@ def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngin
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Replaces a connection that a restart of PostgreSQL has closed.
+        pool_pre_ping=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # Without this, a statement sent to an unreachable host waits about 15 minutes.
@@ -77,11 +85,18 @@ async def get_database(request: Request) -> Database:
 DatabaseDep = Annotated[Database, Depends(get_database)]
 
 
-async def get_session(request: Request, database: DatabaseDep) -> AsyncIterator[AsyncSession]:
-    is_read = request.method == "GET"
-    async with database.create_read_session() if is_read else database.create_session() as session:
+async def get_read_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+    async with database.create_read_session() as session:
         yield session
 
 
-# The function scope returns the connection before the response body is streamed.
-SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+async def get_write_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+    """The request's one transaction. An exception from the route rolls it back."""
+    async with database.create_session() as session:
+        yield session
+        await session.commit()
+
+
+# The function scope commits, and returns the connection, before the response is sent.
+ReadSession = Annotated[AsyncSession, Depends(get_read_session, scope="function")]
+WriteSession = Annotated[AsyncSession, Depends(get_write_session, scope="function")]

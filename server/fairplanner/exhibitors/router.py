@@ -10,7 +10,7 @@ from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.content_deltas import FairDeltaReaderDep
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.catalog.models import Exhibitor
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.fields import ShortText
 from fairplanner.core.settings import SettingsDep
 from fairplanner.exhibitors import service
@@ -46,7 +46,7 @@ async def list_exhibitors(reader: FairDeltaReaderDep) -> Response:
     max_body_size=MAX_SPREADSHEET_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 async def import_exhibitors(
-    fair: FairDep, form: Annotated[ExhibitorImportForm, File()], session: SessionDep
+    fair: FairDep, form: Annotated[ExhibitorImportForm, File()], session: WriteSession
 ) -> ImportReport:
     """Import a spreadsheet, or import it again after it changed. Try `dryRun` first.
 
@@ -71,7 +71,7 @@ async def import_exhibitors(
 @admin_router.get("/fairs/{fair_id}/exhibitors")
 async def find_exhibitors(
     fair: FairDep,
-    session: SessionDep,
+    session: ReadSession,
     name: Annotated[ShortText, Query(description="Any part of the name.")] = "",
 ) -> list[ExhibitorWithBooth]:
     """Find exhibitors and their ids."""
@@ -84,7 +84,7 @@ async def find_exhibitors(
 
 @admin_router.post("/fairs/{fair_id}/exhibitors", status_code=HTTPStatus.CREATED)
 async def create_exhibitor(
-    fair: FairDep, body: ExhibitorCreate, session: SessionDep
+    fair: FairDep, body: ExhibitorCreate, session: WriteSession
 ) -> ExhibitorWithBooth:
     """Add one exhibitor."""
     return await service.add_exhibitor(session, fair.id, body)
@@ -92,14 +92,14 @@ async def create_exhibitor(
 
 @admin_router.patch("/exhibitors/{exhibitor_id}")
 async def update_exhibitor(
-    exhibitor_id: UUID, body: ExhibitorUpdate, session: SessionDep
+    exhibitor_id: UUID, body: ExhibitorUpdate, session: WriteSession
 ) -> ExhibitorWithBooth:
     """Correct an exhibitor or move it to another booth. Send only the fields that change."""
     return await service.edit_exhibitor(session, exhibitor_id, body)
 
 
 @admin_router.delete("/exhibitors/{exhibitor_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_exhibitor(exhibitor_id: UUID, session: SessionDep) -> None:
+async def delete_exhibitor(exhibitor_id: UUID, session: WriteSession) -> None:
     """Withdraw an exhibitor. Notes and assessments stay, and importing it again restores it."""
     await service.withdraw_exhibitor(session, exhibitor_id)
 
@@ -109,7 +109,7 @@ async def delete_exhibitor(exhibitor_id: UUID, session: SessionDep) -> None:
     max_body_size=service.MAX_LOGO_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 async def upload_logo(
-    exhibitor_id: UUID, file: UploadFile, session: SessionDep, settings: SettingsDep
+    exhibitor_id: UUID, file: UploadFile, session: WriteSession, settings: SettingsDep
 ) -> ExhibitorWithBooth:
     """Upload or replace a logo, as PNG or JPEG."""
     content = await read_upload(file, service.MAX_LOGO_BYTES)
@@ -118,6 +118,6 @@ async def upload_logo(
 
 
 @admin_router.delete("/exhibitors/{exhibitor_id}/logo", status_code=HTTPStatus.NO_CONTENT)
-async def delete_logo(exhibitor_id: UUID, session: SessionDep) -> None:
+async def delete_logo(exhibitor_id: UUID, session: WriteSession) -> None:
     """Remove a logo. The app then shows the exhibitor's initials."""
     await service.set_logo_url(session, exhibitor_id, None)

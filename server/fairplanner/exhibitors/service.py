@@ -63,7 +63,6 @@ async def withdraw_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> None:
     editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
     exhibitor.is_deleted = True
     exhibitor.revision, exhibitor.updated_at = editor.revision, get_current_time()
-    await session.commit()
 
 
 async def store_logo(upload_directory: Path, content: bytes) -> str:
@@ -112,7 +111,6 @@ async def _save_exhibitor(
     if previous_booth_id != exhibitor.booth_id:
         await editor.delete_vacated_booths([previous_booth_id])
     [saved_exhibitor] = await find_exhibitors(session, col(Exhibitor.id) == exhibitor.id)
-    await session.commit()
     return saved_exhibitor
 
 

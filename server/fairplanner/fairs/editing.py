@@ -20,8 +20,7 @@ def _check_time_order(fair: Fair) -> None:
         raise InvalidInputError("validation_failed", message, {"endsAt": message})
 
 
-async def _commit_fair(session: AsyncSession, fair: Fair) -> FairPublic:
-    await session.commit()
+async def _build_fair_public(session: AsyncSession, fair: Fair) -> FairPublic:
     [fair_public] = await find_fairs(session, col(Fair.id) == fair.id)
     return fair_public
 
@@ -32,7 +31,7 @@ async def add_fair(session: AsyncSession, values: FairCreate) -> FairPublic:
     session.add(fair)
     await session.flush()
     session.add_all(build_default_articles(fair.id))
-    return await _commit_fair(session, fair)
+    return await _build_fair_public(session, fair)
 
 
 async def edit_fair(session: AsyncSession, fair_id: UUID, changes: FairUpdate) -> FairPublic:
@@ -40,4 +39,4 @@ async def edit_fair(session: AsyncSession, fair_id: UUID, changes: FairUpdate) -
     fair = await get_fair(session, fair_id)
     fair.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
     _check_time_order(fair)
-    return await _commit_fair(session, fair)
+    return await _build_fair_public(session, fair)

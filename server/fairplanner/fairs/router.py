@@ -7,7 +7,7 @@ from sqlmodel import col
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.models import Fair
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.fairs.editing import add_fair, edit_fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
 from fairplanner.fairs.service import find_fairs
@@ -19,24 +19,24 @@ admin_router = APIRouter(
 
 
 @router.get("/fairs")
-async def list_fairs(session: SessionDep) -> list[FairPublic]:
+async def list_fairs(session: ReadSession) -> list[FairPublic]:
     """List the published fairs by start time, past ones included."""
     return await find_fairs(session, col(Fair.published).is_(True))
 
 
 @admin_router.post("", status_code=HTTPStatus.CREATED)
-async def create_fair(body: FairCreate, session: SessionDep) -> FairPublic:
+async def create_fair(body: FairCreate, session: WriteSession) -> FairPublic:
     """Create a fair. Nobody sees it until you publish it. The other calls need its `id`."""
     return await add_fair(session, body)
 
 
 @admin_router.get("")
-async def list_all_fairs(session: SessionDep) -> list[FairPublic]:
+async def list_all_fairs(session: ReadSession) -> list[FairPublic]:
     """List every fair, published or not."""
     return await find_fairs(session)
 
 
 @admin_router.patch("/{fair_id}")
-async def update_fair(fair_id: UUID, body: FairUpdate, session: SessionDep) -> FairPublic:
+async def update_fair(fair_id: UUID, body: FairUpdate, session: WriteSession) -> FairPublic:
     """Publish, unpublish or correct a fair. Send only the fields that change."""
     return await edit_fair(session, fair_id, body)

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.core.database import SessionDep
+from fairplanner.auth.dependencies import CurrentUser, LockedUser
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.favorites.models import Favorite
 from fairplanner.favorites.schemas import FavoriteBatch, FavoritePublic, FavoriteWrite
 from fairplanner.sync.batches import BatchResponse, parse_items
@@ -14,7 +14,7 @@ router = APIRouter(prefix="/favorites", tags=[ApiTag.APP])
 
 @router.get("")
 async def list_favorites(
-    user: CurrentUser, session: SessionDep, since: SinceQuery = None
+    user: CurrentUser, session: ReadSession, since: SinceQuery = None
 ) -> Delta[FavoritePublic]:
     """An unstarred exhibitor is an item whose `isFavorite` is false."""
     return await read_record_delta(session, user.id, since, Favorite, FavoritePublic)
@@ -22,7 +22,7 @@ async def list_favorites(
 
 @router.put("")
 async def put_favorites(
-    body: FavoriteBatch, user: CurrentUser, session: SessionDep
+    body: FavoriteBatch, user: LockedUser, session: WriteSession
 ) -> BatchResponse[FavoritePublic]:
     """Merge per exhibitor: the later `updatedAt` wins. A result's `id` is the exhibitor's."""
     items = parse_items(body.items, FavoriteWrite, "exhibitorId")

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import OptionalUser, require_admin
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
 from fairplanner.feedback.schemas import FeedbackCreate, FeedbackPublic, FeedbackReceipt
 from fairplanner.feedback.service import add_feedback, find_feedback
@@ -21,18 +21,18 @@ admin_router = APIRouter(
 async def create_feedback(
     body: FeedbackCreate,
     user: OptionalUser,
-    session: SessionDep,
+    session: WriteSession,
     settings: SettingsDep,
     limiter: RateLimiterDep,
     client_ip: ClientIp,
 ) -> FeedbackReceipt:
     """Send the organizer a problem, question or suggestion. The token is optional."""
     limit = RateLimit("messages from this network", settings.feedback_per_ip_per_hour)
-    await limiter.consume(limit, client_ip)
+    await limiter.count_attempt(limit, client_ip)
     return FeedbackReceipt.model_validate(await add_feedback(session, settings, user, body))
 
 
 @admin_router.get("/feedback")
-async def list_feedback(session: SessionDep) -> list[FeedbackPublic]:
+async def list_feedback(session: ReadSession) -> list[FeedbackPublic]:
     """Read what people sent through Contact Us, newest first."""
     return [FeedbackPublic.model_validate(feedback) for feedback in await find_feedback(session)]

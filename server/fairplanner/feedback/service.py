@@ -24,7 +24,6 @@ async def add_feedback(
         "New message from Teacher Fair Planner",
         f"Reply to: {feedback.reply_email or 'no address given'}\n\n{feedback.message}\n",
     )
-    await session.commit()
     return feedback
 
 

@@ -42,7 +42,6 @@ async def import_coordinates(
             editor.move_entrance(position or editor.plan.entrance_position)
         else:
             warnings.append("The entrance was not set. Import it again after the floor plan.")
-    await session.commit()
     return build_position_report(editor, warnings)
 
 
@@ -51,7 +50,6 @@ async def add_booth(session: AsyncSession, fair_id: UUID, values: BoothCreate) -
     _check_label_is_unused(editor, values.label, owner=None)
     booth = editor.get_or_create_booth(values.label)
     editor.move_booth(booth, build_point(values.x, values.y) or booth.position)
-    await session.commit()
     return booth
 
 
@@ -63,7 +61,6 @@ async def edit_booth(session: AsyncSession, booth_id: UUID, changes: BoothUpdate
         editor.move_booth(booth, booth.position or editor.find_label_position(booth.label))
     if "x" in changes.model_fields_set:
         editor.move_booth(booth, build_point(changes.x, changes.y))
-    await session.commit()
     return booth
 
 
@@ -75,7 +72,6 @@ async def remove_booth(session: AsyncSession, booth_id: UUID) -> None:
         .where(col(Exhibitor.booth_id) == booth_id)
         .values(booth_id=None, revision=editor.revision, updated_at=get_current_time())
     )
-    await session.commit()
 
 
 async def _lock_booth(

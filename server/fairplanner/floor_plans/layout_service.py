@@ -67,7 +67,6 @@ async def save_layout(session: AsyncSession, fair_id: UUID, changes: LayoutUpdat
             editor.move_booth(editor.get_or_create_booth(move.label), _to_point(move.position))
     if changes.entrance:
         editor.move_entrance(_to_point(changes.entrance.position))
-    await session.commit()
     return await read_layout(session, fair_id)
 
 

@@ -71,7 +71,6 @@ async def replace_floor_plan(
                 "These pins keep their position from the previous plan, so check them in the "
                 f"preview: {', '.join(kept_labels)}."
             )
-    await session.commit()
     warnings += describe_unpositioned_booths(editor, editor.booths)
     if plan.entrance_position is None:
         warnings.append("The entrance is not set, because the plan does not name exactly one.")
@@ -133,7 +132,6 @@ async def set_entrance(
 ) -> FloorPlanPublic:
     editor = await lock_floor_plan(session, fair_id, labels=[])
     editor.move_entrance(Point(position.x, position.y) if position else None)
-    await session.commit()
     return FloorPlanPublic.model_validate(editor.plan)
 
 

@@ -8,7 +8,7 @@ from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.content_deltas import FairDeltaReaderDep
 from fairplanner.catalog.dependencies import FairDep
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
 from fairplanner.floor_plans import booth_service, layout_service, plan_service
 from fairplanner.floor_plans.editor import find_booths, sort_booths
@@ -56,7 +56,7 @@ async def list_booths(reader: FairDeltaReaderDep) -> Response:
 async def upload_floor_plan(
     fair: FairDep,
     form: Annotated[FloorPlanUpload, File()],
-    session: SessionDep,
+    session: WriteSession,
     settings: SettingsDep,
 ) -> FloorPlanReport:
     """Upload or replace the plan. In a PDF, each booth gets a pin where its label is printed."""
@@ -73,13 +73,13 @@ async def list_floor_plan_pages(form: Annotated[FloorPlanFile, File()]) -> list[
 
 
 @admin_router.get("/fairs/{fair_id}/layout")
-async def get_layout(fair: FairDep, session: SessionDep) -> Layout:
+async def get_layout(fair: FairDep, session: ReadSession) -> Layout:
     """Return the plan and every booth with its pin and its exhibitors."""
     return await layout_service.read_layout(session, fair.id)
 
 
 @admin_router.patch("/fairs/{fair_id}/layout")
-async def save_layout(fair: FairDep, body: LayoutUpdate, session: SessionDep) -> Layout:
+async def save_layout(fair: FairDep, body: LayoutUpdate, session: WriteSession) -> Layout:
     """Move any number of pins and the entrance as one change. An unknown label adds a booth.
 
     Repeating the call is safe. It is a 409, and nothing is saved, if the plan was replaced or
@@ -92,7 +92,7 @@ async def save_layout(fair: FairDep, body: LayoutUpdate, session: SessionDep) ->
     "/fairs/{fair_id}/booths/import", max_body_size=MAX_SPREADSHEET_BYTES + MULTIPART_OVERHEAD_BYTES
 )
 async def import_booths(
-    fair: FairDep, form: Annotated[SpreadsheetUpload, File()], session: SessionDep
+    fair: FairDep, form: Annotated[SpreadsheetUpload, File()], session: WriteSession
 ) -> PositionReport:
     """Set pins from a spreadsheet with the columns `label`, `x` and `y`.
 
@@ -111,7 +111,9 @@ async def import_booths(
     response_class=Response,
     responses={200: {"content": {"image/png": {}}}},
 )
-async def preview_floor_plan(fair: FairDep, session: SessionDep, settings: SettingsDep) -> Response:
+async def preview_floor_plan(
+    fair: FairDep, session: ReadSession, settings: SettingsDep
+) -> Response:
     """Show the plan with every pin drawn on it."""
     content = await plan_service.render_preview(session, settings.upload_directory, fair.id)
     return Response(content, media_type="image/png")
@@ -119,32 +121,32 @@ async def preview_floor_plan(fair: FairDep, session: SessionDep, settings: Setti
 
 @admin_router.patch("/fairs/{fair_id}/floor-plan")
 async def set_entrance(
-    fair: FairDep, body: FloorPlanUpdate, session: SessionDep
+    fair: FairDep, body: FloorPlanUpdate, session: WriteSession
 ) -> FloorPlanPublic:
     """Set where job seekers' walking order starts."""
     return await plan_service.set_entrance(session, fair.id, body.entrance_position)
 
 
 @admin_router.get("/fairs/{fair_id}/booths")
-async def list_all_booths(fair: FairDep, session: SessionDep) -> list[BoothPublic]:
+async def list_all_booths(fair: FairDep, session: ReadSession) -> list[BoothPublic]:
     """List the booths with their ids and positions."""
     booths = sort_booths(await find_booths(session, fair.id))
     return [BoothPublic.model_validate(booth) for booth in booths]
 
 
 @admin_router.post("/fairs/{fair_id}/booths", status_code=HTTPStatus.CREATED)
-async def create_booth(fair: FairDep, body: BoothCreate, session: SessionDep) -> BoothPublic:
+async def create_booth(fair: FairDep, body: BoothCreate, session: WriteSession) -> BoothPublic:
     """Add a booth that no exhibitor has yet."""
     return BoothPublic.model_validate(await booth_service.add_booth(session, fair.id, body))
 
 
 @admin_router.patch("/booths/{booth_id}")
-async def update_booth(booth_id: UUID, body: BoothUpdate, session: SessionDep) -> BoothPublic:
+async def update_booth(booth_id: UUID, body: BoothUpdate, session: WriteSession) -> BoothPublic:
     """Move a booth's pin or change its label."""
     return BoothPublic.model_validate(await booth_service.edit_booth(session, booth_id, body))
 
 
 @admin_router.delete("/booths/{booth_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_booth(booth_id: UUID, session: SessionDep) -> None:
+async def delete_booth(booth_id: UUID, session: WriteSession) -> None:
     """Delete a booth. Its exhibitors then show "Booth to be announced"."""
     await booth_service.remove_booth(session, booth_id)

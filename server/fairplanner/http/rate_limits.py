@@ -62,7 +62,7 @@ _COUNT_ATTEMPT = (
     )
     .returning(_attempt_count)
 )
-_REFUND_ATTEMPT = (
+_UNCOUNT_ATTEMPT = (
     update(RateLimitWindow)
     .where(col(RateLimitWindow.key) == bindparam("window_key"), _attempt_count > 0)
     .values(attempt_count=_attempt_count - 1)
@@ -75,7 +75,7 @@ class RateLimiter:
     def __init__(self, database: Database) -> None:
         self._database = database
 
-    async def consume(self, limit: RateLimit, subject: str) -> None:
+    async def count_attempt(self, limit: RateLimit, subject: str) -> None:
         """Count one attempt by `subject`, or raise RateLimitError."""
         now = get_current_time()
         key = limit.build_key(subject)
@@ -91,35 +91,35 @@ class RateLimiter:
         if result.first() is None:
             raise await self._build_error(limit, key)
 
-    async def refund(self, limit: RateLimit, subject: str) -> None:
+    async def uncount_attempt(self, limit: RateLimit, subject: str) -> None:
         await self._database.execute_autocommit(
-            _REFUND_ATTEMPT, {"window_key": limit.build_key(subject)}
+            _UNCOUNT_ATTEMPT, {"window_key": limit.build_key(subject)}
         )
 
     @asynccontextmanager
     async def count_failure(self, limit: RateLimit, subject: str) -> AsyncIterator[None]:
         """Count the block only if it raises a 4xx ApiError other than RateLimitError.
 
-        The attempt is counted first and refunded afterwards, so that concurrent guesses cannot
+        The attempt is counted first and subtracted afterwards, so that concurrent guesses cannot
         exceed `limit`.
         """
-        await self.consume(limit, subject)
+        await self.count_attempt(limit, subject)
         try:
             yield
         except Exception as error:
             if not _is_failed_attempt(error):
-                await self.refund(limit, subject)
+                await self.uncount_attempt(limit, subject)
             raise
-        await self.refund(limit, subject)
+        await self.uncount_attempt(limit, subject)
 
     @asynccontextmanager
     async def count_success(self, limit: RateLimit, subject: str) -> AsyncIterator[None]:
         """Count the block only if it raises no exception."""
-        await self.consume(limit, subject)
+        await self.count_attempt(limit, subject)
         try:
             yield
         except Exception:
-            await self.refund(limit, subject)
+            await self.uncount_attempt(limit, subject)
             raise
 
     async def _build_error(self, limit: RateLimit, key: str) -> RateLimitError:

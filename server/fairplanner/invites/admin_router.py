@@ -9,7 +9,7 @@ from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.catalog.models import Exhibitor
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.invites.codes import (
     end_membership,
     find_invite_codes,
@@ -30,7 +30,7 @@ router = APIRouter(prefix="/admin", tags=[ApiTag.RECRUITERS], dependencies=[Depe
 
 @router.get("/invite-requests")
 async def list_invite_requests(
-    session: SessionDep,
+    session: ReadSession,
     fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
     status: InviteRequestStatus | None = None,
 ) -> list[InviteRequestDetail]:
@@ -40,47 +40,44 @@ async def list_invite_requests(
 
 @router.post("/invite-requests/{request_id}/approve")
 async def approve_invite_request(
-    request_id: UUID, body: InviteRequestApproval, session: SessionDep
+    request_id: UUID, body: InviteRequestApproval, session: WriteSession
 ) -> InviteRequestDetail:
     """Approve a request and e-mail its invite code. Check that the address is the exhibitor's."""
     return await approve_request(session, request_id, body.exhibitor_id)
 
 
 @router.post("/invite-requests/{request_id}/decline")
-async def decline_invite_request(request_id: UUID, session: SessionDep) -> InviteRequestDetail:
+async def decline_invite_request(request_id: UUID, session: WriteSession) -> InviteRequestDetail:
     """Decline a request and tell the recruiter by e-mail."""
     return await decline_request(session, request_id)
 
 
 @router.post("/exhibitors/{exhibitor_id}/invite-codes", status_code=HTTPStatus.CREATED)
 async def create_invite_codes(
-    exhibitor_id: UUID, body: InviteCodesCreate, session: SessionDep
+    exhibitor_id: UUID, body: InviteCodesCreate, session: WriteSession
 ) -> list[InviteCodePublic]:
     """E-mail each of an exhibitor's staff their own invite code, with no request needed."""
     exhibitor = await session.get(Exhibitor, exhibitor_id)
     if exhibitor is None or exhibitor.is_deleted:
         raise ExhibitorNotFoundError
     invite_codes = await issue_invite_codes(session, exhibitor, body.recipients)
-    await session.commit()
     return [InviteCodePublic.model_validate(invite_code) for invite_code in invite_codes]
 
 
 @router.get("/fairs/{fair_id}/invite-codes")
-async def list_invite_codes(fair: FairDep, session: SessionDep) -> list[InviteCodePublic]:
+async def list_invite_codes(fair: FairDep, session: ReadSession) -> list[InviteCodePublic]:
     """List the fair's invite codes, and see which have been used."""
     invite_codes = await find_invite_codes(session, fair.id)
     return [InviteCodePublic.model_validate(invite_code) for invite_code in invite_codes]
 
 
 @router.delete("/invite-codes/{invite_code_id}", status_code=HTTPStatus.NO_CONTENT)
-async def revoke_invite_code(invite_code_id: UUID, session: SessionDep) -> None:
+async def revoke_invite_code(invite_code_id: UUID, session: WriteSession) -> None:
     """Revoke a code. If someone has used it, they lose their recruiter access too."""
     await revoke_code(session, invite_code_id)
-    await session.commit()
 
 
 @router.delete("/memberships/{membership_id}", status_code=HTTPStatus.NO_CONTENT)
-async def revoke_membership(membership_id: UUID, session: SessionDep) -> None:
+async def revoke_membership(membership_id: UUID, session: WriteSession) -> None:
     """Take away a recruiter's access. Their assessments stay with the exhibitor."""
     await end_membership(session, membership_id)
-    await session.commit()

@@ -31,7 +31,7 @@ def format_invite_code(text: str) -> str:
 async def issue_invite_codes(
     session: AsyncSession, exhibitor: Exhibitor, recipients: Sequence[InviteRecipient]
 ) -> list[InviteCode]:
-    """Add a code and its e-mail for each of `recipients`. The caller commits."""
+    """Add a code and its e-mail for each of `recipients`."""
     fair = await get_fair(session, exhibitor.fair_id)
     invite_codes = [
         InviteCode(
@@ -59,7 +59,7 @@ async def find_invite_codes(session: AsyncSession, fair_id: UUID) -> Sequence[In
 
 
 async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
-    """Invalidate the code and end the membership that it created. The caller commits."""
+    """Invalidate the code and end the membership that it created."""
     invite_code = await session.get(InviteCode, invite_code_id, with_for_update=True)
     if invite_code is None:
         raise NotFoundError("invite_code_not_found", "This invite code does not exist.")
@@ -68,7 +68,7 @@ async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
 
 
 async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
-    """Delete the membership and revoke its invite code. The caller commits."""
+    """Delete the membership and revoke its invite code."""
     membership = await session.get(Membership, membership_id)
     if membership is None:
         raise NotFoundError("membership_not_found", "This membership does not exist.")

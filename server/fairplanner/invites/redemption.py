@@ -12,7 +12,6 @@ from fairplanner.invites.codes import end_membership, format_invite_code
 from fairplanner.invites.models import InviteCode
 from fairplanner.memberships.models import Membership
 from fairplanner.memberships.service import find_membership
-from fairplanner.users.locking import lock_user
 from fairplanner.users.models import User, UserRole
 
 
@@ -41,11 +40,7 @@ async def _lock_redeemable_code(
 async def redeem_invite_code(
     session: AsyncSession, limiter: RateLimiter, user: User, code_text: str
 ) -> None:
-    """Make `user` a member of the code's exhibitor, replacing a membership at the same fair.
-
-    The caller commits.
-    """
-    await lock_user(session, user.id)
+    """Make `user` a member of the code's exhibitor, replacing a membership at the same fair."""
     async with limiter.count_failure(FAILED_CODE_ATTEMPTS, user.email):
         invite_code, exhibitor = await _lock_redeemable_code(session, user, code_text)
     if invite_code.redeemed_at:

@@ -35,7 +35,6 @@ async def add_request(
         detail = "This e-mail address already has a request waiting for this fair."
         raise ConflictError("invite_request_pending", detail)
     enqueue_request_mail(session, settings, request, fair)
-    await session.commit()
     return request
 
 
@@ -87,7 +86,6 @@ async def approve_request(
     [invite_code] = await issue_invite_codes(session, exhibitor, [recipient])
     invite_code.invite_request_id = request.id
     request.status = InviteRequestStatus.APPROVED
-    await session.commit()
     return _build_detail(request, invite_code.code)
 
 
@@ -95,12 +93,11 @@ async def decline_request(session: AsyncSession, request_id: UUID) -> InviteRequ
     request = await _lock_pending_request(session, request_id)
     request.status = InviteRequestStatus.DECLINED
     enqueue_decline_mail(session, request, await get_fair(session, request.fair_id))
-    await session.commit()
     return _build_detail(request, None)
 
 
 async def delete_user_invites(session: AsyncSession, user_id: UUID, email: str) -> None:
-    """Delete the requests and codes that hold a user's name or address. The caller commits."""
+    """Delete the requests and codes that hold a user's name or address."""
     await session.exec(
         delete(InviteCode).where(
             (col(InviteCode.email) == email) | (col(InviteCode.redeemed_by_user_id) == user_id)

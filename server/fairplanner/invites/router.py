@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
 from fairplanner.http.rate_limits import ClientIp, RateLimit, RateLimiterDep
 from fairplanner.invites.requests import add_request, get_request
@@ -16,18 +16,18 @@ router = APIRouter(tags=[ApiTag.APP])
 @router.post("/invite-requests", status_code=HTTPStatus.CREATED)
 async def create_invite_request(
     body: InviteRequestCreate,
-    session: SessionDep,
+    session: WriteSession,
     settings: SettingsDep,
     limiter: RateLimiterDep,
     client_ip: ClientIp,
 ) -> InviteRequestReceipt:
     """Ask for a Skip The Line invite. An address has at most one pending request per fair."""
     limit = RateLimit("invite requests from this network", settings.invite_requests_per_ip_per_hour)
-    await limiter.consume(limit, client_ip)
+    await limiter.count_attempt(limit, client_ip)
     return InviteRequestReceipt.model_validate(await add_request(session, settings, body))
 
 
 @router.get("/invite-requests/{request_id}")
-async def get_invite_request(request_id: UUID, session: SessionDep) -> InviteRequestReceipt:
+async def get_invite_request(request_id: UUID, session: ReadSession) -> InviteRequestReceipt:
     """Return the status of a request. The invite code travels only by e-mail."""
     return InviteRequestReceipt.model_validate(await get_request(session, request_id))

@@ -3,7 +3,7 @@ from fastapi import APIRouter, Depends
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
-from fairplanner.core.database import SessionDep
+from fairplanner.core.database import ReadSession
 from fairplanner.memberships.schemas import MembershipDetail
 from fairplanner.memberships.service import find_fair_memberships
 
@@ -13,6 +13,6 @@ admin_router = APIRouter(
 
 
 @admin_router.get("/fairs/{fair_id}/memberships")
-async def list_memberships(fair: FairDep, session: SessionDep) -> list[MembershipDetail]:
+async def list_memberships(fair: FairDep, session: ReadSession) -> list[MembershipDetail]:
     """List who has recruiter access, by exhibitor."""
     return await find_fair_memberships(session, fair.id)

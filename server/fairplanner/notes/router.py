@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.core.database import SessionDep
+from fairplanner.auth.dependencies import CurrentUser, LockedUser
+from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import NotePublic, NoteWrite
 from fairplanner.notes.service import save_note
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/notes", tags=[ApiTag.APP])
 
 @router.get("")
 async def list_notes(
-    user: CurrentUser, session: SessionDep, since: SinceQuery = None
+    user: CurrentUser, session: ReadSession, since: SinceQuery = None
 ) -> Delta[NotePublic]:
     """A cleared note is an item whose `text` is empty."""
     return await read_record_delta(session, user.id, since, Note, NotePublic)
@@ -24,7 +24,7 @@ async def list_notes(
 
 @router.put("/{exhibitor_id}")
 async def put_note(
-    exhibitor_id: UUID, body: NoteWrite, user: CurrentUser, session: SessionDep
+    exhibitor_id: UUID, body: NoteWrite, user: LockedUser, session: WriteSession
 ) -> NotePublic:
     """The later `updatedAt` wins. A text lost to a conflict goes to `replacedTexts`."""
     return await save_note(session, user.id, exhibitor_id, body)

@@ -6,8 +6,8 @@ from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import NotePublic, NoteWrite
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.user_records.service import load_exhibitor_summaries, serialize_record
-from fairplanner.users.locking import increment_user_revision
 
 
 def _keep_losing_text(note: Note, losing_text: str, revision: int) -> None:
@@ -41,7 +41,7 @@ async def save_note(
     exhibitors = await load_exhibitor_summaries(session, [exhibitor_id])
     if exhibitor_id not in exhibitors:
         raise ExhibitorNotFoundError
-    revision = await increment_user_revision(session, user_id)
+    revision = await increment_revision(session, user_id)
     note = await session.get(Note, {"user_id": user_id, "exhibitor_id": exhibitor_id})
     if note is None:
         note = Note(
@@ -55,5 +55,4 @@ async def save_note(
         session.add(note)
     else:
         _merge_write(note, write, revision)
-    await session.commit()
     return serialize_record(note, exhibitors[exhibitor_id], NotePublic)

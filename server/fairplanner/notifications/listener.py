@@ -10,7 +10,7 @@ import psycopg
 from psycopg import sql
 from pydantic import PostgresDsn
 
-from fairplanner.core.database import CONNECT_TIMEOUT_SECONDS
+from fairplanner.core.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
 from fairplanner.notifications.broadcaster import RETRY_SECONDS, FeedBroadcaster
 from fairplanner.sync.revisions import FAIR_REVISION_CHANNEL
 
@@ -21,7 +21,7 @@ APPLICATION_NAME = "fairplanner-listener"
 
 async def _forward_changes(database_url: PostgresDsn, broadcaster: FeedBroadcaster) -> None:
     async with await psycopg.AsyncConnection.connect(
-        str(database_url),
+        build_libpq_url(database_url),
         autocommit=True,
         application_name=APPLICATION_NAME,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,

@@ -11,7 +11,7 @@ from fairplanner.auth.dependencies import TokenClaimsDep, require_admin
 from fairplanner.catalog.content_deltas import read_fair_cursor
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.catalog.errors import FairNotFoundError
-from fairplanner.core.database import Database, DatabaseDep, SessionDep
+from fairplanner.core.database import Database, DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.notifications.broadcaster import FeedBroadcaster
 from fairplanner.notifications.feed import get_notification_scope_id, load_feed
@@ -92,14 +92,14 @@ async def list_notifications(
 
 @admin_router.post("/fairs/{fair_id}/notifications", status_code=HTTPStatus.CREATED)
 async def create_notification(
-    body: NotificationCreate, fair: FairDep, session: SessionDep
+    body: NotificationCreate, fair: FairDep, session: WriteSession
 ) -> NotificationDetail:
     """Send a notification now, or at `sendAt`. A tap on it can open an exhibitor or a tip."""
     return NotificationDetail.model_validate(await add_notification(session, fair.id, body))
 
 
 @admin_router.get("/fairs/{fair_id}/notifications")
-async def list_fair_notifications(fair: FairDep, session: SessionDep) -> list[NotificationDetail]:
+async def list_fair_notifications(fair: FairDep, session: ReadSession) -> list[NotificationDetail]:
     """List sent and scheduled notifications. A scheduled one has no `sentAt` yet."""
     notifications = await find_notifications(session, fair.id)
     return [NotificationDetail.model_validate(notification) for notification in notifications]
@@ -107,7 +107,7 @@ async def list_fair_notifications(fair: FairDep, session: SessionDep) -> list[No
 
 @admin_router.patch("/notifications/{notification_id}")
 async def update_notification(
-    notification_id: UUID, body: NotificationUpdate, session: SessionDep
+    notification_id: UUID, body: NotificationUpdate, session: WriteSession
 ) -> NotificationDetail:
     """Edit or reschedule a notification that has not been sent yet."""
     notification = await edit_notification(session, notification_id, body)
@@ -115,6 +115,6 @@ async def update_notification(
 
 
 @admin_router.delete("/notifications/{notification_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_notification(notification_id: UUID, session: SessionDep) -> None:
+async def delete_notification(notification_id: UUID, session: WriteSession) -> None:
     """Cancel a scheduled notification, or remove a sent one from everyone's list."""
     await remove_notification(session, notification_id)

@@ -60,7 +60,6 @@ async def add_notification(
     await _check_target(session, notification)
     await _send_if_due(session, notification)
     session.add(notification)
-    await session.commit()
     return notification
 
 
@@ -92,7 +91,6 @@ async def edit_notification(
     notification.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
     await _check_target(session, notification)
     await _send_if_due(session, notification)
-    await session.commit()
     return notification
 
 
@@ -101,7 +99,6 @@ async def remove_notification(session: AsyncSession, notification_id: UUID) -> N
     notification.is_deleted = True
     if notification.sent_at:
         await _publish_change(session, notification)
-    await session.commit()
 
 
 async def _claim_due_notification(session: AsyncSession) -> Notification | None:

@@ -28,13 +28,13 @@ Job = Callable[[AsyncSession], Awaitable[None]]
 async def purge_expired_rows(session: AsyncSession) -> None:
     await purge_expired_sign_in_codes(session)
     await purge_expired_rate_limits(session)
-    await session.commit()
 
 
 async def _run_job(database: Database, name: str, job: Job) -> None:
     try:
         async with database.create_session() as session:
             await job(session)
+            await session.commit()
     except DATABASE_OUTAGE_ERRORS as error:
         logger.warning("Job %s could not use the database: %s", name, type(error).__name__)
 

@@ -100,4 +100,3 @@ async def increment_fair_revision(session: AsyncSession, fair_id: UUID) -> int:
 async def rotate_epoch(session: AsyncSession) -> None:
     """Invalidate every cursor that clients hold."""
     await session.exec(update(DatabaseEpoch).values(epoch=uuid4()))
-    await session.commit()

@@ -23,7 +23,6 @@ async def add_tip(session: AsyncSession, fair_id: UUID, values: TipCreate) -> Ti
     revision = await increment_fair_revision(session, fair_id)
     tip = TipArticle(fair_id=fair_id, revision=revision, **values.model_dump(by_alias=False))
     session.add(tip)
-    await session.commit()
     return tip
 
 
@@ -39,11 +38,9 @@ async def _revise_tip(session: AsyncSession, tip_id: UUID) -> TipArticle:
 async def edit_tip(session: AsyncSession, tip_id: UUID, changes: TipUpdate) -> TipArticle:
     tip = await _revise_tip(session, tip_id)
     tip.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
-    await session.commit()
     return tip
 
 
 async def remove_tip(session: AsyncSession, tip_id: UUID) -> None:
     tip = await _revise_tip(session, tip_id)
     tip.is_deleted = True
-    await session.commit()

@@ -12,9 +12,9 @@ from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.schemas import SchemaT
 from fairplanner.sync.batches import BatchResponse, BatchResult, InvalidItem
 from fairplanner.sync.deltas import Delta, read_delta_range
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.user_records.models import UserRecord
 from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
-from fairplanner.users.locking import increment_user_revision
 
 
 async def load_exhibitor_summaries(
@@ -75,8 +75,8 @@ async def merge_records(
     table: type[UserRecord],
     schema: type[SchemaT],
 ) -> BatchResponse[SchemaT]:
-    """Store each of `items` whose `updated_at` is later than the stored row's, and commit."""
-    revision = await increment_user_revision(session, user_id)
+    """Store each of `items` whose `updated_at` is later than the stored row's."""
+    revision = await increment_revision(session, user_id)
     exhibitor_ids = {item.exhibitor_id for item in items if not isinstance(item, InvalidItem)}
     exhibitors = await load_exhibitor_summaries(session, exhibitor_ids)
     stored_records = await session.exec(
@@ -102,5 +102,4 @@ async def merge_records(
         return BatchResult.accept(item.exhibitor_id, stored_item)
 
     results = [merge_item(item) for item in items]
-    await session.commit()
     return BatchResponse(results=results)

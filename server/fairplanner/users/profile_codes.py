@@ -31,9 +31,17 @@ def generate_code(length: int) -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(length))
 
 
-async def create_profile_if_missing(session: AsyncSession, user_id: UUID) -> None:
-    """Give the user a profile code that no account has or had."""
+def _is_well_formed(code: str) -> bool:
+    return len(code) == PROFILE_CODE_LENGTH and set(code) <= set(CODE_ALPHABET)
+
+
+async def create_profile_if_missing(
+    session: AsyncSession, user_id: UUID, preferred_code: str = ""
+) -> None:
+    """Give the user a profile code that no account has or had, `preferred_code` if possible."""
+    code = preferred_code if _is_well_formed(preferred_code) else generate_code(PROFILE_CODE_LENGTH)
     while await session.get(SeekerProfile, user_id) is None:
-        parameters = {"new_user_id": user_id, "new_code": generate_code(PROFILE_CODE_LENGTH)}
+        parameters = {"new_user_id": user_id, "new_code": code}
         if (await session.exec(_INSERT_PROFILE, params=parameters)).first():
             return
+        code = generate_code(PROFILE_CODE_LENGTH)

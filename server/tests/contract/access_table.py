@@ -66,6 +66,7 @@ ROUTES = [
     Route("GET", "/invite-requests/{request_id}", allow_anyone()),
     Route("POST", "/feedback", allow_anyone(201), {"message": "Hello"}),
     Route("POST", "/auth/refresh", allow_users()),
+    Route("POST", "/me/recovery", allow_users(), json={}),
     Route("GET", "/me", allow_users()),
     Route("PATCH", "/me", allow_users(), {"displayName": "Sam"}),
     Route("DELETE", "/me", allow_users(204)),

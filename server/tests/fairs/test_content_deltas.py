@@ -63,6 +63,7 @@ async def test_cursor_of_another_epoch_gets_a_snapshot(
     client, session, seeker, exhibitor, path, cursor
 ):
     await rotate_epoch(session)
+    await session.commit()
 
     delta = await get_delta(client, seeker, path, cursor)
 

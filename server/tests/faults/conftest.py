@@ -19,7 +19,8 @@ def cluster():
 def settings(shared_settings, cluster):
     return shared_settings.model_copy(
         update={
-            "database_url": PostgresDsn(cluster.url),
+            # The other tests use the plain scheme.
+            "database_url": PostgresDsn(cluster.url.replace("postgresql:", "postgresql+psycopg:")),
             "code_requests_per_ip_per_hour": 40,
             "invite_requests_per_ip_per_hour": 7,
             "feedback_per_ip_per_hour": 7,

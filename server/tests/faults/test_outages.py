@@ -14,14 +14,6 @@ NOTE_COUNT = 120
 WRITER_COUNT = 4
 
 
-@pytest.fixture(autouse=True)
-async def replace_broken_connections(client):
-    """Leave no worker with a pooled connection that an outage broke."""
-    yield
-    for path in ("/health", "/fairs"):
-        await asyncio.gather(*(send_with_retry(partial(client.get, path)) for _ in range(20)))
-
-
 @pytest.fixture
 async def exhibitors(factory, fair):
     rows = [Exhibitor(fair_id=fair.id, name=f"School {index}") for index in range(NOTE_COUNT)]
@@ -88,6 +80,19 @@ async def test_database_outage_gives_503(client, cluster, seeker, fair):
     assert errors == {(503, "database_unavailable")}
 
 
+async def test_no_request_fails_after_a_database_restart(client, cluster, seeker, fair):
+    async def get_status_codes():
+        paths = ["/health", "/me", f"/fairs/{fair.id}/exhibitors"] * 10
+        requests = (client.get(path, headers=seeker.headers) for path in paths)
+        return {response.status_code for response in await asyncio.gather(*requests)}
+
+    await get_status_codes()
+    cluster.crash()
+    cluster.start()
+
+    assert await get_status_codes() == {200}
+
+
 async def test_open_stream_gets_notifications_after_a_database_restart(
     client, cluster, admin_headers, seeker, fair
 ):
@@ -128,6 +133,7 @@ async def test_phones_resend_what_a_restored_backup_lacks(
     run_cli(settings, "rotate-epoch")
     delta = await get_notes(client, early_seeker, since=cursor)
     for seeker in (early_seeker, late_seeker):
+        await client.post("/me/recovery", json={}, headers=seeker.headers)
         await send_with_retry(partial(put_note, client, seeker, exhibitors[1], "after the backup"))
 
     assert (delta["isSnapshot"], get_texts(delta)) == (True, {"in the backup"})

@@ -12,8 +12,8 @@ from fairplanner.http.rate_limits import (
 
 async def test_purge_deletes_only_expired_windows(database, session, advance_time):
     daily_limit = RateLimit("attempts", 1, ONE_DAY)
-    await RateLimiter(database).consume(daily_limit, "subject")
-    await RateLimiter(database).consume(RateLimit("attempts", 1, ONE_HOUR), "subject")
+    await RateLimiter(database).count_attempt(daily_limit, "subject")
+    await RateLimiter(database).count_attempt(RateLimit("attempts", 1, ONE_HOUR), "subject")
     advance_time(ONE_HOUR)
 
     await purge_expired_rate_limits(session)

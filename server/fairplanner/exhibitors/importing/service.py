@@ -55,8 +55,6 @@ async def apply_exhibitor_list(
     # Committing advances the fair's revision, which makes every open phone sync.
     if is_dry_run or not (plan.changes or plan.new_external_ids):
         await session.rollback()
-    else:
-        await session.commit()
 
     action_counts = Counter(change.action for change in plan.changes)
     return ImportReport(
