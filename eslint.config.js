@@ -18,6 +18,11 @@ const userInterfaceImports = {
   regex: '(^|/)(screens|components|navigation)/',
   message: 'The data layers do not depend on the user interface.',
 };
+const appImports = {
+  regex: '(^|/)src/(?!api/schema$|utils/theme$)',
+  message:
+    'The back office shares only the API types and theme values with the app.',
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -68,4 +73,9 @@ module.exports = [
     ['src/{api,db,services,session,sync,utils}/**/*.{ts,tsx}'],
     [devImports, userInterfaceImports],
   ),
+  restrictImports(['backOffice/**/*.{ts,tsx}'], [devImports, appImports]),
+  {
+    files: ['backOffice/**'],
+    rules: { 'react-native/no-inline-styles': 'off' },
+  },
 ];

@@ -4,6 +4,7 @@ import { getChromiumLaunchOptions } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/backOffice/**',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
   workers: 2,

@@ -45,7 +45,7 @@ export const test = base.extend<
   backend: [
     async ({}, provide) => {
       const backend = await startBackend({
-        corsOrigins: [process.env.PREVIEW_URL!],
+        corsOrigins: process.env.PREVIEW_URL ? [process.env.PREVIEW_URL] : [],
       });
       await provide(backend);
       await backend.stop();

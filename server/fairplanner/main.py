@@ -22,6 +22,7 @@ from fairplanner.favorites import router as favorites
 from fairplanner.feedback import router as feedback
 from fairplanner.floor_plans import router as floor_plans
 from fairplanner.http import health
+from fairplanner.http.back_office import mount_back_office
 from fairplanner.http.body_limit import BodyLimitMiddleware
 from fairplanner.http.cache_control import NoStoreMiddleware
 from fairplanner.http.error_handlers import register_error_handlers
@@ -115,6 +116,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.database = Database(settings.database_url)
     app.state.response_cache = ResponseCache()
     app.state.feed_broadcaster = FeedBroadcaster(app.state.database)
+    if settings.back_office_directory:
+        mount_back_office(app, settings.back_office_directory)
 
     # The last one added is the outermost.
     app.add_middleware(BodyLimitMiddleware)

@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator, Field, PositiveInt, PostgresDsn, SecretStr
+from pydantic import BeforeValidator, DirectoryPath, Field, PositiveInt, PostgresDsn, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -35,6 +35,7 @@ class Settings(DatabaseSettings):
     organizer_email: str | None = None
 
     upload_directory: Path
+    back_office_directory: DirectoryPath | None = None
     cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_origins)] = []
 
     code_requests_per_ip_per_hour: PositiveInt = 6000

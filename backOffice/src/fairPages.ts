@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+import { OverviewPage } from './pages/overview/OverviewPage';
+import type { NavigationItem } from './shell/Frame';
+
+interface FairPage extends NavigationItem {
+  Component: ComponentType;
+}
+
+/** The pages under `/fairs/:fairId`, in sidebar order. */
+export const FAIR_PAGES: FairPage[] = [
+  {
+    path: 'overview',
+    label: 'Overview',
+    icon: 'grid-outline',
+    Component: OverviewPage,
+  },
+];

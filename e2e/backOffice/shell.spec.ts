@@ -1,0 +1,70 @@
+import { expect, test } from './support/fixtures';
+
+test('signs in only with the admin token', async ({
+  api,
+  office,
+  page,
+  captureScreen,
+}) => {
+  await office.openSignedOut();
+  await page.getByLabel('Admin token').fill('not-the-token');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(
+    page.getByText("That isn't this server's admin token."),
+  ).toBeVisible();
+  await captureScreen('sign-in');
+
+  await page.getByLabel('Admin token').fill(` ${api.connection.adminToken} `);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Fairs', exact: true }),
+  ).toBeVisible();
+});
+
+test('forgets the token at sign-out', async ({ api, office, page }) => {
+  await office.openSignedOut();
+  await page.getByLabel('Admin token').fill(api.connection.adminToken);
+  await page.getByLabel('Keep me signed in').check();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.reload();
+
+  await expect(page.getByLabel('Admin token')).toBeVisible();
+});
+
+test('switches between fairs', async ({ api, office, page, captureScreen }) => {
+  const springFair = await api.createFair();
+  const autumnFair = await api.createFair({ published: false });
+  await office.open();
+  await expect(page.getByText(springFair.name)).toBeVisible();
+  await captureScreen('fairs');
+
+  await page.getByText(springFair.name).click();
+  await page.getByRole('button', { name: 'switch fair' }).click();
+  await captureScreen('fair-switcher');
+  await page.getByRole('menuitem', { name: autumnFair.name }).click();
+
+  await expect(page.getByRole('button', { name: 'switch fair' })).toContainText(
+    autumnFair.name,
+  );
+});
+
+test('loads the fairs again after a failure', async ({
+  api,
+  office,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair();
+  await office.failCalls('/admin/fairs');
+  await office.open();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await captureScreen('fairs-error');
+
+  await office.restoreNetwork();
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByText(fair.name)).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { buildBackOffice as default } from '../../../dev/backOfficeBuild';
