@@ -27,7 +27,5 @@ const styles = StyleSheet.create({
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
     color: colors.heading,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -71,7 +71,6 @@ export function BottomSheet({
             </View>
           </GestureDetector>
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

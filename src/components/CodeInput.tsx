@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { range } from 'es-toolkit/math';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radii, spacing, typography } from '../utils/theme';
+import { colors, radii, spacing } from '../utils/theme';
+import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
 export const CODE_LENGTH = 6;
@@ -19,6 +20,12 @@ interface CodeInputProps {
 
 const INVALID_CHARACTERS = { numeric: /\D/g, alphanumeric: /[^A-Z\d]/g };
 
+const INPUT_PROPS = {
+  numeric: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  alphanumeric: { autoCapitalize: 'characters', autoComplete: 'off' },
+} as const;
+
+/** One transparent input covers the boxes, so that a screen reader meets a single labeled field. */
 export function CodeInput({
   label,
   type,
@@ -27,11 +34,10 @@ export function CodeInput({
   errorMessage,
   autoFocus = true,
 }: CodeInputProps): ReactElement {
-  const inputRef = useRef<OtpInputRef>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const caretIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
-  // OtpInput keeps the characters of its boxes in its own state.
-  useEffect(() => inputRef.current?.setValue(value), [value]);
-
+  // The input has no `maxLength`, which would truncate a pasted "123 456" before its space is removed.
   function normalizeInput(text: string): void {
     const code = text
       .toUpperCase()
@@ -44,38 +50,36 @@ export function CodeInput({
 
   return (
     <View style={styles.field}>
-      <OtpInput
-        ref={inputRef}
-        type={type}
-        numberOfDigits={CODE_LENGTH}
-        autoFocus={autoFocus}
-        hideStick
-        focusColor={errorMessage ? colors.danger : colors.accent}
-        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.5 }}
-        textInputProps={{
-          'aria-label': label,
-          value,
-          onChangeText: normalizeInput,
-          // A length limit would truncate a pasted "123 456" before its space is removed.
-          maxLength: undefined,
-          autoCapitalize: 'characters',
-          autoCorrect: false,
-          caretHidden: true,
-          style: styles.input,
-          ...(type === 'numeric'
-            ? { autoComplete: 'one-time-code' }
-            : { autoComplete: 'off', textContentType: 'none' }),
-        }}
-        theme={{
-          containerStyle: styles.boxes,
-          pinCodeContainerStyle: {
-            ...styles.box,
-            ...(errorMessage ? styles.invalidBox : null),
-          },
-          focusedPinCodeContainerStyle: styles.focusedBox,
-          pinCodeTextStyle: typography.codeCharacter,
-        }}
-      />
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {range(CODE_LENGTH).map(index => (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                index === caretIndex && styles.focusedBox,
+                Boolean(errorMessage) && styles.invalidBox,
+              ]}
+            >
+              <AppText variant="codeCharacter" maxFontSizeMultiplier={1.5}>
+                {value[index]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          {...INPUT_PROPS[type]}
+          aria-label={label}
+          value={value}
+          onChangeText={normalizeInput}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   );
@@ -83,16 +87,19 @@ export function CodeInput({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  boxes: { gap: 6 },
-  // TalkBack skips the input at the library's opacity of 0.
+  boxes: { flexDirection: 'row', gap: 6 },
+  // TalkBack and iOS hit testing skip a view with an opacity of 0.
   input: { opacity: 0.02, color: 'transparent' },
   box: {
     flex: 1,
     height: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
     borderRadius: radii.md,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
+  focusedBox: { borderWidth: 2, borderColor: colors.accent },
   invalidBox: { borderColor: colors.danger },
-  focusedBox: { borderWidth: 2 },
 });

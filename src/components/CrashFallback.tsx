@@ -10,7 +10,7 @@ export function CrashFallback({
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
   return (
-    <View role="main" style={styles.page}>
+    <View style={styles.page}>
       <PageBackground />
       <EmptyState
         icon="construct"

@@ -36,14 +36,14 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { foreground, background } = tones[tone];
   const discSize = useIsShortWindow() ? 52 : 68;
-  const haloColor = tone === 'primary' ? colors.tint : colors[background];
+  const ringColor = tone === 'primary' ? colors.tint : colors[background];
 
   return (
     <View style={styles.container}>
       <View
         style={[
-          styles.halo,
-          { padding: discSize / 4, backgroundColor: haloColor },
+          styles.outerRing,
+          { padding: discSize / 4, backgroundColor: ringColor },
         ]}
       >
         <View style={[styles.disc, { width: discSize, height: discSize }]}>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  halo: {
+  outerRing: {
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
   },

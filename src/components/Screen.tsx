@@ -24,7 +24,6 @@ export function Screen({
 
   return (
     <View
-      role="main"
       style={[
         styles.fill,
         { paddingTop: top, paddingLeft: left, paddingRight: right },

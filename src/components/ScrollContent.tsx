@@ -43,7 +43,6 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE + (footerHeight ?? 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

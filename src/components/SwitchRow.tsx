@@ -1,15 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { colors, durations, radii, spacing } from '../utils/theme';
+import { colors, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
-
-const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -18,62 +11,46 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so that screen readers meet one control with a full-width target. */
+/** A tap on the text also toggles the switch. */
 export function SwitchRow({
   label,
   description,
   isOn,
   onChange,
 }: SwitchRowProps): ReactElement {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
-          duration: durations.fast,
-        }),
-      },
-    ],
-  }));
-
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <AppText variant="row">{label}</AppText>
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        onPress={() => onChange(!isOn)}
+        style={styles.text}
+      >
+        <AppText aria-hidden variant="row">
+          {label}
+        </AppText>
         {description ? (
           <AppText variant="secondary">{description}</AppText>
         ) : null}
-      </View>
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
-    </Touchable>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ false: colors.controlBorder, true: colors.primary }}
+        thumbColor={colors.surface}
+        ios_backgroundColor={colors.controlBorder}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: spacing.xxs,
     paddingVertical: spacing.xs,
-  },
-  text: { flex: 1, gap: spacing.xxs },
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.controlBorder,
-  },
-  trackOn: { backgroundColor: colors.primary },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
   },
 });

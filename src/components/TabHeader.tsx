@@ -11,9 +11,9 @@ import { TitleHeader, type TitleHeaderProps } from './TitleHeader';
 import { Touchable } from './Touchable';
 
 export function TabHeader(
-  props: Omit<TitleHeaderProps, 'eyebrow'>,
+  props: Omit<TitleHeaderProps, 'overline'>,
 ): ReactElement {
-  return <TitleHeader eyebrow={<FairSwitcher />} {...props} />;
+  return <TitleHeader overline={<FairSwitcher />} {...props} />;
 }
 
 function FairSwitcher(): ReactElement {

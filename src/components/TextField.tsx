@@ -35,7 +35,6 @@ export function TextField({
     >
       <BaseInput
         aria-label={label}
-        aria-invalid={Boolean(errorMessage)}
         accessibilityHint={errorMessage ?? hint}
         onFocus={event => {
           setIsFocused(true);

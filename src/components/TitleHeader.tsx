@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 export interface TitleHeaderProps {
   title: string;
   /** Shown above the title. */
-  eyebrow?: ReactNode;
+  overline?: ReactNode;
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -15,7 +15,7 @@ export interface TitleHeaderProps {
 /** The header of a top-level screen: a large title and no back button. */
 export function TitleHeader({
   title,
-  eyebrow,
+  overline,
   actions,
   children,
 }: TitleHeaderProps): ReactElement {
@@ -23,7 +23,7 @@ export function TitleHeader({
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.titles}>
-          {eyebrow}
+          {overline}
           <AppText variant="title" headingLevel={1}>
             {title}
           </AppText>

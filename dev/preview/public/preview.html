@@ -29,6 +29,19 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on, and draws a smaller one than phones do. */
+      div:has(> input[role='switch']) {
+        zoom: 1.4;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 120% !important;
+        left: -2px;
+        width: calc(100% + 4px) !important;
+        border-radius: 99px !important;
+      }
       /* As on a phone, a covered screen keeps its size; FlashList otherwise mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
@@ -37,7 +50,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
     <script src="/dev/preview/index.bundle?platform=web&dev=true&hot=false"></script>
   </body>
 </html>

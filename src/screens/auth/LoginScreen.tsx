@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Hero } from '../../components/Hero';
+import { IntroHeading } from '../../components/IntroHeading';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useSignOutCause } from '../../hooks/useAuthStatus';
@@ -29,10 +29,14 @@ export function LoginScreen({
   return (
     <ScrollScreen contentStyle={styles.content}>
       <View style={styles.signIn}>
-        <Hero icon="school" title="Find your next" accentTitle="classroom">
+        <IntroHeading
+          icon="school"
+          title="Find your next"
+          accentTitle="classroom"
+        >
           Enter your e-mail and we’ll send you a six-digit code. No password
           needed.
-        </Hero>
+        </IntroHeading>
         {signOutCause && (
           <Notice
             tone="primary"

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Hero } from '../../components/Hero';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
+import { IntroHeading } from '../../components/IntroHeading';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -53,9 +53,13 @@ export function RoleChoiceScreen({
   return (
     <ScrollScreen>
       <View style={styles.choices}>
-        <Hero icon="people" title="What brings you" accentTitle="to the fair?">
+        <IntroHeading
+          icon="people"
+          title="What brings you"
+          accentTitle="to the fair?"
+        >
           We’ll set up the app for your side of the booth.
-        </Hero>
+        </IntroHeading>
         <RoleCard
           icon="school"
           tone="primary"

@@ -5,7 +5,7 @@ import { getErrorMessage, hasErrorStatus } from '../../api/ApiError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeInput } from '../../components/CodeInput';
-import { Hero } from '../../components/Hero';
+import { IntroHeading } from '../../components/IntroHeading';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
@@ -67,10 +67,10 @@ export function VerifyCodeScreen({
 
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
-      <Hero icon="mail-open" title="Check your" accentTitle="inbox">
+      <IntroHeading icon="mail-open" title="Check your" accentTitle="inbox">
         Enter the six-digit code we sent to{'\n'}
         <AppText variant="row">{email}</AppText>
-      </Hero>
+      </IntroHeading>
       <CodeInput
         label="Six-digit code"
         type="numeric"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Hero } from '../../components/Hero';
+import { IntroHeading } from '../../components/IntroHeading';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useSnackbar } from '../../components/Snackbar';
 import { StackHeader } from '../../components/StackHeader';
@@ -27,10 +27,10 @@ export function InviteCodeScreen({
 
   return (
     <ScrollScreen header={<StackHeader />}>
-      <Hero icon="key" title="Enter your" accentTitle="invite code">
+      <IntroHeading icon="key" title="Enter your" accentTitle="invite code">
         The organizer e-mails it to you. It links your account to your
         organization’s booth.
-      </Hero>
+      </IntroHeading>
       <InviteCodeForm onRedeemed={leaveScreen} />
       <View style={styles.request}>
         <InviteRequestCard />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Hero } from '../../components/Hero';
+import { IntroHeading } from '../../components/IntroHeading';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -70,9 +70,9 @@ export function InviteRequestStatus({
 
   return (
     <>
-      <Hero icon={icon} title="Request" accentTitle={outcome}>
+      <IntroHeading icon={icon} title="Request" accentTitle={outcome}>
         {message}
-      </Hero>
+      </IntroHeading>
       <Card>
         <View style={styles.statusRow}>
           <AppText variant="overline">Skip The Line invite</AppText>

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-interface HeroProps {
+interface IntroHeadingProps {
   icon: IconName;
   title: string;
   /** The end of the title, in the accent color and on one line. */
@@ -18,12 +18,12 @@ interface HeroProps {
 }
 
 /** The emblem, two-tone heading and introduction at the top of the sign-in and invite screens. */
-export function Hero({
+export function IntroHeading({
   icon,
   title,
   accentTitle,
   children,
-}: HeroProps): ReactElement {
+}: IntroHeadingProps): ReactElement {
   const isCompact = useIsShortWindow();
   const emblemSize = isCompact ? 56 : 80;
 
