@@ -40,7 +40,6 @@ export function ScreenList<Item>({
     <ListRefContext value={listRef}>
       <FlashList
         ref={listRef}
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         // Anchoring to a visible row would hide rows that a search or a new entry adds above it.
