@@ -13,6 +13,9 @@ from fairplanner.accounts import sign_in_router as sign_in
 from fairplanner.api_docs.page import API_DESCRIPTION, add_api_page
 from fairplanner.api_docs.tags import OPENAPI_TAGS
 from fairplanner.assessments import router as assessments
+from fairplanner.change_feed import router as change_feed
+from fairplanner.change_feed.broadcaster import FeedBroadcaster, run_broadcaster
+from fairplanner.change_feed.fair_states import FairStateReader
 from fairplanner.core.database import Database
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.core.settings import Settings
@@ -29,12 +32,11 @@ from fairplanner.http.error_handlers import register_error_handlers
 from fairplanner.http.request_log import RequestLogMiddleware
 from fairplanner.invites import admin_router as invites_admin
 from fairplanner.invites import router as invites
+from fairplanner.logos import router as logos
 from fairplanner.media import router as media
 from fairplanner.memberships import router as memberships
 from fairplanner.notes import router as notes
 from fairplanner.notifications import router as notifications
-from fairplanner.notifications.broadcaster import FeedBroadcaster
-from fairplanner.notifications.listener import run_listener
 from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
 from fairplanner.sync.response_cache import GZIP_LEVEL, ResponseCache
@@ -53,10 +55,11 @@ ROUTERS = [
     notes.router,
     visits.router,
     exhibitors.router,
+    logos.router,
     floor_plans.router,
     media.router,
     tips.router,
-    notifications.router,
+    change_feed.router,
     invites.router,
     assessments.router,
     feedback.router,
@@ -78,7 +81,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.freeze()
     try:
         async with (
-            run_listener(app.state.settings.database_url, app.state.feed_broadcaster),
+            run_broadcaster(app.state.settings.database_url, app.state.feed_broadcaster),
             run_scheduler(app.state.settings, app.state.database),
         ):
             yield
@@ -115,7 +118,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
     app.state.response_cache = ResponseCache()
-    app.state.feed_broadcaster = FeedBroadcaster(app.state.database)
+    app.state.fair_state_reader = FairStateReader(app.state.database)
+    app.state.feed_broadcaster = FeedBroadcaster(app.state.database, app.state.fair_state_reader)
     if settings.back_office_directory:
         mount_back_office(app, settings.back_office_directory)
 

@@ -10,6 +10,7 @@ from fairplanner.auth.tokens import TokenClaims
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
 from fairplanner.sync.models import RevisionCounter
+from fairplanner.sync.revisions import notify_change
 from fairplanner.users.lookup import lock_user
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 
@@ -28,3 +29,4 @@ async def delete_account(session: AsyncSession, claims: TokenClaims) -> None:
     )
     await session.exec(delete(RevisionCounter).where(col(RevisionCounter.scope_id) == user.id))
     await session.exec(delete(User).where(col(User.id) == user.id))
+    await notify_change(session, user.id)

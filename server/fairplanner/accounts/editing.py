@@ -1,5 +1,6 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.revisions import revise_account
 from fairplanner.accounts.schemas import UserPublic, UserUpdate
 from fairplanner.accounts.service import assign_seeker_role, build_user_public
 from fairplanner.assessments.account_changes import (
@@ -23,4 +24,5 @@ async def update_account(session: AsyncSession, user: User, changes: UserUpdate)
         )
     if changes.display_name is not None or changes.profile is not None:
         await revise_user_assessments(session, user.id)
+    await revise_account(session, user)
     return await build_user_public(session, user)

@@ -3,6 +3,7 @@
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.revisions import revise_account
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims
 from fairplanner.users.lookup import AccountMissingError, lock_user
 from fairplanner.users.models import User, UserRole
@@ -31,4 +32,5 @@ async def recover_account(
     if profile_code and user.role == UserRole.NONE:
         user.role = UserRole.SEEKER
         await create_profile_if_missing(session, user.id, preferred_code=profile_code)
+        await revise_account(session, user)
     return user

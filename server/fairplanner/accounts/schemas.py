@@ -37,6 +37,7 @@ class UserPublic(ApiSchema):
     created_at: datetime
     profile: ProfilePublic | None
     memberships: list[MembershipPublic]
+    revision: int = Field(description="The value of `account` in the poll's `revisions`.")
 
 
 class ProfileUpdate(ApiSchema):

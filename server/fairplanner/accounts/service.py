@@ -1,8 +1,15 @@
+from collections.abc import Sequence
+
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.revisions import (
+    MembershipVersion,
+    compute_account_revision,
+    revise_account,
+)
 from fairplanner.accounts.schemas import MembershipPublic, ProfilePublic, UserPublic
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.catalog.service import has_upcoming_recruiter_access
@@ -27,33 +34,43 @@ async def get_or_create_user(session: AsyncSession, email: str) -> User:
     return user
 
 
-async def list_user_memberships(session: AsyncSession, user: User) -> list[MembershipPublic]:
+async def _find_memberships(
+    session: AsyncSession, user: User
+) -> Sequence[tuple[Membership, Fair, Exhibitor]]:
     # Redeeming a code makes a recruiter, and a member cannot change role.
     if user.role != UserRole.RECRUITER:
         return []
     result = await session.exec(
-        select(Membership, Fair, Exhibitor.name)
+        select(Membership, Fair, Exhibitor)
         .join(Fair, col(Fair.id) == Membership.fair_id)
         .join(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
         .where(Membership.user_id == user.id)
         .order_by(col(Fair.starts_at))
     )
-    return [
-        MembershipPublic(
-            id=membership.id,
-            fair_id=fair.id,
-            fair_name=fair.name,
-            fair_time_zone=fair.time_zone,
-            exhibitor_id=membership.exhibitor_id,
-            exhibitor_name=exhibitor_name,
-        )
-        for membership, fair, exhibitor_name in result
-    ]
+    return result.all()
+
+
+def _build_membership_public(
+    membership: Membership, fair: Fair, exhibitor: Exhibitor
+) -> MembershipPublic:
+    return MembershipPublic(
+        id=membership.id,
+        fair_id=fair.id,
+        fair_name=fair.name,
+        fair_time_zone=fair.time_zone,
+        exhibitor_id=exhibitor.id,
+        exhibitor_name=exhibitor.name,
+    )
 
 
 async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
     has_role = user.role != UserRole.NONE
     profile = await session.get(SeekerProfile, user.id) if has_role else None
+    memberships = await _find_memberships(session, user)
+    membership_versions = [
+        MembershipVersion(membership.id, exhibitor.revision, fair.revision)
+        for membership, fair, exhibitor in memberships
+    ]
     return UserPublic(
         id=user.id,
         auth_subject=str(user.id),
@@ -62,12 +79,13 @@ async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
         email=user.email,
         created_at=user.created_at,
         profile=ProfilePublic.model_validate(profile) if profile else None,
-        memberships=await list_user_memberships(session, user),
+        memberships=[_build_membership_public(*row) for row in memberships],
+        revision=compute_account_revision(user.revision, membership_versions),
     )
 
 
 async def assign_seeker_role(session: AsyncSession, user: User) -> None:
-    if await list_user_memberships(session, user):
+    if await _find_memberships(session, user):
         detail = "You are a recruiter for an exhibitor, so you cannot switch to job seeker."
         raise ConflictError("membership_exists", detail)
     user.role = UserRole.SEEKER
@@ -78,3 +96,4 @@ async def assign_default_role(session: AsyncSession, user: User) -> None:
     """Make a user with no role a seeker when no fair offers the recruiter role."""
     if user.role == UserRole.NONE and not await has_upcoming_recruiter_access(session):
         await assign_seeker_role(session, user)
+        await revise_account(session, user)

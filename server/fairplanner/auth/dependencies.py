@@ -1,15 +1,20 @@
 import secrets
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, exists, select
+from sqlmodel import col
 
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims, decode_token
-from fairplanner.core.database import ReadSession, WriteSession
+from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.core.settings import SettingsDep
 from fairplanner.users.lookup import get_user, lock_user
 from fairplanner.users.models import User
+
+_SELECT_IS_AUTHENTICATED = select(exists().where(col(User.id) == bindparam("user_id")))
 
 user_bearer = HTTPBearer(
     scheme_name="UserToken", description="The `token` from `POST /auth/verify`.", auto_error=False
@@ -28,6 +33,17 @@ async def get_token_claims(credentials: UserCredentials, settings: SettingsDep) 
 
 
 TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+async def get_current_user_id(claims: TokenClaimsDep, database: DatabaseDep) -> UUID:
+    result = await database.execute_autocommit(
+        _SELECT_IS_AUTHENTICATED, {"user_id": claims.user_id}
+    )
+    if not result.scalar_one():
+        # The full lookup raises the error that names the cause.
+        async with database.create_read_session() as session:
+            await get_current_user(claims, session)
+    return claims.user_id
 
 
 async def get_current_user(claims: TokenClaimsDep, session: ReadSession) -> User:
@@ -54,6 +70,8 @@ async def require_admin(credentials: AdminCredentials, settings: SettingsDep) ->
         raise UnauthorizedError("admin_token_invalid", "This call needs the admin token.")
 
 
+# For routes that answer from a cache. It holds no connection afterwards.
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
 # CurrentUser belongs to the request's ReadSession, the other two to its WriteSession.
 CurrentUser = Annotated[User, Depends(get_current_user)]
 LockedUser = Annotated[User, Depends(lock_current_user)]

@@ -1,15 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import BigInteger
 from sqlmodel import Field
 
 from fairplanner.catalog.categories import ExhibitorType
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.models import STRING_ARRAY, Entity, build_enum_type
-from fairplanner.sync.models import FairContent
+from fairplanner.sync.models import FairContent, Revisioned
 
 
-class Fair(Entity, table=True):
+class Fair(Entity, Revisioned, table=True):
     name: str
     starts_at: datetime
     ends_at: datetime
@@ -38,5 +39,7 @@ class Exhibitor(FairContent, table=True):
     application_url: str | None = None
     contact_email: str | None = None
     logo_url: str | None = None
+    # The fair's revision at the last write of `logo_url`.
+    logo_revision: int = Field(default=0, sa_type=BigInteger)
     booth_id: UUID | None = Field(default=None, foreign_key="booth.id")
     updated_at: datetime = Field(default_factory=get_current_time)

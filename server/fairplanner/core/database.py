@@ -64,6 +64,12 @@ class Database:
             class_=AsyncSession,
             expire_on_commit=False,
         )
+        # For several statements that must see the same committed state.
+        self.create_snapshot_session = async_sessionmaker(
+            self._session_engine.execution_options(isolation_level="REPEATABLE READ"),
+            class_=AsyncSession,
+            expire_on_commit=False,
+        )
 
     async def execute_autocommit(
         self, statement: Executable, parameters: Mapping[str, Any] | None = None

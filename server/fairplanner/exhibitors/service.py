@@ -74,7 +74,8 @@ async def set_logo_url(
     session: AsyncSession, exhibitor_id: UUID, logo_url: str | None
 ) -> ExhibitorWithBooth:
     editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
-    return await _save_exhibitor(session, editor, exhibitor, {"logo_url": logo_url})
+    changes = {"logo_url": logo_url, "logo_revision": editor.revision}
+    return await _save_exhibitor(session, editor, exhibitor, changes)
 
 
 async def _lock_exhibitor(

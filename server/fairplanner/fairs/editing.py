@@ -6,11 +6,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Fair
-from fairplanner.catalog.service import get_fair
+from fairplanner.catalog.service import revise_fair
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
 from fairplanner.fairs.service import find_fairs
-from fairplanner.sync.revisions import increment_fair_revision
 from fairplanner.tips.default_articles import build_default_articles
 
 
@@ -30,13 +29,13 @@ async def add_fair(session: AsyncSession, values: FairCreate) -> FairPublic:
     _check_time_order(fair)
     session.add(fair)
     await session.flush()
+    await revise_fair(session, fair.id)
     session.add_all(build_default_articles(fair.id))
     return await _build_fair_public(session, fair)
 
 
 async def edit_fair(session: AsyncSession, fair_id: UUID, changes: FairUpdate) -> FairPublic:
-    await increment_fair_revision(session, fair_id)
-    fair = await get_fair(session, fair_id)
+    fair = await revise_fair(session, fair_id)
     fair.sqlmodel_update(changes.model_dump(by_alias=False, exclude_none=True))
     _check_time_order(fair)
     return await _build_fair_public(session, fair)

@@ -12,7 +12,7 @@ from fairplanner.core.errors import NotFoundError
 from fairplanner.floor_plans.labels import get_label_key, get_label_sort_key
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.floor_plans.positions import LabelPositions, Point
-from fairplanner.sync.revisions import increment_fair_revision
+from fairplanner.sync.revisions import increment_revision
 
 
 async def find_floor_plan(session: AsyncSession, fair_id: UUID) -> FloorPlan | None:
@@ -121,7 +121,7 @@ async def lock_floor_plan(
     session: AsyncSession, fair_id: UUID, labels: Collection[str] | None = None
 ) -> FloorPlanEditor:
     """`labels` limits the editor to the booths that the caller looks up; None loads all."""
-    revision = await increment_fair_revision(session, fair_id)
+    revision = await increment_revision(session, fair_id)
     plan = await find_floor_plan(session, fair_id)
     return FloorPlanEditor(
         session, fair_id, revision, plan, await find_booths(session, fair_id, labels)

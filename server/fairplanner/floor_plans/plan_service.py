@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.catalog.service import revise_fair
 from fairplanner.floor_plans.editor import (
     FloorPlanEditor,
     find_booths,
@@ -95,6 +96,8 @@ async def _save_plan(
         return editor.plan.sqlmodel_update(values | {"version": editor.plan.version + 1})
     editor.plan = FloorPlan(fair_id=editor.fair_id, **values)
     session.add(editor.plan)
+    # The list of fairs shows the plan's id.
+    await revise_fair(session, editor.fair_id)
     await session.flush()
     for booth in editor.booths:
         booth.floor_plan_id, booth.revision = editor.plan.id, editor.revision

@@ -5,7 +5,6 @@ import textwrap
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +16,7 @@ from fairplanner.invites.messages import enqueue_invite_mail
 from fairplanner.invites.models import InviteCode
 from fairplanner.invites.schemas import InviteRecipient
 from fairplanner.memberships.models import Membership
+from fairplanner.memberships.service import delete_memberships
 from fairplanner.users.profile_codes import generate_code
 
 INVITE_CODE_LENGTH = 12
@@ -64,7 +64,7 @@ async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
     if invite_code is None:
         raise NotFoundError("invite_code_not_found", "This invite code does not exist.")
     invite_code.revoked_at = invite_code.revoked_at or get_current_time()
-    await session.exec(delete(Membership).where(col(Membership.invite_code_id) == invite_code_id))
+    await delete_memberships(session, col(Membership.invite_code_id) == invite_code_id)
 
 
 async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
@@ -74,4 +74,4 @@ async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
         raise NotFoundError("membership_not_found", "This membership does not exist.")
     if membership.invite_code_id:
         await revoke_code(session, membership.invite_code_id)
-    await session.exec(delete(Membership).where(col(Membership.id) == membership_id))
+    await delete_memberships(session, col(Membership.id) == membership_id)

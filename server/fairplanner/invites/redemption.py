@@ -11,7 +11,7 @@ from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
 from fairplanner.invites.codes import end_membership, format_invite_code
 from fairplanner.invites.models import InviteCode
 from fairplanner.memberships.models import Membership
-from fairplanner.memberships.service import find_membership
+from fairplanner.memberships.service import add_membership, find_membership
 from fairplanner.users.models import User, UserRole
 
 
@@ -48,13 +48,14 @@ async def redeem_invite_code(
 
     if previous_membership := await find_membership(session, user.id, exhibitor.fair_id):
         await end_membership(session, previous_membership.id)
-    session.add(
+    await add_membership(
+        session,
         Membership(
             user_id=user.id,
             exhibitor_id=exhibitor.id,
             fair_id=exhibitor.fair_id,
             invite_code_id=invite_code.id,
-        )
+        ),
     )
     invite_code.redeemed_at = get_current_time()
     invite_code.redeemed_by_user_id = user.id

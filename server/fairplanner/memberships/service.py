@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -9,6 +10,7 @@ from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.errors import ForbiddenError
 from fairplanner.memberships.models import Membership
 from fairplanner.memberships.schemas import MembershipDetail
+from fairplanner.sync.revisions import notify_change
 from fairplanner.users.models import User
 
 
@@ -51,3 +53,16 @@ async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[Me
         )
         for membership, exhibitor_name, display_name, email in result
     ]
+
+
+async def add_membership(session: AsyncSession, membership: Membership) -> None:
+    session.add(membership)
+    await notify_change(session, membership.user_id)
+
+
+async def delete_memberships(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    result = await session.exec(
+        delete(Membership).where(condition).returning(col(Membership.user_id))
+    )
+    for user_id in result.scalars():
+        await notify_change(session, user_id)

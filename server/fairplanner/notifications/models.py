@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlmodel import Field
 
@@ -21,3 +21,8 @@ class Notification(FairContent, table=True):
     target_id: UUID | None = None
     send_at: datetime
     sent_at: datetime | None = None
+
+
+def get_notification_scope_id(fair_id: UUID) -> UUID:
+    """Notifications have their own scope, so that one leaves the cursor of the fair's content."""
+    return uuid5(fair_id, "notifications")

@@ -7,7 +7,6 @@ from pydantic import ConfigDict, Field
 from fairplanner.core.fields import Name, Text, Timestamp
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.notifications.models import TargetType
-from fairplanner.sync.deltas import Delta
 
 NotificationBody = Annotated[Text, Field(min_length=1, max_length=1000)]
 
@@ -28,10 +27,6 @@ class NotificationPublic(NotificationBase):
 class NotificationDetail(NotificationBase):
     send_at: datetime
     sent_at: datetime | None = Field(description="Null while the notification is scheduled.")
-
-
-class NotificationDelta(Delta[NotificationPublic]):
-    fair_revision: str = Field(description="Opaque. It changes whenever the fair's content does.")
 
 
 class NotificationCreate(AdminRequest):

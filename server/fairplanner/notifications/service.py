@@ -9,11 +9,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, InvalidInputError, NotFoundError
-from fairplanner.notifications.feed import get_notification_scope_id
-from fairplanner.notifications.models import Notification, TargetType
+from fairplanner.notifications.models import Notification, TargetType, get_notification_scope_id
 from fairplanner.notifications.schemas import NotificationCreate, NotificationUpdate
 from fairplanner.sync.models import FairContent
-from fairplanner.sync.revisions import increment_revision, notify_fair_change
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.tips.models import TipArticle
 
 _TARGET_TABLES: dict[TargetType, type[FairContent]] = {
@@ -39,7 +38,6 @@ async def _check_target(session: AsyncSession, notification: Notification) -> No
 async def _publish_change(session: AsyncSession, notification: Notification) -> None:
     scope_id = get_notification_scope_id(notification.fair_id)
     notification.revision = await increment_revision(session, scope_id)
-    await notify_fair_change(session, notification.fair_id)
 
 
 async def _send_if_due(session: AsyncSession, notification: Notification) -> None:
@@ -70,6 +68,16 @@ async def find_notifications(session: AsyncSession, fair_id: UUID) -> Sequence[N
         .order_by(col(Notification.send_at))
     )
     return result.all()
+
+
+async def find_sent_notifications(session: AsyncSession, fair_id: UUID) -> list[Notification]:
+    """Return them oldest first, deleted ones included."""
+    result = await session.exec(
+        select(Notification)
+        .where(Notification.fair_id == fair_id, col(Notification.sent_at).is_not(None))
+        .order_by(col(Notification.sent_at))
+    )
+    return list(result)
 
 
 async def _lock_notification(session: AsyncSession, notification_id: UUID) -> Notification:

@@ -8,24 +8,41 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, update
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import ColumnElement, Text, Uuid, bindparam, cast, func, literal, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.sync.models import DatabaseEpoch, RevisionCounter
 
-# The payload of a notification on this channel is the fair's id.
-FAIR_REVISION_CHANNEL = "fair_changed"
+# The payload of a notification on this channel is the id of the scope that changed.
+CHANGE_CHANNEL = "scope_changed"
+# A change in this scope, such as to the list of fairs or the epoch, concerns every client.
+GLOBAL_SCOPE_ID = UUID(int=0)
+
+
+def select_scope_revision(scope_id: ColumnElement[UUID]) -> ColumnElement[int]:
+    counter = select(RevisionCounter.revision).where(RevisionCounter.scope_id == scope_id)
+    return func.coalesce(counter.scalar_subquery(), 0)
+
 
 SELECT_EPOCH_AND_REVISION = select(
-    DatabaseEpoch.epoch,
-    func.coalesce(
-        select(RevisionCounter.revision)
-        .where(RevisionCounter.scope_id == bindparam("scope_id"))
-        .scalar_subquery(),
-        0,
-    ),
+    DatabaseEpoch.epoch, select_scope_revision(bindparam("scope_id"))
+)
+
+_scope_ids = func.unnest(bindparam("scope_ids", type_=ARRAY(Uuid)))
+_INCREMENT_AND_NOTIFY = (
+    insert(RevisionCounter)
+    .from_select(["scope_id", "revision"], select(_scope_ids, literal(1)))
+    .on_conflict_do_update(
+        index_elements=[col(RevisionCounter.scope_id)],
+        set_={"revision": RevisionCounter.revision + 1},
+    )
+    .returning(
+        col(RevisionCounter.scope_id),
+        col(RevisionCounter.revision),
+        func.pg_notify(CHANGE_CHANNEL, cast(RevisionCounter.scope_id, Text)),
+    )
 )
 
 
@@ -55,48 +72,28 @@ async def read_cursor(session: AsyncSession, scope_id: UUID) -> Cursor:
     return Cursor(epoch, scope_id, revision)
 
 
-def _build_increment(values: dict[str, object] | list[dict[str, object]]) -> Insert:
-    return (
-        insert(RevisionCounter)
-        .values(values)
-        .on_conflict_do_update(
-            index_elements=[col(RevisionCounter.scope_id)],
-            set_={"revision": RevisionCounter.revision + 1},
-        )
-    )
+async def increment_revisions(session: AsyncSession, scope_ids: Iterable[UUID]) -> dict[UUID, int]:
+    """`increment_revision` for several scopes in one statement. Returns revisions by scope id."""
+    connection = await session.connection()
+    # Locking in sorted order prevents a deadlock between two writers of several scopes.
+    result = await connection.execute(_INCREMENT_AND_NOTIFY, {"scope_ids": sorted(set(scope_ids))})
+    return {row.scope_id: row.revision for row in result}
 
 
 async def increment_revision(session: AsyncSession, scope_id: UUID) -> int:
-    """Return the scope's next revision, and lock the scope until `session` ends its transaction.
+    """Return the scope's next revision, lock the scope, and wake its streams at the commit.
 
     Call it before reading the rows to be changed, so that writers of one scope are serialized.
     """
-    increment = _build_increment({"scope_id": scope_id, "revision": 1})
-    result = await session.exec(increment.returning(col(RevisionCounter.revision)))
-    revision: int = result.scalar_one()
-    return revision
+    return (await increment_revisions(session, [scope_id]))[scope_id]
 
 
-async def increment_revisions(session: AsyncSession, scope_ids: Iterable[UUID]) -> None:
-    """`increment_revision` for one or more distinct scopes, in one statement."""
-    # Locking in sorted order prevents a deadlock between two writers of several scopes.
-    await session.exec(
-        _build_increment([{"scope_id": scope_id, "revision": 1} for scope_id in sorted(scope_ids)])
-    )
-
-
-async def notify_fair_change(session: AsyncSession, fair_id: UUID) -> None:
-    """Wake the fair's event streams in every worker when the transaction commits."""
-    await session.exec(select(func.pg_notify(FAIR_REVISION_CHANNEL, str(fair_id))))
-
-
-async def increment_fair_revision(session: AsyncSession, fair_id: UUID) -> int:
-    """`increment_revision` that also notifies every worker when the transaction commits."""
-    revision = await increment_revision(session, fair_id)
-    await notify_fair_change(session, fair_id)
-    return revision
+async def notify_change(session: AsyncSession, scope_id: UUID) -> None:
+    """Wake the scope's streams at the commit, for a change that takes no revision."""
+    await session.exec(select(func.pg_notify(CHANGE_CHANNEL, str(scope_id))))
 
 
 async def rotate_epoch(session: AsyncSession) -> None:
     """Invalidate every cursor that clients hold."""
     await session.exec(update(DatabaseEpoch).values(epoch=uuid4()))
+    await notify_change(session, GLOBAL_SCOPE_ID)

@@ -5,7 +5,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import NotFoundError
-from fairplanner.sync.revisions import increment_fair_revision
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.tips.models import TipArticle
 from fairplanner.tips.schemas import TipCreate, TipUpdate
 
@@ -20,7 +20,7 @@ async def find_tips(session: AsyncSession, fair_id: UUID) -> Sequence[TipArticle
 
 
 async def add_tip(session: AsyncSession, fair_id: UUID, values: TipCreate) -> TipArticle:
-    revision = await increment_fair_revision(session, fair_id)
+    revision = await increment_revision(session, fair_id)
     tip = TipArticle(fair_id=fair_id, revision=revision, **values.model_dump(by_alias=False))
     session.add(tip)
     return tip
@@ -31,7 +31,7 @@ async def _revise_tip(session: AsyncSession, tip_id: UUID) -> TipArticle:
     tip = await session.get(TipArticle, tip_id)
     if tip is None or tip.is_deleted:
         raise NotFoundError("tip_not_found", "This tip does not exist.")
-    tip.revision = await increment_fair_revision(session, tip.fair_id)
+    tip.revision = await increment_revision(session, tip.fair_id)
     return tip
 
 

@@ -6,6 +6,7 @@ from sqlmodel import Field, SQLModel
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.models import STRING_ARRAY, Entity, build_enum_type
+from fairplanner.sync.models import Revisioned
 
 
 class UserRole(StrEnum):
@@ -14,7 +15,7 @@ class UserRole(StrEnum):
     NONE = "none"
 
 
-class User(Entity, table=True):
+class User(Entity, Revisioned, table=True):
     __tablename__ = "user_account"
 
     email: str = Field(unique=True)

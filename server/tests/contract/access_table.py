@@ -74,6 +74,7 @@ ROUTES = [
     Route("GET", "/fairs/{fair_id}/exhibitors", allow_users()),
     Route("GET", "/fairs/{fair_id}/booths", allow_users()),
     Route("GET", "/fairs/{fair_id}/floor-plan", allow_users()),
+    Route("GET", "/fairs/{fair_id}/logos", allow_users()),
     Route("GET", "/fairs/{fair_id}/tips", allow_users()),
     Route("GET", "/notifications", allow_users(), query="?fairId={fair_id}"),
     Route("GET", "/favorites", allow_users()),

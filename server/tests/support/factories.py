@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from fairplanner.auth.tokens import create_token
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.memberships.models import Membership
-from fairplanner.sync.revisions import increment_fair_revision
+from fairplanner.sync.revisions import increment_revision
 from fairplanner.users.models import SeekerProfile, User, UserRole
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH, generate_code
 
@@ -40,7 +40,7 @@ class Factory:
     async def save_fair_content(self, fair, *rows):
         """Insert or update `rows` under the fair's next revision."""
         async with self._database.create_session() as session:
-            revision = await increment_fair_revision(session, fair.id)
+            revision = await increment_revision(session, fair.id)
             for row in rows:
                 row.revision = revision
             session.add_all(rows)

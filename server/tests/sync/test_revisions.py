@@ -7,8 +7,7 @@ import pytest
 from fairplanner.favorites.models import Favorite
 from fairplanner.sync.deltas import read_delta_range
 from fairplanner.sync.revisions import (
-    FAIR_REVISION_CHANNEL,
-    increment_fair_revision,
+    CHANGE_CHANNEL,
     increment_revision,
 )
 from fairplanner.user_records import service
@@ -91,12 +90,12 @@ async def test_continuous_pulls_receive_every_row_of_concurrent_writers(
 
 
 @pytest.mark.parametrize(("ending", "expected_count"), [("commit", 1), ("rollback", 0)])
-async def test_fair_revision_notifies_only_on_commit(
+async def test_increment_notifies_only_on_commit(
     database_url, session, fair, ending, expected_count
 ):
     async with await psycopg.AsyncConnection.connect(database_url, autocommit=True) as listener:
-        await listener.execute(f"LISTEN {FAIR_REVISION_CHANNEL}")
-        await increment_fair_revision(session, fair.id)
+        await listener.execute(f"LISTEN {CHANGE_CHANNEL}")
+        await increment_revision(session, fair.id)
 
         await getattr(session, ending)()
 

@@ -1,0 +1,31 @@
+"""The resources whose revisions the poll and the event stream report."""
+
+from fairplanner.assessments.models import Assessment
+from fairplanner.catalog.models import Exhibitor
+from fairplanner.favorites.models import Favorite
+from fairplanner.floor_plans.models import Booth, FloorPlan
+from fairplanner.notes.models import Note
+from fairplanner.sync.resources import Resource
+from fairplanner.tips.models import TipArticle
+from fairplanner.visits.models import Visit
+
+# Reported as `<name>:<fair id>`.
+FAIR_RESOURCES = [
+    Resource("exhibitors", Exhibitor.fair_id, Exhibitor.revision),
+    Resource("logos", Exhibitor.fair_id, Exhibitor.logo_revision),
+    Resource("booths", Booth.fair_id, Booth.revision),
+    Resource("floor-plan", FloorPlan.fair_id, FloorPlan.revision),
+    Resource("tips", TipArticle.fair_id, TipArticle.revision),
+]
+
+# Reported as `<name>`, once the user has a row.
+USER_RESOURCES = [
+    Resource("favorites", Favorite.user_id, Favorite.revision),
+    Resource("notes", Note.user_id, Note.revision),
+    Resource("visits", Visit.user_id, Visit.revision),
+]
+
+# Reported as `<name>:<exhibitor id>`, for each of the user's memberships.
+EXHIBITOR_RESOURCES = [
+    Resource("assessments", Assessment.exhibitor_id, Assessment.revision),
+]

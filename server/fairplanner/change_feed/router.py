@@ -1,0 +1,65 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+from sse_starlette import EventSourceResponse, ServerSentEvent
+
+from fairplanner.api_docs.tags import ApiTag
+from fairplanner.auth.dependencies import CurrentUserId
+from fairplanner.catalog.errors import FairNotFoundError
+from fairplanner.change_feed.broadcaster import FeedBroadcaster
+from fairplanner.change_feed.deltas import NotificationDelta, build_delta
+from fairplanner.change_feed.fair_states import FairStateReader
+from fairplanner.change_feed.user_states import load_user_states
+from fairplanner.core.database import DatabaseDep
+from fairplanner.core.schemas import ErrorResponse
+from fairplanner.sync.deltas import SinceQuery
+from fairplanner.users.lookup import AccountDeletedError
+
+EVENT_STREAM_TYPE = "text/event-stream"
+# Closes the stream of a client that has stopped reading.
+SEND_TIMEOUT_SECONDS = 30
+
+router = APIRouter(tags=[ApiTag.APP])
+
+
+async def _generate_events(
+    broadcaster: FeedBroadcaster, user_id: UUID, fair_id: UUID | None, since: str | None
+) -> AsyncIterator[ServerSentEvent]:
+    try:
+        with broadcaster.subscribe(user_id, fair_id) as subscription:
+            while states := await subscription.wait_for_states():
+                delta = build_delta(*states, since)
+                yield ServerSentEvent(delta.model_dump_json(), event="delta")
+                since = delta.cursor
+    except FairNotFoundError as error:
+        body = ErrorResponse.model_validate(error)
+        yield ServerSentEvent(body.model_dump_json(), event=body.error_code)
+
+
+@router.get("/notifications", response_model=NotificationDelta)
+async def list_notifications(
+    request: Request,
+    user_id: CurrentUserId,
+    database: DatabaseDep,
+    fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
+    since: SinceQuery = None,
+) -> NotificationDelta | Response:
+    """Return the delta of the fair's sent notifications, and the revision of every resource.
+
+    With `Accept: text/event-stream`, the same JSON is streamed as a `delta` event on connect and
+    after every change. If the fair is unpublished, the stream ends with a `fair_not_found` event.
+    It also ends when the account is deleted, or when the user opens five newer streams.
+    """
+    reader: FairStateReader = request.app.state.fair_state_reader
+    fair_state = await reader.load_state(fair_id)
+    if fair_id and not fair_state.version.is_published:
+        raise FairNotFoundError
+    if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
+        events = _generate_events(request.app.state.feed_broadcaster, user_id, fair_id, since)
+        return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
+    user_states = await load_user_states(database, [user_id])
+    if user_id not in user_states:
+        raise AccountDeletedError
+    return build_delta(fair_state, user_states[user_id], since)
