@@ -10,8 +10,8 @@ from fairplanner.sync.revisions import Cursor
 
 
 class NotificationDelta(Delta[NotificationPublic]):
-    fair_revision: str | None = Field(
-        description="The current `cursor` of the fair's content. Null without a `fairId`."
+    fair_revision: str = Field(
+        description="The current `cursor` of the fair's content. Empty without a `fairId`."
     )
     epoch: str = Field(description="Changes when the database is restored from a backup.")
     revisions: dict[str, int] = Field(
@@ -29,7 +29,7 @@ def build_delta(fair: FairState, user: UserState, since: str | None) -> Notifica
         deleted_ids=[],
         cursor="",
         is_snapshot=False,
-        fair_revision=None,
+        fair_revision="",
         epoch=version.epoch.hex,
         revisions=fair.revisions | user.revisions,
     )

@@ -47,7 +47,7 @@ async def test_new_seeker_has_no_revision_for_empty_resources(poll, seeker, fair
 async def test_poll_without_a_fair_reports_only_the_users_resources(client, recruiter, exhibitor):
     delta = (await client.get("/notifications", headers=recruiter.headers)).json()
 
-    assert (delta["items"], delta["cursor"], delta["fairRevision"]) == ([], "", None)
+    assert (delta["items"], delta["cursor"], delta["fairRevision"]) == ([], "", "")
     assert set(delta["revisions"]) == {"fairs", "account", f"assessments:{exhibitor.id}"}
 
 
