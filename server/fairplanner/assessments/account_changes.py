@@ -1,4 +1,4 @@
-"""Keeps recruiters' copies of assessments current when an account that they show changes."""
+"""Keeps assessments current when an account that they show changes."""
 
 from uuid import UUID
 
@@ -6,42 +6,67 @@ from sqlalchemy import ColumnElement, false, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.assessments.models import DELETED_ACCOUNT_NAME, Assessment
+from fairplanner.assessments.models import ANONYMOUS_VALUES, Assessment
+from fairplanner.assessments.seekers import build_seeker_details
+from fairplanner.memberships.access_window import match_open_access_window
 from fairplanner.sync.models import RevisionCounter
 from fairplanner.sync.revisions import increment_revisions
-from fairplanner.users.models import SeekerProfile
+from fairplanner.users.models import SeekerProfile, User
 
 
-async def _lock_seeker(session: AsyncSession, user_id: UUID) -> ColumnElement[bool]:
-    """Wait for syncs that use the user's profile code, and return a filter for that code."""
+def _match_seeker_email(user: User) -> ColumnElement[bool]:
+    return col(Assessment.seeker_details).contains({"email": user.email})
+
+
+async def _lock_profile(session: AsyncSession, user_id: UUID) -> SeekerProfile | None:
+    """Wait for syncs that use the user's profile code."""
     result = await session.exec(
-        select(SeekerProfile.profile_code).where(SeekerProfile.user_id == user_id).with_for_update()
+        select(SeekerProfile).where(SeekerProfile.user_id == user_id).with_for_update()
     )
-    profile_code = result.first()
-    return col(Assessment.seeker_code) == profile_code if profile_code else false()
+    return result.first()
 
 
-async def revise_user_assessments(session: AsyncSession, user_id: UUID) -> None:
-    """Put the assessments by or about the user into the next delta."""
-    shows_user = await _lock_seeker(session, user_id) | (col(Assessment.recruiter_id) == user_id)
-    result = await session.exec(select(Assessment.exhibitor_id).where(shows_user).distinct())
+async def _revise_assessments(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Put the assessments that meet `condition` into the next delta, and lock their scopes."""
+    result = await session.exec(select(Assessment.exhibitor_id).where(condition).distinct())
     exhibitor_ids = result.all()
     if not exhibitor_ids:
         return
     await increment_revisions(session, exhibitor_ids)
     await session.exec(
         update(Assessment)
-        .where(shows_user, col(Assessment.exhibitor_id).in_(exhibitor_ids))
+        .where(condition, col(Assessment.exhibitor_id).in_(exhibitor_ids))
         .where(col(RevisionCounter.scope_id) == Assessment.exhibitor_id)
         .values(revision=RevisionCounter.revision)
     )
 
 
+async def revise_user_assessments(session: AsyncSession, user_id: UUID) -> None:
+    """Publish a changed name or profile. A copy outside its access window stays frozen."""
+    user = await session.get_one(User, user_id)
+    is_by_user = col(Assessment.recruiter_id) == user.id
+    profile = await _lock_profile(session, user.id)
+    if profile is None:
+        await _revise_assessments(session, is_by_user)
+        return
+    follows_profile = (
+        (col(Assessment.seeker_code) == profile.profile_code)
+        & _match_seeker_email(user)
+        & match_open_access_window(col(Assessment.exhibitor_id))
+    )
+    await _revise_assessments(session, is_by_user | follows_profile)
+    seeker_details = build_seeker_details(profile, user).dump_copy()
+    await session.exec(
+        update(Assessment).where(follows_profile).values(seeker_details=seeker_details)
+    )
+
+
 async def anonymize_user_assessments(session: AsyncSession, user_id: UUID) -> None:
     """Call this before deleting the user, in the same transaction."""
-    await revise_user_assessments(session, user_id)
-    await session.exec(
-        update(Assessment)
-        .where(await _lock_seeker(session, user_id))
-        .values(walk_up_name=DELETED_ACCOUNT_NAME, walk_up_contact=None)
-    )
+    user = await session.get_one(User, user_id)
+    profile = await _lock_profile(session, user.id)
+    has_code = col(Assessment.seeker_code) == profile.profile_code if profile else false()
+    # A copy from before a restore can have the user's address under an earlier code.
+    is_about_user = (has_code & ~col(Assessment.is_code_unknown)) | _match_seeker_email(user)
+    await _revise_assessments(session, is_about_user | (col(Assessment.recruiter_id) == user.id))
+    await session.exec(update(Assessment).where(is_about_user).values(ANONYMOUS_VALUES))

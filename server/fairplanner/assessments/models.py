@@ -1,13 +1,21 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from fairplanner.core.models import Entity, build_enum_type
 from fairplanner.sync.models import Revisioned
 
 DELETED_ACCOUNT_NAME = "Deleted account"
+ANONYMOUS_VALUES = {
+    "walk_up_name": DELETED_ACCOUNT_NAME,
+    "walk_up_contact": None,
+    "seeker_details": None,
+}
+_NULLABLE_JSONB = JSONB(none_as_null=True)
 
 
 class FollowUp(StrEnum):
@@ -26,6 +34,8 @@ class Assessment(Entity, Revisioned, table=True):
     fair_id: UUID = Field(foreign_key="fair.id", index=True)
     seeker_code: str | None = Field(default=None, index=True)
     is_code_unknown: bool = False
+    # A copy of `SeekerDetails`, which follows the profile only during the access window.
+    seeker_details: dict[str, Any] | None = Field(default=None, sa_type=_NULLABLE_JSONB)
     walk_up_name: str | None = None
     walk_up_contact: str | None = None
     communication: int | None = None
@@ -36,4 +46,12 @@ class Assessment(Entity, Revisioned, table=True):
     follow_up: FollowUp = Field(default=FollowUp.NONE, sa_type=build_enum_type(FollowUp))
     created_at: datetime
     updated_at: datetime
+    # ISO 8601 edit times of the fields that are older than `updated_at`, by API name.
+    field_updated_at: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
     deleted: bool = False
+
+    @property
+    def is_anonymous(self) -> bool:
+        """Whether the assessed seeker has deleted their account."""
+        has_code_only = self.seeker_code is not None and self.seeker_details is None
+        return has_code_only and self.walk_up_name == DELETED_ACCOUNT_NAME

@@ -1,45 +1,26 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import DELETED_ACCOUNT_NAME, Assessment
-from fairplanner.assessments.schemas import AssessmentPublic, SeekerDetails
-from fairplanner.users.models import SeekerProfile, User
+from fairplanner.assessments.schemas import AssessmentPublic
+from fairplanner.users.models import User
 
-_Recruiter = aliased(User)
-_Seeker = aliased(User)
-
-_SELECT_WITH_PEOPLE = (
-    select(Assessment, _Recruiter, _Seeker, SeekerProfile)
-    .select_from(Assessment)
-    .outerjoin(_Recruiter, col(_Recruiter.id) == Assessment.recruiter_id)
-    .outerjoin(
-        SeekerProfile,
-        (col(SeekerProfile.profile_code) == Assessment.seeker_code)
-        & ~col(Assessment.is_code_unknown),
-    )
-    .outerjoin(_Seeker, col(_Seeker.id) == SeekerProfile.user_id)
+_SELECT_ASSESSMENT_AND_RECRUITER = (
+    select(Assessment, User)
+    .outerjoin(User, col(User.id) == Assessment.recruiter_id)
     .order_by(col(Assessment.created_at))
 )
 
 
-def _build_public(
-    assessment: Assessment,
-    recruiter: User | None,
-    seeker: User | None,
-    profile: SeekerProfile | None,
-) -> AssessmentPublic:
-    values = assessment.model_dump() | {"seeker": None}
-    if seeker and profile:
+def _build_public(assessment: Assessment, recruiter: User | None) -> AssessmentPublic:
+    values = assessment.model_dump() | {"seeker": None, "entered_name": assessment.walk_up_name}
+    if seeker := assessment.seeker_details:
         # A name that the seeker entered offline can arrive later than the assessment.
-        display_name = seeker.display_name or assessment.walk_up_name or ""
-        values["walk_up_name"] = None
-        values["seeker"] = SeekerDetails(
-            **profile.model_dump(), display_name=display_name, email=seeker.email
-        )
+        display_name = seeker["display_name"] or assessment.walk_up_name or ""
+        values |= {"walk_up_name": None, "seeker": seeker | {"display_name": display_name}}
     recruiter_name = (
         (recruiter.display_name or recruiter.email) if recruiter else DELETED_ACCOUNT_NAME
     )
@@ -51,6 +32,6 @@ async def find_assessments(
 ) -> list[AssessmentPublic]:
     """Return the exhibitor's assessments that meet `condition`, deleted ones included."""
     result = await session.exec(
-        _SELECT_WITH_PEOPLE.where(Assessment.exhibitor_id == exhibitor_id, condition)
+        _SELECT_ASSESSMENT_AND_RECRUITER.where(Assessment.exhibitor_id == exhibitor_id, condition)
     )
     return [_build_public(*row) for row in result]

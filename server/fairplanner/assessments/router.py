@@ -10,11 +10,11 @@ from fairplanner.assessments.schemas import (
     ProfileCode,
     SeekerPublic,
 )
-from fairplanner.assessments.seekers import get_seeker_by_code
+from fairplanner.assessments.seekers import look_up_seeker
 from fairplanner.assessments.sync import push_and_pull
 from fairplanner.auth.dependencies import CurrentUser, LockedUser
 from fairplanner.core.database import ReadSession, WriteSession
-from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiterDep
+from fairplanner.http.rate_limits import RateLimiterDep
 from fairplanner.memberships.access_window import require_access_window
 
 router = APIRouter(tags=[ApiTag.APP])
@@ -33,8 +33,7 @@ async def get_seeker(
     The caller needs a membership within its access window: at `fairId`, or else at any fair.
     """
     await require_access_window(session, user.id, fair_id)
-    async with limiter.count_failure(FAILED_CODE_ATTEMPTS, user.email):
-        return await get_seeker_by_code(session, profile_code)
+    return await look_up_seeker(session, limiter, user, profile_code)
 
 
 @router.post("/assessments/sync")

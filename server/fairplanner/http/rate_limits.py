@@ -4,7 +4,7 @@ import hashlib
 import math
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
@@ -89,6 +89,33 @@ class RateLimiter:
             },
         )
         if result.first() is None:
+            raise await self._build_error(limit, key)
+
+    async def count_distinct_attempt(self, limit: RateLimit, subject: str, value: str) -> None:
+        """`count_attempt`, unless `subject` has already tried `value` within a window."""
+        value_limit = replace(limit, max_count=1)
+        value_subject = f"{subject}|{value}"
+        try:
+            await self.count_attempt(value_limit, value_subject)
+        except RateLimitError:
+            return
+        try:
+            await self.count_attempt(limit, subject)
+        except RateLimitError:
+            await self.uncount_attempt(value_limit, value_subject)
+            raise
+
+    async def require_remaining_attempt(self, limit: RateLimit, subject: str) -> None:
+        """Raise RateLimitError if `subject` has reached `limit`. Nothing is counted."""
+        key = limit.build_key(subject)
+        result = await self._database.execute_autocommit(
+            select(RateLimitWindow.key).where(
+                RateLimitWindow.key == key,
+                _attempt_count >= limit.max_count,
+                _expires_at > get_current_time(),
+            )
+        )
+        if result.first() is not None:
             raise await self._build_error(limit, key)
 
     async def uncount_attempt(self, limit: RateLimit, subject: str) -> None:

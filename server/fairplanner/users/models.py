@@ -43,3 +43,4 @@ class DeletedAccount(SQLModel, table=True):
 
     user_id: UUID = Field(primary_key=True)
     profile_code: str | None = Field(default=None, unique=True)
+    deleted_at: datetime = Field(default_factory=get_current_time)

@@ -164,3 +164,26 @@ async def test_deletion_after_the_limit_does_not_reveal_a_seeker(
     item = build_assessment(exhibitor, seekerCode=seeker.profile_code, deleted=True)
 
     assert (await push_assessment(client, recruiter, fair, item))["item"] is None
+
+
+async def test_repeated_unknown_code_is_one_attempt(client, recruiter):
+    responses = [await get_seeker(client, recruiter, "ZZZZZZ") for _ in range(35)]
+
+    assert {response.status_code for response in responses} == {404}
+
+
+async def test_lookup_and_push_of_one_code_are_one_attempt(
+    client, recruiter, fair, unknown_code_batch
+):
+    for code in UNKNOWN_CODES[:20]:
+        await get_seeker(client, recruiter, code)
+
+    response = await sync_assessments(client, recruiter, fair, *unknown_code_batch[:30])
+
+    assert len(response["items"]) == 30
+
+
+async def test_known_code_cannot_be_looked_up_after_the_limit(
+    client, recruiter, seeker, limit_results
+):
+    assert (await get_seeker(client, recruiter, seeker.profile_code)).status_code == 429

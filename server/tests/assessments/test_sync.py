@@ -230,3 +230,26 @@ async def test_statement_count_does_not_grow_with_the_batch(
         return len(statements)
 
     assert await count_statements(20) == await count_statements(2)
+
+
+@pytest.fixture
+async def item_at_limit(client, recruiter, fair, exhibitor):
+    """The last of the 2,000 assessments that `recruiter` may store."""
+    cursor = None
+    for _ in range(10):
+        items = [build_assessment(exhibitor) for _ in range(200)]
+        cursor = (await sync_assessments(client, recruiter, fair, *items, since=cursor))["cursor"]
+    return items[-1]
+
+
+async def test_limit_of_2000_rejects_only_new_assessments(
+    client, recruiter, fair, exhibitor, item_at_limit
+):
+    edit = item_at_limit | {"updatedAt": LATER}
+
+    response = await sync_assessments(client, recruiter, fair, build_assessment(exhibitor), edit)
+
+    assert [result["detail"] for result in response["results"]] == [
+        "You have reached the limit of 2,000 assessments per fair.",
+        None,
+    ]
