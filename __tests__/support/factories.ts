@@ -71,6 +71,11 @@ export function buildFair(overrides: Partial<Fair> = {}): Fair {
     floorPlanId: null,
     published: true,
     hasRecruiterAccess: true,
+    about: '',
+    hasInterviews: true,
+    interviewsStartAt: BASE_TIMESTAMP,
+    interviewsEndAt: '2030-04-13T21:00:00.000Z',
+    interviewSlotMinutes: 30,
     ...overrides,
   };
 }

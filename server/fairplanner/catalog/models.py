@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -9,6 +10,15 @@ from fairplanner.core.clock import get_current_time
 from fairplanner.core.models import STRING_ARRAY, Entity, build_enum_type
 from fairplanner.sync.models import FairContent, Revisioned
 
+DEFAULT_INTERVIEW_SLOT_MINUTES = 30
+
+
+@dataclass(frozen=True)
+class InterviewGrid:
+    starts_at: datetime
+    ends_at: datetime
+    slot_minutes: int
+
 
 class Fair(Entity, Revisioned, table=True):
     name: str
@@ -19,6 +29,20 @@ class Fair(Entity, Revisioned, table=True):
     city: str
     published: bool = False
     has_recruiter_access: bool = True
+    about: str = ""
+    has_interviews: bool = True
+    # Null means the fair's own start or end; read `interview_grid`.
+    interviews_start_at: datetime | None = None
+    interviews_end_at: datetime | None = None
+    interview_slot_minutes: int = DEFAULT_INTERVIEW_SLOT_MINUTES
+
+    @property
+    def interview_grid(self) -> InterviewGrid:
+        return InterviewGrid(
+            self.interviews_start_at or self.starts_at,
+            self.interviews_end_at or self.ends_at,
+            self.interview_slot_minutes,
+        )
 
 
 class Exhibitor(FairContent, table=True):

@@ -68,6 +68,10 @@ class RateLimitError(ApiError):
         return {"Retry-After": str(self.retry_after_seconds)}
 
 
+def build_field_error(field_name: str, message: str) -> InvalidInputError:
+    return InvalidInputError("validation_failed", message, {field_name: message})
+
+
 def _get_validation_message(error: Mapping[str, Any]) -> str:
     message: str = error["msg"]
     if error["type"] == "string_pattern_mismatch":

@@ -45,15 +45,24 @@ Count = Annotated[Integer, Field(ge=0)]
 Fraction = Annotated[float, Field(strict=True, allow_inf_nan=False, ge=0, le=1)]
 
 
-def _parse_timestamp(value: object) -> datetime:
+def _parse_local_timestamp(value: object) -> datetime:
     try:
-        timestamp = datetime.fromisoformat(value) if isinstance(value, str) else value
+        # fromisoformat would read a date alone as midnight.
+        is_text_with_time = isinstance(value, str) and len(value) > len("2030-04-12")
+        timestamp = datetime.fromisoformat(str(value)) if is_text_with_time else value
     except ValueError:
         timestamp = None
-    if not isinstance(timestamp, datetime) or timestamp.tzinfo is None:
-        raise ValueError("Time must be ISO 8601 with an offset, such as 2030-04-12T09:00:00-05:00")
+    if not isinstance(timestamp, datetime):
+        raise ValueError("Time must be ISO 8601, such as 2030-04-12T09:00:00-05:00")
     if not MIN_YEAR <= timestamp.year <= MAX_YEAR:
         raise ValueError(f"Year must be from {MIN_YEAR} to {MAX_YEAR}")
+    return timestamp
+
+
+def _parse_timestamp(value: object) -> datetime:
+    timestamp = _parse_local_timestamp(value)
+    if timestamp.tzinfo is None:
+        raise ValueError("Time must be ISO 8601 with an offset, such as 2030-04-12T09:00:00-05:00")
     return timestamp.astimezone(UTC)
 
 
@@ -92,6 +101,8 @@ def _check_time_zone(value: str) -> str:
 
 
 Timestamp = Annotated[AwareDatetime, BeforeValidator(_parse_timestamp)]
+# The offset is optional; see `resolve_local_time`.
+LocalTimestamp = Annotated[datetime, BeforeValidator(_parse_local_timestamp)]
 Email = Annotated[
     SingleLine,
     Field(max_length=254),

@@ -9,7 +9,7 @@ from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.models import Fair
 from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.fairs.editing import add_fair, edit_fair
-from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate
+from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate, FairUpdateResult
 from fairplanner.fairs.service import find_fairs
 
 router = APIRouter(tags=[ApiTag.APP])
@@ -37,6 +37,6 @@ async def list_all_fairs(session: ReadSession) -> list[FairPublic]:
 
 
 @admin_router.patch("/{fair_id}")
-async def update_fair(fair_id: UUID, body: FairUpdate, session: WriteSession) -> FairPublic:
+async def update_fair(fair_id: UUID, body: FairUpdate, session: WriteSession) -> FairUpdateResult:
     """Publish, unpublish or correct a fair. Send only the fields that change."""
     return await edit_fair(session, fair_id, body)

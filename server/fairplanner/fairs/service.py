@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,9 +15,15 @@ _SELECT_FAIRS = (
 )
 
 
+def _build_fair_public(fair: Fair, floor_plan_id: UUID | None) -> FairPublic:
+    return FairPublic(
+        **fair.model_dump(exclude={"interviews_start_at", "interviews_end_at"}),
+        interviews_start_at=fair.interview_grid.starts_at,
+        interviews_end_at=fair.interview_grid.ends_at,
+        floor_plan_id=floor_plan_id,
+    )
+
+
 async def find_fairs(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[FairPublic]:
     result = await session.exec(_SELECT_FAIRS.where(*conditions))
-    return [
-        FairPublic(**fair.model_dump(), floor_plan_id=floor_plan_id)
-        for fair, floor_plan_id in result
-    ]
+    return [_build_fair_public(fair, floor_plan_id) for fair, floor_plan_id in result]

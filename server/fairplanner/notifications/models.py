@@ -4,6 +4,7 @@ from uuid import UUID, uuid5
 
 from sqlmodel import Field
 
+from fairplanner.catalog.audience import Audience
 from fairplanner.core.models import build_enum_type
 from fairplanner.sync.models import FairContent
 
@@ -15,6 +16,7 @@ class TargetType(StrEnum):
 
 
 class Notification(FairContent, table=True):
+    audience: Audience = Field(default=Audience.ALL, sa_type=build_enum_type(Audience))
     title: str
     body: str
     target_type: TargetType = Field(default=TargetType.NONE, sa_type=build_enum_type(TargetType))

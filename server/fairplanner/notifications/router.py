@@ -29,7 +29,7 @@ async def create_notification(
     body: NotificationCreate, fair: FairDep, session: WriteSession
 ) -> NotificationDetail:
     """Send a notification now, or at `sendAt`. A tap on it can open an exhibitor or a tip."""
-    return NotificationDetail.model_validate(await add_notification(session, fair.id, body))
+    return NotificationDetail.model_validate(await add_notification(session, fair, body))
 
 
 @admin_router.get("/fairs/{fair_id}/notifications")

@@ -1,10 +1,12 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import ConfigDict, Field
 
-from fairplanner.core.fields import Name, Text, Timestamp
+from fairplanner.catalog.audience import Audience
+from fairplanner.core.fields import Boolean, LocalTimestamp, Name, Text
+from fairplanner.core.safe_writes import PreviousValues, RepeatableId
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.notifications.models import TargetType
 
@@ -25,6 +27,7 @@ class NotificationPublic(NotificationBase):
 
 
 class NotificationDetail(NotificationBase):
+    audience: Audience
     send_at: datetime
     sent_at: datetime | None = Field(description="Null while the notification is scheduled.")
 
@@ -43,11 +46,16 @@ class NotificationCreate(AdminRequest):
         }
     )
 
+    id: RepeatableId = Field(default_factory=uuid4)
+    audience: Audience = Audience.ALL
     title: Name
     body: NotificationBody
     target_type: TargetType = TargetType.NONE
     target_id: UUID | None = Field(default=None, description="The exhibitor or tip that it opens.")
-    send_at: Timestamp | None = Field(default=None, description="Omit it to send now.")
+    send_at: LocalTimestamp | None = Field(
+        default=None,
+        description="Omit it to send now. With no offset, it is the fair's local time.",
+    )
 
 
 class NotificationUpdate(AdminRequest):
@@ -57,8 +65,11 @@ class NotificationUpdate(AdminRequest):
         json_schema_extra={"examples": [{"sendAt": "2030-04-12T14:45:00-05:00"}]}
     )
 
+    audience: Audience | None = None
     title: Name | None = None
     body: NotificationBody | None = None
     target_type: TargetType | None = None
     target_id: UUID | None = None
-    send_at: Timestamp | None = None
+    send_at: LocalTimestamp | None = None
+    sends_now: Boolean = Field(default=False, description="Send it now, whatever `sendAt` is.")
+    previous_values: PreviousValues

@@ -1,9 +1,11 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import ConfigDict, Field
 
+from fairplanner.catalog.audience import Audience
 from fairplanner.core.fields import Count, Name, Text
+from fairplanner.core.safe_writes import PreviousValues, RepeatableId
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.tips.models import TipCategory
 
@@ -13,6 +15,7 @@ ArticleBody = Annotated[Text, Field(min_length=1, max_length=20_000)]
 class TipPublic(ApiSchema):
     id: UUID
     fair_id: UUID
+    audience: Audience
     category: TipCategory
     title: str
     body_markdown: str
@@ -33,6 +36,8 @@ class TipCreate(AdminRequest):
         }
     )
 
+    id: RepeatableId = Field(default_factory=uuid4)
+    audience: Audience = Audience.ALL
     category: TipCategory
     title: Name
     body_markdown: ArticleBody
@@ -44,7 +49,9 @@ class TipUpdate(AdminRequest):
 
     model_config = ConfigDict(json_schema_extra={"examples": [{"title": "What to wear in April"}]})
 
+    audience: Audience | None = None
     category: TipCategory | None = None
     title: Name | None = None
     body_markdown: ArticleBody | None = None
     order: Count | None = None
+    previous_values: PreviousValues

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -31,6 +32,11 @@ async def test_new_fair_is_unpublished_and_has_recruiter_access(admin_client):
         "floorPlanId": None,
         "published": False,
         "hasRecruiterAccess": True,
+        "about": "",
+        "hasInterviews": True,
+        "interviewsStartAt": "2030-04-12T14:00:00Z",
+        "interviewsEndAt": "2030-04-12T20:00:00Z",
+        "interviewSlotMinutes": 30,
     }
 
 
@@ -78,7 +84,12 @@ async def test_fair_names_its_floor_plan(client, factory, fair):
     ("field", "value"),
     [
         ("endsAt", "2030-04-12T08:00:00-05:00"),
-        ("startsAt", "2030-04-12T09:00:00"),
+        ("startsAt", "2030-04-12"),
+        ("startsAt", "2030-03-10T02:30"),
+        ("interviewsStartAt", "2029-04-12T09:00"),
+        ("interviewsEndAt", "2031-04-12T15:00"),
+        ("interviewsEndAt", "2030-04-12T09:20"),
+        ("interviewSlotMinutes", 0),
         ("timeZone", "Central"),
         ("name", " "),
         ("publshed", True),
@@ -110,3 +121,35 @@ async def test_update_of_an_unknown_fair_is_not_found(admin_client):
     response = await admin_client.patch(f"/admin/fairs/{uuid4()}", json={})
 
     assert (response.status_code, response.json()["errorCode"]) == (404, "fair_not_found")
+
+
+async def test_concurrent_requests_with_one_id_create_one_fair(admin_client):
+    body = FAIR_BODY | {"id": str(uuid4())}
+
+    responses = await asyncio.gather(
+        *(admin_client.post("/admin/fairs", json=body) for _ in range(3))
+    )
+
+    tips = (await admin_client.get(f"/admin/fairs/{body['id']}/tips")).json()
+    assert [response.status_code for response in responses] == [201] * 3
+    assert await list_fair_names(admin_client, "/admin/fairs") == ["Spring Fair"]
+    assert len(tips) == len({tip["title"] for tip in tips})
+
+
+async def test_update_from_a_stale_page_keeps_the_newer_text(admin_client, fair):
+    path = f"/admin/fairs/{fair.id}"
+    await admin_client.patch(path, json={"about": "North garage"})
+
+    response = await admin_client.patch(
+        path, json={"about": "Lot C", "previousValues": {"about": ""}}
+    )
+
+    assert (response.status_code, list(response.json()["fields"])) == (409, ["about"])
+    assert (await admin_client.get("/admin/fairs")).json()[0]["about"] == "North garage"
+
+
+async def test_repeated_update_is_no_conflict(admin_client, fair):
+    body = {"about": "Lot C", "previousValues": {"about": ""}}
+    await admin_client.patch(f"/admin/fairs/{fair.id}", json=body)
+
+    assert (await admin_client.patch(f"/admin/fairs/{fair.id}", json=body)).status_code == 200

@@ -11,6 +11,7 @@ export const TIP_CATEGORIES: Record<Tip['category'], TipCategory> = {
   attire: { title: 'Attire', icon: 'shirt-outline' },
   elevator_pitch: { title: 'Elevator pitch', icon: 'mic-outline' },
   what_to_bring: { title: 'What to bring', icon: 'briefcase-outline' },
+  screening: { title: 'Screening', icon: 'people-outline' },
   follow_up: { title: 'Follow-up', icon: 'mail-outline' },
 };
 
