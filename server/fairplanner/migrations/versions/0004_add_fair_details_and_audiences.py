@@ -8,8 +8,8 @@ from alembic import op
 from fairplanner.catalog.audience import Audience
 from fairplanner.tips.default_articles import read_default_articles
 
-revision = "0003"
-down_revision = "0002"
+revision = "0004"
+down_revision = "0003"
 
 # Phones pull only the rows whose revision is above their cursor.
 INCREMENT_FAIR_REVISIONS = """
