@@ -1,5 +1,7 @@
 from enum import StrEnum
 
+from fairplanner.users.models import UserRole
+
 
 class Audience(StrEnum):
     """Who sees a tip or a notification."""
@@ -7,3 +9,10 @@ class Audience(StrEnum):
     ALL = "all"
     SEEKERS = "seekers"
     RECRUITERS = "recruiters"
+
+
+AUDIENCES_BY_ROLE = {
+    UserRole.SEEKER: {Audience.ALL, Audience.SEEKERS},
+    UserRole.RECRUITER: {Audience.ALL, Audience.RECRUITERS},
+    UserRole.NONE: {Audience.ALL},
+}

@@ -1,5 +1,8 @@
+from uuid import uuid5
+
 from pydantic import Field
 
+from fairplanner.catalog.audience import AUDIENCES_BY_ROLE
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.change_feed.fair_states import FairState
 from fairplanner.change_feed.user_states import UserState
@@ -38,14 +41,19 @@ def build_delta(fair: FairState, user: UserState, since: str | None) -> Notifica
     if not version.is_published:
         raise FairNotFoundError
 
-    scope_id = get_notification_scope_id(version.fair_id)
+    # A cursor is valid for one role, so a user whose role changes gets a snapshot.
+    scope_id = uuid5(get_notification_scope_id(version.fair_id), user.role)
     cursor = Cursor(version.epoch, scope_id, version.notification_revision)
     since_revision = cursor.resolve_since(since)
     delta.cursor = cursor.encode()
     delta.is_snapshot = since_revision is None
     delta.fair_revision = Cursor(version.epoch, version.fair_id, version.content_revision).encode()
     if since_revision != cursor.revision:
-        rows = [row for row in fair.notifications if row.revision > (since_revision or 0)]
+        rows = [
+            row
+            for row in fair.notifications
+            if row.revision > (since_revision or 0) and row.audience in AUDIENCES_BY_ROLE[user.role]
+        ]
         delta.items = [NotificationPublic.model_validate(row) for row in rows if not row.is_deleted]
         delta.deleted_ids = [row.id for row in rows if row.is_deleted and not delta.is_snapshot]
     return delta

@@ -126,6 +126,12 @@ async def test_stream_delivers_each_notification_once(admin_client, stream, fair
     assert (first_titles, await stream.read_titles()) == (["First"], ["Second"])
 
 
+async def test_stream_omits_a_notification_for_another_role(admin_client, stream, fair):
+    await post_notification(admin_client, fair, audience="recruiters")
+
+    assert await stream.read_titles() == []
+
+
 async def test_new_stream_sends_nothing_to_open_ones(admin_client, open_stream, stream, fair):
     await (await open_stream()).read_event()
 

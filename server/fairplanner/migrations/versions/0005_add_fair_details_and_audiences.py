@@ -8,8 +8,8 @@ from alembic import op
 from fairplanner.catalog.audience import Audience
 from fairplanner.tips.default_articles import read_default_articles
 
-revision = "0004"
-down_revision = "0003"
+revision = "0005"
+down_revision = "0004"
 
 # Phones pull only the rows whose revision is above their cursor.
 INCREMENT_FAIR_REVISIONS = """
@@ -24,8 +24,8 @@ RESTRICT_TIP_TO_SEEKERS = """
 INSERT_RECRUITER_TIP = """
     INSERT INTO tip_article
         (id, fair_id, revision, is_deleted, audience, category, title, body_markdown, "order")
-    SELECT gen_random_uuid(), fair.id, revision, false, 'recruiters', :category, :title,
-        :body_markdown, :order
+    SELECT gen_random_uuid(), fair.id, revision_counter.revision, false, 'recruiters',
+        :category, :title, :body_markdown, :order
     FROM fair JOIN revision_counter ON scope_id = fair.id
 """
 
