@@ -19,6 +19,7 @@ from fairplanner.change_feed.fair_states import FairStateReader
 from fairplanner.core.database import Database
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.core.settings import Settings
+from fairplanner.exhibitors import list_router as exhibitor_lists
 from fairplanner.exhibitors import router as exhibitors
 from fairplanner.fairs import router as fairs
 from fairplanner.favorites import router as favorites
@@ -64,6 +65,7 @@ ROUTERS = [
     assessments.router,
     feedback.router,
     fairs.admin_router,
+    exhibitor_lists.admin_router,
     exhibitors.admin_router,
     floor_plans.admin_router,
     tips.admin_router,

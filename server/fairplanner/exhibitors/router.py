@@ -1,8 +1,9 @@
+import asyncio
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, File, Query, Response, UploadFile
+from fastapi import APIRouter, Depends, Query, Request, Response, UploadFile
 from sqlmodel import col
 
 from fairplanner.api_docs.tags import ApiTag
@@ -14,25 +15,32 @@ from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.fields import ShortText
 from fairplanner.core.settings import SettingsDep
 from fairplanner.exhibitors import service
-from fairplanner.exhibitors.importing.forms import ExhibitorImportForm
-from fairplanner.exhibitors.importing.parsing import parse_exhibitor_list
-from fairplanner.exhibitors.importing.schemas import ImportReport
-from fairplanner.exhibitors.importing.service import apply_exhibitor_list
+from fairplanner.exhibitors.logo_matching import match_logo_files
 from fairplanner.exhibitors.schemas import (
     ExhibitorCreate,
     ExhibitorPublic,
     ExhibitorUpdate,
     ExhibitorWithBooth,
+    LogoMatch,
+    LogoMatchRequest,
+    OccupiedBoothAction,
 )
-from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
-from fairplanner.media.worker_processes import run_file_parser
-from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES
+from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload, run_while_connected
 from fairplanner.sync.deltas import Delta
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(
     prefix="/admin", tags=[ApiTag.EXHIBITORS], dependencies=[Depends(require_admin)]
 )
+
+IfOccupied = Annotated[
+    OccupiedBoothAction,
+    Query(
+        alias="ifOccupied",
+        description="When the new booth has an exhibitor: share it, move that exhibitor to this "
+        "one's previous booth, or answer 409.",
+    ),
+]
 
 
 @router.get("/fairs/{fair_id}/exhibitors", response_model=Delta[ExhibitorPublic])
@@ -41,67 +49,61 @@ async def list_exhibitors(reader: FairDeltaReaderDep) -> Response:
     return await reader.get_response(Exhibitor, ExhibitorPublic)
 
 
-@admin_router.post(
-    "/fairs/{fair_id}/exhibitors/import",
-    max_body_size=MAX_SPREADSHEET_BYTES + MULTIPART_OVERHEAD_BYTES,
-)
-async def import_exhibitors(
-    fair: FairDep, form: Annotated[ExhibitorImportForm, File()], session: WriteSession
-) -> ImportReport:
-    """Import a spreadsheet, or import it again after it changed. Try `dryRun` first.
-
-    Only a name column is required. The fields are `id`, `name`, `type`, `city`, `state`, `booth`,
-    `gradeLevels`, `subjects`, `regions`, `openPositions`, `startingSalary`, `incentives`,
-    `website`, `applicationUrl`, `contactEmail`, `description` and `status`. Other columns are
-    not stored. An error changes nothing.
-    """
-    content = await read_upload(form.file, MAX_SPREADSHEET_BYTES)
-    exhibitor_list = await run_file_parser(
-        parse_exhibitor_list, content, form.parse_column_mapping(), form.sheet_name
-    )
-    return await apply_exhibitor_list(
-        session,
-        fair.id,
-        exhibitor_list,
-        is_dry_run=form.dry_run,
-        remove_missing=form.remove_missing,
-    )
-
-
 @admin_router.get("/fairs/{fair_id}/exhibitors")
 async def find_exhibitors(
     fair: FairDep,
     session: ReadSession,
     name: Annotated[ShortText, Query(description="Any part of the name.")] = "",
+    include_withdrawn: Annotated[bool, Query(alias="includeWithdrawn")] = False,
 ) -> list[ExhibitorWithBooth]:
     """Find exhibitors and their ids."""
     return await service.find_exhibitors(
         session,
         col(Exhibitor.fair_id) == fair.id,
         col(Exhibitor.name).icontains(name, autoescape=True),
+        include_withdrawn=include_withdrawn,
     )
 
 
 @admin_router.post("/fairs/{fair_id}/exhibitors", status_code=HTTPStatus.CREATED)
 async def create_exhibitor(
-    fair: FairDep, body: ExhibitorCreate, session: WriteSession
+    fair: FairDep, body: ExhibitorCreate, session: WriteSession, if_occupied: IfOccupied = "share"
 ) -> ExhibitorWithBooth:
     """Add one exhibitor."""
-    return await service.add_exhibitor(session, fair.id, body)
+    return await service.add_exhibitor(session, fair.id, body, if_occupied)
 
 
 @admin_router.patch("/exhibitors/{exhibitor_id}")
 async def update_exhibitor(
-    exhibitor_id: UUID, body: ExhibitorUpdate, session: WriteSession
+    exhibitor_id: UUID,
+    body: ExhibitorUpdate,
+    session: WriteSession,
+    if_occupied: IfOccupied = "share",
 ) -> ExhibitorWithBooth:
     """Correct an exhibitor or move it to another booth. Send only the fields that change."""
-    return await service.edit_exhibitor(session, exhibitor_id, body)
+    return await service.edit_exhibitor(session, exhibitor_id, body, if_occupied)
 
 
 @admin_router.delete("/exhibitors/{exhibitor_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_exhibitor(exhibitor_id: UUID, session: WriteSession) -> None:
-    """Withdraw an exhibitor. Notes and assessments stay, and importing it again restores it."""
+    """Withdraw an exhibitor, such as a no-show. Notes and assessments stay."""
     await service.withdraw_exhibitor(session, exhibitor_id)
+
+
+@admin_router.post("/exhibitors/{exhibitor_id}/restore")
+async def restore_exhibitor(exhibitor_id: UUID, session: WriteSession) -> ExhibitorWithBooth:
+    """List a withdrawn exhibitor again, at its booth and with its stars, notes and recruiters."""
+    return await service.restore_exhibitor(session, exhibitor_id)
+
+
+@admin_router.post("/fairs/{fair_id}/logo-matches")
+async def match_logos(
+    fair: FairDep, body: LogoMatchRequest, session: ReadSession
+) -> list[LogoMatch]:
+    """Return the exhibitor that each file name refers to, in order. Nothing is stored."""
+    exhibitors = await service.find_exhibitors(session, col(Exhibitor.fair_id) == fair.id)
+    exhibitor_ids = await asyncio.to_thread(match_logo_files, body.file_names, exhibitors)
+    return [LogoMatch(exhibitor_id=exhibitor_id) for exhibitor_id in exhibitor_ids]
 
 
 @admin_router.put(
@@ -109,11 +111,17 @@ async def delete_exhibitor(exhibitor_id: UUID, session: WriteSession) -> None:
     max_body_size=service.MAX_LOGO_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 async def upload_logo(
-    exhibitor_id: UUID, file: UploadFile, session: WriteSession, settings: SettingsDep
+    exhibitor_id: UUID,
+    file: UploadFile,
+    request: Request,
+    session: WriteSession,
+    settings: SettingsDep,
 ) -> ExhibitorWithBooth:
     """Upload or replace a logo, as PNG or JPEG."""
     content = await read_upload(file, service.MAX_LOGO_BYTES)
-    logo_url = await service.store_logo(settings.upload_directory, content)
+    logo_url = await run_while_connected(
+        request, service.store_logo(settings.upload_directory, content)
+    )
     return await service.set_logo_url(session, exhibitor_id, logo_url)
 
 

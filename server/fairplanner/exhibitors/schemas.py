@@ -1,18 +1,39 @@
+from collections.abc import Callable
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field
 
 from fairplanner.catalog.categories import ExhibitorType, GradeLevel
-from fairplanner.core.fields import Count, Email, Name, ShortText, Text, WebUrl
+from fairplanner.core.fields import Email, Name, ShortText, WebUrl
 from fairplanner.core.schemas import AdminRequest, ApiSchema
-from fairplanner.floor_plans.schemas import BoothLabel
+from fairplanner.exhibitors.fields import Description, OpenPositions, StartingSalary, ValueList
+from fairplanner.exhibitors.importing import values as parsers
+from fairplanner.exhibitors.importing.quantities import parse_open_positions, parse_salary
+from fairplanner.floor_plans.labels import parse_label
+from fairplanner.spreadsheets.cells import clean_text, is_placeholder
 
-Description = Annotated[Text, Field(max_length=10_000)]
-ValueList = Annotated[list[Name], Field(max_length=500)]
-OpenPositions = Annotated[Count, Field(le=100_000)]
-StartingSalary = Annotated[Count, Field(le=1_000_000, description="Dollars per year.")]
+OccupiedBoothAction = Literal["share", "swap", "refuse"]
+
+
+def _read_as_cell(
+    parse: Callable[[str], object], empty_value: object = None, input_type: Any = str | None
+) -> BeforeValidator:
+    """Return a validator that reads text as the import reads a cell, in which "TBD" is empty."""
+
+    def parse_value(value: object) -> object:
+        if not isinstance(value, str):
+            return value
+        text = clean_text(value)
+        return empty_value if is_placeholder(text) else parse(text)
+
+    return BeforeValidator(parse_value, json_schema_input_type=input_type)
+
+
+_ExhibitorName = Annotated[Name, _read_as_cell(parsers.parse_short_text, "", Name)]
+_CleanList = Annotated[ValueList, AfterValidator(parsers.clean_list)]
+_OptionalUrl = Annotated[WebUrl | None, _read_as_cell(parsers.parse_url)]
 
 
 class ExhibitorPublic(ApiSchema):
@@ -39,25 +60,30 @@ class ExhibitorPublic(ApiSchema):
 
 class ExhibitorWithBooth(ExhibitorPublic):
     booth_label: str | None = None
+    is_withdrawn: bool = False
 
 
 class ExhibitorFields(AdminRequest):
-    """The defaults are also the values that an empty spreadsheet cell maps to."""
+    """Text is cleaned as in an import. The defaults are the values of an empty cell."""
 
     type: ExhibitorType = ExhibitorType.OTHER
-    city: ShortText = ""
-    state: ShortText = ""
-    booth_label: BoothLabel | None = None
+    city: Annotated[ShortText, _read_as_cell(parsers.parse_short_text, "", str)] = ""
+    state: Annotated[ShortText, _read_as_cell(parsers.parse_state, "", str)] = ""
+    booth_label: Annotated[Name | None, _read_as_cell(parse_label)] = None
     grade_levels: list[GradeLevel] = Field(default=[])
-    subjects: ValueList = Field(default=[])
-    regions: ValueList = Field(default=[])
-    incentives: ValueList = Field(default=[])
-    open_positions: OpenPositions | None = None
-    starting_salary: StartingSalary | None = None
-    website: WebUrl | None = None
-    application_url: WebUrl | None = None
-    contact_email: Email | None = None
-    description: Description = ""
+    subjects: _CleanList = Field(default=[])
+    regions: _CleanList = Field(default=[])
+    incentives: _CleanList = Field(default=[])
+    open_positions: Annotated[
+        OpenPositions | None, _read_as_cell(parse_open_positions, None, OpenPositions | str | None)
+    ] = None
+    starting_salary: Annotated[
+        StartingSalary | None, _read_as_cell(parse_salary, None, StartingSalary | str | None)
+    ] = None
+    website: _OptionalUrl = None
+    application_url: _OptionalUrl = None
+    contact_email: Annotated[Email | None, _read_as_cell(parsers.parse_email)] = None
+    description: Annotated[Description, _read_as_cell(parsers.parse_description, "", str)] = ""
 
 
 class ExhibitorCreate(ExhibitorFields):
@@ -79,7 +105,8 @@ class ExhibitorCreate(ExhibitorFields):
         }
     )
 
-    name: Name
+    id: Annotated[UUID | None, Field(description="Repeating an id adds nothing more.")] = None
+    name: _ExhibitorName
 
 
 class ExhibitorUpdate(ExhibitorFields):
@@ -87,4 +114,12 @@ class ExhibitorUpdate(ExhibitorFields):
 
     model_config = ConfigDict(json_schema_extra={"examples": [{"boothLabel": "212"}]})
 
-    name: Name | None = None
+    name: _ExhibitorName | None = None
+
+
+class LogoMatchRequest(AdminRequest):
+    file_names: Annotated[list[Annotated[str, Field(max_length=500)]], Field(max_length=10_000)]
+
+
+class LogoMatch(ApiSchema):
+    exhibitor_id: Annotated[UUID | None, Field(description="Null unless one exhibitor fits best.")]

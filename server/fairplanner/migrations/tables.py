@@ -3,6 +3,7 @@
 import fairplanner.assessments.models
 import fairplanner.auth.models
 import fairplanner.catalog.models
+import fairplanner.exhibitors.models
 import fairplanner.favorites.models
 import fairplanner.feedback.models
 import fairplanner.floor_plans.models

@@ -6,7 +6,11 @@ from pydantic import Field, TypeAdapter, ValidationError
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.core.fields import ShortText
 from fairplanner.core.schemas import AdminRequest
-from fairplanner.spreadsheets.reader import TextEncoding
+from fairplanner.media.uploads import read_upload
+from fairplanner.media.worker_processes import run_file_parser
+from fairplanner.spreadsheets.layout import TableLayout, read_table_layout
+from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES, TextEncoding
+from fairplanner.spreadsheets.table import TableFormat
 
 _COLUMN_MAPPING_ADAPTER = TypeAdapter(dict[str, str | None])
 
@@ -37,3 +41,13 @@ class SpreadsheetUpload(AdminRequest):
                 "invalid_column_mapping",
                 'columnMapping must be JSON from field to header, such as {"city": "LCITY"}.',
             ) from error
+
+    async def read_layout(self, table_format: TableFormat) -> TableLayout:
+        return await run_file_parser(
+            read_table_layout,
+            await read_upload(self.file, MAX_SPREADSHEET_BYTES),
+            table_format,
+            self.parse_column_mapping(),
+            self.sheet_name,
+            self.encoding,
+        )

@@ -38,8 +38,10 @@ def read_sheets(content: bytes, sheet_name: str, encoding: TextEncoding) -> list
 
 
 def _read_delimited_text(content: bytes, encoding: TextEncoding) -> Sheet:
-    encodings = [encoding] if encoding else _DEFAULT_ENCODINGS
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=encodings).best()
+    encodings: list[str] = [encoding] if encoding else _DEFAULT_ENCODINGS
+    matches = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1)
+    # The library ranks valid UTF-8 below Windows-1252 when the text has symbols such as "✓".
+    decoded = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     if decoded is None:
         raise InvalidInputError(
             "unknown_encoding",

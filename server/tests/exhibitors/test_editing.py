@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.api_calls import get_delta
@@ -76,7 +78,14 @@ async def test_edited_subject_takes_the_spelling_of_the_fair(
 
 @pytest.mark.parametrize(
     "changes",
-    [{"name": " "}, {"website": "javascript:alert(1)"}, {"booth": "104"}, {"gradeLevels": ["K"]}],
+    [
+        {"name": " "},
+        {"name": "TBD"},
+        {"startingSalary": "25/hr"},
+        {"website": "javascript:alert(1)"},
+        {"booth": "104"},
+        {"gradeLevels": ["K"]},
+    ],
 )
 async def test_invalid_edit_is_rejected(admin_client, exhibitor, changes):
     assert (await patch_exhibitor(admin_client, exhibitor, **changes)).status_code == 422
@@ -128,3 +137,69 @@ async def test_moved_exhibitor_joins_an_existing_booth_in_any_spelling(
     response = await patch_exhibitor(admin_client, exhibitor, boothLabel="a1")
 
     assert response.json()["boothId"] == booth.json()["id"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_value"),
+    [
+        ("boothLabel", "TBD", None),
+        ("boothLabel", "", None),
+        ("boothLabel", "Table #7", "7"),
+        ("name", " Alder  Valley ", "Alder Valley"),
+        ("city", "N/A", ""),
+        ("state", "or.", "OR"),
+        ("subjects", ["Math", "n/a"], ["Math"]),
+        ("startingSalary", "$54k", 54_000),
+        ("openPositions", "12", 12),
+        ("website", "example.org", "https://example.org"),
+        ("contactEmail", "none", None),
+    ],
+)
+async def test_edit_is_cleaned_like_a_cell(admin_client, exhibitor, field, value, expected_value):
+    response = await patch_exhibitor(admin_client, exhibitor, **{field: value})
+
+    assert response.json()[field] == expected_value
+
+
+async def test_unchanged_edit_sends_phones_nothing(admin_client, client, fair, exhibitor, seeker):
+    path = f"/fairs/{fair.id}/exhibitors"
+    cursor = (await get_delta(client, seeker, path))["cursor"]
+
+    await patch_exhibitor(admin_client, exhibitor, name=exhibitor.name)
+
+    assert (await get_delta(client, seeker, path, cursor))["items"] == []
+
+
+async def test_repeated_creation_adds_one_exhibitor(admin_client, fair):
+    path = f"/admin/fairs/{fair.id}/exhibitors"
+    body = {"id": str(uuid4()), "name": "Alder"}
+
+    for _ in range(2):
+        await admin_client.post(path, json=body)
+
+    assert len((await admin_client.get(path)).json()) == 1
+
+
+async def test_repeated_withdrawal_succeeds(admin_client, exhibitor):
+    await admin_client.delete(f"/admin/exhibitors/{exhibitor.id}")
+
+    assert (await admin_client.delete(f"/admin/exhibitors/{exhibitor.id}")).status_code == 204
+
+
+async def test_withdrawn_exhibitor_is_listed_on_request(admin_client, fair, exhibitor):
+    await admin_client.delete(f"/admin/exhibitors/{exhibitor.id}")
+
+    response = await admin_client.get(f"/admin/fairs/{fair.id}/exhibitors?includeWithdrawn=true")
+
+    assert [item["isWithdrawn"] for item in response.json()] == [True]
+
+
+async def test_restored_exhibitor_returns_to_phones(admin_client, client, fair, exhibitor, seeker):
+    path = f"/fairs/{fair.id}/exhibitors"
+    await admin_client.delete(f"/admin/exhibitors/{exhibitor.id}")
+    cursor = (await get_delta(client, seeker, path))["cursor"]
+
+    await admin_client.post(f"/admin/exhibitors/{exhibitor.id}/restore")
+
+    [item] = (await get_delta(client, seeker, path, cursor))["items"]
+    assert item["id"] == str(exhibitor.id)

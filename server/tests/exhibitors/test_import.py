@@ -107,11 +107,11 @@ async def test_misspelled_dry_run_is_rejected_instead_of_importing(admin_client,
 
 
 async def test_invalid_row_prevents_the_whole_import(admin_client, fair):
-    content = build_csv("Name,Openings", "Alder,4", "Birch,many")
+    content = build_csv("Name,Openings", "Alder,4", "???,6")
 
     response = await post_exhibitor_file(admin_client, fair, content)
 
-    assert response.json()["detail"].startswith('Row 3, column "Openings", value "many"')
+    assert response.json()["detail"].startswith('Row 3, column "Name", value "???"')
     assert await get_exhibitors_by_name(admin_client, fair) == {}
 
 
@@ -147,3 +147,32 @@ async def test_statement_count_does_not_grow_with_each_row(admin_client, factory
         return len(statements)
 
     assert await count_statements(100) == await count_statements(2)
+
+
+async def test_repeated_rows_are_reported(admin_client, fair):
+    report = await import_exhibitors(admin_client, fair, "Name", "Alder", "Birch", "ALDER")
+
+    assert report["mergedRows"] == [{"name": "Alder", "rows": [2, 4]}]
+
+
+async def test_two_ids_with_one_name_get_distinct_names_that_stay(admin_client, fair):
+    for _ in range(2):
+        await import_exhibitors(admin_client, fair, "Id,Name", "1,Metro", "2,Metro")
+
+    assert list(await get_exhibitors_by_name(admin_client, fair)) == ["Metro", "Metro (2)"]
+
+
+async def test_form_accepts_a_status(admin_client, fair):
+    lines = ["Name,Status", "Alder,Gold", "Birch,Will not attend"]
+
+    await import_exhibitors(admin_client, fair, *lines, acceptedStatuses=["Gold"])
+
+    assert list(await get_exhibitors_by_name(admin_client, fair)) == ["Alder"]
+
+
+async def test_form_selects_the_encoding(admin_client, fair):
+    content = "Name\nSan José".encode("macintosh")
+
+    await post_exhibitor_file(admin_client, fair, content, encoding="macintosh")
+
+    assert list(await get_exhibitors_by_name(admin_client, fair)) == ["San José"]

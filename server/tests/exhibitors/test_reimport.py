@@ -49,6 +49,10 @@ async def test_phones_download_only_the_changed_exhibitor(admin_client, client, 
     ("first_lines", "second_lines"),
     [
         pytest.param(["Id,Name", "1,Aldr"], ["Id,Name", "1,Alder"], id="id"),
+        pytest.param(["Id,Name", "1,Alder Schools"], ["Id,Name", "1,Alder"], id="id, shortened"),
+        pytest.param(
+            ["Id,Name,City", "1,Alder,Slem"], ["Id,Name,City", "1,Alder,Salem"], id="city"
+        ),
         pytest.param(["Name,City", "ALDER,salem"], ["Name,City", "Alder,Salem"], id="name, city"),
         pytest.param(["Name", "Alder"], ["Name,City", "Alder,Salem"], id="city added"),
         pytest.param(["Name,City", "Alder,Salem"], ["Name,Booth", "Alder,1"], id="city omitted"),
@@ -90,7 +94,7 @@ async def test_name_that_fits_two_exhibitors_is_rejected(admin_client, fair):
     assert "Several exhibitors have this name" in response.json()["detail"]
 
 
-async def test_namesake_at_another_fair_is_not_matched(admin_client, factory, fair):
+async def test_same_name_at_another_fair_is_not_matched(admin_client, factory, fair):
     await factory.create_exhibitor(await factory.create_fair(), name="Alder")
 
     report = await import_exhibitors(admin_client, fair, "Name", "Alder", removeMissing=True)
@@ -193,3 +197,21 @@ async def test_simultaneous_imports_create_each_exhibitor_once(admin_client, fai
     reports = await asyncio.gather(*imports)
 
     assert sorted(report["createdCount"] for report in reports) == [0, 1]
+
+
+async def test_remove_missing_removes_a_canceled_exhibitor_with_a_member(
+    admin_client, fair, exhibitor, recruiter
+):
+    lines = ["Name,Status", f"{exhibitor.name},Canceled", "Alder,Approved"]
+
+    await import_exhibitors(admin_client, fair, *lines, removeMissing=True)
+
+    assert list(await get_exhibitors_by_name(admin_client, fair)) == ["Alder"]
+
+
+async def test_invalid_cell_leaves_the_stored_value(admin_client, fair):
+    await import_exhibitors(admin_client, fair, "Name,Booth", "Alder,104")
+
+    await import_exhibitors(admin_client, fair, "Name,Booth", "Alder,#REF!")
+
+    assert (await get_exhibitors_by_name(admin_client, fair))["Alder"]["boothLabel"] == "104"

@@ -52,3 +52,20 @@ async def test_data_of_the_first_schema_is_served_after_an_upgrade(upgraded_clie
     assert sign_in_result["user"]["profile"]["profileCode"] == "K7M2QX"
     assert exhibitor["subjects"] == ["Math"]
     assert note["text"] == "Ask about mentoring"
+
+
+async def test_edit_of_an_exhibitor_stored_before_the_upgrade_survives_an_import(
+    upgraded_client, admin_headers
+):
+    upgraded_client.headers = admin_headers
+    [fair] = (await upgraded_client.get("/admin/fairs")).json()
+    path = f"/admin/fairs/{fair['id']}/exhibitors"
+    [exhibitor] = (await upgraded_client.get(path)).json()
+    await upgraded_client.patch(f"/admin/exhibitors/{exhibitor['id']}", json={"subjects": ["Art"]})
+
+    await upgraded_client.post(
+        f"{path}/import", files={"file": b"Name,Subjects,Grades\nCedar Ridge ISD,Math,K-5"}
+    )
+
+    [exhibitor] = (await upgraded_client.get(path)).json()
+    assert (exhibitor["subjects"], exhibitor["gradeLevels"]) == (["Art"], ["Elementary"])

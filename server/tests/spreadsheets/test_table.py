@@ -296,5 +296,11 @@ def test_chosen_encoding_is_used_without_a_warning(encoding):
     assert (table.records[0].cells, table.warnings) == ({"name": "San José"}, [])
 
 
+def test_symbols_in_utf_8_are_decoded():
+    content = build_csv("Name,Booth", "Alder,✓", "Birch,✓", "Cedar,✓")
+
+    assert read_cells(content)[0]["booth"] == "✓"
+
+
 def test_unicode_file_gets_no_encoding_warning():
     assert read_table(build_csv("Name", "San José"), TABLE_FORMAT, {}, "").warnings == []

@@ -2,6 +2,24 @@
 
 from fairplanner.spreadsheets.table import TableFormat
 
+_ORGANIZATION_WORDS = [
+    *("Exhibitor", "Employer", "Organization", "Organisation", "Org", "Company", "Institution"),
+    *("District", "School", "School District", "School/District", "District/School"),
+    *("School or District", "District or School", "District/Organization", "School/Organization"),
+    *("School District/Organization", "Company/Organization", "Organization/School"),
+]
+
+
+def _qualify(*titles: str) -> list[str]:
+    """Return each title alone and as in "Employer City" and "City of Employer"."""
+    return [
+        spelling
+        for title in titles
+        for word in _ORGANIZATION_WORDS
+        for spelling in (title, f"{word} {title}", f"{title} of {word}")
+    ]
+
+
 # Headers are compared without case, spaces or punctuation. A header that exports use for other
 # data is deliberately absent: "Positions" lists job types, "School Years" lists applicants'
 # class years, and "Email" or "Contact Email" is the address of the person who registered.
@@ -9,71 +27,16 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
     required_fields=["name"],
     link_fields=["website", "applicationUrl", "contactEmail"],
     header_spellings={
-        "id": ["Id", "Exhibitor Id", "Employer Id", "Organization Id", "Registration Id"],
+        "id": ["Id", "Exhibitor Id", "Employer Id", "Organization Id", "Org Id", "Registration Id"],
         "name": [
-            "Name",
-            "Exhibitor",
-            "Exhibitor Name",
-            "Employer",
-            "Employer Name",
-            "Organization",
-            "Organization Name",
-            "Organisation",
-            "Organisation Name",
-            "Company",
-            "Company Name",
-            "District",
-            "District Name",
-            "School",
-            "School Name",
-            "School District",
-            "School/District",
-            "School/District Name",
-            "School District Name",
-            "District/School",
-            "District/School Name",
-            "School or District",
-            "School or District Name",
-            "District/Organization",
-            "School District/Organization",
-            "School/Organization",
-            "Company/Organization",
-            "Name of Organization",
-            "Name of School District",
-            "Institution",
-            "Institution Name",
+            *_ORGANIZATION_WORDS,
+            *_qualify("Name"),
             "Employer: Organization Name",
+            "LEA Name",
         ],
-        "type": [
-            "Type",
-            "Exhibitor Type",
-            "Employer Type",
-            "Organization Type",
-            "School Type",
-            "District Type",
-            "Type of Organization",
-            "Type of School",
-        ],
-        "city": [
-            "City",
-            "Town",
-            "Employer City",
-            "District City",
-            "School City",
-            "Organization City",
-            "Company City",
-            "Work City",
-        ],
-        "state": [
-            "State",
-            "State/Province",
-            "Employer State",
-            "District State",
-            "School State",
-            "Organization State",
-            "Company State",
-            "Work State",
-        ],
+        "type": _qualify("Type"),
+        "city": [*_qualify("City", "Town"), "City/Town", "Work City"],
+        "state": [*_qualify("State"), "State/Province", "ST", "Work State"],
         "booth": [
             "Booth",
             "Booths",
@@ -94,7 +57,14 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
         "gradeLevels": [
             "Grade Levels",
             "Grade Level",
+            "Grade",
             "Grades",
+            "Grades Offered",
+            "Grades Taught",
+            "Grade Band",
+            "Grade Bands",
+            "School Level",
+            "School Levels",
             "Grades Served",
             "Grade Range",
             "Grade Span",
@@ -104,7 +74,9 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
         "subjects": [
             "Subjects",
             "Subject",
+            "Subject Area",
             "Subject Areas",
+            "Content Area",
             "Content Areas",
             "Certification Areas",
             "Majors",
@@ -137,18 +109,8 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
         ],
         "incentives": ["Incentives", "Hiring Incentives"],
         "website": [
-            "Website",
-            "Website URL",
-            "Web Address",
-            "URL",
+            *_qualify("Website", "Website URL", "Web Address", "Web Page Address", "URL"),
             "Home Page",
-            "Employer Website",
-            "Company Website",
-            "Organization Website",
-            "District Website",
-            "School Website",
-            "District Web Page Address",
-            "School Web Page Address",
         ],
         "applicationUrl": [
             "Application Link",
@@ -159,25 +121,8 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
             "Careers URL",
         ],
         "contactEmail": ["Public Contact Email", "Public Email", "Recruiting Email", "HR Email"],
-        "description": [
-            "Description",
-            "Employer Description",
-            "Profile",
-            "About",
-            "Overview",
-            "Company Description",
-            "Company Overview",
-            "Organization Description",
-            "District Description",
-            "About Us",
-        ],
-        "status": [
-            "Status",
-            "Registration Status",
-            "Approval Status",
-            "Approved",
-            "Attendee Status",
-            "Exhibitor Status",
-        ],
+        "description": [*_qualify("Description", "Overview"), "Profile", "About", "About Us"],
+        # StatusFilter recognizes the status columns, of which a list can have several.
+        "status": [],
     },
 )

@@ -1,42 +1,67 @@
 """Turns an exhibitor list into one entry per exhibitor, without the database."""
 
-from collections.abc import Mapping
-from dataclasses import dataclass, field
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass
 
-from fairplanner.catalog.categories import sort_grade_levels
 from fairplanner.core.errors import InvalidInputError
-from fairplanner.exhibitors.importing import values as parsers
 from fairplanner.exhibitors.importing.columns import EXHIBITOR_TABLE_FORMAT
-from fairplanner.exhibitors.importing.entries import ListEntry, Warnings, parse_entry
+from fairplanner.exhibitors.importing.entries import ListEntry, parse_entry
+from fairplanner.exhibitors.importing.merging import (
+    ParsedRow,
+    append_divisions,
+    find_division_index,
+    merge_repeated_rows,
+)
 from fairplanner.exhibitors.importing.schemas import SkippedRow
+from fairplanner.exhibitors.importing.warning_log import WarningLog
 from fairplanner.spreadsheets.cells import collapse_whitespace, normalize_keyword
-from fairplanner.spreadsheets.errors import combine_cell_errors, quote_names
+from fairplanner.spreadsheets.errors import combine_cell_errors, describe_cell
+from fairplanner.spreadsheets.reader import TextEncoding
 from fairplanner.spreadsheets.records import Record
+from fairplanner.spreadsheets.statuses import StatusFilter
 from fairplanner.spreadsheets.table import Table, read_table
 
-ParsedRow = tuple[Record, ListEntry]
 
-
-@dataclass
+@dataclass(frozen=True)
 class ExhibitorList:
     column_mapping: dict[str, str]
+    status_columns: list[str]
     ignored_columns: list[str]
-    entries: list[ListEntry] = field(default_factory=list)
-    skipped_rows: list[SkippedRow] = field(default_factory=list)
-    warnings: Warnings = field(default_factory=dict)
+    entries: list[ListEntry]
+    skipped_rows: list[SkippedRow]
+    warnings: list[str]
 
 
 def parse_exhibitor_list(
-    content: bytes, column_mapping: Mapping[str, str | None], sheet_name: str
+    content: bytes,
+    column_mapping: Mapping[str, str | None],
+    sheet_name: str,
+    encoding: TextEncoding = "",
+    accepted_statuses: Collection[str] = (),
 ) -> ExhibitorList:
-    table = read_table(content, EXHIBITOR_TABLE_FORMAT, column_mapping, sheet_name)
+    table = read_table(content, EXHIBITOR_TABLE_FORMAT, column_mapping, sheet_name, encoding)
     _reject_registrant_columns(table.column_mapping)
-    result = ExhibitorList(table.column_mapping, table.ignored_columns)
-    result.warnings |= _check_ignored_columns(table, column_mapping)
-    rows = _parse_rows(table, result)
-    result.warnings |= _check_name_only_rows([record for record, _ in rows])
-    result.entries = _merge_repeated_rows(rows, result.warnings)
-    return result
+    warnings = WarningLog()
+    if "name" not in column_mapping:
+        _check_name_column(table, warnings)
+    status_filter = StatusFilter(table, column_mapping, accepted_statuses)
+    rows, skipped_rows = _parse_rows(table, status_filter, warnings)
+    _check_name_only_rows([record for record, _ in rows], warnings)
+
+    used_headers = status_filter.headers
+    if (division_index := find_division_index(table)) is not None:
+        append_divisions(table, division_index, rows)
+        used_headers.append(table.headers[division_index])
+    entries = merge_repeated_rows(rows, warnings)
+    first_status_column = {"status": status_filter.headers[0]} if status_filter.headers else {}
+    return ExhibitorList(
+        column_mapping=first_status_column | table.column_mapping,
+        status_columns=status_filter.headers,
+        ignored_columns=[name for name in table.ignored_columns if name not in used_headers],
+        entries=entries,
+        skipped_rows=skipped_rows,
+        warnings=[*table.warnings, *warnings.get_messages()],
+    )
 
 
 def _reject_registrant_columns(column_mapping: Mapping[str, str]) -> None:
@@ -49,114 +74,57 @@ def _reject_registrant_columns(column_mapping: Mapping[str, str]) -> None:
             )
 
 
-def _check_ignored_columns(table: Table, column_mapping: Mapping[str, str | None]) -> Warnings:
-    """Warn where an ignored column suggests that the import would publish the wrong rows."""
-
-    def find_columns(keyword: str) -> list[str]:
-        return [name for name in table.ignored_columns if keyword in normalize_keyword(name)]
-
-    warnings = {}
-    name_header = table.column_mapping["name"]
-    has_generic_name = "name" not in column_mapping and normalize_keyword(name_header) == "name"
-    if has_generic_name and find_columns("email"):
-        warnings["name column"] = (
-            f'Job seekers will see "{name_header}" as the exhibitor. If it names the person who '
-            "registered, choose the organization's column in columnMapping."
+def _check_name_column(table: Table, warnings: WarningLog) -> None:
+    header = table.column_mapping["name"]
+    has_email_column = any("email" in normalize_keyword(name) for name in table.ignored_columns)
+    if normalize_keyword(header) == "name" and has_email_column:
+        warnings.add(
+            "name columns",
+            f'Job seekers will see "{header}" as the exhibitor. If it names the person who '
+            "registered, map the name to the organization's column.",
         )
-    has_status = "status" in column_mapping or "status" in table.column_mapping
-    if not has_status and (status_columns := find_columns("status")):
-        warnings["status column"] = (
-            f"Rows are imported whatever they have under {quote_names(status_columns)}. To skip "
-            'pending and canceled rows, map "status" in columnMapping.'
-        )
-    return warnings
 
 
-def _parse_rows(table: Table, result: ExhibitorList) -> list[ParsedRow]:
-    """Return the rows to import, or raise one error that names every invalid cell."""
+def _parse_rows(
+    table: Table, status_filter: StatusFilter, warnings: WarningLog
+) -> tuple[list[ParsedRow], list[SkippedRow]]:
+    """Raise one error that names every invalid name and id."""
     rows = []
-    errors: list[InvalidInputError] = []
+    skipped_rows = []
+    errors = []
     for record in table.records:
+        if skipped_row := _check_skipped(record, status_filter):
+            skipped_rows.append(skipped_row)
+            continue
+        if remark := status_filter.find_cancellation_remark(record):
+            message = f'"{record.cells["name"]}" is imported. Check that it still attends.'
+            warnings.add(
+                "possible cancellations", describe_cell(record.row_number, *remark, message)
+            )
         try:
-            if reason := record.skip_reason or _check_status(record, result.warnings):
-                name = collapse_whitespace(record.cells["name"])
-                result.skipped_rows.append(
-                    SkippedRow(row=record.row_number, name=name, reason=reason)
-                )
-            else:
-                rows.append((record, parse_entry(record, result.warnings, errors)))
+            rows.append((record, parse_entry(record, warnings)))
         except InvalidInputError as error:
             errors.append(error)
     if errors:
         raise combine_cell_errors(errors)
-    return rows
+    return rows, skipped_rows
 
 
-def _check_status(record: Record, warnings: Warnings) -> str | None:
-    """Return the reason to skip `record`, if its status excludes it."""
-    status = record.parse_cell("status", collapse_whitespace)
-    if status is None:
-        return None
-    if parsers.is_excluded_status(status):
-        return f'{record.headers["status"]} is "{status}".'
-    if not parsers.is_approved_status(status):
-        message = "This status is not known. Rows that have it are imported."
-        warnings.setdefault(f"status {status}", record.build_warning("status", message))
+def _check_skipped(record: Record, status_filter: StatusFilter) -> SkippedRow | None:
+    name = collapse_whitespace(record.cells["name"])
+    if record.skip_reason:
+        return SkippedRow(row=record.row_number, name=name, reason=record.skip_reason)
+    if exclusion := status_filter.find_exclusion(record):
+        return SkippedRow(
+            row=record.row_number, name=name, reason=exclusion.reason, status=exclusion.status
+        )
     return None
 
 
-def _check_name_only_rows(records: list[Record]) -> Warnings:
+def _check_name_only_rows(records: list[Record], warnings: WarningLog) -> None:
     """A name with no other value, among fuller rows, is often a section heading or a footer."""
-    sparse_records = [record for record in records if sum(map(bool, record.cells.values())) == 1]
-    if len(sparse_records) > len(records) / 2:
-        return {}
-    message = "The row has only a name. If it is a heading or a remark, delete it from the file."
-    return {
-        f"name only {record.row_number}": record.build_warning("name", message)
-        for record in sparse_records
-    }
-
-
-def _merge_repeated_rows(rows: list[ParsedRow], warnings: Warnings) -> list[ListEntry]:
-    """Rows are one exhibitor if they share an id, or a name and city and no differing ids."""
-    entries = []
-    entries_by_id: dict[str, ListEntry] = {}
-    entries_by_identity: dict[tuple[str, str], ListEntry] = {}
-    for record, entry in rows:
-        namesake = entries_by_identity.setdefault(entry.identity, entry)
-        first_entry = namesake
-        if entry.external_id is not None:
-            is_distinct = namesake.external_id not in (None, entry.external_id)
-            first_entry = entries_by_id.setdefault(
-                entry.external_id, entry if is_distinct else namesake
-            )
-        if first_entry is not entry:
-            _merge_entry(first_entry, entry, record, warnings)
-            continue
-        entries.append(entry)
-        if namesake is not entry:
-            warnings[f"namesake {entry.row_number}"] = record.build_warning(
-                "name", f"Row {namesake.row_number} has this name and another id. Both are listed."
-            )
-    return entries
-
-
-def _merge_entry(first: ListEntry, repeated: ListEntry, record: Record, warnings: Warnings) -> None:
-    """Unite the lists of `repeated` with those of `first`, and fill the empty cells of `first`."""
-    if first.identity[0] != repeated.identity[0]:
-        raise record.build_error("id", f"Row {first.row_number} has this id and another name.")
-    first.external_id = first.external_id or repeated.external_id
-    for attribute, value in repeated.values.items():
-        first_value = first.values[attribute]
-        if first_value is None:
-            first.values[attribute] = value
-        elif isinstance(first_value, list) and isinstance(value, list):
-            united = list(dict.fromkeys([*first_value, *value]))
-            is_ordered = attribute == "grade_levels"
-            first.values[attribute] = sort_grade_levels(united) if is_ordered else united
-        elif value not in (None, first_value) and attribute not in ("name", "city"):
-            warnings.setdefault(
-                f"conflict {first.row_number} {attribute}",
-                f'Rows {first.row_number} and {repeated.row_number} are both "{first.name}" and '
-                f'differ in {attribute.replace("_", " ")}: "{first_value}" is used, not "{value}".',
-            )
+    sparse_records = [record for record in records if record.row.value_count == 1]
+    if len(sparse_records) <= len(records) / 2:
+        message = "The row has only a name. If it is a heading or a remark, delete it."
+        for record in sparse_records:
+            warnings.add("rows with only a name", record.build_warning("name", message))

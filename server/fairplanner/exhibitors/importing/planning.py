@@ -1,33 +1,33 @@
 """Compares an exhibitor list with a fair and returns the writes that would reconcile them."""
 
-from collections.abc import Iterable, Sequence, Set
+from collections import Counter
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
 
+from fairplanner.exhibitors.importing.cell_merge import EMPTY_VALUES, MergedValues, merge_values
 from fairplanner.exhibitors.importing.entries import ListEntry
-from fairplanner.exhibitors.importing.matching import StoredExhibitor, match_entries
+from fairplanner.exhibitors.importing.matching import MatchResult, match_entries
 from fairplanner.exhibitors.importing.parsing import ExhibitorList
-from fairplanner.exhibitors.importing.schemas import ExhibitorChange, FieldChange, FieldValue
-from fairplanner.exhibitors.schemas import ExhibitorCreate
+from fairplanner.exhibitors.importing.schemas import (
+    Answer,
+    ExhibitorChange,
+    FieldChange,
+    FieldValue,
+    ImportQuestion,
+    KeptEdit,
+    SkippedRow,
+)
+from fairplanner.exhibitors.importing.stored import StoredExhibitor
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
 from fairplanner.floor_plans.labels import get_label_key
+from fairplanner.spreadsheets.cells import normalize_keyword
 from fairplanner.spreadsheets.errors import quote_names
 
-EMPTY_VALUES: dict[str, FieldValue] = {
-    attribute: None if definition.is_required() else definition.default
-    for attribute, definition in ExhibitorCreate.model_fields.items()
-}
 _JSON_NAMES = {attribute: to_camel(attribute) for attribute in EMPTY_VALUES}
-
-
-@dataclass(frozen=True)
-class FairState:
-    exhibitors: Sequence[StoredExhibitor]
-    booth_labels: Sequence[str]
-    protected_ids: Set[UUID]
-    """Exhibitors that have notes, members or assessments."""
+_MAX_QUOTED_NAME_COUNT = 25
 
 
 @dataclass(frozen=True)
@@ -39,59 +39,91 @@ class ExhibitorWrite:
 
 @dataclass
 class ImportPlan:
+    questions: list[ImportQuestion]
     writes: list[ExhibitorWrite] = field(default_factory=list)
-    new_external_ids: dict[UUID, str] = field(default_factory=dict)
+    new_external_ids: dict[UUID, str | None] = field(default_factory=dict)
     """For exhibitors that are otherwise unchanged, which phones need not download again."""
+    new_imported_values: dict[UUID, dict[str, FieldValue]] = field(default_factory=dict)
     removed_ids: list[UUID] = field(default_factory=list)
-    vacated_labels: set[str] = field(default_factory=set)
+    previous_booth_labels: set[str] = field(default_factory=set)
     changes: list[ExhibitorChange] = field(default_factory=list)
+    kept_edits: list[KeptEdit] = field(default_factory=list)
+    skipped_rows: list[SkippedRow] = field(default_factory=list)
     unchanged_count: int = 0
+    missing_count: int = 0
     warnings: list[str] = field(default_factory=list)
 
 
 def plan_import(
-    exhibitor_list: ExhibitorList, state: FairState, remove_missing: bool
+    exhibitor_list: ExhibitorList,
+    exhibitors: Sequence[StoredExhibitor],
+    booth_labels: Sequence[str],
+    answers: Mapping[int, Answer],
+    remove_missing: bool,
 ) -> ImportPlan:
-    plan = ImportPlan()
-    matches = match_entries(exhibitor_list, state.exhibitors)
-    matched_ids = {exhibitor.id for exhibitor in matches.values()}
-    missing_exhibitors = [
-        exhibitor
-        for exhibitor in state.exhibitors
-        if not exhibitor.is_deleted and exhibitor.id not in matched_ids
-    ]
-    remaining_exhibitors = _plan_removals(
-        plan, missing_exhibitors, state.protected_ids, remove_missing
+    """The plan leaves out the rows and the candidates of unanswered questions."""
+    matches = match_entries(exhibitor_list, exhibitors, answers, remove_missing)
+    plan = ImportPlan(matches.questions)
+    missing_exhibitors = _find_missing_exhibitors(exhibitors, matches)
+    plan.missing_count = len(missing_exhibitors)
+    if remove_missing:
+        _plan_removals(plan, missing_exhibitors, exhibitor_list.skipped_rows)
+    elif missing_exhibitors:
+        plan.warnings.append(
+            "These exhibitors are missing from the file or skipped in it, and stay in the app "
+            f"unless you remove missing exhibitors: {_list_names(missing_exhibitors)}."
+        )
+
+    removed_ids = set(plan.removed_ids)
+    open_rows = {question.row for question in plan.questions if question.answer is None}
+    entries = [entry for entry in exhibitor_list.entries if entry.row_number not in open_rows]
+    _unify_spellings(entries, [item for item in missing_exhibitors if item.id not in removed_ids])
+    _unify_booth_labels(entries, booth_labels)
+    external_ids = _assign_external_ids(entries, exhibitors, matches)
+    identity_counts = Counter(
+        entry.identity for entry in entries if entry.row_number in matches.exhibitors_by_row
     )
-    _unify_spellings(exhibitor_list.entries, remaining_exhibitors)
-    _unify_booth_labels(exhibitor_list.entries, state.booth_labels)
-    for entry in exhibitor_list.entries:
-        _plan_entry(plan, entry, matches.get(entry.row_number))
+    for entry in entries:
+        if stored := matches.exhibitors_by_row.get(entry.row_number):
+            _plan_update(plan, entry, stored, external_ids[stored.id])
+        else:
+            identity_counts[entry.identity] += 1
+            _plan_creation(plan, entry, identity_counts[entry.identity])
+    written_ids = {write.id for write in plan.writes}
+    plan.new_external_ids = {
+        exhibitor.id: external_ids[exhibitor.id]
+        for exhibitor in exhibitors
+        if exhibitor.id not in written_ids and exhibitor.external_id != external_ids[exhibitor.id]
+    }
     return plan
 
 
-def _plan_removals(
-    plan: ImportPlan,
-    missing_exhibitors: list[StoredExhibitor],
-    protected_ids: Set[UUID],
-    remove_missing: bool,
+def _find_missing_exhibitors(
+    exhibitors: Sequence[StoredExhibitor], matches: MatchResult
 ) -> list[StoredExhibitor]:
-    """Add the removals to `plan`, and return the missing exhibitors that remain."""
-    if not remove_missing:
-        if missing_exhibitors:
-            names = quote_names(exhibitor.name for exhibitor in missing_exhibitors)
-            plan.warnings.append(
-                "These exhibitors are missing from the file or skipped in it, and stay unless "
-                f"you set removeMissing: {names}."
-            )
-        return missing_exhibitors
+    listed_ids = {exhibitor.id for exhibitor in matches.exhibitors_by_row.values()}
+    for question in matches.questions:
+        if question.answer is None:
+            listed_ids.update(candidate.id for candidate in question.candidates)
+    return [item for item in exhibitors if not item.is_deleted and item.id not in listed_ids]
+
+
+def _list_names(exhibitors: Sequence[StoredExhibitor]) -> str:
+    names = quote_names(exhibitor.name for exhibitor in exhibitors[:_MAX_QUOTED_NAME_COUNT])
+    omitted_count = len(exhibitors) - _MAX_QUOTED_NAME_COUNT
+    return f"{names} and {omitted_count} more" if omitted_count > 0 else names
+
+
+def _plan_removals(
+    plan: ImportPlan, missing_exhibitors: list[StoredExhibitor], skipped_rows: list[SkippedRow]
+) -> None:
+    """An exhibitor with user data is removed only if its row says so, not for a missing row."""
+    excluded_names = {normalize_keyword(row.name) for row in skipped_rows if row.status}
+    protected_exhibitors = []
     for exhibitor in missing_exhibitors:
-        if exhibitor.id in protected_ids:
-            plan.warnings.append(
-                f'"{exhibitor.name}" is not listed in the file, but has notes, members or '
-                f"assessments, so it stays. If its name was corrected, rename exhibitor "
-                f"{exhibitor.id} before importing; if it withdrew, delete it."
-            )
+        is_excluded = any(identity.name in excluded_names for identity in exhibitor.identities)
+        if exhibitor.has_user_data and not is_excluded:
+            protected_exhibitors.append(exhibitor)
             continue
         plan.removed_ids.append(exhibitor.id)
         plan.changes.append(
@@ -103,7 +135,12 @@ def _plan_removals(
                 fields={},
             )
         )
-    return [exhibitor for exhibitor in missing_exhibitors if exhibitor.id in protected_ids]
+    if protected_exhibitors:
+        plan.warnings.append(
+            "These exhibitors are not in the file, but stay because they have notes, recruiters "
+            f"or assessments: {_list_names(protected_exhibitors)}. "
+            "If one is not coming, mark it as a no-show."
+        )
 
 
 def _collect_items(values: Iterable[FieldValue]) -> list[str]:
@@ -128,35 +165,93 @@ def _unify_booth_labels(entries: list[ListEntry], stored_labels: Sequence[str]) 
             entry.values["booth_label"] = labels_by_key.setdefault(get_label_key(label), label)
 
 
-def _plan_entry(plan: ImportPlan, entry: ListEntry, stored: StoredExhibitor | None) -> None:
-    old_values = stored.values if stored else EMPTY_VALUES
-    new_values = old_values | {
-        attribute: EMPTY_VALUES[attribute] if value is None else value
-        for attribute, value in entry.values.items()
+def _assign_external_ids(
+    entries: list[ListEntry], exhibitors: Sequence[StoredExhibitor], matches: MatchResult
+) -> dict[UUID, str | None]:
+    """Return each exhibitor's external id after the import. One that another row took is lost."""
+    file_ids = {entry.external_id for entry in entries}
+    external_ids = {
+        exhibitor.id: None if exhibitor.external_id in file_ids else exhibitor.external_id
+        for exhibitor in exhibitors
     }
-    field_changes = {
-        _JSON_NAMES[attribute]: FieldChange(old=old_values[attribute] if stored else None, new=new)
+    for entry in entries:
+        stored = matches.exhibitors_by_row.get(entry.row_number)
+        if stored and entry.external_id not in (None, str(stored.id)):
+            external_ids[stored.id] = entry.external_id
+    return external_ids
+
+
+def _compare_values(
+    old_values: Mapping[str, FieldValue] | None, new_values: Mapping[str, FieldValue]
+) -> dict[str, FieldChange]:
+    return {
+        _JSON_NAMES[attribute]: FieldChange(old=(old_values or {}).get(attribute), new=new)
         for attribute, new in new_values.items()
-        if new != old_values[attribute]
+        if new != (old_values or EMPTY_VALUES)[attribute]
     }
-    if stored and not stored.is_deleted and not field_changes:
-        plan.unchanged_count += 1
-        if entry.external_id and entry.external_id != stored.external_id:
-            plan.new_external_ids[stored.id] = entry.external_id
-        return
-    if "boothLabel" in field_changes and isinstance(label := old_values["booth_label"], str):
-        plan.vacated_labels.add(label)
-    plan.writes.append(
-        ExhibitorWrite(stored.id, entry.external_id or stored.external_id, new_values)
-        if stored
-        else ExhibitorWrite(uuid4(), entry.external_id, new_values)
-    )
+
+
+def _plan_creation(plan: ImportPlan, entry: ListEntry, occurrence_number: int) -> None:
+    """`occurrence_number` counts the exhibitors with this name, city and state so far."""
+    merged = merge_values(entry, None)
+    name = entry.name
+    if occurrence_number > 1:
+        name = merged.values["name"] = f"{entry.name} ({occurrence_number})"
+        plan.warnings.append(
+            f'Row {entry.row_number} has the name of another row and its own id. It is listed as "'
+            f'{name}". Give it a name that job seekers can tell apart.'
+        )
+    write = ExhibitorWrite(uuid4(), entry.external_id, merged.values)
+    plan.writes.append(write)
+    plan.new_imported_values[write.id] = merged.imported_values
     plan.changes.append(
         ExhibitorChange(
-            action="created" if not stored else "restored" if stored.is_deleted else "updated",
-            name=entry.name,
+            action="created",
+            name=name,
             row=entry.row_number,
-            exhibitor_id=stored.id if stored else None,
+            exhibitor_id=None,
+            fields=_compare_values(None, merged.values),
+        )
+    )
+
+
+def _plan_update(
+    plan: ImportPlan, entry: ListEntry, stored: StoredExhibitor, external_id: str | None
+) -> None:
+    if stored.is_withdrawn_by_hand:
+        reason = "The exhibitor is marked as a no-show. Undo that to list it again."
+        plan.skipped_rows.append(SkippedRow(row=entry.row_number, name=entry.name, reason=reason))
+        return
+    merged = merge_values(entry, stored)
+    plan.kept_edits += _describe_kept_edits(entry, merged)
+    if merged.imported_values != stored.imported_values or stored.is_deleted:
+        plan.new_imported_values[stored.id] = merged.imported_values
+    field_changes = _compare_values(stored.values, merged.values)
+    if not field_changes and not stored.is_deleted:
+        plan.unchanged_count += 1
+        return
+    if "boothLabel" in field_changes and isinstance(label := stored.values["booth_label"], str):
+        plan.previous_booth_labels.add(label)
+    plan.writes.append(ExhibitorWrite(stored.id, external_id, merged.values))
+    plan.changes.append(
+        ExhibitorChange(
+            action="restored" if stored.is_deleted else "updated",
+            name=str(merged.values["name"]),
+            row=entry.row_number,
+            exhibitor_id=stored.id,
             fields=field_changes,
         )
     )
+
+
+def _describe_kept_edits(entry: ListEntry, merged: MergedValues) -> list[KeptEdit]:
+    return [
+        KeptEdit(
+            name=str(merged.values["name"]),
+            row=entry.row_number,
+            field=_JSON_NAMES[attribute],
+            value=merged.values[attribute],
+            file_value=merged.imported_values[attribute],
+        )
+        for attribute in merged.kept_attributes
+    ]

@@ -4,8 +4,8 @@ import re
 from collections.abc import Callable
 from decimal import Decimal
 
+from fairplanner.exhibitors.fields import OpenPositions, StartingSalary
 from fairplanner.exhibitors.importing.values import build_validator
-from fairplanner.exhibitors.schemas import OpenPositions, StartingSalary
 from fairplanner.spreadsheets.cells import normalize_code, parse_quantity, reject_date
 
 _QUANTITY = re.compile(

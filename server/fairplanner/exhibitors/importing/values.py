@@ -1,65 +1,20 @@
 """Parsers for the cells of an exhibitor list. They raise ValueError, like those they build on."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 
-from fairplanner.catalog.categories import ExhibitorType
 from fairplanner.core.errors import convert_validation_errors
 from fairplanner.core.fields import Email, Name, WebUrl
-from fairplanner.exhibitors.schemas import Description, ValueList
+from fairplanner.exhibitors.fields import Description, ValueList
 from fairplanner.spreadsheets.cells import (
     collapse_whitespace,
     is_placeholder,
     normalize_keyword,
 )
 
-# "Independent" is absent: it means a private school in some states and a district in Texas.
-_TYPE_SPELLINGS = {
-    ExhibitorType.PUBLIC: ["public", "public school", "public schools", "traditional public"],
-    ExhibitorType.CHARTER: [
-        "charter",
-        "charter school",
-        "charter network",
-        "charter school network",
-        "charter management organization",
-        "public charter",
-        "public charter school",
-    ],
-    ExhibitorType.PRIVATE: [
-        "private",
-        "private school",
-        "private/independent",
-        "parochial",
-        "parochial school",
-        "catholic school",
-    ],
-    ExhibitorType.DISTRICT: [
-        "district",
-        "school district",
-        "public district",
-        "public school district",
-        "independent school district",
-        "unified school district",
-        "isd",
-    ],
-    ExhibitorType.OTHER: ["other"],
-}
-_TYPES_BY_KEYWORD = {
-    normalize_keyword(spelling): exhibitor_type
-    for exhibitor_type, spellings in _TYPE_SPELLINGS.items()
-    for spelling in spellings
-}
-_EXCLUDED_STATUS = re.compile(
-    r"^(no|n|false|0)$|pending|awaiting|declined|cancel|denied|rejected|withdr[ae]w|wait(ing)?list"
-    r"|^(refunded|draft|incomplete|onhold|(in|under)review)$"
-    r"|inactive|(not|notyet|un|dis)(approved|confirmed|attending)"
-)
-_APPROVED_STATUS = re.compile(
-    r"^(yes|y|true|1|x)$|^(approved|confirmed|accepted|registered|attending|active|paid|checkedin)"
-)
 # Separators inside parentheses, as in "Science (Biology, Physics)", and in "$5,000" do not split.
 _LIST_SEPARATOR = re.compile(r"[;|\n]|(?!(?<=\d),\d{3}),(?![^()]{0,200}\))")
 _SENTENCE_SEPARATOR = re.compile(r"[;|\n]")
@@ -103,18 +58,6 @@ def parse_state(text: str) -> str:
     return code.upper() if len(code) == 2 else parse_short_text(text)
 
 
-def find_exhibitor_type(text: str) -> ExhibitorType | None:
-    return _TYPES_BY_KEYWORD.get(normalize_keyword(text))
-
-
-def is_excluded_status(text: str) -> bool:
-    return bool(_EXCLUDED_STATUS.search(normalize_keyword(text)))
-
-
-def is_approved_status(text: str) -> bool:
-    return bool(_APPROVED_STATUS.search(normalize_keyword(text)))
-
-
 def parse_list(text: str) -> list[str]:
     return _split_list(text, _LIST_SEPARATOR)
 
@@ -131,6 +74,10 @@ def _split_list(text: str, separator: re.Pattern[str]) -> list[str]:
         raw_items = _JSON_ARRAY.validate_json(text)
     except ValidationError:
         raw_items = separator.split(text)
+    return clean_list(raw_items)
+
+
+def clean_list(raw_items: Iterable[str]) -> list[str]:
     items = (_LIST_DECORATION.sub("", collapse_whitespace(item)) for item in raw_items)
     return _validate_list(list(dict.fromkeys(item for item in items if not is_placeholder(item))))
 

@@ -1,0 +1,70 @@
+"""Finds the exhibitors that a row with an unknown name may be."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+
+from fairplanner.exhibitors.importing.entries import ListEntry
+from fairplanner.exhibitors.importing.schemas import FieldValue
+from fairplanner.exhibitors.importing.stored import StoredExhibitor
+from fairplanner.exhibitors.names import (
+    get_acronym,
+    get_distinctive_words,
+    get_numbers,
+    is_similar_name,
+    split_words,
+)
+
+_MAX_CANDIDATE_COUNT = 5
+_AFFIX_LENGTH = 3
+
+
+class RenameIndex:
+    """Indexes exhibitors by fragments, so that a row is not compared with every one of them."""
+
+    def __init__(self, exhibitors: Iterable[StoredExhibitor], is_complete_list: bool) -> None:
+        """In a complete list, the same booth, link or description also suggests a rename."""
+        self._detail_attributes = (
+            ("booth_label", "website", "contact_email", "description") if is_complete_list else ()
+        )
+        self._exhibitors_by_key: dict[object, list[StoredExhibitor]] = defaultdict(list)
+        for exhibitor in exhibitors:
+            keys = self._get_detail_keys(exhibitor.values)
+            for name in exhibitor.names:
+                keys += [*_get_fragment_keys(name), ("acronym", get_acronym(name))]
+                keys.append(("letters", "".join(split_words(name))))
+            for key in keys:
+                self._exhibitors_by_key[key].append(exhibitor)
+
+    def find_candidates(self, entry: ListEntry) -> list[StoredExhibitor]:
+        identity = entry.identity
+        letters = "".join(split_words(entry.name))
+        acronym_keys = [("acronym", letters), ("letters", get_acronym(entry.name))]
+        similar_exhibitors = [
+            exhibitor
+            for exhibitor in self._find_exhibitors(_get_fragment_keys(entry.name))
+            if any(map(identity.has_compatible_location, exhibitor.identities))
+            and any(is_similar_name(entry.name, name) for name in exhibitor.names)
+        ]
+        candidates = [
+            *self._find_exhibitors([("letters", letters)]),
+            *similar_exhibitors,
+            *self._find_exhibitors([*acronym_keys, *self._get_detail_keys(entry.values)]),
+        ]
+        return list(dict.fromkeys(candidates))[:_MAX_CANDIDATE_COUNT]
+
+    def _find_exhibitors(self, keys: Iterable[object]) -> list[StoredExhibitor]:
+        groups = (self._exhibitors_by_key.get(key, []) for key in keys)
+        return list(dict.fromkeys(exhibitor for group in groups for exhibitor in group))
+
+    def _get_detail_keys(self, values: Mapping[str, FieldValue]) -> list[object]:
+        return [(name, values[name]) for name in self._detail_attributes if values.get(name)]
+
+
+def _get_fragment_keys(name: str) -> list[object]:
+    """Similar names have the same numbers and, despite a typo, the start or end of a word."""
+    numbers = tuple(get_numbers(name))
+    return [
+        (numbers, fragment)
+        for word in get_distinctive_words(name)
+        for fragment in (word[:_AFFIX_LENGTH], word[-_AFFIX_LENGTH:])
+    ]

@@ -1,0 +1,98 @@
+import pytest
+
+from fairplanner.spreadsheets.statuses import StatusFilter
+from fairplanner.spreadsheets.table import TableFormat, read_table
+from tests.support.files import build_csv
+
+TABLE_FORMAT = TableFormat(
+    {"name": ["Name"], "booth": ["Booth"], "status": []}, required_fields=["name"]
+)
+
+
+def read_list(*lines, column_mapping=None, accepted_statuses=()):
+    table = read_table(build_csv(*lines), TABLE_FORMAT, column_mapping or {}, "")
+    return table.records, StatusFilter(table, column_mapping or {}, accepted_statuses)
+
+
+def get_included_names(*lines, **options):
+    records, status_filter = read_list(*lines, **options)
+    return [record.cells["name"] for record in records if not status_filter.find_exclusion(record)]
+
+
+@pytest.mark.parametrize(
+    ("header", "included_text", "excluded_text"),
+    [
+        ("Status", "Approved", "pending"),
+        ("Status", "Confirmed", "Cancelled (refund)"),
+        ("Status", "", "Not approved"),
+        ("Status", "Paid", "Will not attend"),
+        ("Status", "Registered", "Registered but not coming"),
+        ("Status", "Active", "Gold"),
+        ("Status", "N/A", "TBD"),
+        ("RSVP Status", "Yes", "No"),
+        ("Signup: Spring School Fair: Status", "approved", "draft"),
+        ("Signup: Spring Fair: Approved", "yes", "no"),
+        ("Approved?", "x", ""),
+        ("Confirmed", "✓", "maybe"),
+        ("Canceled", "no", "yes"),
+        ("is_cancelled", "FALSE", "TRUE"),
+        ("Withdrawn", "", "x"),
+        ("Cancellation Date", "", "3/4/2031"),
+        ("Waitlisted", "0", "1"),
+        ("Payment Status", "Pending", "Canceled"),
+        ("Notes", "Needs power", "CANCELLED"),
+        ("Booth", "104", "canceled 3/4"),
+    ],
+)
+def test_row_is_excluded_by_its_status(header, included_text, excluded_text):
+    lines = [f"Name,{header}", f"Alder,{included_text}", f"Birch,{excluded_text}"]
+
+    assert get_included_names(*lines) == ["Alder"]
+
+
+def test_every_status_column_counts():
+    lines = ["Name,Approved,Canceled", "Alder,yes,no", "Birch,yes,yes", "Cedar,no,no"]
+
+    assert get_included_names(*lines) == ["Alder"]
+
+
+def test_mapped_negative_column_reads_the_other_way_round():
+    lines = ["Name,Canceled", "Alder,no", "Birch,yes"]
+
+    assert get_included_names(*lines, column_mapping={"status": "Canceled"}) == ["Alder"]
+
+
+def test_mapped_column_counts_beside_the_recognized_ones():
+    lines = ["Name,Stage,Canceled", "Alder,approved,no", "Birch,draft,no", "Cedar,approved,yes"]
+
+    assert get_included_names(*lines, column_mapping={"status": "Stage"}) == ["Alder"]
+
+
+def test_cancellation_typed_into_the_name_excludes_the_row():
+    assert get_included_names("Name", "Alder", "Birch (CANCELED)") == ["Alder"]
+
+
+@pytest.mark.parametrize(
+    ("header", "text"),
+    [("Cancellation Policy", "yes"), ("Attending", "Dana and Sam"), ("Tax Status", "Exempt")],
+)
+def test_lookalike_column_excludes_nothing(header, text):
+    assert get_included_names(f"Name,{header}", f"Alder,{text}") == ["Alder"]
+
+
+def test_accepted_status_does_not_override_another_column():
+    lines = ["Name,Status,Canceled", "Alder,Gold,no", "Birch,Gold,yes"]
+
+    assert get_included_names(*lines, accepted_statuses=["gold"]) == ["Alder"]
+
+
+def test_null_mapping_ignores_every_status():
+    names = get_included_names("Name,Status", "Alder,Canceled", column_mapping={"status": None})
+
+    assert names == ["Alder"]
+
+
+def test_remark_that_mentions_a_cancellation_is_found():
+    [record], status_filter = read_list("Name,Notes", "Alder,may have withdrawn")
+
+    assert status_filter.find_cancellation_remark(record) == ("Notes", "may have withdrawn")
