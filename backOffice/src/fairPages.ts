@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { FloorPlanPage } from './pages/floorPlan/FloorPlanPage';
 import { OverviewPage } from './pages/overview/OverviewPage';
 import type { NavigationItem } from './shell/Frame';
 
@@ -14,5 +15,11 @@ export const FAIR_PAGES: FairPage[] = [
     label: 'Overview',
     icon: 'grid-outline',
     Component: OverviewPage,
+  },
+  {
+    path: 'floor-plan',
+    label: 'Floor plan',
+    icon: 'map-outline',
+    Component: FloorPlanPage,
   },
 ];

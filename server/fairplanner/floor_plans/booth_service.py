@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import update
@@ -16,14 +15,14 @@ from fairplanner.floor_plans.positions import build_point
 from fairplanner.floor_plans.reports import build_position_report
 from fairplanner.floor_plans.schemas import BoothCreate, BoothUpdate, PositionReport
 from fairplanner.media.worker_processes import run_file_parser
+from fairplanner.spreadsheets.forms import SpreadsheetUpload
 
 
 async def import_coordinates(
     session: AsyncSession,
     fair_id: UUID,
     content: bytes,
-    column_mapping: Mapping[str, str | None],
-    sheet_name: str,
+    form: SpreadsheetUpload,
 ) -> PositionReport:
     """Position the booths that the file lists. A row with no coordinates moves nothing."""
     editor = await lock_floor_plan(session, fair_id)
@@ -31,7 +30,12 @@ async def import_coordinates(
         (editor.plan.source_width_px, editor.plan.source_height_px) if editor.plan else None
     )
     coordinates = await run_file_parser(
-        read_booth_coordinates, content, column_mapping, sheet_name, image_size
+        read_booth_coordinates,
+        content,
+        form.parse_column_mapping(),
+        form.sheet_name,
+        form.encoding,
+        image_size,
     )
     warnings = list(coordinates.warnings)
     for label, position in coordinates.positions.items():

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from fairplanner.floor_plans.labels import get_label_key, parse_label
 from fairplanner.floor_plans.positions import Point
 from fairplanner.spreadsheets.cells import normalize_code, parse_number
+from fairplanner.spreadsheets.reader import TextEncoding
 from fairplanner.spreadsheets.records import Record
 from fairplanner.spreadsheets.table import TableFormat, read_table
 
@@ -48,10 +49,11 @@ def read_booth_coordinates(
     content: bytes,
     column_mapping: Mapping[str, str | None],
     sheet_name: str,
+    encoding: TextEncoding,
     image_size: tuple[int, int] | None,
 ) -> BoothCoordinates:
     """`image_size` is that of the uploaded plan, to which pixel coordinates refer."""
-    table = read_table(content, BOOTH_TABLE_FORMAT, column_mapping, sheet_name)
+    table = read_table(content, BOOTH_TABLE_FORMAT, column_mapping, sheet_name, encoding)
     rows_by_key: dict[str, _CoordinateRow] = {}
     for record in table.records:
         if record.skip_reason:
@@ -67,12 +69,12 @@ def read_booth_coordinates(
     pixel_count = sum(max(point) > 1 for point in points)
     # The majority decides the unit, so that the error names the row that deviates from it.
     if pixel_count * 2 <= len(points):
-        return BoothCoordinates({row.label: _check_fractions(row) for row in rows}, [])
+        return BoothCoordinates({row.label: _check_fractions(row) for row in rows}, table.warnings)
     positions = {row.label: _convert_pixels(row, image_size) for row in rows}
     if max(map(max, points)) > _MAX_PERCENTAGE:
-        return BoothCoordinates(positions, [])
+        return BoothCoordinates(positions, table.warnings)
     warning = "The coordinates were read as pixels. If they are percentages, add % to each."
-    return BoothCoordinates(positions, [warning])
+    return BoothCoordinates(positions, [*table.warnings, warning])
 
 
 def _parse_row(record: Record) -> _CoordinateRow:

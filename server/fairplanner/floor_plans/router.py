@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, File, Response
+from fastapi import APIRouter, Depends, File, Request, Response
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
@@ -27,7 +27,7 @@ from fairplanner.floor_plans.schemas import (
     PlanPage,
     PositionReport,
 )
-from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload
+from fairplanner.media.uploads import MULTIPART_OVERHEAD_BYTES, read_upload, run_while_connected
 from fairplanner.spreadsheets.forms import SpreadsheetUpload
 from fairplanner.spreadsheets.reader import MAX_SPREADSHEET_BYTES
 from fairplanner.sync.deltas import Delta
@@ -56,20 +56,27 @@ async def list_booths(reader: FairDeltaReaderDep) -> Response:
 async def upload_floor_plan(
     fair: FairDep,
     form: Annotated[FloorPlanUpload, File()],
+    request: Request,
     session: WriteSession,
     settings: SettingsDep,
 ) -> FloorPlanReport:
     """Upload or replace the plan. In a PDF, each booth gets a pin where its label is printed."""
     content = await read_upload(form.file, MAX_PLAN_BYTES)
-    return await plan_service.replace_floor_plan(
-        session, settings.upload_directory, fair.id, content, form.parse_page_numbers()
+    return await run_while_connected(
+        request,
+        plan_service.replace_floor_plan(
+            session, settings.upload_directory, fair.id, content, form.parse_page_numbers()
+        ),
     )
 
 
 @admin_router.post("/floor-plan-pages", max_body_size=MAX_PLAN_BYTES + MULTIPART_OVERHEAD_BYTES)
-async def list_floor_plan_pages(form: Annotated[FloorPlanFile, File()]) -> list[PlanPage]:
+async def list_floor_plan_pages(
+    form: Annotated[FloorPlanFile, File()], request: Request
+) -> list[PlanPage]:
     """Show the pages of a PDF to choose from, and store nothing. A single page gives no items."""
-    return await plan_service.list_pages(await read_upload(form.file, MAX_PLAN_BYTES))
+    content = await read_upload(form.file, MAX_PLAN_BYTES)
+    return await run_while_connected(request, plan_service.list_pages(content))
 
 
 @admin_router.get("/fairs/{fair_id}/layout")
@@ -92,7 +99,10 @@ async def save_layout(fair: FairDep, body: LayoutUpdate, session: WriteSession) 
     "/fairs/{fair_id}/booths/import", max_body_size=MAX_SPREADSHEET_BYTES + MULTIPART_OVERHEAD_BYTES
 )
 async def import_booths(
-    fair: FairDep, form: Annotated[SpreadsheetUpload, File()], session: WriteSession
+    fair: FairDep,
+    form: Annotated[SpreadsheetUpload, File()],
+    request: Request,
+    session: WriteSession,
 ) -> PositionReport:
     """Set pins from a spreadsheet with the columns `label`, `x` and `y`.
 
@@ -101,8 +111,8 @@ async def import_booths(
     that rectangle. A row labelled `Entrance` sets the entrance.
     """
     content = await read_upload(form.file, MAX_SPREADSHEET_BYTES)
-    return await booth_service.import_coordinates(
-        session, fair.id, content, form.parse_column_mapping(), form.sheet_name
+    return await run_while_connected(
+        request, booth_service.import_coordinates(session, fair.id, content, form)
     )
 
 

@@ -18,6 +18,7 @@ import type { Pinning } from './usePinning';
 import { usePlanInput } from './usePlanInput';
 
 const MAX_SCALE = 20;
+const ZOOM_STEP = 0.7;
 const REVEAL_MARGIN = 32;
 
 interface PlanCanvasProps {
@@ -170,13 +171,13 @@ export function PlanCanvas({
           )}
           <div className={classes.zoomButtons}>
             {renderZoomButton('Zoom in', 'add', () =>
-              zoomRef.current?.zoomIn(),
+              zoomRef.current?.zoomIn(ZOOM_STEP, 0),
             )}
             {renderZoomButton('Zoom out', 'remove', () =>
-              zoomRef.current?.zoomOut(),
+              zoomRef.current?.zoomOut(ZOOM_STEP, 0),
             )}
             {renderZoomButton('Show whole plan', 'scan-outline', () =>
-              zoomRef.current?.resetTransform(),
+              zoomRef.current?.resetTransform(0),
             )}
           </div>
         </>

@@ -3,9 +3,11 @@ import type { JSX, ReactNode } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '../../api/ApiError';
 import { Callout } from '../../components/Callout';
-import { confirmAction } from '../../components/ConfirmDialog';
 import { PageHeader } from '../../components/PageHeader';
-import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
+import {
+  confirmDiscard,
+  useUnsavedChanges,
+} from '../../hooks/useUnsavedChanges';
 import { formatCount } from '../../utils/format';
 import classes from './FloorPlan.module.css';
 import { PinList } from './PinList';
@@ -43,13 +45,7 @@ export function PlanEditor({
   useUnsavedChanges(hasEdits);
 
   async function discardEdits(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: `${formatCount(draft.edits.size, 'pin')} will go back to the last saved position.`,
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       draft.clear();
       save.reset();
     }

@@ -17,7 +17,10 @@ interface PromptBarProps {
 function buildPrompt({ draft, pinning }: PromptBarProps): [string, string] {
   const { targetLabel, isFilling, fillStart, cells, tool } = pinning;
   if (isFilling && !targetLabel) {
-    return [`Enter the first and last booth of the ${tool}`, 'Two clicks then pin all of them.'];
+    return [
+      `Enter the first and last booth of the ${tool}`,
+      'Two clicks then pin all of them.',
+    ];
   }
   if (!targetLabel) {
     return ['Check the pins', 'Drag a pin to correct it.'];
@@ -32,8 +35,15 @@ function buildPrompt({ draft, pinning }: PromptBarProps): [string, string] {
   }
   const pin = draft.pins.get(targetLabel);
   return pin?.position
-    ? [`Move ${formatPinName(targetLabel)}`, 'Drag its pin, or click where it belongs.']
-    : [title, pin?.exhibitorNames.join(', ') || 'Drag to pan. Scroll or pinch to zoom.'];
+    ? [
+        `Move ${formatPinName(targetLabel)}`,
+        'Drag its pin, or click where it belongs.',
+      ]
+    : [
+        title,
+        pin?.exhibitorNames.join(', ') ||
+          'Drag to pan. Scroll or pinch to zoom.',
+      ];
 }
 
 /** Says what the next click on the plan does. */

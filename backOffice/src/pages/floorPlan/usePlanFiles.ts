@@ -44,7 +44,9 @@ export function usePlanFiles(hasPlan: boolean): PlanFiles {
       `Plan uploaded, with a pin for ${formatNumber(positionedLabels.length)} of ${formatCount(boothCount, 'booth')}`,
     );
     return hasPlan && positionedLabels.length > 0
-      ? ['The plan was replaced. Check that the pins are still on their booths.']
+      ? [
+          'The plan was replaced. Check that the pins are still on their booths.',
+        ]
       : [];
   }
 
