@@ -28,10 +28,7 @@ export async function clickPlan(
 export async function uploadPlan(page: Page, name: string, buffer: Buffer) {
   const mimeType = name.endsWith('.pdf') ? 'application/pdf' : 'image/png';
   const fileChooser = page.waitForEvent('filechooser');
-  await page
-    .getByRole('presentation')
-    .filter({ hasText: "Drop the venue's floor plan" })
-    .click();
+  await page.getByLabel("Drop the venue's floor plan").locator('..').click();
   await (await fileChooser).setFiles({ name, mimeType, buffer });
 }
 

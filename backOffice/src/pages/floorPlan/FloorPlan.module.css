@@ -1,7 +1,7 @@
 .page {
   display: flex;
   flex-direction: column;
-  height: calc(100dvh - 3.75rem);
+  height: calc(100dvh - 5.25rem);
   min-height: 38rem;
 }
 

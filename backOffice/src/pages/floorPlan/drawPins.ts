@@ -20,11 +20,13 @@ export interface Scene {
   cursor: Position | null;
 }
 
-const MAX_PIN_RADIUS = 8;
+const MAX_PIN_RADIUS = 11;
 const MIN_PIN_RADIUS = 2;
+const PIN_OPACITY = 0.3;
 const MAX_CAPTION_COUNT = 300;
 const MIN_CAPTION_SPACING = 26;
 const CAPTION_HEIGHT = 15;
+const CAPTION_OFFSET = 7;
 const CURSOR_RADIUS = 16;
 
 export function projectPosition({ x, y }: Position, box: PlanBox): Position {
@@ -78,7 +80,7 @@ function drawCursor(
   context.stroke();
 }
 
-/** Draws rings, so that the printed number shows through, with each pin's label below. */
+/** Draws translucent discs, so that the printed number shows through, with each pin's label below. */
 export function drawPins(
   context: CanvasRenderingContext2D,
   { pins, edits, selectedLabel, preview, cursor }: Scene,
@@ -120,12 +122,19 @@ export function drawPins(
     const color = getColor(label);
     const isProminent = color === colors.heading;
     const pinRadius = isProminent ? MAX_PIN_RADIUS + 2 : radius;
-    context.strokeStyle = color;
+    context.fillStyle = color;
     context.beginPath();
     context.arc(point.x, point.y, pinRadius, 0, 2 * Math.PI);
-    context.stroke();
+    context.globalAlpha = PIN_OPACITY;
+    context.fill();
+    context.globalAlpha = 1;
     if (hasCaptions || isProminent) {
-      drawCaption(context, label, { ...point, y: point.y + pinRadius }, color);
+      drawCaption(
+        context,
+        label,
+        { ...point, y: point.y + CAPTION_OFFSET },
+        color,
+      );
     }
   }
   if (cursor) {

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useMemo, useState } from 'react';
 
 import {
@@ -110,7 +111,8 @@ export function usePinning(draft: Draft): Pinning {
   }
 
   function clickPlan(position: Position): void {
-    if (!targetLabel) {
+    // The second click of a double click is no end of a fill.
+    if (!targetLabel || isEqual(position, fillStart)) {
       return;
     }
     if (isFilling && !fillStart) {
