@@ -24,6 +24,26 @@ test('Login', async ({ device, page, captureScreen }) => {
   await captureScreen('login-offline');
 });
 
+test('a queued code that bounces', async ({ device, page, captureScreen }) => {
+  const delivery = { id: 'delivery', status: 'queued' };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/auth/request-code', route =>
+    route.fulfill({ status: 202, json: delivery, headers }),
+  );
+  await page.route('**/auth/code-deliveries/*', route =>
+    route.fulfill({ json: delivery, headers }),
+  );
+  await device.launch();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('maya@exmaple.edu');
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await expect(page.getByText(/waiting to be sent/)).toBeVisible();
+  await captureScreen('verify-code-queued');
+
+  delivery.status = 'bounced';
+  await expect(page.getByText('Correct the address')).toBeVisible();
+  await captureScreen('verify-code-bounced');
+});
+
 test('sign-in code and Role Choice', async ({
   api,
   device,

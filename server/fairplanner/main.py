@@ -34,6 +34,8 @@ from fairplanner.http.request_log import RequestLogMiddleware
 from fairplanner.invites import admin_router as invites_admin
 from fairplanner.invites import router as invites
 from fairplanner.logos import router as logos
+from fairplanner.mail.outcomes import OutcomeWatcher
+from fairplanner.mail.sender import run_mail_delivery
 from fairplanner.media import router as media
 from fairplanner.memberships import router as memberships
 from fairplanner.notes import router as notes
@@ -84,7 +86,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     try:
         async with (
             run_broadcaster(app.state.settings.database_url, app.state.feed_broadcaster),
-            run_scheduler(app.state.settings, app.state.database),
+            run_scheduler(app.state.database),
+            run_mail_delivery(app.state.settings, app.state.outcome_watcher),
         ):
             yield
     finally:
@@ -119,6 +122,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
+    app.state.outcome_watcher = OutcomeWatcher(app.state.database)
     app.state.response_cache = ResponseCache()
     app.state.fair_state_reader = FairStateReader(app.state.database)
     app.state.feed_broadcaster = FeedBroadcaster(app.state.database, app.state.fair_state_reader)

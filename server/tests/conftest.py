@@ -6,6 +6,7 @@ from sqlalchemy import text
 from sqlmodel import SQLModel
 
 from fairplanner.core.settings import Settings
+from fairplanner.mail.sender import run_mail_delivery
 from fairplanner.main import create_app
 from fairplanner.migrations.runner import apply_migrations
 from fairplanner.sync.models import DatabaseEpoch
@@ -33,9 +34,7 @@ def shared_settings(database_url, shared_mail_sink, tmp_path_factory):
         database_url=database_url,
         jwt_secret="j" * 32,
         admin_token="a" * 32,
-        smtp_host="127.0.0.1",
-        smtp_port=shared_mail_sink.port,
-        smtp_security="none",
+        **shared_mail_sink.smtp_settings,
         mail_from="Teacher Fair Planner <fairs@example.org>",
         organizer_email="organizer@example.org",
         upload_directory=tmp_path_factory.mktemp("uploads"),
@@ -78,8 +77,10 @@ def database(app):
 
 
 @pytest.fixture
-def mail_sink(app, shared_mail_sink):
-    return shared_mail_sink
+async def mail_sink(app, shared_mail_sink):
+    """Mail is sent only in tests that use this fixture."""
+    async with run_mail_delivery(app.state.settings, app.state.outcome_watcher):
+        yield shared_mail_sink
 
 
 @pytest.fixture

@@ -1,17 +1,33 @@
 import type { ApiClient } from './apiClient';
-import type { SignInResponse } from './types';
+import type { CodeDelivery, SignInResponse } from './types';
+
+const ACCEPTED_STATUS = 202;
 
 export interface SignInCredentials {
+  /** Lets the server recognize a retry after a lost response. */
+  id?: string;
   email: string;
   code: string;
   inviteCode?: string;
 }
 
+/** Returns the id of the delivery if the code is queued, and undefined if it has been sent. */
 export async function requestSignInCode(
   client: ApiClient,
   email: string,
-): Promise<void> {
-  await client.post('/auth/request-code', { email });
+): Promise<string | undefined> {
+  const response = await client.post<CodeDelivery>('/auth/request-code', {
+    email,
+  });
+  return response.status === ACCEPTED_STATUS ? response.data.id : undefined;
+}
+
+export async function fetchCodeDelivery(
+  client: ApiClient,
+  deliveryId: string,
+): Promise<CodeDelivery> {
+  return (await client.get<CodeDelivery>(`/auth/code-deliveries/${deliveryId}`))
+    .data;
 }
 
 export async function verifySignInCode(

@@ -4,6 +4,7 @@ type Schemas = components['schemas'];
 
 export type User = Schemas['UserPublic'];
 export type UserUpdate = Schemas['UserUpdate'];
+export type CodeDelivery = Schemas['CodeDelivery'];
 export type SignInResponse = Schemas['SignInResponse'];
 export type Membership = User['memberships'][number];
 export type SeekerProfile = NonNullable<User['profile']>;

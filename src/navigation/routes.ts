@@ -18,7 +18,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   /** `inviteEmail` prefills the address and shows the invite code field. */
   Login: { inviteEmail: string } | undefined;
-  VerifyCode: { email: string; inviteCode?: string };
+  /** `deliveryId` is set when the code was queued rather than sent. */
+  VerifyCode: { email: string; inviteCode?: string; deliveryId?: string };
   RoleChoice: undefined;
   FairPicker: undefined;
   InviteRequest: undefined;

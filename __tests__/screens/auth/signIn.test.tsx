@@ -83,6 +83,7 @@ test('signs in with a pasted code that contains spaces', async () => {
 
   await screen.findByText('Choose your fair');
   expect(api.requests[1]?.body).toEqual({
+    id: expect.any(String),
     email: 'maya@example.com',
     code: '123456',
   });
@@ -115,6 +116,79 @@ test('keeps the code when the request gets no response', async () => {
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('123456');
+});
+
+test('repeats the request id when it retries a code', async () => {
+  const { api } = await renderCodeScreen();
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Six-digit code'),
+    '123456',
+  );
+
+  await fireEventAsync.press(
+    await screen.findByRole('button', { name: 'Retry' }),
+  );
+
+  await screen.findByText('Needs connection');
+  const [, first, retry] = api.requests;
+  expect(retry?.body).toEqual(first?.body);
+});
+
+test('shows a refused address beside its field', async () => {
+  const { api } = await renderLogin();
+  api.on('POST /auth/request-code', {
+    status: 422,
+    body: { errorCode: 'address_refused', detail: 'No such mailbox.' },
+  });
+
+  await submitEmail('maya@example.com');
+
+  expect(await screen.findByText('No such mailbox.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Six-digit code')).not.toBeOnTheScreen();
+});
+
+describe('a queued code', () => {
+  async function renderQueuedCode(laterStatus: string) {
+    const { api } = await renderLogin();
+    const delivery = { id: 'd1', status: 'queued' };
+    api.on('POST /auth/request-code', { status: 202, body: delivery });
+    api.on('GET /auth/code-deliveries/d1', {
+      body: { ...delivery, status: laterStatus },
+    });
+    await submitEmail('maya@example.com');
+  }
+
+  test('is explained, with no offer to resend', async () => {
+    await renderQueuedCode('queued');
+
+    expect(await screen.findByText(/waiting to be sent/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Resend code/)).not.toBeOnTheScreen();
+  });
+
+  test('turns into the usual screen once it is sent', async () => {
+    await renderQueuedCode('sent');
+
+    expect(await screen.findByText(/code we sent to/)).toBeOnTheScreen();
+  });
+
+  test('leads back to the address when it bounces', async () => {
+    await renderQueuedCode('bounced');
+
+    await fireEventAsync.press(
+      await screen.findByRole('button', { name: 'Correct the address' }),
+    );
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'maya@example.com',
+    );
+  });
+
+  test('can be resent when it expires unsent', async () => {
+    await renderQueuedCode('expired');
+
+    expect(await screen.findByText(/Ask for a new code/)).toBeOnTheScreen();
+    expect(screen.getByText(/Resend code/)).toBeOnTheScreen();
+  });
 });
 
 test('offers a resend after the countdown, then counts down again', async () => {

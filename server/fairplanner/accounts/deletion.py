@@ -5,7 +5,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.assessments.account_changes import (
     anonymize_user_assessments,
 )
-from fairplanner.auth.sign_in_codes import delete_sign_in_codes
 from fairplanner.auth.tokens import TokenClaims
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_queued_mail
@@ -17,13 +16,12 @@ from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 
 async def delete_account(session: AsyncSession, claims: TokenClaims) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
-    # Sign-in locks the codes and then the user. The opposite order here would deadlock with it.
-    await delete_sign_in_codes(session, claims.email)
+    # Sign-in locks the mailed codes and then the user. The opposite order would deadlock.
+    await delete_queued_mail(session, claims.email)
     user = await lock_user(session, claims.user_id)
     profile = await session.get(SeekerProfile, user.id)
     await anonymize_user_assessments(session, user.id)
     await delete_user_invites(session, user.id, user.email)
-    await delete_queued_mail(session, user.email)
     session.add(
         DeletedAccount(user_id=user.id, profile_code=profile.profile_code if profile else None)
     )

@@ -1,18 +1,32 @@
 from http import HTTPStatus
+from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
+from fastapi.responses import JSONResponse
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.accounts.service import assign_default_role, build_user_public, get_or_create_user
-from fairplanner.accounts.sign_in_schemas import CodeRequest, CodeVerification, SignInResponse
+from fairplanner.accounts.sign_in_schemas import (
+    CodeDelivery,
+    CodeRequest,
+    CodeVerification,
+    SignInResponse,
+)
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser
-from fairplanner.auth.sign_in_codes import consume_sign_in_code, send_sign_in_code
+from fairplanner.auth.sign_in_codes import (
+    AddressRefusedError,
+    get_code_status,
+    redeem_sign_in_code,
+    send_sign_in_code,
+)
 from fairplanner.auth.tokens import create_token
 from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.settings import Settings, SettingsDep
 from fairplanner.http.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
 from fairplanner.invites.redemption import redeem_invite_code
+from fairplanner.mail.models import MailStatus
+from fairplanner.mail.outcomes import OutcomeWatcherDep
 from fairplanner.users.models import User
 
 # These are per e-mail address, because a whole venue shares one IP address.
@@ -31,21 +45,43 @@ async def _build_sign_in_response(
     )
 
 
-@router.post("/request-code", status_code=HTTPStatus.NO_CONTENT)
+@router.post(
+    "/request-code",
+    status_code=HTTPStatus.NO_CONTENT,
+    response_description="The mail server has accepted the code.",
+    responses={202: {"model": CodeDelivery, "description": "The code is queued."}},
+)
 async def request_code(
     body: CodeRequest,
     database: DatabaseDep,
     settings: SettingsDep,
+    watcher: OutcomeWatcherDep,
     limiter: RateLimiterDep,
     client_ip: ClientIp,
-) -> None:
-    """E-mail a six-digit code. The answer is the same for known and unknown addresses."""
+) -> Response:
+    """E-mail a six-digit code. The answer is the same whether or not the address has an account.
+
+    An address that the mail server refuses gets 422 `address_refused`.
+    """
     ip_limit = RateLimit("code requests from this network", settings.code_requests_per_ip_per_hour)
     async with (
         limiter.count_success(CODES_PER_HOUR, body.email),
         limiter.count_success(ip_limit, client_ip),
     ):
-        await send_sign_in_code(database, settings, body.email)
+        mail_id, status = await send_sign_in_code(database, watcher, body.email)
+    # Raised outside the block, so that a bounce counts against the limits.
+    if status == MailStatus.BOUNCED:
+        raise AddressRefusedError
+    if status == MailStatus.SENT:
+        return Response(status_code=HTTPStatus.NO_CONTENT)
+    delivery = CodeDelivery(id=mail_id, status=status)
+    return JSONResponse(delivery.model_dump(mode="json"), HTTPStatus.ACCEPTED)
+
+
+@router.get("/code-deliveries/{delivery_id}")
+async def get_code_delivery(delivery_id: UUID, session: ReadSession) -> CodeDelivery:
+    """Return what has become of a queued code."""
+    return CodeDelivery(id=delivery_id, status=await get_code_status(session, delivery_id))
 
 
 @router.post("/verify")
@@ -57,7 +93,7 @@ async def verify_code(
         limiter.count_failure(FAILURES_PER_DAY, body.email),
         limiter.count_failure(FAILURES_PER_HOUR, body.email),
     ):
-        await consume_sign_in_code(session, settings, body.email, body.code)
+        await redeem_sign_in_code(session, settings, body.email, body.code, body.id)
     user = await get_or_create_user(session, body.email)
     if body.invite_code:
         await redeem_invite_code(session, limiter, user, body.invite_code)

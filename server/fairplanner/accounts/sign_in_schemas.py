@@ -1,13 +1,27 @@
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
 from fairplanner.accounts.schemas import UserPublic
 from fairplanner.core.fields import Email, ShortText
 from fairplanner.core.schemas import ApiSchema
+from fairplanner.mail.models import MailStatus
 
 
 class CodeRequest(ApiSchema):
     email: Email
 
 
+class CodeDelivery(ApiSchema):
+    id: UUID
+    status: MailStatus
+
+
 class CodeVerification(ApiSchema):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="Random. With the same id, a request whose response was lost can be repeated.",
+    )
     email: Email
     code: ShortText
     invite_code: ShortText | None = None

@@ -1,13 +1,12 @@
-from datetime import datetime
+from uuid import UUID
 
-from sqlmodel import Field
-
-from fairplanner.core.models import Entity
+from sqlmodel import Field, SQLModel
 
 
-class SignInCode(Entity, table=True):
-    __tablename__ = "sign_in_code"
+class UsedSignInCode(SQLModel, table=True):
+    """Makes a code single-use, except for repetitions of the request that used it."""
 
-    email: str = Field(index=True)
-    code_hmac: str
-    expires_at: datetime
+    __tablename__ = "used_sign_in_code"
+
+    mail_id: UUID = Field(primary_key=True, foreign_key="queued_mail.id", ondelete="CASCADE")
+    request_id: UUID

@@ -1,77 +1,126 @@
-import hmac
-import secrets
-from datetime import timedelta
+"""A sign-in code exists as long as its mail's row, from whose id it is derived."""
 
-from sqlalchemy import bindparam, delete, insert
-from sqlmodel import col
+import hmac
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.auth.models import SignInCode
+from fairplanner.auth.models import UsedSignInCode
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.database import Database
-from fairplanner.core.errors import UnauthorizedError, UnavailableError
+from fairplanner.core.errors import (
+    InvalidInputError,
+    NotFoundError,
+    UnauthorizedError,
+    UnavailableError,
+)
 from fairplanner.core.settings import Settings
-from fairplanner.mail.transport import MailDeliveryError, send_mail
+from fairplanner.mail.attempts import finish_mail
+from fairplanner.mail.models import MailStatus, QueuedMail
+from fairplanner.mail.one_time_codes import CODE_PLACEHOLDER, derive_code
+from fairplanner.mail.outcomes import OutcomeWatcher
+from fairplanner.mail.queue import enqueue_code_mail, find_outage_cause
 
 CODE_LIFETIME_MINUTES = 15
+OUTCOME_TIMEOUT_SECONDS = 4
 MAIL_SUBJECT = "Your Teacher Fair Planner sign-in code"
-MAIL_BODY = """Your sign-in code is {code}.
+MAIL_BODY = f"""Your sign-in code is {CODE_PLACEHOLDER}.
 
-It works for {minutes} minutes. If you did not ask for it, you can ignore this e-mail.
+It works for {CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, you can ignore this e-mail.
 """
 
-_DELETE_CODES = (
-    delete(SignInCode)
-    .where(col(SignInCode.email) == bindparam("email"))
-    .returning(SignInCode)
-    .execution_options(synchronize_session=False)
+# A queued code is valid too: its mail can arrive before the sender has recorded that.
+_LOCK_VALID_CODES = (
+    select(QueuedMail.id, QueuedMail.status)
+    .where(
+        QueuedMail.recipient == bindparam("email"),
+        col(QueuedMail.has_code),
+        col(QueuedMail.status).in_([MailStatus.QUEUED, MailStatus.SENT]),
+        col(QueuedMail.finished_at).is_(None)
+        | (col(QueuedMail.finished_at) > bindparam("sent_after")),
+    )
+    .order_by(col(QueuedMail.id))
+    .with_for_update()
+)
+# Returns no row if another request has used the code.
+_MARK_CODE_USED = (
+    insert(UsedSignInCode)
+    .values(mail_id=bindparam("code_id"), request_id=bindparam("user_request_id"))
+    .on_conflict_do_update(
+        index_elements=[col(UsedSignInCode.mail_id)],
+        set_={"request_id": col(UsedSignInCode.request_id)},
+        where=col(UsedSignInCode.request_id) == bindparam("user_request_id"),
+    )
+    .returning(col(UsedSignInCode.mail_id))
+    .execution_options(dml_strategy="raw")
 )
 
 
-def _compute_hmac(settings: Settings, email: str, code: str) -> str:
-    key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.new(key, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
+class AddressRefusedError(InvalidInputError):
+    def __init__(self) -> None:
+        detail = "This address does not accept mail. Check it for typing errors."
+        super().__init__("address_refused", detail, {"email": detail})
 
 
-async def send_sign_in_code(database: Database, settings: Settings, email: str) -> None:
-    code = f"{secrets.randbelow(1_000_000):06d}"
-    sign_in_code = SignInCode(
-        email=email,
-        code_hmac=_compute_hmac(settings, email, code),
-        expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+class InvalidCodeError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("code_invalid", "That code is wrong or has expired.")
+
+
+async def send_sign_in_code(
+    database: Database, watcher: OutcomeWatcher, email: str
+) -> tuple[UUID, MailStatus]:
+    """Queue a code, and return its mail's id and status after a short wait for the outcome."""
+    mail_id = await enqueue_code_mail(database, email, MAIL_SUBJECT, MAIL_BODY)
+    status = await watcher.wait_for_outcome(mail_id, OUTCOME_TIMEOUT_SECONDS)
+    if status in (MailStatus.SENT, MailStatus.BOUNCED):
+        return mail_id, status
+    if status == MailStatus.QUEUED and not await find_outage_cause(database):
+        return mail_id, status
+    # An unsent code counts against no limit, so it must not remain guessable.
+    await database.execute_autocommit(delete(QueuedMail).where(col(QueuedMail.id) == mail_id))
+    detail = "We cannot send e-mail at the moment. Try again in a minute."
+    raise UnavailableError("mail_unavailable", detail)
+
+
+async def get_code_status(session: AsyncSession, mail_id: UUID) -> MailStatus:
+    result = await session.exec(
+        select(QueuedMail.status).where(QueuedMail.id == mail_id, col(QueuedMail.has_code))
     )
-    # Autocommit, so that no connection is held during the SMTP exchange.
-    await database.execute_autocommit(insert(SignInCode), sign_in_code.model_dump())
-    try:
-        body = MAIL_BODY.format(code=code, minutes=CODE_LIFETIME_MINUTES)
-        await send_mail(settings, email, MAIL_SUBJECT, body)
-    except MailDeliveryError:
-        # An unsent code counts against no limit, so it must not remain guessable.
-        await database.execute_autocommit(
-            delete(SignInCode).where(col(SignInCode.id) == sign_in_code.id)
-        )
-        detail = "We could not send the code. Check the address and try again in a moment."
-        raise UnavailableError("mail_unavailable", detail) from None
+    if status := result.first():
+        return MailStatus(status)
+    raise NotFoundError("code_request_not_found", "This code is no longer valid.")
 
 
-async def delete_sign_in_codes(session: AsyncSession, email: str) -> list[SignInCode]:
-    result = await session.exec(_DELETE_CODES, params={"email": email})
-    return list(result.scalars())
+async def redeem_sign_in_code(
+    session: AsyncSession, settings: Settings, email: str, code: str, request_id: UUID
+) -> UUID:
+    """Use up every code of `email` if `code` is one of them, and return the id of `code`.
+
+    Only a call with the same `request_id` can redeem `code` again.
+    """
+    sent_after = get_current_time() - timedelta(minutes=CODE_LIFETIME_MINUTES)
+    result = await session.exec(
+        _LOCK_VALID_CODES, params={"email": email, "sent_after": sent_after}
+    )
+    statuses = dict(result.all())
+    code_id = _find_matching_id(settings, list(statuses), code)
+    parameters = {"code_id": code_id, "user_request_id": request_id}
+    if (await session.exec(_MARK_CODE_USED, params=parameters)).first() is None:
+        raise InvalidCodeError
+    if statuses.pop(code_id) == MailStatus.QUEUED:
+        await finish_mail(session, [code_id], MailStatus.SENT)
+    if statuses:
+        await session.exec(delete(QueuedMail).where(col(QueuedMail.id).in_(statuses)))
+    return code_id
 
 
-async def consume_sign_in_code(
-    session: AsyncSession, settings: Settings, email: str, code: str
-) -> None:
-    """Delete every code of `email` if `code` is one of them. A rollback restores them."""
-    code_hmac = _compute_hmac(settings, email, code)
-    now = get_current_time()
-    if not any(
-        hmac.compare_digest(stored.code_hmac, code_hmac) and stored.expires_at > now
-        for stored in await delete_sign_in_codes(session, email)
-    ):
-        await session.rollback()
-        raise UnauthorizedError("code_invalid", "That code is wrong or has expired.")
-
-
-async def purge_expired_sign_in_codes(session: AsyncSession) -> None:
-    await session.exec(delete(SignInCode).where(col(SignInCode.expires_at) <= get_current_time()))
+def _find_matching_id(settings: Settings, mail_ids: list[UUID], code: str) -> UUID:
+    for mail_id in mail_ids:
+        if hmac.compare_digest(derive_code(settings, mail_id).encode(), code.encode()):
+            return mail_id
+    raise InvalidCodeError

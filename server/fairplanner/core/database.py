@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator, Mapping
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
+from psycopg import AsyncConnection
 from pydantic import PostgresDsn
 from sqlalchemy import URL, CursorResult, Executable, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -22,6 +23,22 @@ def build_libpq_url(database_url: PostgresDsn) -> str:
     """Return `database_url` without a SQLAlchemy driver suffix, which libpq rejects."""
     url = make_url(str(database_url)).set(drivername="postgresql")
     return url.render_as_string(hide_password=False)
+
+
+async def open_listener_connection(
+    database_url: PostgresDsn, application_name: str
+) -> AsyncConnection:
+    """Return an autocommit connection outside the pools, for LISTEN."""
+    return await AsyncConnection.connect(
+        build_libpq_url(database_url),
+        autocommit=True,
+        application_name=application_name,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        # This connection only receives, so nothing else would detect a dead peer.
+        keepalives_idle=15,
+        keepalives_interval=5,
+        keepalives_count=3,
+    )
 
 
 def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngine:

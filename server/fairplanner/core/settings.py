@@ -2,7 +2,15 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator, DirectoryPath, Field, PositiveInt, PostgresDsn, SecretStr
+from pydantic import (
+    BeforeValidator,
+    DirectoryPath,
+    Field,
+    FilePath,
+    PositiveInt,
+    PostgresDsn,
+    SecretStr,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -31,6 +39,8 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_ca_file: FilePath | None = None
+    smtp_max_connections: int = Field(default=3, ge=1, le=100)
     mail_from: str
     organizer_email: str | None = None
 

@@ -1,27 +1,59 @@
-"""Mail that is stored in the sender's transaction and retried until the mail server accepts it."""
+"""Adding mail to the queue and removing it. `sender` delivers it."""
 
-import logging
+from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, func
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
+from fairplanner.core.database import Database
 from fairplanner.core.settings import Settings
-from fairplanner.mail.models import QueuedMail
-from fairplanner.mail.transport import MailDeliveryError, send_mail
+from fairplanner.mail.models import IS_QUEUED_CODE, MailOutage, MailStatus, QueuedMail
 
-logger = logging.getLogger(__name__)
+MAIL_CHANNEL = "mail_queued"
+DEFAULT_RETENTION = timedelta(hours=1)
+# An organizer invites recruiters months before a fair, and needs to see who was not reached.
+FAILED_MAIL_RETENTION = timedelta(days=365)
 
-FIRST_RETRY_SECONDS = 5
-MAX_RETRY_SECONDS = 600
-# Without it, a message to a nonexistent mailbox would be retried forever.
-MAX_MAIL_AGE = timedelta(days=14)
+_ENQUEUE_CODE_MAIL = (
+    insert(QueuedMail)
+    .values(has_code=True)
+    .on_conflict_do_update(
+        index_elements=[QueuedMail.recipient],
+        index_where=IS_QUEUED_CODE,
+        set_={"next_attempt_at": func.least(QueuedMail.next_attempt_at, bindparam("now"))},
+    )
+    .returning(col(QueuedMail.id), func.pg_notify(MAIL_CHANNEL, ""))
+)
 
 
-def enqueue_mail(session: AsyncSession, recipient: str, subject: str, body: str) -> None:
-    session.add(QueuedMail(recipient=recipient, subject=subject, body=body))
+@dataclass(frozen=True)
+class Attachment:
+    file_name: str
+    content_type: str
+    """With its parameters, such as `text/calendar; method=REQUEST; charset=utf-8`."""
+    content: bytes
+
+
+def enqueue_mail(
+    session: AsyncSession,
+    recipient: str,
+    subject: str,
+    body: str,
+    attachment: Attachment | None = None,
+) -> QueuedMail:
+    """Add a message that is sent once `session` commits. Its row later shows the outcome."""
+    mail = QueuedMail(recipient=recipient, subject=subject, body=body)
+    if attachment:
+        mail.attachment_name = attachment.file_name
+        mail.attachment_type = attachment.content_type
+        mail.attachment_content = attachment.content
+    session.add(mail)
+    return mail
 
 
 def enqueue_organizer_mail(
@@ -31,41 +63,32 @@ def enqueue_organizer_mail(
         enqueue_mail(session, settings.organizer_email, subject, body)
 
 
+async def enqueue_code_mail(database: Database, recipient: str, subject: str, body: str) -> UUID:
+    """Queue a one-time code and wake the sender. `body` contains `CODE_PLACEHOLDER`.
+
+    If a code is already queued for `recipient`, return its id, so that repeated requests do not
+    lengthen a backlog.
+    """
+    values = {"recipient": recipient, "subject": subject, "body": body, "now": get_current_time()}
+    mail_id: UUID = (await database.execute_autocommit(_ENQUEUE_CODE_MAIL, values)).scalar_one()
+    return mail_id
+
+
 async def delete_queued_mail(session: AsyncSession, recipient: str) -> None:
     await session.exec(delete(QueuedMail).where(col(QueuedMail.recipient) == recipient))
 
 
-async def _claim_due_mail(session: AsyncSession) -> QueuedMail | None:
-    result = await session.exec(
-        select(QueuedMail)
-        .where(QueuedMail.next_attempt_at <= get_current_time())
-        .order_by(col(QueuedMail.next_attempt_at))
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    return result.first()
+async def find_outage_cause(database: Database) -> str | None:
+    return (await database.execute_autocommit(select(MailOutage.cause))).scalar()
 
 
-async def _record_failure(session: AsyncSession, mail: QueuedMail) -> None:
+async def purge_finished_mail(session: AsyncSession) -> None:
     now = get_current_time()
-    if now - mail.created_at > MAX_MAIL_AGE:
-        logger.error("Discarded mail %s after %d attempts", mail.id, mail.attempt_count + 1)
-        await session.delete(mail)
-        return
-    retry_seconds = min(FIRST_RETRY_SECONDS * 2**mail.attempt_count, MAX_RETRY_SECONDS)
-    mail.attempt_count += 1
-    mail.next_attempt_at = now + timedelta(seconds=retry_seconds)
-
-
-async def deliver_due_mail(session: AsyncSession, settings: Settings) -> None:
-    """Send each due message under its row lock, so that a worker that dies releases it."""
-    while mail := await _claim_due_mail(session):
-        try:
-            await send_mail(settings, mail.recipient, mail.subject, mail.body)
-        except MailDeliveryError:
-            await _record_failure(session, mail)
-            await session.commit()
-            # The cause is usually an outage, which the next message would wait for as well.
-            return
-        await session.delete(mail)
-        await session.commit()
+    finished_at = col(QueuedMail.finished_at)
+    is_retained_briefly = col(QueuedMail.has_code) | (QueuedMail.status == MailStatus.SENT)
+    await session.exec(
+        delete(QueuedMail).where(
+            (is_retained_briefly & (finished_at < now - DEFAULT_RETENTION))
+            | (finished_at < now - FAILED_MAIL_RETENTION)
+        )
+    )

@@ -4,17 +4,14 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import UTC
-from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.auth.sign_in_codes import purge_expired_sign_in_codes
 from fairplanner.core.database import Database
-from fairplanner.core.settings import Settings
 from fairplanner.http.error_handlers import DATABASE_OUTAGE_ERRORS
 from fairplanner.http.rate_limits import purge_expired_rate_limits
-from fairplanner.mail.queue import deliver_due_mail
+from fairplanner.mail.queue import purge_finished_mail
 from fairplanner.notifications.service import send_due_notifications
 
 logger = logging.getLogger(__name__)
@@ -26,7 +23,7 @@ Job = Callable[[AsyncSession], Awaitable[None]]
 
 
 async def purge_expired_rows(session: AsyncSession) -> None:
-    await purge_expired_sign_in_codes(session)
+    await purge_finished_mail(session)
     await purge_expired_rate_limits(session)
 
 
@@ -40,10 +37,9 @@ async def _run_job(database: Database, name: str, job: Job) -> None:
 
 
 @asynccontextmanager
-async def run_scheduler(settings: Settings, database: Database) -> AsyncIterator[None]:
+async def run_scheduler(database: Database) -> AsyncIterator[None]:
     jobs: list[tuple[str, Job, int]] = [
         ("notifications", send_due_notifications, DELIVERY_INTERVAL_SECONDS),
-        ("mail", partial(deliver_due_mail, settings=settings), DELIVERY_INTERVAL_SECONDS),
         ("purge", purge_expired_rows, PURGE_INTERVAL_SECONDS),
     ]
     # By default, a run that a busy event loop delays by more than a second is skipped.

@@ -9,7 +9,7 @@ import psycopg
 from psycopg import sql
 from pydantic import PostgresDsn
 
-from fairplanner.core.database import CONNECT_TIMEOUT_SECONDS, build_libpq_url
+from fairplanner.core.database import open_listener_connection
 from fairplanner.sync.revisions import CHANGE_CHANNEL, GLOBAL_SCOPE_ID
 
 logger = logging.getLogger(__name__)
@@ -21,16 +21,7 @@ ChangeHandler = Callable[[UUID], None]
 
 
 async def _forward_changes(database_url: PostgresDsn, handle_change: ChangeHandler) -> None:
-    async with await psycopg.AsyncConnection.connect(
-        build_libpq_url(database_url),
-        autocommit=True,
-        application_name=APPLICATION_NAME,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # This connection only receives, so nothing else would detect a dead peer.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
-    ) as connection:
+    async with await open_listener_connection(database_url, APPLICATION_NAME) as connection:
         await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANGE_CHANNEL)))
         # PostgreSQL does not replay what was sent while no connection listened.
         handle_change(GLOBAL_SCOPE_ID)

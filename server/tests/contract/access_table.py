@@ -60,6 +60,7 @@ ROUTES = [
     Route("GET", "/fairs", allow_anyone()),
     Route("GET", "/media/{file_name}", allow_anyone()),
     Route("POST", "/auth/request-code", allow_anyone(204), EMAIL),
+    Route("GET", "/auth/code-deliveries/{delivery_id}", allow_anyone()),
     # No token can stand in for the e-mailed code.
     Route("POST", "/auth/verify", allow_anyone(401), EMAIL | {"code": "000000"}),
     Route("POST", "/invite-requests", allow_anyone(201), INVITE_REQUEST),

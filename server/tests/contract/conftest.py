@@ -5,6 +5,7 @@ import pytest
 
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.invites.models import InviteCode, InviteRequest
+from fairplanner.mail.models import QueuedMail
 from fairplanner.media.storage import MEDIA_URL_PREFIX
 from fairplanner.memberships.models import Membership
 from fairplanner.notifications.models import Notification
@@ -32,6 +33,7 @@ async def resource_ids(factory, settings, fair, exhibitor, seeker):
         ),
         "request_id": InviteRequest(fair_id=fair.id, organization="Cedar Ridge", **contact),
         "invite_code_id": InviteCode(exhibitor_id=exhibitor.id, code="AAAA-BBBB-CCCC", **contact),
+        "delivery_id": QueuedMail(recipient="lee@example.org", subject="", body="", has_code=True),
         "membership_id": Membership(
             fair_id=fair.id, exhibitor_id=exhibitor.id, user_id=(await factory.create_user()).id
         ),

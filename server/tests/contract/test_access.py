@@ -34,7 +34,7 @@ def test_table_lists_every_route(shared_app):
 @pytest.mark.parametrize("caller", Statuses._fields)
 @pytest.mark.parametrize("route", ROUTES, ids=lambda route: f"{route.method} {route.path}")
 async def test_route_gives_the_caller_the_listed_status(
-    client, resource_ids, headers_by_caller, route, caller
+    client, mail_sink, resource_ids, headers_by_caller, route, caller
 ):
     response = await client.request(
         route.method,

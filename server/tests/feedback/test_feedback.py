@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.queued_mail import run_mail_job
+from tests.support.queued_mail import wait_for_empty_queue
 
 MESSAGE = "My code never arrives.\nCan you help?"
 
@@ -46,7 +46,7 @@ async def test_invalid_message_is_refused(client, message):
 async def test_feedback_is_mailed_to_the_organizer(client, database, settings, mail_sink):
     await post_feedback(client)
 
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     [message] = mail_sink.list_messages(settings.organizer_email)
     assert "My code never arrives." in message.get_content()
@@ -58,7 +58,7 @@ async def test_nothing_is_mailed_without_an_organizer_address(
     settings.organizer_email = None
     (await post_feedback(client)).raise_for_status()
 
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     assert mail_sink.messages == []
 

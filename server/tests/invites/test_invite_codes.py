@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.api_calls import request_code, verify_code
-from tests.support.queued_mail import run_mail_job
+from tests.support.queued_mail import wait_for_empty_queue
 from tests.support.recruiting_calls import issue_invite_code, redeem_invite_code, revoke_membership
 
 EMAIL = "dana@example.org"
@@ -179,7 +179,7 @@ async def test_each_staff_member_is_mailed_their_own_code(
     body = {"recipients": [{"email": "ana@example.org"}, {"email": "sam@example.org"}]}
 
     response = await admin_client.post(f"/admin/exhibitors/{exhibitor.id}/invite-codes", json=body)
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     ana_code, sam_code = (row["inviteCode"] for row in response.json())
     assert ana_code != sam_code

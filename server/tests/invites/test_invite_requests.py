@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.queued_mail import run_mail_job
+from tests.support.queued_mail import wait_for_empty_queue
 from tests.support.recruiting_calls import post_invite_request, redeem_invite_code
 
 
@@ -79,7 +79,7 @@ async def test_fair_without_recruiter_access_takes_no_request(client, factory):
 
 
 async def test_organizer_is_told_of_a_request(database, settings, mail_sink, request_id):
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     [message] = mail_sink.list_messages(settings.organizer_email)
     assert request_id in message.get_content()
@@ -101,7 +101,7 @@ async def test_approval_mails_the_invite_code(
     admin_client, database, settings, mail_sink, exhibitor, request_id
 ):
     approval = (await approve_request(admin_client, request_id, exhibitor)).json()
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     [message] = mail_sink.list_messages("dana@example.org")
     assert approval["inviteCode"] in message.get_content()
@@ -119,7 +119,7 @@ async def test_approved_recruiter_gets_the_name_from_the_request(
 
 async def test_decline_is_mailed(admin_client, database, settings, mail_sink, request_id):
     await decline_request(admin_client, request_id)
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     [message] = mail_sink.list_messages("dana@example.org")
     assert "declined" in message.get_content()
@@ -164,7 +164,7 @@ async def test_account_deletion_removes_requests_codes_and_queued_mail(
     account = await factory.create_user(email="dana@example.org")
 
     await client.delete("/me", headers=account.headers)
-    await run_mail_job(database, settings)
+    await wait_for_empty_queue(database)
 
     assert (await admin_client.get("/admin/invite-requests")).json() == []
     assert (await admin_client.get(f"/admin/fairs/{fair.id}/invite-codes")).json() == []

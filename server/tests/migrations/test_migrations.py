@@ -5,6 +5,7 @@ import pytest
 from alembic import command
 from httpx import ASGITransport, AsyncClient
 
+from fairplanner.mail.sender import run_mail_delivery
 from fairplanner.main import create_app
 from fairplanner.migrations.runner import apply_migrations, build_alembic_config
 from fairplanner.sync.revisions import read_cursor
@@ -23,7 +24,10 @@ async def upgraded_client(settings):
             connection.execute(FIRST_SCHEMA_DATA)
         apply_migrations(url)
         app = create_app(settings.model_copy(update={"database_url": url}))
-        async with AsyncClient(transport=ASGITransport(app), base_url="http://test") as client:
+        async with (
+            run_mail_delivery(app.state.settings, app.state.outcome_watcher),
+            AsyncClient(transport=ASGITransport(app), base_url="http://test") as client,
+        ):
             yield client
         await app.state.database.close()
 

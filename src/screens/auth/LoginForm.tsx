@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { hasErrorStatus } from '../../api/ApiError';
+import { hasErrorCode, hasErrorStatus } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import {
   EMAIL_INPUT_PROPS,
@@ -41,13 +41,19 @@ export function LoginForm({
   const [isInviteFieldVisible, setIsInviteFieldVisible] =
     useState(isInviteExpected);
   const codeRequest = useRequestSignInCode();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { email: defaultEmail, inviteCode: '' },
   });
   const requestCode = handleSubmit(values =>
     codeRequest.mutate(values.email, {
-      onSuccess: () => onCodeRequested(values),
+      onSuccess: deliveryId => onCodeRequested({ ...values, deliveryId }),
+      onError: error => {
+        if (hasErrorCode(error, 'address_refused')) {
+          setError('email', { message: error.message }, { shouldFocus: true });
+          codeRequest.reset();
+        }
+      },
     }),
   );
   // Earlier codes stay valid, so reaching the limit on new ones must not block the code screen.

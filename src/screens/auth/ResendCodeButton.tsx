@@ -35,16 +35,27 @@ function useCountdown(durationSeconds: number): {
   return { remainingSeconds, restart: () => setStartTime(Date.now()) };
 }
 
-export function ResendCodeButton({ email }: { email: string }): ReactElement {
+interface ResendCodeButtonProps {
+  email: string;
+  onCodeRequested: (deliveryId: string | undefined) => void;
+}
+
+export function ResendCodeButton({
+  email,
+  onCodeRequested,
+}: ResendCodeButtonProps): ReactElement {
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
   const codeRequest = useRequestSignInCode();
   const showSnackbar = useSnackbar();
 
   function resendCode(): void {
     codeRequest.mutate(email, {
-      onSuccess: () => {
+      onSuccess: deliveryId => {
         restart();
-        showSnackbar({ message: 'We sent you a new code.' });
+        onCodeRequested(deliveryId);
+        if (deliveryId === undefined) {
+          showSnackbar({ message: 'We sent you a new code.' });
+        }
       },
     });
   }

@@ -2,10 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, hasErrorStatus } from '../../api/ApiError';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeInput } from '../../components/CodeInput';
-import { IntroHeading } from '../../components/IntroHeading';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
@@ -13,12 +11,15 @@ import { TextField } from '../../components/TextField';
 import { useSignIn } from '../../hooks/useAccountActions';
 import { useTrackInvite } from '../../navigation/InvitedFairProvider';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../utils/theme';
 import {
   getInviteCodeError,
   INVITE_CODE_INPUT_PROPS,
 } from '../invites/inviteCodeInput';
+import { DeliveryHeading, DeliveryNotice } from './DeliveryStatus';
 import { ResendCodeButton } from './ResendCodeButton';
+import { useDeliveryStatus } from './useDeliveryStatus';
 
 const UNAUTHORIZED_STATUS = 401;
 
@@ -26,10 +27,13 @@ export function VerifyCodeScreen({
   navigation,
   route,
 }: RootScreenProps<'VerifyCode'>): ReactElement {
-  const { email } = route.params;
+  const { email, deliveryId } = route.params;
   const [code, setCode] = useState('');
   const [inviteCode, setInviteCode] = useState(route.params.inviteCode ?? '');
   const [isInviteFieldVisible, setIsInviteFieldVisible] = useState(false);
+  const services = useServices();
+  const [requestId] = useState(() => services.generateUuid());
+  const deliveryStatus = useDeliveryStatus(deliveryId);
   const signIn = useSignIn();
   const trackInvite = useTrackInvite();
 
@@ -40,7 +44,12 @@ export function VerifyCodeScreen({
     const enteredInviteCode = inviteCode.trim() || undefined;
     trackInvite(enteredInviteCode ? [] : null);
     signIn.mutate(
-      { email, code: completeCode, inviteCode: enteredInviteCode },
+      {
+        id: requestId,
+        email,
+        code: completeCode,
+        inviteCode: enteredInviteCode,
+      },
       { onError: prepareCorrection },
     );
   }
@@ -65,12 +74,19 @@ export function VerifyCodeScreen({
     }
   }
 
+  if (deliveryStatus === 'bounced') {
+    return (
+      <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
+        <DeliveryHeading status={deliveryStatus} email={email} />
+        <DeliveryNotice status={deliveryStatus} />
+        <Button label="Correct the address" onPress={navigation.goBack} />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
-      <IntroHeading icon="mail-open" title="Check your" accentTitle="inbox">
-        Enter the six-digit code we sent to{'\n'}
-        <AppText variant="row">{email}</AppText>
-      </IntroHeading>
+      <DeliveryHeading status={deliveryStatus} email={email} />
+      <DeliveryNotice status={deliveryStatus} />
       <CodeInput
         label="Six-digit code"
         type="numeric"
@@ -105,7 +121,12 @@ export function VerifyCodeScreen({
         onPress={() => submitCode(code)}
         style={styles.submit}
       />
-      <ResendCodeButton email={email} />
+      {deliveryStatus !== 'queued' && (
+        <ResendCodeButton
+          email={email}
+          onCodeRequested={id => navigation.setParams({ deliveryId: id })}
+        />
+      )}
       <Button
         label="No e-mail arrived? Contact Us"
         variant="text"
