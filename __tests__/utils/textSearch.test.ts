@@ -47,3 +47,11 @@ test.each([
 ])('finds nothing for %s', (_, query) => {
   expect(search(query)).toMatchObject({ items: [], isApproximate: false });
 });
+
+test('a subject’s short name finds its certificate', () => {
+  const titles = ['Special Education EC-12', 'Spanish'];
+
+  const { items } = createTextSearch(titles, title => [title])('sped');
+
+  expect(items).toEqual(['Special Education EC-12']);
+});

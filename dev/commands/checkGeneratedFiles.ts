@@ -4,7 +4,7 @@ import { runScript } from '../runScript';
 import { SetupError } from '../SetupError';
 
 const GENERATED_PATHS =
-  'server/openapi.json src/api/schema.d.ts src/db/migrations';
+  'server/openapi.json src/api/schema.d.ts src/api/subjects.json src/db/migrations';
 
 runScript(async () => {
   execSync('npm run generate:api && npm run generate:migration', {

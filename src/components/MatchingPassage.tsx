@@ -29,7 +29,9 @@ export function MatchingPassage({
   if (terms.length === 0) {
     return <AppText {...textProps}>{text}</AppText>;
   }
-  const substrings = terms.flat().flatMap(substring => substring.split(' '));
+  const substrings = terms
+    .flat()
+    .flatMap(substring => substring.trim().split(' '));
   const words = text.split(/\s+/).map(word => ({
     word,
     isMatch: matchesTerm(buildSearchText([word]), substrings),

@@ -8,14 +8,15 @@ import {
   joinExhibitorState,
   LISTING_COLUMNS,
 } from './exhibitorListing';
-import { buildGoodMatchExpression } from './exhibitorSearchCriteria';
+import { buildMatchingSubjectsExpression } from './exhibitorSearchCriteria';
 import { booths, exhibitors, floorPlans } from './schema';
 
 export interface ExhibitorDetail
   extends ExhibitorListing, Omit<Exhibitor, 'updatedAt'> {
   /** `boothId` when the fair has a plan and the booth has a position on it. */
   mappedBoothId: string | null;
-  isGoodMatch: boolean;
+  /** Empty unless the exhibitor is a good match. */
+  matchingSubjects: string[];
   matchCriteria: MatchCriteria;
 }
 
@@ -49,10 +50,14 @@ export async function findExhibitorDetail(
   if (!exhibitor) {
     return null;
   }
-  const matchCriteria = buildMatchCriteria(exhibitor.subjects, profile);
-  const matchCount = await reader.$count(
-    exhibitors,
-    and(hasId, buildGoodMatchExpression(matchCriteria)),
-  );
-  return { ...exhibitor, matchCriteria, isGoodMatch: matchCount > 0 };
+  const matchCriteria = buildMatchCriteria(exhibitor.subjectNames, profile);
+  const [match] = await reader
+    .select({ subjects: buildMatchingSubjectsExpression(matchCriteria) })
+    .from(exhibitors)
+    .where(hasId);
+  return {
+    ...exhibitor,
+    matchCriteria,
+    matchingSubjects: match?.subjects ?? [],
+  };
 }

@@ -2,6 +2,7 @@ import { asc, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Exhibitor } from '../api/types';
 import type { MatchCriteria } from '../utils/profileMatch';
+import { correctTerms, type SearchTerm } from '../utils/textSearch';
 import type { Reader } from './database';
 import {
   type ExhibitorListing,
@@ -10,9 +11,12 @@ import {
 } from './exhibitorListing';
 import {
   buildFilterCondition,
-  buildGoodMatchExpression,
+  buildMatchCountExpression,
+  buildMatchingSubjectsExpression,
   type ExhibitorFilters,
   type Facet,
+  LIST_FACET_COLUMNS,
+  parseExhibitorQuery,
 } from './exhibitorSearchCriteria';
 import { booths, exhibitors } from './schema';
 
@@ -29,13 +33,21 @@ export interface ExhibitorSearch {
 
 export interface ExhibitorSearchRow
   extends ExhibitorListing, Pick<Exhibitor, 'startingSalary'> {
-  isGoodMatch: boolean;
+  /** Empty unless the exhibitor is a good match. */
+  matchingSubjects: string[];
 }
 
-export interface ExhibitorSearchResult {
+interface ExhibitorPage {
   /** The first `rowLimit` results. */
   rows: ExhibitorSearchRow[];
   resultCount: number;
+}
+
+export interface ExhibitorSearchResult extends ExhibitorPage {
+  query: string;
+  terms: SearchTerm[];
+  /** Whether nothing matched as typed, so that `rows` match near spellings. */
+  isApproximate: boolean;
 }
 
 export interface FacetValueCount {
@@ -47,12 +59,15 @@ export interface FacetValueCount {
 export const SEARCH_PAGE_SIZE = 60;
 
 // SQLite sorts NULL lowest, so descending order puts unknown figures last.
-function buildOrderTerms(sort: ExhibitorSort, isGoodMatch: SQL): SQL[] {
+function buildOrderTerms({ sort, matchCriteria }: ExhibitorSearch): SQL[] {
   switch (sort) {
     case 'name':
       return [];
     case 'bestMatch':
-      return [desc(isGoodMatch), desc(exhibitors.openPositions)];
+      return [
+        desc(buildMatchCountExpression(matchCriteria)),
+        desc(exhibitors.openPositions),
+      ];
     case 'openPositions':
     case 'startingSalary':
       return [desc(exhibitors[sort])];
@@ -61,36 +76,27 @@ function buildOrderTerms(sort: ExhibitorSort, isGoodMatch: SQL): SQL[] {
   }
 }
 
-export function countExhibitors(
+async function readPage(
   reader: Reader,
-  fairId: string,
-  filters: ExhibitorFilters,
-): Promise<number> {
-  return reader.$count(exhibitors, buildFilterCondition(fairId, filters));
-}
-
-export async function searchExhibitors(
-  reader: Reader,
-  { fairId, filters, sort, matchCriteria, rowLimit }: ExhibitorSearch,
-): Promise<ExhibitorSearchResult> {
-  const isGoodMatch = buildGoodMatchExpression(matchCriteria);
-  const orderTerms = [
-    ...buildOrderTerms(sort, isGoodMatch),
-    asc(exhibitors.sortName),
-  ];
+  search: ExhibitorSearch,
+  terms: SearchTerm[],
+): Promise<ExhibitorPage> {
+  const { fairId, filters, matchCriteria, rowLimit } = search;
+  const condition = buildFilterCondition(fairId, filters, terms);
+  const orderTerms = [...buildOrderTerms(search), asc(exhibitors.sortName)];
   // Choosing the page first spares every other match the joins and the columns.
   const pageIds = reader
     .select({ id: exhibitors.id })
     .from(exhibitors)
     .leftJoin(booths, eq(booths.id, exhibitors.boothId))
-    .where(buildFilterCondition(fairId, filters))
+    .where(condition)
     .orderBy(...orderTerms)
     .limit(rowLimit);
   const selection = reader
     .select({
       ...LISTING_COLUMNS,
       startingSalary: exhibitors.startingSalary,
-      isGoodMatch,
+      matchingSubjects: buildMatchingSubjectsExpression(matchCriteria),
     })
     .from(exhibitors)
     .$dynamic();
@@ -100,28 +106,74 @@ export async function searchExhibitors(
   const resultCount =
     rows.length < rowLimit
       ? rows.length
-      : await countExhibitors(reader, fairId, filters);
+      : await reader.$count(exhibitors, condition);
   return { rows, resultCount };
 }
 
+/** Returns `terms` with near spellings from `fairWords`, or null if they match as typed or have none. */
+async function findCorrectedTerms(
+  reader: Reader,
+  { fairId, filters }: ExhibitorSearch,
+  terms: SearchTerm[],
+  fairWords: string[],
+): Promise<SearchTerm[] | null> {
+  const correctedTerms = correctTerms(terms, fairWords);
+  if (correctedTerms === null) {
+    return null;
+  }
+  // A word that `fairWords` lacks can still match, as a booth label does.
+  const unknownTerms = terms.filter(
+    (term, index) => term.length < correctedTerms[index]!.length,
+  );
+  const condition = buildFilterCondition(fairId, filters, unknownTerms);
+  return (await reader.$count(exhibitors, condition)) === 0
+    ? correctedTerms
+    : null;
+}
+
+export async function searchExhibitors(
+  reader: Reader,
+  search: ExhibitorSearch,
+  fairWords: string[],
+): Promise<ExhibitorSearchResult> {
+  const { query } = search.filters;
+  const typedTerms = parseExhibitorQuery(query);
+  const correctedTerms = await findCorrectedTerms(
+    reader,
+    search,
+    typedTerms,
+    fairWords,
+  );
+  const terms = correctedTerms ?? typedTerms;
+  const page = await readPage(reader, search, terms);
+  return {
+    ...page,
+    query,
+    terms,
+    isApproximate: correctedTerms !== null && page.resultCount > 0,
+  };
+}
+
 /**
- * Counts the exhibitors that each value of `facet` leaves under the other
- * `filters`. Values that leave none are absent.
+ * Counts the exhibitors that each value of `facet` leaves under `terms` and the
+ * other `filters`, the commonest value first. Values that leave none are absent.
  */
 export function countFacetValues(
   reader: Reader,
-  fairId: string,
-  filters: ExhibitorFilters,
+  { fairId, filters }: Pick<ExhibitorSearch, 'fairId' | 'filters'>,
+  terms: SearchTerm[],
   facet: Facet,
 ): Promise<FacetValueCount[]> {
   const jsonArray =
-    facet === 'type' ? sql`json_array(${exhibitors.type})` : exhibitors[facet];
+    facet === 'type'
+      ? sql`json_array(${exhibitors.type})`
+      : LIST_FACET_COLUMNS[facet];
   const value = sql<string>`facet.value`;
   return reader
     .select({ value, exhibitorCount: count() })
     .from(exhibitors)
     .crossJoin(sql`json_each(${jsonArray}) as facet`)
-    .where(buildFilterCondition(fairId, { ...filters, [facet]: [] }))
+    .where(buildFilterCondition(fairId, { ...filters, [facet]: [] }, terms))
     .groupBy(value)
-    .orderBy(sql`${value} collate nocase`);
+    .orderBy(desc(count()), sql`${value} collate nocase`);
 }

@@ -68,6 +68,13 @@ export const exhibitors = sqliteTable(
     updatedAt: timestamp().notNull(),
     searchText: text().notNull(),
     sortName: text().notNull(),
+    /** `subjects`, resolved through the vocabulary. */
+    subjectNames: text({ mode: 'json' })
+      .$type<string[]>()
+      .notNull()
+      .default([]),
+    /** The version that `searchText` and `subjectNames` were derived with. */
+    vocabularyVersion: integer().notNull().default(0),
   },
   table => [
     // Covers the text search, so a keystroke reads no row that it rejects.
@@ -92,7 +99,10 @@ export const booths = sqliteTable(
     searchText: text().notNull(),
     sortKey: text().notNull(),
   },
-  table => [index('booths_fair').on(table.fairId)],
+  // Covers the search for a label.
+  table => [
+    index('booths_search').on(table.fairId, table.searchText, table.id),
+  ],
 );
 
 export const floorPlans = sqliteTable('floor_plans', {

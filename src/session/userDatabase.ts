@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { refreshSearchKeys } from '../db/exhibitorKeys';
 import { migrationScripts } from '../db/migrationScripts';
 import { openDatabase } from '../db/openDatabase';
 import type { SqliteDriver } from '../services/services';
@@ -8,11 +9,18 @@ function getFileName(authSubject: string): string {
   return `user-${authSubject}.db`;
 }
 
-export function openUserDatabase(
+export async function openUserDatabase(
   driver: SqliteDriver,
   authSubject: string,
 ): Promise<Database> {
-  return openDatabase(driver, getFileName(authSubject), migrationScripts);
+  const database = await openDatabase(
+    driver,
+    getFileName(authSubject),
+    migrationScripts,
+  );
+  // With storage full, the fair still opens, with its earlier keys until the next start.
+  await database.runInTransaction(refreshSearchKeys).catch(() => {});
+  return database;
 }
 
 export function deleteUserDatabase(

@@ -1,84 +1,43 @@
+import { uniq } from 'es-toolkit/array';
+
 import type { SeekerProfile } from '../api/types';
 import { normalizeSearchText } from './searchText';
+import { findSubjects, listCoveredSubjects } from './subjects';
 
-/** The subjects that fit the seeker's certification area, and their preferred grades. */
 export interface MatchCriteria {
-  subjects: string[];
+  /** For each of the seeker's subjects, the fair's subjects that it fits. */
+  subjectGroups: string[][];
   gradeLevels: string[];
 }
 
 const AREA_SEPARATOR = /[,;/&+]|\band\b/;
-const WORD_SEPARATOR = /[\s().:\u2013-]+/;
-/** Words of a certificate's title that name a level and not a subject. */
-const LEVEL_WORD =
-  /^(elementary|primary|secondary|middle|high|school|grades?|teacher|pre|pk|k|\d+)$/;
-const SYNONYMS = new Map([
-  ['mathematics', 'math'],
-  ['maths', 'math'],
-  ['sciences', 'science'],
-  ['ed', 'education'],
-  ['sped', 'special education'],
-  ['pe', 'physical education'],
-  ['ela', 'english language arts'],
-]);
-const MAX_SUGGESTION_COUNT = 8;
 
-function buildAreaKey(area: string): string {
-  const words = area
-    .split(WORD_SEPARATOR)
-    .filter(word => word !== '')
-    .map(word => SYNONYMS.get(word) ?? word);
-  const subjectKey = words.filter(word => !LEVEL_WORD.test(word)).join(' ');
-  // In "Elementary education" the level is the subject.
-  const isLevelOnly = subjectKey === '' || subjectKey === 'education';
-  return isLevelOnly
-    ? words.filter(word => word !== 'education').join(' ')
-    : subjectKey;
-}
-
-function buildAreaKeys(text: string): string[] {
-  return normalizeSearchText(text)
-    .split(AREA_SEPARATOR)
-    .map(buildAreaKey)
-    .filter(key => key !== '');
-}
-
-/**
- * Returns the `subjects` that fit `certArea`. Whole areas are compared, so
- * "Secondary Mathematics" fits "Math" and "Computer Science" does not fit "Science".
- */
-export function findMatchingSubjects(
-  subjects: string[],
-  certArea: string,
-): string[] {
-  const certAreaKeys = buildAreaKeys(certArea);
-  return subjects.filter(subject =>
-    buildAreaKeys(subject).some(key => certAreaKeys.includes(key)),
-  );
-}
-
-/** Returns the `subjects` that complete or fit a partly typed certification area. */
-export function suggestSubjects(
-  subjects: string[],
-  certAreaText: string,
-): string[] {
-  const query = normalizeSearchText(certAreaText);
-  const matchingSubjects = findMatchingSubjects(subjects, certAreaText);
-  return subjects
-    .filter(
-      subject =>
-        normalizeSearchText(subject).includes(query) ||
-        matchingSubjects.includes(subject),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
-}
-
+/** `fairSubjects` are resolved through the vocabulary; an unknown one must be named exactly. */
 export function buildMatchCriteria(
-  subjects: string[],
-  profile: SeekerProfile | null,
+  fairSubjects: string[],
+  profile: Pick<SeekerProfile, 'certArea' | 'gradePrefs'> | null,
 ): MatchCriteria {
-  return {
-    subjects: findMatchingSubjects(subjects, profile?.certArea ?? ''),
-    gradeLevels: profile?.gradePrefs ?? [],
-  };
+  const certArea = normalizeSearchText(profile?.certArea ?? '');
+  const typedAreas = [
+    ...certArea.split(','),
+    ...certArea.split(AREA_SEPARATOR),
+  ].map(area => area.trim());
+  const unknownSubjects = fairSubjects.filter(
+    subject =>
+      typedAreas.includes(normalizeSearchText(subject)) &&
+      findSubjects(subject).length === 0,
+  );
+  const subjectGroups = [...findSubjects(certArea), ...unknownSubjects]
+    .map(name =>
+      listCoveredSubjects(name).filter(covered =>
+        fairSubjects.includes(covered),
+      ),
+    )
+    .filter(group => group.length > 0);
+  return { subjectGroups, gradeLevels: profile?.gradePrefs ?? [] };
+}
+
+/** The subjects that fit any of the seeker's. */
+export function listFittingSubjects(criteria: MatchCriteria): string[] {
+  return uniq(criteria.subjectGroups.flat());
 }

@@ -1,8 +1,9 @@
-import { uniq } from 'es-toolkit/array';
+import { union, uniq } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 
 import { findNearSpellings } from './nearSpellings';
 import { normalizeSearchText } from './searchText';
+import { findSubjects, findSubjectsByWord, SUBJECT_WORDS } from './subjects';
 
 /** One word of a query: the substrings, any of which satisfies it. */
 export type SearchTerm = string[];
@@ -22,6 +23,8 @@ export type SearchField = string | null | undefined;
 const FIELD_SEPARATOR = '\n';
 const PUNCTUATION = /[^\p{L}\p{N} ]+/gu;
 const QUERY_WORD_SEPARATOR = /[ ,;/]/;
+/** A longer field is prose, in which a subject's name is just a word. */
+const MAX_TITLE_LENGTH = 80;
 const WORD = /\p{L}+/gu;
 
 function removePunctuation(text: string): string {
@@ -38,9 +41,14 @@ export function buildSearchText(fields: SearchField[]): string {
 }
 
 /** "a-12" also finds "A12" and "A 12". */
-function buildTerm(word: string): SearchTerm {
+function listSpellings(word: string): string[] {
   const spacedWord = word.replace(PUNCTUATION, ' ').trim();
   return uniq([removePunctuation(word), spacedWord]);
+}
+
+/** Matches only a field that is the subject's name, so that "mathematics" does not find Mathis. */
+function buildSubjectSubstring(subjectName: string): string {
+  return FIELD_SEPARATOR + normalizeSearchText(subjectName) + FIELD_SEPARATOR;
 }
 
 /** Returns one term per word. Punctuation counts only in a query that has nothing else. */
@@ -50,24 +58,37 @@ export function parseQuery(query: string): SearchTerm[] {
   if (words.length === 0) {
     return text === '' ? [] : [[text]];
   }
-  return words.map(buildTerm);
+  const subjectsByWord = findSubjectsByWord(words.map(removePunctuation));
+  return words.map((word, index) => [
+    ...listSpellings(word),
+    ...subjectsByWord[index]!.map(buildSubjectSubstring),
+  ]);
 }
 
 export function matchesTerm(searchText: string, term: SearchTerm): boolean {
   return term.some(substring => searchText.includes(substring));
 }
 
-/** The distinct words of `searchTexts`, for `correctTerms`. */
+/** The distinct words of `searchTexts` and the subjects' names, for `correctTerms`. */
 export function listWords(searchTexts: string[]): string[] {
-  return uniq(searchTexts.join('').match(WORD) ?? []);
+  return union(searchTexts.join('').match(WORD) ?? [], SUBJECT_WORDS);
 }
 
-/** Adds to each term the nearest of `words`, unless one of them contains it. */
+/** Adds to each term its near spellings among `words`. Returns null if no term has any. */
 export function correctTerms(
   terms: SearchTerm[],
   words: string[],
-): SearchTerm[] {
-  return terms.map(term => [...term, ...findNearSpellings(term[0]!, words)]);
+): SearchTerm[] | null {
+  const additions = terms.map(term =>
+    findNearSpellings(term[0]!, words).flatMap(parseQuery).flat(),
+  );
+  return additions.some(addition => addition.length > 0)
+    ? terms.map((term, index) => union(term, additions[index]!))
+    : null;
+}
+
+function findSubjectsInField(field: SearchField): string[] {
+  return field && field.length <= MAX_TITLE_LENGTH ? findSubjects(field) : [];
 }
 
 /**
@@ -79,7 +100,11 @@ export function createTextSearch<TItem>(
   getFields: (item: TItem) => SearchField[],
 ): (query: string) => TextSearchResult<TItem> {
   const getSearchTexts = once(() =>
-    items.map(item => buildSearchText(getFields(item))),
+    items
+      .map(getFields)
+      .map(fields =>
+        buildSearchText([...fields, ...fields.flatMap(findSubjectsInField)]),
+      ),
   );
   const getWords = once(() => listWords(getSearchTexts()));
 
@@ -92,10 +117,11 @@ export function createTextSearch<TItem>(
   return query => {
     const terms = parseQuery(query);
     const matches = filterItems(terms);
-    if (matches.length > 0) {
+    const correctedTerms =
+      matches.length === 0 ? correctTerms(terms, getWords()) : null;
+    if (correctedTerms === null) {
       return { items: matches, terms, isApproximate: false };
     }
-    const correctedTerms = correctTerms(terms, getWords());
     const nearMatches = filterItems(correctedTerms);
     return {
       items: nearMatches,

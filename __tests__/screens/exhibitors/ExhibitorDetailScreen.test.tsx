@@ -80,6 +80,15 @@ test('the application link opens', async () => {
   expect(services.linking.openedUrls).toEqual([applicationUrl]);
 });
 
+test('the contact address opens an e-mail', async () => {
+  const contactEmail = 'jobs@example.org';
+  const { services } = await renderExhibitor(buildExhibitor({ contactEmail }));
+
+  await userEvent.press(screen.getByText(contactEmail));
+
+  expect(services.linking.openedUrls).toEqual(['mailto:jobs@example.org']);
+});
+
 test('the subjects and grades that fit the profile are marked', async () => {
   const user = buildUser();
   user.profile = { ...user.profile, certArea: 'Math', gradePrefs: ['Middle'] };

@@ -1,17 +1,37 @@
 """Gives subjects and regions one spelling per fair, so that each is one filter value."""
 
+import json
 from collections import Counter
 from collections.abc import Iterable
+from importlib.resources import files
 
 FILTER_ATTRIBUTES = ("subjects", "regions")
 
 
-def get_spelling_key(value: str) -> str:
+def _fold_case_and_spacing(value: str) -> str:
     return "".join(value.casefold().split())
 
 
+def _load_subject_synonyms() -> dict[str, str]:
+    """Map each folded synonym in the vocabulary to its subject's folded name."""
+    vocabulary = json.loads(files(__package__).joinpath("subjects.json").read_bytes())
+    return {
+        _fold_case_and_spacing(synonym): _fold_case_and_spacing(subject["name"])
+        for subject in vocabulary["subjects"]
+        for synonym in subject.get("synonyms", [])
+    }
+
+
+_SUBJECT_KEYS_BY_SYNONYM = _load_subject_synonyms()
+
+
+def get_spelling_key(value: str) -> str:
+    key = _fold_case_and_spacing(value)
+    return _SUBJECT_KEYS_BY_SYNONYM.get(key, key)
+
+
 class SpellingIndex:
-    """Maps values that differ only in case or spacing to one spelling."""
+    """Gives one spelling to synonyms and to values that differ only in case or spacing."""
 
     def __init__(self, stored_values: Iterable[str], new_values: Iterable[str]) -> None:
         """`stored_values` belong to exhibitors that are not being written, and take priority."""

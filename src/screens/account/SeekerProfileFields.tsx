@@ -8,10 +8,10 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { FormTextField } from '../../components/FormTextField';
 import { GRADE_LEVELS } from '../../utils/gradeLevels';
-import { suggestSubjects } from '../../utils/profileMatch';
 import { spacing } from '../../utils/theme';
-import { useFairSubjects } from '../exhibitors/useFairSubjects';
+import { useCatalogOverview } from '../exhibitors/useCatalogOverview';
 import type { ProfileFormInput, ProfileFormOutput } from './profileSchema';
+import { suggestSubjects } from './subjectSuggestions';
 
 interface SeekerProfileFieldsProps {
   control: Control<ProfileFormInput, unknown, ProfileFormOutput>;
@@ -54,9 +54,8 @@ export function SeekerProfileFields({
 
 function CertAreaField({ control }: SeekerProfileFieldsProps): ReactElement {
   const { field } = useController({ control, name: 'certArea' });
-  const suggestions = suggestSubjects(useFairSubjects(), field.value).filter(
-    subject => subject !== field.value,
-  );
+  const fairSubjects = useCatalogOverview().data?.facetValues.subjects ?? [];
+  const suggestions = suggestSubjects(fairSubjects, field.value);
 
   return (
     <View style={styles.field}>
@@ -73,11 +72,11 @@ function CertAreaField({ control }: SeekerProfileFieldsProps): ReactElement {
           aria-label="Subjects at this fair"
           style={styles.chips}
         >
-          {suggestions.map(subject => (
+          {suggestions.map(({ subject, certArea }) => (
             <Chip
               key={subject}
               label={subject}
-              onPress={() => field.onChange(subject)}
+              onPress={() => field.onChange(certArea)}
             />
           ))}
         </View>

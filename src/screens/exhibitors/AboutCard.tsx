@@ -7,8 +7,12 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
+import { Touchable } from '../../components/Touchable';
 import type { ExhibitorDetail } from '../../db/exhibitorDetail';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { buildMailtoUrl } from '../../utils/mailtoUrl';
+import { listFittingSubjects } from '../../utils/profileMatch';
+import { resolveSubjects } from '../../utils/subjects';
 import { spacing } from '../../utils/theme';
 
 interface TagSectionProps {
@@ -63,7 +67,17 @@ export function AboutCard({
   exhibitor: ExhibitorDetail;
 }): ReactElement {
   const openLink = useOpenLink();
-  const { applicationUrl, description, incentives, matchCriteria } = exhibitor;
+  const {
+    applicationUrl,
+    description,
+    incentives,
+    matchCriteria,
+    contactEmail,
+  } = exhibitor;
+  const fittingNames = listFittingSubjects(matchCriteria);
+  const fittingSubjects = exhibitor.subjects.filter(subject =>
+    resolveSubjects([subject]).some(name => fittingNames.includes(name)),
+  );
   return (
     <Card>
       <AppText variant="section" headingLevel={2}>
@@ -80,7 +94,7 @@ export function AboutCard({
       <TagSection
         title="Subjects"
         values={exhibitor.subjects}
-        matchingValues={matchCriteria.subjects}
+        matchingValues={fittingSubjects}
       />
       <TagSection title="Hiring regions" values={exhibitor.regions} />
       {incentives.length > 0 && (
@@ -89,9 +103,24 @@ export function AboutCard({
           {incentives.map(incentive => (
             <View key={incentive} style={styles.incentive}>
               <Icon name="gift-outline" size={18} />
-              <AppText style={styles.incentiveText}>{incentive}</AppText>
+              <AppText style={styles.rowText}>{incentive}</AppText>
             </View>
           ))}
+        </View>
+      )}
+      {contactEmail && (
+        <View>
+          <SectionTitle title="Contact" />
+          <Touchable
+            role="link"
+            style={styles.contact}
+            onPress={() => openLink(buildMailtoUrl(contactEmail))}
+          >
+            <Icon name="mail-outline" size={18} color="primary" />
+            <AppText color="primary" style={styles.rowText}>
+              {contactEmail}
+            </AppText>
+          </Touchable>
         </View>
       )}
       {applicationUrl && (
@@ -111,5 +140,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   matchingTag: { maxWidth: '100%' },
   incentive: { flexDirection: 'row', gap: spacing.sm },
-  incentiveText: { flex: 1 },
+  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rowText: { flex: 1 },
 });

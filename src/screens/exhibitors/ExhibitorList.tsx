@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { NearSpellingNotice } from '../../components/NearSpellingNotice';
 import { ScreenList } from '../../components/ScreenList';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonList } from '../../components/Skeleton';
-import type { ExhibitorSearchRow } from '../../db/exhibitorSearch';
+import { FACETS } from '../../db/exhibitorSearchCriteria';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { formatCount } from '../../utils/formatCount';
 import { formatNumber } from '../../utils/formatNumber';
-import { spacing } from '../../utils/theme';
+import { sizes, spacing } from '../../utils/theme';
 import { ExhibitorRow } from './ExhibitorRow';
 import { NoExhibitorsState } from './NoExhibitorsState';
 import { SortButton } from './SortButton';
+import { SubjectPrompt } from './SubjectPrompt';
 import type { ExhibitorSearchController } from './useExhibitorSearch';
-import { FACETS } from './useFacets';
+import { useSubjectPrompt } from './useSubjectPrompt';
 
 interface ExhibitorListProps {
   search: ExhibitorSearchController;
@@ -48,75 +50,91 @@ function NoResultsState({
 }
 
 export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
-  const { filters, sort, results, totalCount } = search;
+  const { filters, sort, options, result, error, totalCount } = search;
   const navigation = useNavigation();
   const { isRefreshing, refresh } = useSyncRefresh();
-  const listRef = useRef<FlashListRef<ExhibitorSearchRow>>(null);
+  const { isDismissed, dismiss } = useSubjectPrompt();
+  const hasCertArea = !!useCurrentUser().profile?.certArea;
 
   const openExhibitor = useCallback(
     (exhibitorId: string) =>
       navigation.navigate('ExhibitorDetail', { exhibitorId }),
     [navigation],
   );
-  const renderRow = useCallback(
-    ({ item }: { item: ExhibitorSearchRow }) => (
-      <ExhibitorRow
-        exhibitor={item}
-        sort={sort}
-        isFavoritesOnly={filters.isFavoritesOnly}
-        onOpen={openExhibitor}
-      />
-    ),
-    [filters.isFavoritesOnly, openExhibitor, sort],
-  );
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters, sort]);
-  const shownCount = results.data?.resultCount ?? totalCount;
+  const shownCount = result?.resultCount ?? totalCount;
   useAnnouncement(
     shownCount < totalCount ? formatCount(shownCount, 'result') : undefined,
   );
 
-  if (results.isError) {
+  if (error) {
     return (
       <ScrollContent>
-        <ErrorState error={results.error} onRetry={() => results.refetch()} />
+        <ErrorState error={error} onRetry={search.retry} />
       </ScrollContent>
     );
   }
-  if (results.isPending) {
+  if (!result) {
     return <SkeletonList />;
   }
-  const { rows, resultCount } = results.data;
   if (totalCount === 0) {
     return <NoExhibitorsState />;
   }
-  if (resultCount === 0) {
+  if (shownCount === 0) {
     return (
       <ScrollContent>
         <NoResultsState search={search} />
       </ScrollContent>
     );
   }
+  const asksForSubjects =
+    !hasCertArea &&
+    isDismissed === false &&
+    options.sorts.includes('bestMatch') &&
+    result.query === '';
   return (
     <ScreenList
-      ref={listRef}
       testID="exhibitor-list"
-      data={rows}
+      data={result.rows}
       keyExtractor={row => row.id}
-      renderItem={renderRow}
+      renderItem={({ item }) => (
+        <ExhibitorRow
+          exhibitor={item}
+          terms={result.terms}
+          sort={sort}
+          options={options}
+          isFavoritesOnly={filters.isFavoritesOnly}
+          onOpen={openExhibitor}
+        />
+      )}
+      scrollResetKey={JSON.stringify([filters, sort])}
       refreshing={isRefreshing}
       onRefresh={refresh}
       onEndReached={search.loadNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={
-        <View style={styles.summary}>
-          <AppText variant="secondary">
-            {resultCount < totalCount && `${formatNumber(resultCount)} of `}
-            {formatCount(totalCount, 'exhibitor')}
-          </AppText>
-          <SortButton sort={sort} onChange={search.setSort} />
-        </View>
+        <>
+          {asksForSubjects && (
+            <SubjectPrompt
+              fairSubjects={options.facetValues.subjects}
+              onSaved={() => search.setSort('bestMatch')}
+              onDismiss={dismiss}
+            />
+          )}
+          {result.isApproximate && <NearSpellingNotice query={result.query} />}
+          <View style={styles.summary}>
+            <AppText variant="secondary">
+              {shownCount < totalCount && `${formatNumber(shownCount)} of `}
+              {formatCount(totalCount, 'exhibitor')}
+            </AppText>
+            {options.sorts.length > 1 && (
+              <SortButton
+                sort={sort}
+                sorts={options.sorts}
+                onChange={search.setSort}
+              />
+            )}
+          </View>
+        </>
       }
     />
   );
@@ -129,5 +147,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    minHeight: sizes.touchTarget,
   },
 });

@@ -12,6 +12,7 @@ import { spacing } from '../../utils/theme';
 import { ExhibitorAvatar } from './ExhibitorAvatar';
 import {
   formatBooth,
+  formatMatch,
   formatSalary,
   formatTypeAndLocation,
 } from './exhibitorLabels';
@@ -43,6 +44,8 @@ export function ExhibitorOverview({
   exhibitor: ExhibitorDetail;
 }): ReactElement {
   const figures = buildFigures(exhibitor);
+  const subtitle = formatTypeAndLocation(exhibitor);
+  const isGoodMatch = exhibitor.matchingSubjects.length > 0;
   const isBoothUnassigned = exhibitor.boothLabel === null;
   return (
     <>
@@ -52,12 +55,15 @@ export function ExhibitorOverview({
           <AppText variant="headline" headingLevel={1}>
             {exhibitor.name}
           </AppText>
-          <AppText variant="secondary">
-            {formatTypeAndLocation(exhibitor)}
-          </AppText>
-          {(exhibitor.isGoodMatch || isBoothUnassigned) && (
+          {subtitle !== '' && <AppText variant="secondary">{subtitle}</AppText>}
+          {(isGoodMatch || isBoothUnassigned) && (
             <TagList>
-              {exhibitor.isGoodMatch && <Tag label="Good match" tone="match" />}
+              {isGoodMatch && (
+                <Tag
+                  label={formatMatch(exhibitor.matchingSubjects)}
+                  tone="match"
+                />
+              )}
               {isBoothUnassigned && (
                 <Tag
                   label={formatBooth(null)}

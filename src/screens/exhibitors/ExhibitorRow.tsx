@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { MatchingPassage } from '../../components/MatchingPassage';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import { Touchable } from '../../components/Touchable';
@@ -11,67 +11,88 @@ import type {
   ExhibitorSort,
 } from '../../db/exhibitorSearch';
 import { formatCount } from '../../utils/formatCount';
+import type { SearchTerm } from '../../utils/textSearch';
 import { spacing } from '../../utils/theme';
 import { ExhibitorAvatar } from './ExhibitorAvatar';
 import {
   formatBooth,
+  formatMatch,
   formatSalary,
   formatTypeAndLocation,
 } from './exhibitorLabels';
 import { FavoriteButton } from './FavoriteButton';
+import type { SearchOptions } from './searchOptions';
+
+const BOOTH_TAG_STYLE = { tone: 'primary', icon: 'location' } as const;
 
 interface ExhibitorRowProps {
   exhibitor: ExhibitorSearchRow;
+  terms: SearchTerm[];
   sort: ExhibitorSort;
+  options: SearchOptions;
   isFavoritesOnly: boolean;
   onOpen: (exhibitorId: string) => void;
 }
 
-/** The figure that the list is sorted by; otherwise open positions, where no match tag takes the space. */
-function formatFigure(
-  { startingSalary, openPositions, isGoodMatch }: ExhibitorSearchRow,
-  sort: ExhibitorSort,
-): string | null {
-  if (sort === 'startingSalary') {
-    return startingSalary === null ? null : formatSalary(startingSalary);
-  }
-  return openPositions === null || (isGoodMatch && sort !== 'openPositions')
-    ? null
-    : formatCount(openPositions, 'position');
-}
-
 export const ExhibitorRow = memo(function ExhibitorRowContent({
   exhibitor,
+  terms,
   sort,
+  options,
   isFavoritesOnly,
   onOpen,
 }: ExhibitorRowProps): ReactElement {
-  const figure = formatFigure(exhibitor, sort);
+  const { boothLabel, matchingSubjects, openPositions, startingSalary } =
+    exhibitor;
+  const subtitle = formatTypeAndLocation(
+    exhibitor,
+    options.facets.includes('type'),
+  );
+  const tags = [
+    options.hasBooths && {
+      label: formatBooth(boothLabel),
+      ...(boothLabel !== null && BOOTH_TAG_STYLE),
+    },
+    sort === 'startingSalary' &&
+      startingSalary !== null && { label: formatSalary(startingSalary) },
+    openPositions !== null && { label: formatCount(openPositions, 'position') },
+    matchingSubjects.length > 0 && {
+      label: formatMatch(matchingSubjects),
+      tone: 'match' as const,
+    },
+    exhibitor.isVisited && { label: 'Visited', icon: 'checkmark' as const },
+  ].filter(tag => tag !== false);
+
   return (
     <Card style={styles.card}>
       <Touchable style={styles.link} onPress={() => onOpen(exhibitor.id)}>
         <ExhibitorAvatar exhibitor={exhibitor} />
         <View style={styles.text}>
-          <AppText variant="row" numberOfLines={2}>
-            {exhibitor.name}
-          </AppText>
-          <AppText
-            variant="secondary"
-            numberOfLines={1}
-            style={styles.subtitle}
-          >
-            {formatTypeAndLocation(exhibitor)}
-          </AppText>
-          <TagList>
-            <Tag
-              label={formatBooth(exhibitor.boothLabel)}
-              tone={exhibitor.boothLabel === null ? 'neutral' : 'primary'}
-              icon={exhibitor.boothLabel === null ? undefined : 'location'}
+          <MatchingPassage
+            variant="row"
+            numberOfLines={2}
+            text={exhibitor.name}
+            terms={terms}
+            showsStart
+          />
+          {subtitle !== '' && (
+            <MatchingPassage
+              variant="secondary"
+              numberOfLines={1}
+              text={subtitle}
+              terms={terms}
+              showsStart
             />
-            {exhibitor.isGoodMatch && <Tag label="Good match" tone="match" />}
-            {figure !== null && <Tag label={figure} />}
-            {exhibitor.isVisited && <Tag label="Visited" icon="checkmark" />}
-          </TagList>
+          )}
+          {tags.length > 0 && (
+            <View style={styles.tags}>
+              <TagList>
+                {tags.map((tag, index) => (
+                  <Tag key={index} {...tag} />
+                ))}
+              </TagList>
+            </View>
+          )}
         </View>
       </Touchable>
       <FavoriteButton
@@ -100,5 +121,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
   },
   text: { flex: 1 },
-  subtitle: { marginBottom: spacing.xs },
+  tags: { marginTop: spacing.xs },
 });

@@ -9,7 +9,7 @@ import { formatNumber } from '../../utils/formatNumber';
 import { spacing } from '../../utils/theme';
 import { FACET_LABELS, formatFacetValue } from './exhibitorLabels';
 import type { ExhibitorSearchController } from './useExhibitorSearch';
-import { useFacetCounts } from './useFacets';
+import { useFacetCounts } from './useFacetCounts';
 
 interface FacetOptionsProps {
   search: ExhibitorSearchController;
@@ -20,16 +20,17 @@ interface FacetOptionsProps {
 
 /** One filter's values, each with the number of exhibitors that it leaves. */
 export function FacetOptions({
-  search: { fairId, filters, facetValues, toggleFacetValue },
+  search,
   facet,
   initialValueCount,
 }: FacetOptionsProps): ReactElement {
+  const { filters, options, toggleFacetValue } = search;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data: counts } = useFacetCounts(fairId, filters, facet);
+  const { data: counts } = useFacetCounts(search, facet);
   const countsByValue = new Map(
     counts?.map(({ value, exhibitorCount }) => [value, exhibitorCount]),
   );
-  const values = facetValues[facet];
+  const values = options.facetValues[facet];
   const shownValues = values.filter(
     (value, index) =>
       isExpanded || index < initialValueCount || filters[facet].includes(value),

@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import type { Facet } from '../../db/exhibitorSearchCriteria';
+import { type Facet, FACETS } from '../../db/exhibitorSearchCriteria';
 import { spacing } from '../../utils/theme';
 import { FACET_LABELS, formatFacetValue } from './exhibitorLabels';
 import type { ExhibitorSearchController } from './useExhibitorSearch';
-import { FACETS } from './useFacets';
 
 interface FilterChipsProps {
   search: ExhibitorSearchController;
@@ -16,7 +15,7 @@ interface FilterChipsProps {
 
 /** The favorites toggle, a removable chip per selected value, and a chip per filter. */
 export function FilterChips({
-  search: { filters, facetValues, updateFilters, toggleFacetValue },
+  search: { filters, options, updateFilters, toggleFacetValue },
   onOpenFacet,
 }: FilterChipsProps): ReactElement {
   return (
@@ -41,7 +40,7 @@ export function FilterChips({
           />
         )),
       )}
-      {FACETS.filter(facet => facetValues[facet].length > 0).map(facet => (
+      {options.facets.map(facet => (
         <Chip
           key={facet}
           label={FACET_LABELS[facet]}

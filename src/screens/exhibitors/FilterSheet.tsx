@@ -11,7 +11,6 @@ import { spacing } from '../../utils/theme';
 import { FACET_LABELS } from './exhibitorLabels';
 import { FacetOptions } from './FacetOptions';
 import type { ExhibitorSearchController } from './useExhibitorSearch';
-import { FACETS } from './useFacets';
 
 interface FilterSheetProps {
   search: ExhibitorSearchController;
@@ -27,7 +26,6 @@ const SINGLE_FACET_VALUE_COUNT = 60;
 function AllFilters({
   search,
 }: Pick<FilterSheetProps, 'search'>): ReactElement {
-  const facets = FACETS.filter(facet => search.facetValues[facet].length > 0);
   return (
     <>
       <SwitchRow
@@ -35,7 +33,7 @@ function AllFilters({
         isOn={search.filters.isFavoritesOnly}
         onChange={isFavoritesOnly => search.updateFilters({ isFavoritesOnly })}
       />
-      {facets.map(facet => (
+      {search.options.facets.map(facet => (
         <View key={facet} style={styles.section}>
           <SectionHeading title={FACET_LABELS[facet]} />
           <FacetOptions
@@ -55,7 +53,7 @@ export function FilterSheet({
   isVisible,
   onClose,
 }: FilterSheetProps): ReactElement {
-  const resultCount = search.results.data?.resultCount ?? 0;
+  const resultCount = search.result?.resultCount ?? 0;
 
   function resetShownFilters(): void {
     search.updateFilters(

@@ -13,12 +13,15 @@ import { SORT_LABELS } from './exhibitorLabels';
 
 interface SortButtonProps {
   sort: ExhibitorSort;
+  sorts: ExhibitorSort[];
   onChange: (sort: ExhibitorSort) => void;
 }
 
-const SORTS = Object.keys(SORT_LABELS) as ExhibitorSort[];
-
-export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
+export function SortButton({
+  sort,
+  sorts,
+  onChange,
+}: SortButtonProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const certArea = useCurrentUser().profile?.certArea;
   const descriptions: Record<ExhibitorSort, string> = {
@@ -54,7 +57,7 @@ export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         <View role="radiogroup" aria-label="Sort by">
-          {SORTS.map(option => (
+          {sorts.map(option => (
             <CheckboxRow
               key={option}
               role="radio"

@@ -37,14 +37,17 @@ export function formatBooth(boothLabel: string | null): string {
   return boothLabel === null ? 'Booth to be announced' : `Booth ${boothLabel}`;
 }
 
-/** For example "District · Salem, OR". */
-export function formatTypeAndLocation({
-  type,
-  city,
-  state,
-}: ExhibitorListing): string {
+/** For example "District · Salem, OR". An import gives type `other` to a row that states none. */
+export function formatTypeAndLocation(
+  { type, city, state }: ExhibitorListing,
+  showsType = type !== 'other',
+): string {
   const location = [city, state].filter(Boolean).join(', ');
-  return joinDetails(TYPE_LABELS[type], location);
+  return joinDetails(showsType ? TYPE_LABELS[type] : null, location);
+}
+
+export function formatMatch(matchingSubjects: string[]): string {
+  return `Good match: ${matchingSubjects.join(', ')}`;
 }
 
 export function formatSalary(salary: number): string {

@@ -1,9 +1,8 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { xor } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 
 import {
-  countExhibitors,
   type ExhibitorSearch,
   type ExhibitorSearchResult,
   type ExhibitorSort,
@@ -18,7 +17,12 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { buildMatchCriteria } from '../../utils/profileMatch';
-import { type FacetValues, useFacetValues } from './useFacets';
+import {
+  buildSearchOptions,
+  NO_SEARCH_OPTIONS,
+  type SearchOptions,
+} from './searchOptions';
+import { useCatalogOverview } from './useCatalogOverview';
 
 type SearchState = Pick<ExhibitorSearch, 'filters' | 'sort' | 'rowLimit'>;
 
@@ -26,10 +30,13 @@ export interface ExhibitorSearchController {
   fairId: string;
   filters: ExhibitorFilters;
   sort: ExhibitorSort;
-  facetValues: FacetValues;
-  results: UseQueryResult<ExhibitorSearchResult>;
+  options: SearchOptions;
+  /** Undefined until the first search has finished. */
+  result: ExhibitorSearchResult | undefined;
+  error: Error | null;
   /** The number of exhibitors at the fair. */
   totalCount: number;
+  retry: () => void;
   updateFilters: (changes: Partial<ExhibitorFilters>) => void;
   toggleFacetValue: (facet: Facet, value: string) => void;
   clearFilters: () => void;
@@ -44,26 +51,29 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     sort: 'name',
     rowLimit: SEARCH_PAGE_SIZE,
   });
-  const facetValuesQuery = useFacetValues(fairId);
-  const facetValues = facetValuesQuery.data ?? EMPTY_FILTERS;
+  const overviewQuery = useCatalogOverview();
+  const overview = overviewQuery.data;
   const matchCriteria = useMemo(
-    () => buildMatchCriteria(facetValues.subjects, profile),
-    [facetValues.subjects, profile],
+    () => buildMatchCriteria(overview?.facetValues.subjects ?? [], profile),
+    [overview, profile],
+  );
+  const options = useMemo(
+    () =>
+      overview
+        ? buildSearchOptions(overview, matchCriteria)
+        : NO_SEARCH_OPTIONS,
+    [overview, matchCriteria],
   );
 
-  const totalCountQuery = useDatabaseQuery({
-    queryKey: ['exhibitorCount', fairId],
-    queryFn: reader => countExhibitors(reader, fairId, EMPTY_FILTERS),
-  });
-
   const search = { ...state, fairId, matchCriteria };
-  const results = useDatabaseQuery({
-    queryKey: ['exhibitorSearch', search],
-    queryFn: reader => searchExhibitors(reader, search),
-    // Rows read earlier would gain their "Good match" tags and total late.
-    enabled: !facetValuesQuery.isPending && !totalCountQuery.isPending,
+  const resultQuery = useDatabaseQuery({
+    // `dataUpdatedAt` stands for the overview's words, which are too many to hash.
+    queryKey: ['exhibitorSearch', search, overviewQuery.dataUpdatedAt],
+    queryFn: reader => searchExhibitors(reader, search, overview!.words),
+    enabled: overview !== undefined,
     placeholderData: keepPreviousData,
   });
+  const result = resultQuery.data;
 
   function updateFilters(changes: Partial<ExhibitorFilters>): void {
     setState(current => ({
@@ -77,9 +87,12 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     fairId,
     filters: state.filters,
     sort: state.sort,
-    facetValues,
-    results,
-    totalCount: totalCountQuery.data ?? 0,
+    options,
+    result,
+    error: overviewQuery.error ?? resultQuery.error,
+    totalCount: overview?.exhibitorCount ?? 0,
+    retry: () =>
+      overviewQuery.isError ? overviewQuery.refetch() : resultQuery.refetch(),
     updateFilters,
     toggleFacetValue: (facet, value) =>
       updateFilters({ [facet]: xor(state.filters[facet], [value]) }),
@@ -87,9 +100,8 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
     setSort: sort =>
       setState(current => ({ ...current, sort, rowLimit: SEARCH_PAGE_SIZE })),
     loadNextPage: () => {
-      const { data } = results;
-      if (data && data.rows.length < data.resultCount) {
-        const rowLimit = data.rows.length * 2;
+      if (result && result.rows.length < result.resultCount) {
+        const rowLimit = result.rows.length * 2;
         setState(current => ({ ...current, rowLimit }));
       }
     },
