@@ -66,7 +66,7 @@ test('returns to Login with the address filled in when the server refuses the to
   const seeker = await api.createSeeker();
   await device.signIn(seeker, await api.createFair());
 
-  await device.failRequests('**/auth/refresh', 401);
+  await device.failRequests('**/notifications*', 401);
   await device.restart();
 
   await expect(page.getByText('Your sign-in has expired.')).toBeVisible();

@@ -1,17 +1,10 @@
 import { FakeKeyValueStore } from '../../dev/standIns/FakeKeyValueStore';
 import { ServerClock } from '../../src/api/ServerClock';
-import {
-  getExhibitorSummary,
-  listImageUrls,
-} from '../../src/db/catalogRepository';
+import { getExhibitorSummary } from '../../src/db/catalogRepository';
 import type { Database } from '../../src/db/database';
 import { exhibitors } from '../../src/db/schema';
 import { updateVisit } from '../../src/db/visitRepository';
-import {
-  buildExhibitor,
-  buildFair,
-  buildFloorPlan,
-} from '../support/factories';
+import { buildExhibitor, buildFair } from '../support/factories';
 import { openTestDatabase, storeCatalog } from '../support/testDatabase';
 
 const fair = buildFair();
@@ -38,18 +31,6 @@ test("a snapshot leaves another fair's rows unchanged", async () => {
 
   expect(await database.reader.select().from(exhibitors)).toMatchObject([
     exhibitor,
-  ]);
-});
-
-test('listImageUrls lists the hall image before the logos', async () => {
-  await storeCatalog(database, fair, {
-    exhibitors: [buildExhibitor({ logoUrl: '/media/a.png' }), buildExhibitor()],
-    floorPlan: buildFloorPlan({ imageUrl: '/media/hall.png' }),
-  });
-
-  expect(await listImageUrls(database.reader, fair.id)).toEqual([
-    '/media/hall.png',
-    '/media/a.png',
   ]);
 });
 

@@ -1,10 +1,10 @@
 import type { Notification } from '../../src/api/types';
 import type { Database } from '../../src/db/database';
 import {
+  listNotifications,
   markNotificationsRead,
   storeNotificationDelta,
 } from '../../src/db/notificationRepository';
-import { notifications } from '../../src/db/schema';
 import { BASE_TIMESTAMP, buildSnapshot, FAIR_ID } from '../support/factories';
 import { openTestDatabase } from '../support/testDatabase';
 
@@ -29,14 +29,6 @@ function storeSnapshot(ids: string[]) {
   );
 }
 
-test('only notifications that were not stored before are returned', async () => {
-  await storeSnapshot(['first']);
-
-  expect(await storeSnapshot(['first', 'second'])).toMatchObject([
-    { id: 'second' },
-  ]);
-});
-
 test('a notification that is delivered again stays read', async () => {
   await storeSnapshot(['first']);
   await database.runInTransaction(transaction =>
@@ -45,7 +37,7 @@ test('a notification that is delivered again stays read', async () => {
 
   await storeSnapshot(['first']);
 
-  expect(await database.reader.select().from(notifications)).toMatchObject([
+  expect(await listNotifications(database.reader, FAIR_ID)).toMatchObject([
     { isRead: true },
   ]);
 });

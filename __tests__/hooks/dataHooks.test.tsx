@@ -9,7 +9,12 @@ import { useIsOffline } from '../../src/hooks/useIsOffline';
 import { useMediaUri } from '../../src/hooks/useMediaUri';
 import { useNote } from '../../src/hooks/useNote';
 import { useSyncRefresh } from '../../src/hooks/useSyncRefresh';
-import { buildExhibitor, buildFloorPlan } from '../support/factories';
+import {
+  buildExhibitor,
+  buildFloorPlan,
+  buildSnapshot,
+  FAIR_ID,
+} from '../support/factories';
 import { renderWithSession } from '../support/renderWithSession';
 
 function HookOutput({ useOutput }: { useOutput(): unknown }) {
@@ -52,7 +57,7 @@ test('useCurrentUser shows a profile edit made offline', async () => {
 
   await act(() =>
     session.database.runInTransaction(transaction =>
-      updateProfile(transaction, { displayName: 'José Nguyễn' }),
+      updateProfile(transaction, { displayName: 'José Nguyễn' }, session.clock),
     ),
   );
 
@@ -85,7 +90,7 @@ test('useFairDownload is notDownloaded with no wait for a request while offline'
     {
       catalog: null,
       configureApi: api =>
-        api.on('POST /auth/refresh', () => new Promise(() => {})),
+        api.on('GET /notifications', () => new Promise(() => {})),
     },
   );
 
@@ -99,7 +104,7 @@ test('useFairDownload is error when the server is unavailable during the first d
 
   await renderWithSession(<HookOutput useOutput={useDownloadStatus} />, {
     catalog: null,
-    configureApi: api => api.on('POST /auth/refresh', { status: 503, body }),
+    configureApi: api => api.on('GET /notifications', { status: 503, body }),
   });
 
   expect(await screen.findByText('error')).toBeOnTheScreen();
@@ -111,7 +116,7 @@ test("useSyncRefresh shows the server's message when the sync fails", async () =
     return <Text onPress={useSyncRefresh().refresh}>Refresh</Text>;
   }
   await renderWithSession(<RefreshButton />, {
-    configureApi: api => api.on('POST /auth/refresh', { status: 503, body }),
+    configureApi: api => api.on('GET /notifications', { status: 503, body }),
   });
 
   fireEvent.press(screen.getByText('Refresh'));
@@ -125,17 +130,23 @@ test('useMediaUri returns the downloaded file of the hall image', async () => {
 
   await renderWithSession(<HookOutput useOutput={useHallUri} />, {
     catalog: { floorPlan },
+    configureApi(api) {
+      api.announce({ [`floor-plan:${FAIR_ID}`]: 1 });
+      api.on(`GET /fairs/${FAIR_ID}/floor-plan`, {
+        body: buildSnapshot([floorPlan]),
+      });
+    },
   });
 
   expect(await screen.findByText('file:///images/abc.png')).toBeOnTheScreen();
 });
 
 test('useMediaUri returns the server URL of an image that is not downloaded', async () => {
-  const useLogoUri = () => useMediaUri('/media/logo.png');
+  const useHallUri = () => useMediaUri('/media/hall.png');
 
-  await renderWithSession(<HookOutput useOutput={useLogoUri} />);
+  await renderWithSession(<HookOutput useOutput={useHallUri} />);
 
   expect(
-    await screen.findByText('http://127.0.0.1/media/logo.png'),
+    await screen.findByText('http://127.0.0.1/media/hall.png'),
   ).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ async function restoreAndResync() {
     drop table backup_assessment;
   `);
   await server.rotateEpoch();
-  await device.resendMissingRows();
+  await device.sync();
 }
 
 test('a phone sends back the assessments and edits that the backup lacks', async () => {

@@ -1,6 +1,6 @@
 import type { Account } from '../../dev/backend/BackendClient';
 import { deleteAssessment } from '../../src/db/assessmentRepository';
-import { assessmentSync } from '../../src/sync/assessmentSync';
+import { assessmentResource } from '../../src/sync/resources/assessments';
 import {
   assessCandidate,
   fetchServerAssessments,
@@ -60,7 +60,7 @@ test('200 offline assessments with one invalid sync as 199 accepted and one reje
 test('resending a batch whose response was lost creates no duplicate', async () => {
   await assessOffline(200);
   device.proxy.fault = 'lostResponse';
-  await expect(assessmentSync.push(device.session)).rejects.toThrow(
+  await expect(assessmentResource.push(device.session)).rejects.toThrow(
     'Needs connection',
   );
   expect(await fetchServerAssessments(account, fair.id)).toHaveLength(200);
@@ -130,15 +130,15 @@ test('an assessment that was never accepted can be deleted', async () => {
   expect(await device.countUnsentItems()).toBe(0);
 });
 
-test('an assessment past the limit on unknown codes is queued again by the next pull', async () => {
+test('an assessment past the limit on unknown codes is queued again for the next poll', async () => {
   device.proxy.fault = 'reset';
   for (let index = 10; index <= 40; index++) {
     await assessCandidate(device, cedar, { seekerCode: `ZZ00${index}` });
   }
   await device.reconnect();
-  await assessmentSync.push(device.session);
+  await device.session.syncEngine.stop();
 
-  await assessmentSync.pull(device.session);
+  await device.write(assessmentResource.requeueRejected!, undefined);
 
   const assessments = await listVisibleAssessments(device, fair.id);
   expect(

@@ -91,7 +91,12 @@ async function runStep(
       expected.isFavorite = step.isSet;
       return device.setFavorite(exhibitorId, step.isSet);
     case 'setVisited':
-      expected.isVisited = step.isSet;
+      if (
+        step.isSet !==
+        ((await listVisits(device.reader, [exhibitorId]))[0]?.isVisited ??
+          false)
+      )
+        expected.isVisited = step.isSet;
       return device.write(updateVisit, { exhibitorId, isVisited: step.isSet });
     case 'setFault':
       device.proxy.fault = step.fault;

@@ -35,6 +35,7 @@ beforeEach(async () => {
 });
 
 async function createBackup() {
+  await server.postgres.query('create table backup_user as table user_account');
   for (const table of RESTORED_TABLES) {
     await server.postgres.query(
       `create table backup_${table} as table ${table}`,
@@ -43,6 +44,12 @@ async function createBackup() {
 }
 
 async function restoreBackup() {
+  // Deleting the users would cascade to the tables that are not restored.
+  await server.postgres.query(`
+    update user_account set field_updated_at = backup_user.field_updated_at
+    from backup_user where backup_user.id = user_account.id;
+    drop table backup_user;
+  `);
   for (const table of RESTORED_TABLES) {
     await server.postgres.query(`delete from ${table}`);
     await server.postgres.query(`insert into ${table} table backup_${table}`);
@@ -60,7 +67,7 @@ test('a device sends back the rows that the backup lacks', async () => {
   await device.sync();
   await restoreBackup();
 
-  await device.resendMissingRows();
+  await device.sync();
 
   const newDevice = await TestDevice.signIn(
     account,
@@ -94,7 +101,7 @@ test('a note that the backup lacks is kept when another device edits the restore
   await newDevice.sync();
 
   device.proxy.fault = 'none';
-  await device.resendMissingRows();
+  await device.sync();
 
   expect(await device.getNote(exhibitorId)).toMatchObject({
     text: 'After the restore',
@@ -109,7 +116,7 @@ test('a device sends back a profile edit that the backup lacks', async () => {
   await device.sync();
   await restoreBackup();
 
-  await device.resendMissingRows();
+  await device.sync();
 
   const { data } = await server.client
     .createUserClient(account.token)
@@ -117,7 +124,7 @@ test('a device sends back a profile edit that the backup lacks', async () => {
   expect(data).toMatchObject(edit);
 });
 
-test('a seeker whose account the backup lacks keeps their role and profile', async () => {
+test('a seeker whose account the backup lacks keeps their role, profile and code', async () => {
   const edit = { displayName: 'Maya Ortiz', profile: { certArea: 'Biology' } };
   await device.write(updateProfile, edit);
   await device.sync();
@@ -126,12 +133,13 @@ test('a seeker whose account the backup lacks keeps their role and profile', asy
   ]);
   await server.rotateEpoch();
 
-  await device.resendMissingRows();
+  await device.sync();
 
   const { data } = await server.client
     .createUserClient(account.token)
     .GET('/me');
   expect(data).toMatchObject({ ...edit, role: 'seeker' });
+  expect(data!.profile!.profileCode).toBe(account.user.profile!.profileCode);
   expect(await getAccount(device.reader)).toEqual(data);
 });
 
@@ -146,4 +154,23 @@ test('a snapshot removes an exhibitor that the backup lacks', async () => {
   expect(await device.reader.select().from(exhibitors)).toMatchObject([
     { id: fixture.lakeview.id },
   ]);
+});
+
+test('a pull that is retried across a restore does not replace a newer note', async () => {
+  const exhibitorId = fixture.cedar.id;
+  await device.editNote(exhibitorId, 'Backed up');
+  await device.sync();
+  await createBackup();
+  await device.editNote(exhibitorId, 'After the backup');
+  await device.sync();
+  await device.editNote(fixture.lakeview.id, 'Changes the revision');
+  await device.waitForEmptyOutbox();
+  device.proxy.interceptResponse('GET /notifications', restoreBackup);
+  await device.attemptSync();
+
+  await device.sync();
+
+  expect(await device.getNote(exhibitorId)).toMatchObject({
+    text: 'After the backup',
+  });
 });

@@ -7,6 +7,7 @@ import {
   backend,
   createExpiredToken,
   createFairWithExhibitors,
+  createTokenExpiringIn,
   type FairFixture,
   fetchServerNotes,
 } from './support/backend';
@@ -45,15 +46,24 @@ function waitForSignOut() {
   );
 }
 
-test('a start refreshes the token once', async () => {
-  const setToken = jest.spyOn(device.services.tokenStore, 'setToken');
+test.each([
+  [1, 0],
+  [25, 1],
+])(
+  'a start %i hours after sign-in refreshes the token %i times',
+  async (ageHours, expectedCount) => {
+    await device.services.tokenStore.setToken(
+      createTokenExpiringIn(account, (30 * 24 - ageHours) * 3600),
+    );
+    const setToken = jest.spyOn(device.services.tokenStore, 'setToken');
 
-  await device.restart();
-  await device.sync();
-  await device.sync();
+    await device.restart();
+    await device.sync();
+    await device.sync();
 
-  expect(setToken).toHaveBeenCalledTimes(1);
-});
+    expect(setToken).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('a start with an expired token and no connection opens the cached fair', async () => {
   await restartOfflineWithExpiredToken();
@@ -122,6 +132,31 @@ test('sign-out keeps unsent writes for the next sign-in', async () => {
   ]);
 });
 
+test('sign-out with an unsent note erases the synced ones from the file', async () => {
+  await device.editNote(fixture.lakeview.id, 'Already on the server');
+  await device.sync();
+
+  await signOutWithQueuedNote();
+
+  const [file] = device.services.databaseStorage.files.values();
+  expect(Buffer.from(file!).includes('Unsent')).toBe(true);
+  expect(Buffer.from(file!).includes('Already on the server')).toBe(false);
+});
+
+test('the rows that sign-out erased return at the next sign-in', async () => {
+  await device.editNote(fixture.lakeview.id, 'Already on the server');
+  await device.sync();
+  await signOutWithQueuedNote();
+
+  await device.signIn(account);
+  await device.sync();
+
+  expect(await device.getNote(fixture.lakeview.id)).toMatchObject({
+    text: 'Already on the server',
+  });
+  expect(await device.reader.$count(exhibitors)).toBe(2);
+});
+
 test('sign-out deletes the database when everything is synced', async () => {
   await device.editNote(fixture.cedar.id, 'Synced');
   await device.sync();
@@ -164,6 +199,9 @@ test('deleting the account erases the data of every device', async () => {
 test('a pull that started before a role change does not undo it', async () => {
   const inviteCode = await backend.createInviteCode(fixture.cedar);
   const { session } = device;
+  await backend
+    .createUserClient(account.token)
+    .PATCH('/me', { body: { displayName: 'Changed elsewhere' } });
   device.proxy.interceptResponse('GET /me', async () => {
     await session.storeChangedUser(
       await redeemInviteCode(session.apiClient, inviteCode),

@@ -1,5 +1,7 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { buildSnapshot, EPOCH } from './factories';
+
 interface RecordedRequest {
   /** Method and path, such as `GET /fairs`. */
   route: string;
@@ -33,6 +35,14 @@ export class FakeApi {
       route,
       typeof response === 'function' ? response : () => response,
     );
+  }
+
+  /** Answers the poll with `revisions`, so that the app pulls those that have changed. */
+  announce(revisions: Record<string, number>, notifications: unknown[] = []) {
+    const delta = buildSnapshot(notifications);
+    this.on('GET /notifications', {
+      body: { ...delta, epoch: EPOCH, revisions, fairRevision: delta.cursor },
+    });
   }
 
   private async handleRequest(config: InternalAxiosRequestConfig) {

@@ -11,6 +11,7 @@ import type {
 
 export const FAIR_ID = '00000000-0000-4000-8000-000000000001';
 const FLOOR_PLAN_ID = '00000000-0000-4000-8000-000000000002';
+export const EPOCH = 'epoch';
 export const BASE_TIMESTAMP = '2030-04-13T14:00:00.000Z';
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -30,6 +31,8 @@ export function buildUser(overrides: Partial<User> = {}): User {
       university: '',
     },
     memberships: [],
+    revision: 1,
+    fieldUpdatedAt: {},
     ...overrides,
   };
 }
@@ -129,5 +132,10 @@ export function buildFloorPlan(overrides: Partial<FloorPlan> = {}): FloorPlan {
 }
 
 export function buildSnapshot<TItem>(items: TItem[]) {
-  return { items, deletedIds: [], cursor: 'cursor', isSnapshot: true };
+  return {
+    items,
+    deletedIds: [],
+    cursor: `${EPOCH}.scope.1`,
+    isSnapshot: true,
+  };
 }

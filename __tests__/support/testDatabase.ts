@@ -7,13 +7,13 @@ import {
 import type { Booth, Exhibitor, Fair, FloorPlan } from '../../src/api/types';
 import {
   buildCatalogCursorKey,
-  CATALOG_ENDPOINTS,
   catalogDeltaWriters,
-  storeFair,
 } from '../../src/db/catalogRepository';
 import { setCursor } from '../../src/db/cursorRepository';
 import type { Database } from '../../src/db/database';
+import { storePublishedFairs } from '../../src/db/fairRepository';
 import { openUserDatabase } from '../../src/session/userDatabase';
+import { catalogResource, tipResource } from '../../src/sync/resources/catalog';
 import { buildSnapshot } from './factories';
 
 export interface Catalog {
@@ -35,7 +35,7 @@ export function storeCatalog(database: Database, fair: Fair, catalog: Catalog) {
   const { exhibitors = [], booths = [], floorPlan } = catalog;
   const writers = catalogDeltaWriters;
   return database.runInTransaction(async transaction => {
-    await storeFair(transaction, fair);
+    await storePublishedFairs(transaction, [fair]);
     await writers.exhibitors(transaction, fair.id, buildSnapshot(exhibitors));
     await writers.booths(transaction, fair.id, buildSnapshot(booths));
     await writers['floor-plan'](
@@ -43,7 +43,10 @@ export function storeCatalog(database: Database, fair: Fair, catalog: Catalog) {
       fair.id,
       buildSnapshot(floorPlan ? [floorPlan] : []),
     );
-    for (const endpoint of CATALOG_ENDPOINTS) {
+    for (const endpoint of [
+      ...catalogResource.revisionNames,
+      ...tipResource.revisionNames,
+    ]) {
       await setCursor(
         transaction,
         buildCatalogCursorKey(endpoint, fair.id),

@@ -1,8 +1,8 @@
 import type { Fair, User } from '../../src/api/types';
 import { storeAccount } from '../../src/db/accountRepository';
 import type { Transaction } from '../../src/db/database';
+import { storePublishedFairs } from '../../src/db/fairRepository';
 import { ActiveFair } from '../../src/session/ActiveFair';
-import { FairList } from '../../src/session/FairList';
 import { openUserDatabase } from '../../src/session/userDatabase';
 import { buildFair, buildUser } from './factories';
 import { FakeApi } from './FakeApi';
@@ -52,7 +52,9 @@ export async function createSignedInServices(options: SignedInOptions = {}) {
     user.authSubject,
   );
   if (fair !== null) {
-    await new FairList(services.keyValueStore).storeFairs([fair]);
+    await database.runInTransaction(transaction =>
+      storePublishedFairs(transaction, [fair]),
+    );
     await new ActiveFair(services.keyValueStore, user.id).selectFair(fair);
     if (catalog !== null) {
       await storeCatalog(database, fair, catalog);

@@ -1,4 +1,4 @@
-import { RetryingTask } from '../../src/sync/RetryingTask';
+import { RetryingTask } from '../../src/sync/engine/RetryingTask';
 
 beforeEach(() => jest.useFakeTimers());
 

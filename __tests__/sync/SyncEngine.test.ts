@@ -1,10 +1,16 @@
+import { listRevisions } from '../../src/db/cursorRepository';
 import { setFavorite } from '../../src/db/favoriteRepository';
+import { countUnsentItems } from '../../src/db/outboxRepository';
 import { SessionManager } from '../../src/session/SessionManager';
 import type { UserSession } from '../../src/session/UserSession';
-import { buildSnapshot, buildUser } from '../support/factories';
-import { buildToken, createSignedInServices } from '../support/testServices';
+import { buildSnapshot, EPOCH } from '../support/factories';
+import type { FakeResponse } from '../support/FakeApi';
+import { createSignedInServices } from '../support/testServices';
 
-const user = buildUser();
+const SERVER_ERROR = {
+  status: 500,
+  body: { errorCode: 'internal_error', detail: 'The server failed.' },
+};
 
 let services: Awaited<ReturnType<typeof createSignedInServices>>;
 let manager: SessionManager;
@@ -12,7 +18,7 @@ let session: UserSession;
 
 /** Starts a session whose first sync has failed for lack of a connection. */
 beforeEach(async () => {
-  services = await createSignedInServices({ user, fair: null });
+  services = await createSignedInServices({ fair: null });
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   manager = new SessionManager(services);
   await manager.start();
@@ -28,14 +34,9 @@ afterEach(async () => {
 
 function acceptRequests() {
   const { api } = services;
-  api.on('POST /auth/refresh', { body: { token: buildToken(user), user } });
-  api.on('GET /me', { body: user });
+  api.announce({ fairs: 1, notes: 1 });
   api.on('GET /fairs', { body: [] });
-  for (const path of ['/favorites', '/notes', '/visits']) {
-    api.on(`GET ${path}`, {
-      body: { ...buildSnapshot([]), isSnapshot: false },
-    });
-  }
+  api.on('GET /notes', { body: buildSnapshot([]) });
   api.on('PUT /favorites', ({ body }) => ({
     body: {
       results: body.items.map(item => ({
@@ -47,9 +48,12 @@ function acceptRequests() {
   }));
 }
 
+function listRoutes() {
+  return services.api.requests.map(request => request.route);
+}
+
 function countRequests(route: string) {
-  return services.api.requests.filter(request => request.route === route)
-    .length;
+  return listRoutes().filter(requestedRoute => requestedRoute === route).length;
 }
 
 async function writeFavorite(exhibitorId: string) {
@@ -98,10 +102,7 @@ test('a response to any other request syncs before the backoff has elapsed', asy
 });
 
 test('a sync in which only some requests fail waits for the backoff', async () => {
-  services.api.on('POST /auth/refresh', {
-    body: { token: buildToken(user), user },
-  });
-  services.api.on('GET /me', { body: user });
+  services.api.announce({ notes: 1 });
 
   await session.syncEngine.sync();
   await jest.advanceTimersByTimeAsync(500);
@@ -109,42 +110,94 @@ test('a sync in which only some requests fail waits for the backoff', async () =
   expect(countRequests('GET /notes')).toBe(1);
 });
 
-describe('when only the account request fails', () => {
-  const body = { errorCode: 'internal_error', detail: 'The server failed.' };
+test('a sync pulls only the resources whose revision has changed', async () => {
+  acceptRequests();
+  await session.syncEngine.sync();
+  services.api.requests.length = 0;
+  services.api.announce({ fairs: 1, notes: 2 });
 
+  await session.syncEngine.sync();
+
+  expect(listRoutes()).toEqual(['GET /notifications', 'GET /notes']);
+});
+
+test('a revision of an unknown resource is ignored', async () => {
+  services.api.announce({ addedByNewerServer: 1 });
+
+  expect(await session.syncEngine.sync()).toEqual({ error: null });
+});
+
+test('a write is pushed while a pull of another resource hangs', async () => {
+  acceptRequests();
+  let finishPull!: (response: FakeResponse) => void;
+  services.api.on(
+    'GET /notes',
+    () => new Promise(resolve => (finishPull = resolve)),
+  );
+  void session.syncEngine.sync();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await writeFavorite('first');
+
+  expect(countRequests('PUT /favorites')).toBe(1);
+  finishPull({ body: buildSnapshot([]) });
+});
+
+test('a poll that the stream has overtaken does not undo its revision', async () => {
+  acceptRequests();
+  await session.syncEngine.sync();
+  const announcement = { epoch: EPOCH, fairRevision: '' };
+  services.api.on('GET /notifications', () => {
+    session.syncEngine.announce({ ...announcement, revisions: { notes: 2 } });
+    return { body: { ...announcement, revisions: { notes: 1 } } };
+  });
+
+  await session.syncEngine.sync();
+
+  expect(await listRevisions(session.database.reader, 'notes')).toEqual(
+    new Map([['notes', `${EPOCH}.2`]]),
+  );
+});
+
+describe('when only the notes fail', () => {
   beforeEach(() => {
     acceptRequests();
-    services.api.on('POST /auth/refresh', { status: 500, body });
+    services.api.on('GET /notes', SERVER_ERROR);
   });
 
-  test('a write is still pushed', async () => {
-    await writeFavorite('first');
-
-    expect(countRequests('PUT /favorites')).toBe(1);
-  });
-
-  test('the fairs are still pulled', async () => {
-    await session.syncEngine.sync();
-
-    expect(countRequests('GET /fairs')).toBe(1);
-  });
-
-  test('the favorites, whose cursor reveals a restore, are not pulled', async () => {
-    await session.syncEngine.sync();
-
-    expect(countRequests('GET /favorites')).toBe(0);
-  });
-
-  test('the sync reports the failure', async () => {
+  test('a full sync reports the failure', async () => {
     const { error } = await session.syncEngine.sync();
 
     expect(error).toMatchObject({ status: 500 });
   });
+
+  test('a sync of another resource succeeds', async () => {
+    expect(await session.syncEngine.sync(['fairs'])).toEqual({ error: null });
+  });
+
+  test('the retry requests only the notes', async () => {
+    await session.syncEngine.sync();
+    services.api.requests.length = 0;
+
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(listRoutes()).toEqual(['GET /notes']);
+  });
+});
+
+test('a write is pushed when only the poll fails', async () => {
+  await writeFavorite('first');
+  acceptRequests();
+  services.api.on('GET /notifications', SERVER_ERROR);
+
+  await session.syncEngine.sync();
+
+  expect(await countUnsentItems(session.database.reader)).toBe(0);
 });
 
 test('a sync sends one request to an unavailable server', async () => {
   const body = { errorCode: 'unavailable', detail: 'Try again.' };
-  services.api.on('POST /auth/refresh', { status: 503, body });
+  services.api.on('GET /notifications', { status: 503, body });
 
   await session.syncEngine.sync();
 

@@ -39,6 +39,7 @@ from fairplanner.mail.sender import run_mail_delivery
 from fairplanner.media import router as media
 from fairplanner.memberships import router as memberships
 from fairplanner.notes import router as notes
+from fairplanner.notification_reads import router as notification_reads
 from fairplanner.notifications import router as notifications
 from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
@@ -57,6 +58,7 @@ ROUTERS = [
     favorites.router,
     notes.router,
     visits.router,
+    notification_reads.router,
     exhibitors.router,
     logos.router,
     floor_plans.router,

@@ -34,7 +34,11 @@ export class ServerClock {
   }
 
   getTime(): number {
-    return Date.now() + this.offsetMs;
+    return this.convertDeviceTime(Date.now());
+  }
+
+  convertDeviceTime(deviceTime: number): number {
+    return deviceTime + this.offsetMs;
   }
 
   /**

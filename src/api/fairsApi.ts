@@ -1,5 +1,14 @@
 import type { ApiClient } from './apiClient';
-import type { Booth, Delta, Exhibitor, Fair, FloorPlan, Tip } from './types';
+import { fetchDelta } from './syncApi';
+import type {
+  Booth,
+  Delta,
+  Exhibitor,
+  Fair,
+  FloorPlan,
+  Logo,
+  Tip,
+} from './types';
 
 /** The item type of each delta endpoint under `/fairs/{id}`. */
 export interface CatalogItems {
@@ -7,6 +16,7 @@ export interface CatalogItems {
   booths: Booth;
   'floor-plan': FloorPlan;
   tips: Tip;
+  logos: Logo;
 }
 
 export type CatalogEndpoint = keyof CatalogItems;
@@ -15,15 +25,11 @@ export async function fetchFairs(client: ApiClient): Promise<Fair[]> {
   return (await client.get<Fair[]>('/fairs')).data;
 }
 
-export async function fetchCatalogDelta<TEndpoint extends CatalogEndpoint>(
+export function fetchCatalogDelta<TEndpoint extends CatalogEndpoint>(
   client: ApiClient,
   fairId: string,
   endpoint: TEndpoint,
   since?: string,
 ): Promise<Delta<CatalogItems[TEndpoint]>> {
-  const response = await client.get<Delta<CatalogItems[TEndpoint]>>(
-    `/fairs/${fairId}/${endpoint}`,
-    { params: { since } },
-  );
-  return response.data;
+  return fetchDelta(client, `/fairs/${fairId}/${endpoint}`, since);
 }

@@ -1,12 +1,5 @@
 import type { ApiClient } from './apiClient';
-import type { Delta, Note, NoteWrite } from './types';
-
-export async function fetchNoteDelta(
-  client: ApiClient,
-  since?: string,
-): Promise<Delta<Note>> {
-  return (await client.get<Delta<Note>>('/notes', { params: { since } })).data;
-}
+import type { Note, NoteWrite } from './types';
 
 export async function putNote(
   client: ApiClient,

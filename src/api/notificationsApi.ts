@@ -10,7 +10,7 @@ interface StreamRequest {
 
 export async function fetchNotificationDelta(
   client: ApiClient,
-  fairId: string,
+  fairId?: string,
   since?: string,
 ): Promise<NotificationDelta> {
   const response = await client.get<NotificationDelta>(NOTIFICATIONS_PATH, {

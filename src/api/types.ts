@@ -14,6 +14,7 @@ export type GradeLevel = Exhibitor['gradeLevels'][number];
 export type Booth = Schemas['BoothPublic'];
 export type FloorPlan = Schemas['FloorPlanPublic'];
 export type Tip = Schemas['TipPublic'];
+export type Logo = Schemas['LogoPublic'];
 export type Favorite = Schemas['FavoritePublic'];
 export type FavoriteWrite = Schemas['FavoriteWrite'];
 export type Note = Schemas['NotePublic'];
@@ -26,6 +27,7 @@ export type AssessmentInput = Schemas['AssessmentWrite'];
 export type Seeker = Schemas['SeekerPublic'];
 export type Notification = Schemas['NotificationPublic'];
 export type NotificationDelta = Schemas['NotificationDelta'];
+export type NotificationRead = Schemas['NotificationReadItem'];
 export type InviteRequest = Schemas['InviteRequestReceipt'];
 export type InviteRequestInput = Schemas['InviteRequestCreate'];
 

@@ -12,6 +12,13 @@ export async function updateCurrentUser(
   return (await client.patch<User>('/me', update)).data;
 }
 
+export async function recoverCurrentUser(
+  client: ApiClient,
+  profileCode: string | null,
+): Promise<User> {
+  return (await client.post<User>('/me/recovery', { profileCode })).data;
+}
+
 export async function deleteCurrentUser(client: ApiClient): Promise<void> {
   await client.delete('/me');
 }

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useFairDownload } from '../hooks/useFairDownload';
+import {
+  type FairDownloadOptions,
+  useFairDownload,
+} from '../hooks/useFairDownload';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
 import { SkeletonList } from './Skeleton';
 
-interface FairDataGateProps {
+interface FairDataGateProps extends FairDownloadOptions {
   children: ReactNode;
   skeleton?: ReactNode;
 }
@@ -16,9 +19,10 @@ interface FairDataGateProps {
 export function FairDataGate({
   children,
   skeleton = <SkeletonList />,
+  ...options
 }: FairDataGateProps): ReactNode {
   const navigation = useNavigation();
-  const { status, error, retry } = useFairDownload();
+  const { status, error, retry } = useFairDownload(options);
 
   switch (status) {
     case 'ready':

@@ -1,6 +1,13 @@
-import type { SeekerProfile, User } from '../api/types';
+import type { ServerClock } from '../api/ServerClock';
+import type { SeekerProfile, User, UserUpdate } from '../api/types';
 import { upsertRows } from './bulkWrites';
 import type { Reader, Transaction } from './database';
+import {
+  createEditTimestamps,
+  type FieldTimestamps,
+  pickNewerTimestamps,
+  pickTimestampedFields,
+} from './fieldTimestamps';
 import {
   enqueueWrites,
   getSyncState,
@@ -32,53 +39,84 @@ export async function getProfileSyncState(reader: Reader): Promise<SyncState> {
   return getSyncState(entry ?? null);
 }
 
-/** Returns the fields that the user can edit. An unset name is left out. */
-export function getEditableFields({ displayName, profile }: User): ProfileEdit {
+/** The name and the profile's fields share one set of timestamps. */
+function flattenFields({
+  displayName,
+  profile,
+}: ProfileEdit | User): Record<string, unknown> {
+  return { displayName, ...profile };
+}
+
+function pickFields(
+  source: ProfileEdit | User,
+  timestamps: FieldTimestamps,
+): ProfileEdit {
   return {
-    displayName: displayName || undefined,
-    profile: profile
-      ? {
-          certArea: profile.certArea,
-          gradePrefs: profile.gradePrefs,
-          resumeUrl: profile.resumeUrl,
-          phone: profile.phone,
-          university: profile.university,
-        }
+    displayName: timestamps.displayName && source.displayName,
+    profile: source.profile
+      ? pickTimestampedFields(source.profile, timestamps)
       : undefined,
   };
 }
 
-function applyProfileEdit(user: User, edit: ProfileEdit): User {
+/** Returns `user` with the fields of `source` that have one of `timestamps`. */
+function mergeFields(
+  user: User,
+  source: ProfileEdit | User,
+  timestamps: FieldTimestamps,
+): User {
+  const edit = pickFields(source, timestamps);
   return {
     ...user,
     displayName: edit.displayName ?? user.displayName,
     profile: user.profile && { ...user.profile, ...edit.profile },
+    fieldUpdatedAt: { ...user.fieldUpdatedAt, ...timestamps },
   };
 }
 
-async function writeAccount(
+/** Has every field that was ever edited; the server keeps those that it has newer. */
+export function buildUserUpdate(user: User): UserUpdate {
+  const { fieldUpdatedAt } = user;
+  return { ...pickFields(user, fieldUpdatedAt), fieldUpdatedAt };
+}
+
+export async function replaceAccount(
   transaction: Transaction,
   user: User,
 ): Promise<void> {
   await upsertRows(transaction, account, account.id, [{ id: user.id, user }]);
 }
 
-/** Stores the server's user, keeping profile edits that are still queued. */
+/** Stores the server's user, keeping the fields that this phone has newer. */
 export async function storeAccount(
   transaction: Transaction,
   serverUser: User,
 ): Promise<void> {
-  const { status } = await getProfileSyncState(transaction);
-  const queuedEdit =
-    status === 'synced' ? {} : getEditableFields(await getAccount(transaction));
-  await writeAccount(transaction, applyProfileEdit(serverUser, queuedEdit));
+  const user = (await findAccount(transaction)) ?? serverUser;
+  const newerTimestamps = pickNewerTimestamps(
+    user.fieldUpdatedAt,
+    serverUser.fieldUpdatedAt,
+  );
+  await replaceAccount(
+    transaction,
+    mergeFields(serverUser, user, newerTimestamps),
+  );
 }
 
 export async function updateProfile(
   transaction: Transaction,
   edit: ProfileEdit,
+  clock: ServerClock,
 ): Promise<void> {
   const user = await getAccount(transaction);
-  await writeAccount(transaction, applyProfileEdit(user, edit));
-  await enqueueWrites(transaction, 'profile', [user.id]);
+  const timestamps = createEditTimestamps(
+    flattenFields(user),
+    user.fieldUpdatedAt,
+    flattenFields(edit),
+    clock,
+  );
+  if (Object.keys(timestamps).length > 0) {
+    await replaceAccount(transaction, mergeFields(user, edit, timestamps));
+    await enqueueWrites(transaction, 'profile', [user.id]);
+  }
 }

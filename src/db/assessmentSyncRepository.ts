@@ -96,9 +96,8 @@ export async function applyAssessmentDelta(
   delta: Delta<Assessment>,
   owner: DeltaOwner,
 ): Promise<void> {
-  await requeueTemporaryRejections(transaction, owner.exhibitorId);
   if (delta.isSnapshot) {
-    await reconcileSnapshot(transaction, delta.items, owner);
+    await deleteMissingColleagueRows(transaction, delta.items, owner);
   }
   const queuedIds = await listQueuedIds(transaction, 'assessment');
   await storeAssessments(
@@ -143,7 +142,7 @@ export async function purgeFormerColleagues(
   }
 }
 
-async function requeueTemporaryRejections(
+export async function requeueTemporaryRejections(
   transaction: Transaction,
   exhibitorId: string,
 ): Promise<void> {
@@ -164,45 +163,21 @@ async function requeueTemporaryRejections(
   );
 }
 
-/**
- * A snapshot that lacks the user's row, or has an older version of it, comes
- * from a restored database, so the row is queued again. A colleague's row that
- * it lacks is deleted; that colleague's phone sends it.
- */
-async function reconcileSnapshot(
+/** A restored server lacks these rows until the colleague's phone sends them. */
+async function deleteMissingColleagueRows(
   transaction: Transaction,
-  items: Assessment[],
+  snapshotItems: Assessment[],
   { userId, exhibitorId }: DeltaOwner,
 ): Promise<void> {
-  const serverTimesById = new Map(
-    items.map(item => [item.id, Date.parse(item.updatedAt)]),
-  );
-  const queuedIds = await listQueuedIds(transaction, 'assessment');
+  const serverIds = new Set(snapshotItems.map(item => item.id));
   const localRows = await transaction
-    .select({
-      id: assessments.id,
-      recruiterId: assessments.recruiterId,
-      updatedAt: assessments.updatedAt,
-    })
+    .select({ id: assessments.id, recruiterId: assessments.recruiterId })
     .from(assessments)
     .where(eq(assessments.exhibitorId, exhibitorId));
-  const requeuedIds: string[] = [];
-  const removedIds: string[] = [];
-  for (const { id, recruiterId, updatedAt } of localRows.filter(
-    row => !queuedIds.has(row.id),
-  )) {
-    const serverTime = serverTimesById.get(id);
-    if (serverTime === undefined && recruiterId !== userId) {
-      removedIds.push(id);
-    } else if (
-      recruiterId === userId &&
-      (serverTime ?? 0) < Date.parse(updatedAt)
-    ) {
-      requeuedIds.push(id);
-    }
-  }
-  await enqueueWrites(transaction, 'assessment', requeuedIds);
-  await deleteRows(transaction, assessments, assessments.id, removedIds);
+  const missingIds = localRows
+    .filter(row => row.recruiterId !== userId && !serverIds.has(row.id))
+    .map(row => row.id);
+  await deleteRows(transaction, assessments, assessments.id, missingIds);
 }
 
 async function updateDeletedFlags(

@@ -17,7 +17,7 @@ export const ROWS_PER_STATEMENT = 200;
 export async function upsertRows<TTable extends SQLiteTable>(
   transaction: Transaction,
   table: TTable,
-  keyColumn: SQLiteColumn,
+  keyColumn: SQLiteColumn | SQLiteColumn[],
   rows: SQLiteInsertValue<TTable>[],
 ): Promise<void> {
   const insertedValues = Object.fromEntries(

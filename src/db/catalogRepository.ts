@@ -2,7 +2,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
 
 import type { CatalogEndpoint, CatalogItems } from '../api/fairsApi';
-import type { Delta, ExhibitorSummary, Fair } from '../api/types';
+import type { Delta, ExhibitorSummary } from '../api/types';
 import { deleteRows, upsertRows } from './bulkWrites';
 import type { Reader, Transaction } from './database';
 import { buildBoothKeys, buildExhibitorKeys } from './exhibitorKeys';
@@ -12,13 +12,18 @@ import {
   exhibitors,
   fairs,
   floorPlans,
+  logos,
   notes,
   tips,
   visits,
 } from './schema';
 
 type CatalogTable =
-  typeof exhibitors | typeof booths | typeof floorPlans | typeof tips;
+  | typeof exhibitors
+  | typeof booths
+  | typeof floorPlans
+  | typeof tips
+  | typeof logos;
 
 type DeltaWriter<TItem> = (
   transaction: Transaction,
@@ -57,11 +62,8 @@ export const catalogDeltaWriters: {
     fairId,
   })),
   tips: createDeltaWriter(tips, tip => tip),
+  logos: createDeltaWriter(logos, (logo, fairId) => ({ ...logo, fairId })),
 };
-
-export const CATALOG_ENDPOINTS = Object.keys(
-  catalogDeltaWriters,
-) as CatalogEndpoint[];
 
 export function buildCatalogCursorKey(
   endpoint: CatalogEndpoint,
@@ -70,19 +72,12 @@ export function buildCatalogCursorKey(
   return `${endpoint}:${fairId}`;
 }
 
-export async function storeFair(
-  transaction: Transaction,
-  fair: Fair,
-): Promise<void> {
-  await upsertRows(transaction, fairs, fairs.id, [fair]);
-}
-
-/** Whether every catalog endpoint of the fair has been pulled at least once. */
-export async function isFairDownloaded(
+export async function hasPulledEndpoints(
   reader: Reader,
   fairId: string,
+  endpoints: CatalogEndpoint[],
 ): Promise<boolean> {
-  const keys = CATALOG_ENDPOINTS.map(endpoint =>
+  const keys = endpoints.map(endpoint =>
     buildCatalogCursorKey(endpoint, fairId),
   );
   return (
@@ -90,21 +85,28 @@ export async function isFairDownloaded(
   );
 }
 
-/** Returns the URLs of the fair's images, the hall image first. */
-export async function listImageUrls(
+export async function findHallImageUrl(
   reader: Reader,
   fairId: string,
-): Promise<string[]> {
-  const hallImages = await reader
-    .select({ url: floorPlans.imageUrl })
+): Promise<string | null> {
+  const row = await reader
+    .select({ imageUrl: floorPlans.imageUrl })
     .from(floorPlans)
-    .where(eq(floorPlans.fairId, fairId));
-  const logos = await reader
-    .select({ url: exhibitors.logoUrl })
-    .from(exhibitors)
-    .where(eq(exhibitors.fairId, fairId))
-    .orderBy(exhibitors.sortName);
-  return [...hallImages, ...logos].flatMap(image => image.url ?? []);
+    .where(eq(floorPlans.fairId, fairId))
+    .get();
+  return row?.imageUrl ?? null;
+}
+
+export async function findLogoUri(
+  reader: Reader,
+  exhibitorId: string,
+): Promise<string | null> {
+  const row = await reader
+    .select()
+    .from(logos)
+    .where(eq(logos.id, exhibitorId))
+    .get();
+  return row?.dataUri ?? null;
 }
 
 /** Omits the exhibitors that are withdrawn or not downloaded. */

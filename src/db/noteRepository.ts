@@ -66,6 +66,12 @@ export async function updatePushState(
     .where(eq(notes.exhibitorId, exhibitorId));
 }
 
+export async function clearBaseRevisions(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.update(notes).set({ baseRevision: null });
+}
+
 export async function saveNote(
   transaction: Transaction,
   { exhibitorId, text, baseText }: NoteEdit,

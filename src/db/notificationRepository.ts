@@ -1,10 +1,15 @@
-import { eq, inArray } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
-import type { Delta, Notification } from '../api/types';
+import type { Delta, Notification, NotificationRead } from '../api/types';
 import { deleteRows, upsertRows } from './bulkWrites';
 import { getCursor, setCursor } from './cursorRepository';
 import type { Reader, Transaction } from './database';
-import { notifications } from './schema';
+import { enqueueWrites } from './outboxRepository';
+import { notificationReads, notifications } from './schema';
+
+export type StoredNotification = typeof notifications.$inferSelect & {
+  isRead: boolean;
+};
 
 function buildCursorKey(fairId: string): string {
   return `notifications:${fairId}`;
@@ -17,20 +22,22 @@ export function getNotificationCursor(
   return getCursor(reader, buildCursorKey(fairId));
 }
 
-/** Keeps the read state of stored rows, and returns the new notifications. */
 export async function storeNotificationDelta(
   transaction: Transaction,
   fairId: string,
   delta: Delta<Notification>,
-): Promise<Notification[]> {
-  const isOfFair = eq(notifications.fairId, fairId);
-  const storedRows = await transaction
-    .select()
-    .from(notifications)
-    .where(isOfFair);
-  const isReadById = new Map(storedRows.map(row => [row.id, row.isRead]));
+): Promise<void> {
+  // Most polls and events carry no notification, and need not reload any query.
+  if (
+    !delta.isSnapshot &&
+    delta.cursor === (await getNotificationCursor(transaction, fairId))
+  ) {
+    return;
+  }
   if (delta.isSnapshot) {
-    await transaction.delete(notifications).where(isOfFair);
+    await transaction
+      .delete(notifications)
+      .where(eq(notifications.fairId, fairId));
   }
   await deleteRows(
     transaction,
@@ -38,25 +45,51 @@ export async function storeNotificationDelta(
     notifications.id,
     delta.deletedIds,
   );
-  await upsertRows(
-    transaction,
-    notifications,
-    notifications.id,
-    delta.items.map(item => ({
-      ...item,
-      isRead: isReadById.get(item.id) ?? false,
-    })),
-  );
+  await upsertRows(transaction, notifications, notifications.id, delta.items);
   await setCursor(transaction, buildCursorKey(fairId), delta.cursor);
-  return delta.items.filter(item => !isReadById.has(item.id));
+}
+
+/** Returns the fair's notifications, newest first. */
+export async function listNotifications(
+  reader: Reader,
+  fairId: string,
+): Promise<StoredNotification[]> {
+  const rows = await reader
+    .select({ notification: notifications, read: notificationReads })
+    .from(notifications)
+    .leftJoin(
+      notificationReads,
+      eq(notificationReads.notificationId, notifications.id),
+    )
+    .where(eq(notifications.fairId, fairId))
+    .orderBy(desc(notifications.sentAt));
+  return rows.map(row => ({ ...row.notification, isRead: row.read !== null }));
+}
+
+export function storeNotificationReads(
+  transaction: Transaction,
+  items: NotificationRead[],
+): Promise<void> {
+  return upsertRows(
+    transaction,
+    notificationReads,
+    notificationReads.notificationId,
+    items,
+  );
 }
 
 export async function markNotificationsRead(
   transaction: Transaction,
   notificationIds: string[],
 ): Promise<void> {
-  await transaction
-    .update(notifications)
-    .set({ isRead: true })
-    .where(inArray(notifications.id, notificationIds));
+  const insertedRows = await transaction
+    .insert(notificationReads)
+    .values(notificationIds.map(notificationId => ({ notificationId })))
+    .onConflictDoNothing()
+    .returning();
+  await enqueueWrites(
+    transaction,
+    'notificationRead',
+    insertedRows.map(row => row.notificationId),
+  );
 }

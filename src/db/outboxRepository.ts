@@ -1,10 +1,10 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit/array';
 
 import { ROWS_PER_STATEMENT } from './bulkWrites';
 import type { Reader, Transaction } from './database';
-import { assessmentDrafts, outbox } from './schema';
+import { assessmentDrafts, outbox, OUTBOX_KEY_COLUMNS } from './schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 export type OutboxResource = OutboxEntry['resource'];
@@ -50,6 +50,24 @@ export async function enqueueWrites(
         },
       });
   }
+}
+
+/** Queues every row of `resource` that meets `condition`. */
+export async function enqueueTable(
+  transaction: Transaction,
+  resource: OutboxResource,
+  condition?: SQL,
+): Promise<void> {
+  const keyColumn = OUTBOX_KEY_COLUMNS[resource];
+  const rows = await transaction
+    .select({ key: keyColumn })
+    .from(keyColumn.table)
+    .where(condition);
+  await enqueueWrites(
+    transaction,
+    resource,
+    rows.map(row => row.key),
+  );
 }
 
 /** Returns pending and rejected entries. */
@@ -105,9 +123,10 @@ export async function rejectEntry(
     .where(matchOutboxEntry(resource, entityId));
 }
 
-/** Counts what exists only on this device: outbox entries and drafts. */
+/** Counts the work that exists only on this device. Reading a notification is none. */
 export async function countUnsentItems(reader: Reader): Promise<number> {
   return (
-    (await reader.$count(outbox)) + (await reader.$count(assessmentDrafts))
+    (await reader.$count(outbox, ne(outbox.resource, 'notificationRead'))) +
+    (await reader.$count(assessmentDrafts))
   );
 }

@@ -12,10 +12,12 @@ import type {
   Assessment,
   Exhibitor,
   ExhibitorSummary,
+  Fair,
   FloorPlan,
   Notification,
   Tip,
   User,
+  Visit,
 } from '../api/types';
 import type { AssessmentDraftContent } from '../utils/assessmentSchema';
 
@@ -34,12 +36,14 @@ export const account = sqliteTable('account', {
   user: text({ mode: 'json' }).$type<User>().notNull(),
 });
 
-/** Every fair that has been downloaded, whether or not it is still published. */
+/** Every fair that has been listed, whether or not it is still published. */
 export const fairs = sqliteTable('fairs', {
   id: text().primaryKey(),
   name: text().notNull(),
   startsAt: timestamp().notNull(),
   timeZone: text().notNull(),
+  /** Null while the fair is not published. */
+  listing: text({ mode: 'json' }).$type<Fair>(),
 });
 
 export const exhibitors = sqliteTable(
@@ -117,6 +121,13 @@ export const floorPlans = sqliteTable('floor_plans', {
   >(),
 });
 
+export const logos = sqliteTable('logos', {
+  /** The exhibitor's id. */
+  id: text().primaryKey(),
+  fairId: text().notNull(),
+  dataUri: text().notNull(),
+});
+
 export const tips = sqliteTable('tips', {
   id: text().primaryKey(),
   fairId: text().notNull(),
@@ -134,7 +145,10 @@ export const notifications = sqliteTable('notifications', {
   targetType: text().$type<Notification['targetType']>().notNull(),
   targetId: text(),
   sentAt: timestamp().notNull(),
-  isRead: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const notificationReads = sqliteTable('notification_reads', {
+  notificationId: text().primaryKey(),
 });
 
 export const favorites = sqliteTable('favorites', {
@@ -148,6 +162,10 @@ export const visits = sqliteTable('visits', {
   isVisited: integer({ mode: 'boolean' }).notNull(),
   isFollowedUp: integer({ mode: 'boolean' }).notNull(),
   updatedAt: timestamp().notNull(),
+  fieldUpdatedAt: text({ mode: 'json' })
+    .$type<Visit['fieldUpdatedAt']>()
+    .notNull()
+    .default({}),
   exhibitor: text({ mode: 'json' }).$type<ExhibitorSummary>().notNull(),
 });
 
@@ -199,13 +217,21 @@ export const assessmentDrafts = sqliteTable('assessment_drafts', {
   updatedAt: timestamp().notNull(),
 });
 
+/** For each kind of outbox entry, the column that its `entityId` refers to. */
+export const OUTBOX_KEY_COLUMNS = {
+  assessment: assessments.id,
+  favorite: favorites.exhibitorId,
+  note: notes.exhibitorId,
+  notificationRead: notificationReads.notificationId,
+  profile: account.id,
+  visit: visits.exhibitorId,
+};
+
 /** One entry per local row that the server has not accepted yet. */
 export const outbox = sqliteTable(
   'outbox',
   {
-    resource: text({
-      enum: ['assessment', 'favorite', 'note', 'profile', 'visit'],
-    }).notNull(),
+    resource: text().$type<keyof typeof OUTBOX_KEY_COLUMNS>().notNull(),
     entityId: text().notNull(),
     /** Incremented by each local write, to detect one made during a push. */
     version: integer().notNull(),
@@ -220,3 +246,14 @@ export const cursors = sqliteTable('cursors', {
   key: text().primaryKey(),
   value: text().notNull(),
 });
+
+/** The announced revisions at each resource's last pull. */
+export const revisions = sqliteTable(
+  'revisions',
+  {
+    resource: text().notNull(),
+    key: text().notNull(),
+    value: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.resource, table.key] })],
+);

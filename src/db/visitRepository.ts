@@ -5,6 +5,7 @@ import type { Visit } from '../api/types';
 import { upsertRows } from './bulkWrites';
 import { getExhibitorSummary } from './catalogRepository';
 import type { Reader, Transaction } from './database';
+import { createEditTimestamps, pickTimestampedFields } from './fieldTimestamps';
 import { enqueueWrites } from './outboxRepository';
 import { visits } from './schema';
 
@@ -13,6 +14,8 @@ export interface VisitEdit {
   isVisited?: boolean;
   isFollowedUp?: boolean;
 }
+
+const UNVISITED = { isVisited: false, isFollowedUp: false, fieldUpdatedAt: {} };
 
 export function listVisits(
   reader: Reader,
@@ -33,16 +36,27 @@ export async function storeVisits(
 
 export async function updateVisit(
   transaction: Transaction,
-  { exhibitorId, isVisited, isFollowedUp }: VisitEdit,
+  { exhibitorId, ...flags }: VisitEdit,
   clock: ServerClock,
 ): Promise<void> {
   const [previous] = await listVisits(transaction, [exhibitorId]);
+  const visit = previous ?? UNVISITED;
+  const timestamps = createEditTimestamps(
+    visit,
+    visit.fieldUpdatedAt,
+    flags,
+    clock,
+  );
+  if (Object.keys(timestamps).length === 0) {
+    return;
+  }
   await storeVisits(transaction, [
     {
+      ...visit,
+      ...pickTimestampedFields(flags, timestamps),
       exhibitorId,
-      isVisited: isVisited ?? previous?.isVisited ?? false,
-      isFollowedUp: isFollowedUp ?? previous?.isFollowedUp ?? false,
       updatedAt: clock.createTimestamp(previous?.updatedAt),
+      fieldUpdatedAt: { ...visit.fieldUpdatedAt, ...timestamps },
       exhibitor: await getExhibitorSummary(transaction, exhibitorId),
     },
   ]);

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { isConnectionError } from '../api/ApiError';
-import { isFairDownloaded } from '../db/catalogRepository';
+import { hasPulledEndpoints } from '../db/catalogRepository';
+import { catalogResource, type FairResource } from '../sync/resources/catalog';
 import { useRequiredActiveFair } from './useActiveFair';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOffline } from './useIsOffline';
+import { useResourceStatus } from './useResourceStatus';
 import { useSession } from './useSession';
 
 interface FairDownload {
@@ -15,30 +16,41 @@ interface FairDownload {
   retry(): void;
 }
 
-/** Whether the active fair's data is on the device, and if not, why. */
-export function useFairDownload(): FairDownload {
+export interface FairDownloadOptions {
+  resource?: FairResource;
+  /** Whether a change that the server has announced must have arrived too. */
+  mustBeCurrent?: boolean;
+}
+
+/** Whether a resource of the active fair is on the device, and if not, why. */
+export function useFairDownload({
+  resource = catalogResource,
+  mustBeCurrent = false,
+}: FairDownloadOptions = {}): FairDownload {
   const { syncEngine } = useSession();
   const fairId = useRequiredActiveFair().id;
   const query = useDatabaseQuery({
-    queryKey: ['isFairDownloaded', fairId],
-    queryFn: reader => isFairDownloaded(reader, fairId),
+    queryKey: ['hasPulledEndpoints', fairId, resource.name],
+    queryFn: reader =>
+      hasPulledEndpoints(reader, fairId, resource.revisionNames),
   });
-  const syncError = useStore(syncEngine.store, state =>
-    query.data === false ? state.error : null,
-  );
-  const error = query.error ?? syncError;
+  const { isOutdated, error: syncError } = useResourceStatus(resource.name);
+  const isDownloaded = mustBeCurrent && isOutdated ? false : query.data;
+  const error = query.error ?? (isDownloaded === false ? syncError : null);
   const isOffline = useIsOffline();
-  const retrySync = useMutation({ mutationFn: () => syncEngine.sync() });
+  const retrySync = useMutation({
+    mutationFn: () => syncEngine.sync([resource.name]),
+  });
 
   function getStatus(): FairDownload['status'] {
-    if (query.data) {
+    if (isDownloaded) {
       return 'ready';
     }
     if (error !== null) {
       return isConnectionError(error) ? 'notDownloaded' : 'error';
     }
     // Offline, only a retry that the user asked for is worth the request timeout.
-    return query.data === false && isOffline && !retrySync.isPending
+    return isDownloaded === false && isOffline && !retrySync.isPending
       ? 'notDownloaded'
       : 'downloading';
   }

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
+import { fetchFairs } from '../api/fairsApi';
 import type { Fair } from '../api/types';
-import { useSessionContext } from '../session/SessionContext';
+import { findPublishedFairs } from '../db/fairRepository';
+import { trackReadTables } from '../session/queryCache';
+import { fairResource } from '../sync/resources/fairs';
 import { useApiClient } from './useApiClient';
+import { useResourceStatus, useSyncStatus } from './useResourceStatus';
+import { useOptionalSession } from './useSession';
 
 interface FairsResult {
   /** The saved list, also while `error` is set. Undefined before the first download. */
@@ -13,13 +17,28 @@ interface FairsResult {
   refetch(): Promise<unknown>;
 }
 
+/** The published fairs: from SQLite, or before sign-in from the server. */
 export function useFairs(): FairsResult {
-  const { fairList } = useSessionContext().manager;
+  const session = useOptionalSession();
   const apiClient = useApiClient();
-  const fairs = useStore(fairList.store, state => state.fairs);
-  const { error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['fairs'],
-    queryFn: () => fairList.refreshFairs(apiClient),
+    queryFn: context =>
+      session
+        ? findPublishedFairs(
+            session.database.createReader(trackReadTables(context)),
+          )
+        : fetchFairs(apiClient),
   });
-  return { fairs, error, isFetching, refetch };
+  const { error: syncError } = useResourceStatus(fairResource.name);
+  const isSyncing = useSyncStatus(status => status.syncCount > 0);
+  return {
+    fairs: query.data ?? undefined,
+    error: query.error ?? syncError,
+    isFetching: query.isFetching || isSyncing,
+    async refetch() {
+      await session?.syncEngine.sync([fairResource.name]);
+      return query.refetch();
+    },
+  };
 }

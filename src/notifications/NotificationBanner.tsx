@@ -1,9 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Notification } from '../api/types';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
@@ -14,13 +13,15 @@ import { colors, durations, radii, shadows, spacing } from '../utils/theme';
 const BANNER_DURATION_MS = 8_000;
 
 interface NotificationBannerProps {
-  notification: Notification;
+  title: string;
+  body: string;
   onPress: () => void;
   onDismiss: () => void;
 }
 
 export function NotificationBanner({
-  notification: { title, body },
+  title,
+  body,
   onPress,
   onDismiss,
 }: NotificationBannerProps): ReactElement {
@@ -28,10 +29,11 @@ export function NotificationBanner({
 
   useAnnouncement(`${title}. ${body}`);
 
+  const dismissOnTimeout = useEffectEvent(onDismiss);
   useEffect(() => {
-    const timer = setTimeout(onDismiss, BANNER_DURATION_MS);
+    const timer = setTimeout(dismissOnTimeout, BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Animated.View

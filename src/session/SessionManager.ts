@@ -10,7 +10,7 @@ import { findAccount, getAccount, storeAccount } from '../db/accountRepository';
 import type { Database } from '../db/database';
 import type { Services, Unsubscribe } from '../services/services';
 import { Connectivity } from './Connectivity';
-import { FairList } from './FairList';
+import { importFairList } from './importFairList';
 import { getTokenSubject } from './SessionToken';
 import { openUserDatabase } from './userDatabase';
 import {
@@ -34,7 +34,6 @@ export type AuthState =
 export class SessionManager {
   readonly store = createStore<AuthState>(() => ({ status: 'restoring' }));
   readonly connectivity = new Connectivity();
-  readonly fairList: FairList;
   readonly anonymousApiClient: ApiClient;
   private readonly clock: ServerClock;
   /** A session must be closed before the next one opens the same file. */
@@ -43,7 +42,6 @@ export class SessionManager {
 
   constructor(private readonly services: Services) {
     this.clock = new ServerClock(services.keyValueStore);
-    this.fairList = new FairList(services.keyValueStore);
     this.anonymousApiClient = createApiClient({
       baseUrl: services.apiBaseUrl,
       clock: this.clock,
@@ -63,10 +61,7 @@ export class SessionManager {
       this.unsubscribeFromNetwork = this.services.networkMonitor.subscribe(
         isConnected => this.connectivity.setConnected(isConnected),
       );
-      await Promise.all([
-        this.clock.restoreOffset(),
-        this.fairList.restoreFairs(),
-      ]);
+      await this.clock.restoreOffset();
       await this.restoreSession();
     });
   }
@@ -136,12 +131,11 @@ export class SessionManager {
     user: User,
     token: string,
   ): Promise<void> {
-    const { services, clock, connectivity, fairList } = this;
+    const { services, clock, connectivity } = this;
     const session: UserSession = new UserSession({
       services,
       clock,
       connectivity,
-      fairList,
       database,
       user,
       token,
@@ -151,6 +145,7 @@ export class SessionManager {
           email: user.email,
         }),
     });
+    await importFairList(services.keyValueStore, database);
     await session.activeFair.restoreFair();
     this.store.setState({ status: 'signedIn', session }, true);
     session.syncEngine.start();

@@ -4,8 +4,8 @@ import { type ApiClient, setBearerToken } from '../api/apiClient';
 import type { ServerClock } from '../api/ServerClock';
 import type { TokenStore } from '../services/services';
 
-/** A process can stay alive for longer than a token lasts. */
-const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+/** A token lasts 30 days, so this refreshes it daily. */
+const MIN_REMAINING_LIFETIME_MS = 29 * 24 * 60 * 60 * 1000;
 
 interface TokenClaims {
   sub: string;
@@ -19,7 +19,6 @@ export function getTokenSubject(token: string): string {
 /** The bearer token of one session's API client. */
 export class SessionToken {
   private expiryTime = 0;
-  private nextRefreshTime = 0;
 
   constructor(
     value: string,
@@ -35,13 +34,12 @@ export class SessionToken {
   }
 
   isRefreshDue(): boolean {
-    return this.clock.getTime() >= this.nextRefreshTime;
+    return this.expiryTime - this.clock.getTime() < MIN_REMAINING_LIFETIME_MS;
   }
 
   async replaceValue(value: string): Promise<void> {
     this.applyValue(value);
     await this.tokenStore.setToken(value);
-    this.nextRefreshTime = this.clock.getTime() + REFRESH_INTERVAL_MS;
   }
 
   private applyValue(value: string): void {

@@ -7,15 +7,19 @@ import { type ApiError, hasErrorCode } from '../api/ApiError';
 import type { ServerClock } from '../api/ServerClock';
 import type { Fair, User } from '../api/types';
 import { getAccount, storeAccount } from '../db/accountRepository';
+import { deleteCursor } from '../db/cursorRepository';
 import type { Database } from '../db/database';
+import { deleteSyncedRows } from '../db/deleteSyncedRows';
 import { countUnsentItems } from '../db/outboxRepository';
 import { account } from '../db/schema';
 import type { Services } from '../services/services';
-import { ImageCache } from '../sync/ImageCache';
-import { SyncEngine } from '../sync/SyncEngine';
+import { SyncEngine } from '../sync/engine/SyncEngine';
+import { fetchAnnouncement } from '../sync/fetchAnnouncement';
+import { syncResources } from '../sync/resources';
+import { accountResource } from '../sync/resources/account';
 import { ActiveFair } from './ActiveFair';
 import type { Connectivity } from './Connectivity';
-import type { FairList } from './FairList';
+import { ImageCache } from './ImageCache';
 import { deleteInviteRequests } from './inviteRequestStorage';
 import {
   buildMediaQueryKey,
@@ -34,11 +38,15 @@ interface UserSessionOptions {
   services: Services;
   clock: ServerClock;
   connectivity: Connectivity;
-  fairList: FairList;
   database: Database;
   user: User;
   token: string;
   onTokenInvalid(reason: SignOutReason): void;
+}
+
+/** After `account_missing` the token is still valid, and the next poll recovers the account. */
+function isTokenRefused(error: ApiError | null): boolean {
+  return error?.status === 401 && error.errorCode !== 'account_missing';
 }
 
 /**
@@ -60,7 +68,7 @@ export class UserSession {
   private databaseRelease = Promise.resolve();
 
   constructor(private readonly options: UserSessionOptions) {
-    const { services, clock, connectivity, fairList, database, user } = options;
+    const { services, clock, connectivity, database, user } = options;
     this.userId = user.id;
     this.userStore = createStore(() => user);
     this.clock = clock;
@@ -84,12 +92,13 @@ export class UserSession {
         queryKey: buildMediaQueryKey(mediaUrl),
       }),
     );
-    const { apiClient, token, activeFair } = this;
-    this.syncEngine = new SyncEngine(
-      { database, apiClient, token, fairList, activeFair },
+    const { apiClient, token, activeFair, imageCache } = this;
+    this.syncEngine = new SyncEngine({
+      context: { database, apiClient, token, activeFair, imageCache },
       connectivity,
-      this.imageCache,
-    );
+      resources: syncResources,
+      fetchAnnouncement,
+    });
     database.subscribeToCommits(tableNames => this.handleCommit(tableNames));
   }
 
@@ -102,9 +111,11 @@ export class UserSession {
 
   /** Stores the response of a request that changed the role or memberships. */
   async storeChangedUser(user: User): Promise<void> {
-    await this.database.runInTransaction(transaction =>
-      storeAccount(transaction, user),
-    );
+    await this.database.runInTransaction(async transaction => {
+      await storeAccount(transaction, user);
+      // A pull may have stored a newer account during the request.
+      await deleteCursor(transaction, accountResource.name);
+    });
     await this.reloadUser();
     void this.syncEngine.sync();
   }
@@ -129,6 +140,9 @@ export class UserSession {
       retention === 'delete' ||
       (retention === 'keepIfUnsent' &&
         (await countUnsentItems(this.database.reader)) === 0);
+    if (retention === 'keepIfUnsent' && !shouldDelete) {
+      await this.database.runInTransaction(deleteSyncedRows);
+    }
     await this.database.close();
     this.queryClient.clear();
     const { services, user } = this.options;
@@ -146,7 +160,7 @@ export class UserSession {
     this.options.connectivity.setRequestsFailing(false);
     if (hasErrorCode(error, 'account_deleted')) {
       this.options.onTokenInvalid('accountDeleted');
-    } else if (error?.status === 401 || this.token.hasExpired()) {
+    } else if (isTokenRefused(error) || this.token.hasExpired()) {
       // Checked only here: without the API there is no way to sign in again.
       this.options.onTokenInvalid('expired');
     }

@@ -84,13 +84,10 @@ export class TestDevice {
   }
 
   async attemptSync() {
-    return (await this.session.syncEngine.sync()).error;
-  }
-
-  /** The first sync queues the rows that the server lacks, and the second pushes them. */
-  async resendMissingRows() {
-    await this.sync();
-    await this.sync();
+    const { syncEngine } = this.session;
+    const { error } = await syncEngine.sync();
+    await syncEngine.waitUntilIdle();
+    return error;
   }
 
   async reconnect() {

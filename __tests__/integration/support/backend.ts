@@ -25,12 +25,16 @@ export async function fetchServerNotes(token: string) {
   return (await backend.createUserClient(token).GET('/notes')).data!.items;
 }
 
-/** Returns the account's token, expired a minute ago and signed with the server's key. */
-export function createExpiredToken({ token }: Account) {
+export function createExpiredToken(account: Account) {
+  return createTokenExpiringIn(account, -60);
+}
+
+/** Returns the account's token with another expiry, signed with the server's key. */
+export function createTokenExpiringIn({ token }: Account, seconds: number) {
   const [header, payload] = token.split('.');
   const claims = {
     ...JSON.parse(Buffer.from(payload!, 'base64url').toString()),
-    exp: Math.floor(Date.now() / 1000) - 60,
+    exp: Math.floor(Date.now() / 1000) + seconds,
   };
   const content = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
   const signature = createHmac('sha256', backend.connection.jwtSecret)

@@ -15,6 +15,7 @@ async function createNewUserServices() {
 
 test('makes the user a seeker when only a past fair has recruiter access', async () => {
   const services = await createNewUserServices();
+  services.api.announce({ fairs: 1 });
   services.api.on('GET /fairs', {
     body: [
       buildFair({
@@ -42,6 +43,7 @@ test('leaves the choice to the user when the fairs cannot be fetched', async () 
 
 test('shows the choice with the error when the automatic role change fails', async () => {
   const services = await createNewUserServices();
+  services.api.announce({ fairs: 1 });
   services.api.on('GET /fairs', { body: [] });
   services.api.on('PATCH /me', {
     status: 503,

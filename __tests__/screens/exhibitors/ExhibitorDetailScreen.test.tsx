@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { storeFavorites } from '../../../src/db/favoriteRepository';
 import { ExhibitorDetailScreen } from '../../../src/screens/exhibitors/ExhibitorDetailScreen';
@@ -8,7 +8,9 @@ import {
   buildBooth,
   buildExhibitor,
   buildFloorPlan,
+  buildSnapshot,
   buildUser,
+  FAIR_ID,
 } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
 
@@ -131,4 +133,23 @@ test('a withdrawn exhibitor is explained', async () => {
   await renderDetail('withdrawn-exhibitor-id', {});
 
   expect(screen.getByText('Exhibitor no longer listed')).toBeOnTheScreen();
+});
+
+test('an announced exhibitor is not "no longer listed" while it downloads', async () => {
+  const exhibitor = buildExhibitor({ name: 'Aspen Academy' });
+  const { api, session } = await renderDetail(exhibitor.id, {});
+  let respond;
+  api.on(
+    `GET /fairs/${FAIR_ID}/exhibitors`,
+    () => new Promise(resolve => (respond = resolve)),
+  );
+  api.announce({ [`exhibitors:${FAIR_ID}`]: 1 });
+
+  await act(() => session.syncEngine.poll());
+
+  await waitFor(() =>
+    expect(screen.queryByText('Exhibitor no longer listed')).toBeNull(),
+  );
+  await act(async () => respond({ body: buildSnapshot([exhibitor]) }));
+  expect(await screen.findByText('Aspen Academy')).toBeOnTheScreen();
 });

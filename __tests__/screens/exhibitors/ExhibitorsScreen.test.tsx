@@ -14,7 +14,6 @@ import {
   FAIR_ID,
 } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
-import { buildToken } from '../../support/testServices';
 
 // Each row renders one avatar, so its calls count the row's renders.
 jest.mock('../../../src/screens/exhibitors/ExhibitorAvatar', () => ({
@@ -55,9 +54,8 @@ test('starring renders one row again', async () => {
 });
 
 test('pull-to-refresh shows an exhibitor that the organizer added', async () => {
-  const user = buildUser();
-  const { api } = await renderScreen(user);
-  api.on('POST /auth/refresh', { body: { token: buildToken(user), user } });
+  const { api } = await renderScreen(buildUser());
+  api.announce({ [`exhibitors:${FAIR_ID}`]: 1 });
   api.on(`GET /fairs/${FAIR_ID}/exhibitors`, {
     body: buildSnapshot([...EXHIBITORS, buildExhibitor({ name: 'Aspen' })]),
   });

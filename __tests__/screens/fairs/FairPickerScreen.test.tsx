@@ -7,9 +7,11 @@ import { createSignedInServices } from '../../support/testServices';
 
 test('shows a newly published fair after pull-to-refresh', async () => {
   const services = await createSignedInServices({ fair: null });
+  services.api.announce({ fairs: 1 });
   services.api.on('GET /fairs', { body: [] });
   render(<App services={services} />);
   await screen.findByText('No upcoming fairs yet.');
+  services.api.announce({ fairs: 2 });
   services.api.on('GET /fairs', { body: [buildFair({ name: 'Summer Fair' })] });
 
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());

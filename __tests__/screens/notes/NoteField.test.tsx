@@ -121,7 +121,7 @@ test('offers a retry when the save on closing fails', async () => {
 test('keeps the text being typed when the token expires', async () => {
   const { input, services, session } = await renderNoteField();
   const body = { errorCode: 'token_expired', detail: 'Sign in again.' };
-  services.api.on('POST /auth/refresh', { status: 401, body });
+  services.api.on('GET /notifications', { status: 401, body });
   fireEvent.changeText(input, 'Bring transcr');
 
   void session.syncEngine.sync();

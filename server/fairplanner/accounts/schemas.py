@@ -7,6 +7,7 @@ from pydantic import Field
 from fairplanner.catalog.categories import GradeLevel
 from fairplanner.core.fields import ShortText, WebUrl
 from fairplanner.core.schemas import ApiSchema
+from fairplanner.sync.field_merge import FieldTimestamps
 from fairplanner.users.models import UserRole
 
 
@@ -37,6 +38,7 @@ class UserPublic(ApiSchema):
     created_at: datetime
     profile: ProfilePublic | None
     memberships: list[MembershipPublic]
+    field_updated_at: FieldTimestamps
     revision: int = Field(description="The value of `account` in the poll's `revisions`.")
 
 
@@ -51,9 +53,12 @@ class ProfileUpdate(ApiSchema):
 
 
 class UserUpdate(ApiSchema):
+    """`fieldUpdatedAt` covers `displayName` and the profile's fields, and defaults to now."""
+
     display_name: ShortText | None = None
     role: Literal["seeker"] | None = None
     profile: ProfileUpdate | None = None
+    field_updated_at: FieldTimestamps = Field(default_factory=dict)
 
 
 class MembershipCreate(ApiSchema):

@@ -80,6 +80,7 @@ async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
         created_at=user.created_at,
         profile=ProfilePublic.model_validate(profile) if profile else None,
         memberships=[_build_membership_public(*row) for row in memberships],
+        field_updated_at=user.field_updated_at,
         revision=compute_account_revision(user.revision, membership_versions),
     )
 

@@ -5,6 +5,7 @@ from fairplanner.catalog.models import Exhibitor
 from fairplanner.favorites.models import Favorite
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.notes.models import Note
+from fairplanner.notification_reads.models import NotificationRead
 from fairplanner.sync.resources import Resource
 from fairplanner.tips.models import TipArticle
 from fairplanner.visits.models import Visit
@@ -23,6 +24,7 @@ USER_RESOURCES = [
     Resource("favorites", Favorite.user_id, Favorite.revision),
     Resource("notes", Note.user_id, Note.revision),
     Resource("visits", Visit.user_id, Visit.revision),
+    Resource("notification-reads", NotificationRead.user_id, NotificationRead.revision),
 ]
 
 # Reported as `<name>:<exhibitor id>`, for each of the user's memberships.

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUser, LockedUser
+from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.favorites.models import Favorite
 from fairplanner.favorites.schemas import FavoriteBatch, FavoritePublic, FavoriteWrite
@@ -20,10 +21,17 @@ async def list_favorites(
     return await read_record_delta(session, user.id, since, Favorite, FavoritePublic)
 
 
+def _merge_favorite(favorite: Favorite, write: FavoriteWrite) -> bool:
+    if clamp_to_current_time(write.updated_at) <= favorite.updated_at:
+        return False
+    favorite.is_favorite = write.is_favorite
+    return True
+
+
 @router.put("")
 async def put_favorites(
     body: FavoriteBatch, user: LockedUser, session: WriteSession
 ) -> BatchResponse[FavoritePublic]:
     """Merge per exhibitor: the later `updatedAt` wins. A result's `id` is the exhibitor's."""
     items = parse_items(body.items, FavoriteWrite, "exhibitorId")
-    return await merge_records(session, user.id, items, Favorite, FavoritePublic)
+    return await merge_records(session, user.id, items, Favorite, FavoritePublic, _merge_favorite)

@@ -12,6 +12,7 @@ import fairplanner.invites.models
 import fairplanner.mail.models
 import fairplanner.memberships.models
 import fairplanner.notes.models
+import fairplanner.notification_reads.models
 import fairplanner.notifications.models
 import fairplanner.sync.models
 import fairplanner.tips.models

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import BigInteger
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from fairplanner.core.models import Entity
@@ -10,6 +11,12 @@ class Revisioned(SQLModel):
     """A row that deltas deliver. `revision` is its scope's counter at the last write."""
 
     revision: int = Field(default=0, sa_type=BigInteger)
+
+
+class FieldTimestamped(SQLModel):
+    """`field_updated_at` maps an API field name to the ISO 8601 time of its last edit."""
+
+    field_updated_at: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
 
 
 class FairContent(Entity, Revisioned):

@@ -1,6 +1,8 @@
 """Pull and push of the rows that a user keeps per exhibitor: favorites, visits and notes."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Sequence
+from datetime import UTC, datetime
+from typing import TypeVar
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -15,6 +17,11 @@ from fairplanner.sync.deltas import Delta, read_delta_range
 from fairplanner.sync.revisions import increment_revision
 from fairplanner.user_records.models import UserRecord
 from fairplanner.user_records.schemas import ExhibitorSummary, UserRecordWrite
+
+NEVER_UPDATED = datetime.min.replace(tzinfo=UTC)
+
+RecordT = TypeVar("RecordT", bound=UserRecord)
+WriteT = TypeVar("WriteT", bound=UserRecordWrite)
 
 
 async def load_exhibitor_summaries(
@@ -71,11 +78,12 @@ async def read_record_delta(
 async def merge_records(
     session: AsyncSession,
     user_id: UUID,
-    items: Sequence[UserRecordWrite | InvalidItem],
-    table: type[UserRecord],
+    items: Sequence[WriteT | InvalidItem],
+    table: type[RecordT],
     schema: type[SchemaT],
+    merge_write: Callable[[RecordT, WriteT], bool],
 ) -> BatchResponse[SchemaT]:
-    """Store each of `items` whose `updated_at` is later than the stored row's."""
+    """Store `items`. `merge_write` applies one to its row, and returns whether any of it won."""
     revision = await increment_revision(session, user_id)
     exhibitor_ids = {item.exhibitor_id for item in items if not isinstance(item, InvalidItem)}
     exhibitors = await load_exhibitor_summaries(session, exhibitor_ids)
@@ -84,20 +92,20 @@ async def merge_records(
     )
     records = {record.exhibitor_id: record for record in stored_records}
 
-    def merge_item(item: UserRecordWrite | InvalidItem) -> BatchResult[SchemaT]:
+    def merge_item(item: WriteT | InvalidItem) -> BatchResult[SchemaT]:
         if isinstance(item, InvalidItem):
             return BatchResult.reject(item.id, item.error)
         if item.exhibitor_id not in exhibitors:
             return BatchResult.reject(item.exhibitor_id, ExhibitorNotFoundError())
-        updated_at = clamp_to_current_time(item.updated_at)
-        values = item.model_dump(by_alias=False)
-        values.update(updated_at=updated_at, revision=revision)
-        record = records.get(item.exhibitor_id)
-        if record is None:
-            record = records[item.exhibitor_id] = table(user_id=user_id, **values)
+        if item.exhibitor_id not in records:
+            records[item.exhibitor_id] = table(
+                user_id=user_id, exhibitor_id=item.exhibitor_id, updated_at=NEVER_UPDATED
+            )
+        record = records[item.exhibitor_id]
+        if merge_write(record, item):
+            record.updated_at = max(record.updated_at, clamp_to_current_time(item.updated_at))
+            record.revision = revision
             session.add(record)
-        elif updated_at > record.updated_at:
-            record.sqlmodel_update(values)
         stored_item = serialize_record(record, exhibitors[item.exhibitor_id], schema)
         return BatchResult.accept(item.exhibitor_id, stored_item)
 

@@ -6,7 +6,7 @@ from sqlmodel import Field, SQLModel
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.models import STRING_ARRAY, Entity, build_enum_type
-from fairplanner.sync.models import Revisioned
+from fairplanner.sync.models import FieldTimestamped, Revisioned
 
 
 class UserRole(StrEnum):
@@ -15,7 +15,7 @@ class UserRole(StrEnum):
     NONE = "none"
 
 
-class User(Entity, Revisioned, table=True):
+class User(Entity, Revisioned, FieldTimestamped, table=True):
     __tablename__ = "user_account"
 
     email: str = Field(unique=True)

@@ -1,6 +1,7 @@
+from fairplanner.sync.models import FieldTimestamped
 from fairplanner.user_records.models import UserRecord
 
 
-class Visit(UserRecord, table=True):
-    is_visited: bool
-    is_followed_up: bool
+class Visit(UserRecord, FieldTimestamped, table=True):
+    is_visited: bool = False
+    is_followed_up: bool = False

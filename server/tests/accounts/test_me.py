@@ -4,6 +4,7 @@ import pytest
 
 from fairplanner.users import profile_codes
 from fairplanner.users.models import DeletedAccount
+from tests.support.factories import BASE_TIMESTAMP
 
 
 async def patch_me(client, account, **body):
@@ -114,3 +115,27 @@ async def test_user_without_a_profile_cannot_edit_one(client, recruiter):
     response = await patch_me(client, recruiter, profile={"certArea": "Math"})
 
     assert (response.status_code, response.json()["errorCode"]) == (409, "profile_not_found")
+
+
+async def test_each_field_merges_by_its_own_timestamp(client, seeker):
+    await patch_me(client, seeker, profile={"certArea": "Biology"})
+
+    response = await patch_me(
+        client,
+        seeker,
+        displayName="Maya O.",
+        profile={"certArea": "Outdated"},
+        fieldUpdatedAt=dict.fromkeys(["displayName", "certArea"], BASE_TIMESTAMP.isoformat()),
+    )
+
+    user = response.json()
+    assert (user["displayName"], user["profile"]["certArea"]) == ("Maya O.", "Biology")
+
+
+async def test_future_timestamp_does_not_block_a_later_edit(client, seeker):
+    timestamps = {"displayName": "2099-01-01T00:00:00Z"}
+    await patch_me(client, seeker, displayName="Fast clock", fieldUpdatedAt=timestamps)
+
+    response = await patch_me(client, seeker, displayName="Later")
+
+    assert response.json()["displayName"] == "Later"

@@ -73,3 +73,9 @@ async def test_edit_of_an_exhibitor_stored_before_the_upgrade_survives_an_import
 
     [exhibitor] = (await upgraded_client.get(path)).json()
     assert (exhibitor["subjects"], exhibitor["gradeLevels"]) == (["Art"], ["Elementary"])
+
+
+async def test_upgraded_profile_has_timestamps_for_its_filled_fields(upgraded_client, mail_sink):
+    user = (await sign_in(upgraded_client, mail_sink, "maya@example.org"))["user"]
+
+    assert set(user["fieldUpdatedAt"]) == {"displayName", "certArea", "gradePrefs"}

@@ -51,3 +51,36 @@ async def test_visits_are_private(client, factory, seeker, exhibitor):
     await put_batch(client, seeker, PATH, build_visit(exhibitor))
 
     assert (await get_delta(client, await factory.create_seeker(), PATH))["items"] == []
+
+
+async def test_omitted_flag_keeps_its_value(client, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor, is_followed_up=True))
+    later_write = build_visit(exhibitor, updated_at=BASE_TIMESTAMP + ONE_HOUR)
+    del later_write["isFollowedUp"]
+
+    [result] = await put_batch(client, seeker, PATH, later_write)
+
+    assert result["item"]["isFollowedUp"] is True
+
+
+async def test_older_edit_of_one_flag_survives_a_newer_edit_of_the_other(client, seeker, exhibitor):
+    key = {"exhibitorId": str(exhibitor.id)}
+    later_time = (BASE_TIMESTAMP + ONE_HOUR).isoformat()
+    await put_batch(client, seeker, PATH, {**key, "isVisited": True, "updatedAt": later_time})
+
+    [result] = await put_batch(
+        client, seeker, PATH, {**key, "isFollowedUp": True, "updatedAt": BASE_TIMESTAMP.isoformat()}
+    )
+
+    assert (result["item"]["isVisited"], result["item"]["isFollowedUp"]) == (True, True)
+
+
+async def test_flag_with_an_older_timestamp_of_its_own_loses(client, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor, is_followed_up=True))
+    write = build_visit(exhibitor, updated_at=BASE_TIMESTAMP + ONE_HOUR) | {
+        "fieldUpdatedAt": {"isFollowedUp": (BASE_TIMESTAMP - ONE_HOUR).isoformat()}
+    }
+
+    [result] = await put_batch(client, seeker, PATH, write)
+
+    assert result["item"]["isFollowedUp"] is True

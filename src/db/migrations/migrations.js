@@ -5,6 +5,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_cover_exhibitor_search.sql';
 import m0002 from './0002_add_unconfirmed_note_text.sql';
 import m0003 from './0003_add_exhibitor_subject_names.sql';
+import m0004 from './0004_add_revisions_logos_and_field_timestamps.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_add_exhibitor_subject_names.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

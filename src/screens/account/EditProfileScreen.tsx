@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { pickBy } from 'es-toolkit/object';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -36,9 +37,14 @@ export function EditProfileScreen({
       university: user.profile?.university ?? '',
     },
   });
-  const submitProfile = handleSubmit(({ displayName, ...profile }) =>
-    updateProfile.mutate(isSeeker ? { displayName, profile } : { displayName }),
-  );
+  // An untouched field may have been changed on another phone since the form opened.
+  const dirtyNames = Object.keys(formState.dirtyFields);
+  const submitProfile = handleSubmit(values => {
+    const { displayName, ...profile } = pickBy(values, (_, name) =>
+      dirtyNames.includes(name),
+    );
+    updateProfile.mutate({ displayName, profile });
+  });
 
   // Leaves from an effect, after DiscardChangesDialog has stopped blocking it.
   useEffect(() => {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { Tag } from '../../components/Tag';
-import type { StoredNotification } from '../../notifications/useFairNotifications';
+import type { StoredNotification } from '../../db/notificationRepository';
 import { formatTime } from '../../utils/dateFormat';
 import { spacing } from '../../utils/theme';
 

@@ -7,9 +7,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { StackHeader } from '../../components/StackHeader';
+import type { StoredNotification } from '../../db/notificationRepository';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import {
-  type StoredNotification,
   useMarkNotificationsRead,
   useFairNotifications,
 } from '../../notifications/useFairNotifications';
@@ -36,6 +37,7 @@ export function NotificationsScreen(): ReactElement {
   const query = useFairNotifications();
   const openNotification = useOpenNotification();
   const markNotificationsRead = useMarkNotificationsRead();
+  const { isRefreshing, refresh } = useSyncRefresh();
   const unreadIds = (query.data ?? [])
     .filter(notification => !notification.isRead)
     .map(notification => notification.id);
@@ -55,7 +57,7 @@ export function NotificationsScreen(): ReactElement {
       <QueryContent query={query}>
         {notifications =>
           notifications.length === 0 ? (
-            <ScrollContent>
+            <ScrollContent isRefreshing={isRefreshing} onRefresh={refresh}>
               <EmptyState
                 icon="notifications"
                 title="No notifications yet."

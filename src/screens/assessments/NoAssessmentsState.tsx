@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/ApiError';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/Skeleton';
+import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
 import { useHasPulledAssessments } from './useAssessmentQueries';
@@ -17,7 +17,7 @@ export function NoAssessmentsState({
   exhibitorId: string;
 }): ReactElement {
   const { syncEngine } = useSession();
-  const syncError = useStore(syncEngine.store, state => state.error);
+  const { error: syncError } = useResourceStatus('assessments');
   const { data: hasPulled } = useHasPulledAssessments(exhibitorId);
 
   if (hasPulled) {

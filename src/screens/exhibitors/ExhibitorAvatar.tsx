@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useLogoUri } from '../../hooks/useLogoUri';
 
 interface ExhibitorAvatarProps {
   exhibitor: ExhibitorListing;
@@ -13,6 +13,6 @@ export function ExhibitorAvatar({
   exhibitor,
   size,
 }: ExhibitorAvatarProps): ReactElement {
-  const logoUri = useMediaUri(exhibitor.logoUrl);
+  const logoUri = useLogoUri(exhibitor.id);
   return <Avatar name={exhibitor.name} imageUri={logoUri} size={size} />;
 }

@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingView } from '../../components/LoadingView';
+import { FairDataGate } from '../../components/FairDataGate';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
@@ -67,15 +70,12 @@ export function ExhibitorDetailScreen({
   const { data: exhibitor, error, refetch } = useExhibitorDetail(exhibitorId);
 
   function renderContent(): ReactElement {
-    if (exhibitor === undefined) {
+    if (!exhibitor) {
       return error ? (
         <ErrorState error={error} onRetry={() => refetch()} />
       ) : (
         <DetailSkeleton />
       );
-    }
-    if (exhibitor === null) {
-      return <WithdrawnState exhibitorId={exhibitorId} />;
     }
     return (
       <>
@@ -85,6 +85,26 @@ export function ExhibitorDetailScreen({
         <AboutCard exhibitor={exhibitor} />
         {isSeeker && <NoteField exhibitorId={exhibitor.id} />}
       </>
+    );
+  }
+
+  if (exhibitor === null) {
+    // A notification can announce an exhibitor that is still being downloaded.
+    return (
+      <Screen header={<StackHeader />}>
+        <FairDataGate
+          mustBeCurrent
+          skeleton={
+            <ScrollContent>
+              <DetailSkeleton />
+            </ScrollContent>
+          }
+        >
+          <ScrollContent>
+            <WithdrawnState exhibitorId={exhibitorId} />
+          </ScrollContent>
+        </FairDataGate>
+      </Screen>
     );
   }
 

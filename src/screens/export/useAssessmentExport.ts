@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import {
   listAssessments,
   type LocalAssessment,
 } from '../../db/assessmentRepository';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useSession } from '../../hooks/useSession';
 import { useShareCsv } from '../../hooks/useShareCsv';
 import { buildCsvFileName } from '../../utils/csv';
@@ -58,7 +58,7 @@ export function useAssessmentExport({
   const { data: hasPulled } = useHasPulledAssessments(
     membership?.exhibitorId ?? '',
   );
-  const lastSyncError = useStore(syncEngine.store, state => state.error);
+  const { error: lastSyncError } = useResourceStatus('assessments');
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const isOffline = useIsOffline();
   const shareCsv = useShareCsv();
@@ -88,7 +88,7 @@ export function useAssessmentExport({
 
   const sync = useMutation({
     mutationFn: async () => {
-      const { error } = await syncEngine.sync();
+      const { error } = await syncEngine.sync(['assessments']);
       if (error) {
         throw error;
       }

@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { FairDataGate } from '../../components/FairDataGate';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import type { RootScreenProps } from '../../navigation/routes';
+import { tipResource } from '../../sync/resources/catalog';
 import { spacing } from '../../utils/theme';
 import { MarkdownArticle } from './MarkdownArticle';
 import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
@@ -26,14 +28,16 @@ export function TipArticleScreen({
       <Screen header={<StackHeader title="Tip" />}>
         <QueryContent query={query}>
           {() => (
-            <ScrollContent>
-              <EmptyState
-                icon="bulb"
-                title="This tip is not available."
-                message="The organizer removed it, or it hasn’t reached this phone yet."
-                action={{ label: 'Go back', onPress: navigation.goBack }}
-              />
-            </ScrollContent>
+            <FairDataGate resource={tipResource} mustBeCurrent>
+              <ScrollContent>
+                <EmptyState
+                  icon="bulb"
+                  title="This tip is not available."
+                  message="The organizer removed it, or it hasn’t reached this phone yet."
+                  action={{ label: 'Go back', onPress: navigation.goBack }}
+                />
+              </ScrollContent>
+            </FairDataGate>
           )}
         </QueryContent>
       </Screen>

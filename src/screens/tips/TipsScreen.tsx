@@ -12,6 +12,7 @@ import { SectionedList } from '../../components/SectionedList';
 import { TabHeader } from '../../components/TabHeader';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { NotificationBell } from '../../notifications/NotificationBell';
+import { tipResource } from '../../sync/resources/catalog';
 import { buildSectionRows, type SectionRow } from '../../utils/sectionRows';
 import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
 import { type StoredTip, useTips } from './useTips';
@@ -59,7 +60,7 @@ export function TipsScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title="Tips" actions={<NotificationBell />} />}>
-      <FairDataGate>
+      <FairDataGate resource={tipResource}>
         <QueryContent query={query}>
           {tips =>
             tips.length === 0 ? (

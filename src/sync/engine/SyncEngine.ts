@@ -1,0 +1,290 @@
+import { getTableName } from 'drizzle-orm';
+import { throttle } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
+import { createStore } from 'zustand/vanilla';
+
+import { isConnectionError } from '../../api/ApiError';
+import { outbox } from '../../db/schema';
+import type { Unsubscribe } from '../../services/services';
+import type { Connectivity } from '../../session/Connectivity';
+import type { SyncContext } from '../syncContext';
+import { adoptEpoch } from './adoptEpoch';
+import { listChangedRevisions, pullChanges } from './pullChanges';
+import { RetryingTask, type TaskOutcome } from './RetryingTask';
+import type { Announcement, SyncResource } from './syncResource';
+
+/** Autosave commits more often than a shared network should carry. */
+const MIN_PUSH_INTERVAL_MS = 1_000;
+
+export interface ResourceStatus extends TaskOutcome {
+  /** The server has announced a change that has not been pulled yet. */
+  isOutdated: boolean;
+}
+
+export interface SyncStatus {
+  /** The number of `sync` calls in progress. */
+  syncCount: number;
+  /** The outcome of the last poll; a new object for each. */
+  lastPoll: TaskOutcome | null;
+  resources: Partial<Record<string, ResourceStatus>>;
+}
+
+type ResourcePredicate = (resource: SyncResource) => boolean;
+
+interface SyncEngineOptions {
+  context: SyncContext;
+  connectivity: Connectivity;
+  resources: SyncResource[];
+  fetchAnnouncement(context: SyncContext): Promise<Announcement>;
+}
+
+/**
+ * Decides when to sync. The poll and each resource run as separate tasks, so a
+ * slow or failing one delays no other.
+ */
+export class SyncEngine {
+  /** `sync` resets the errors; an automatic retry keeps them until it succeeds. */
+  readonly store = createStore<SyncStatus>(() => ({
+    syncCount: 0,
+    lastPoll: null,
+    resources: {},
+  }));
+  private readonly pollTask = new RetryingTask(() => this.runPoll());
+  private readonly resourceTasks: Map<SyncResource, RetryingTask>;
+  private readonly requestThrottledPush = throttle(
+    () => this.pushResources(),
+    MIN_PUSH_INTERVAL_MS,
+  );
+  private announcement: Announcement | null = null;
+  private subscriptions: Unsubscribe[] = [];
+  private isForeground = true;
+  private isStopped = false;
+
+  constructor(private readonly options: SyncEngineOptions) {
+    this.resourceTasks = new Map(
+      options.resources.map(resource => [
+        resource,
+        new RetryingTask(() => this.runResource(resource)),
+      ]),
+    );
+  }
+
+  start(): void {
+    const { context, connectivity } = this.options;
+    this.subscriptions = [
+      context.database.subscribeToCommits(writtenTableNames => {
+        if (writtenTableNames.has(getTableName(outbox))) {
+          this.requestPush();
+        }
+      }),
+      connectivity.store.subscribe((state, previousState) => {
+        const hasReconnected = state.isConnected && !previousState.isConnected;
+        // A response to a running task must not start a sync: that would bypass
+        // the backoff when only some requests fail.
+        const hasRecovered =
+          previousState.areRequestsFailing &&
+          !state.areRequestsFailing &&
+          !this.listAllTasks().some(task => task.isRunning);
+        if (hasReconnected || hasRecovered) {
+          void this.sync();
+        }
+      }),
+    ];
+    void this.sync();
+  }
+
+  /**
+   * Polls, pushes, and pulls what has changed. Never rejects: the outcome has
+   * the first failure of the poll or of `resourceNames`, which default to all
+   * resources that are not optional.
+   */
+  async sync(resourceNames?: string[]): Promise<TaskOutcome> {
+    this.store.setState(({ syncCount, resources }) => ({
+      syncCount: syncCount + 1,
+      lastPoll: null,
+      resources: mapValues(
+        resources,
+        status => status && { ...status, error: null },
+      ),
+    }));
+    let outcome = await this.poll();
+    if (!isConnectionError(outcome.error)) {
+      const outcomes = await Promise.all(
+        this.listTasks(({ name, isOptional }) =>
+          resourceNames ? resourceNames.includes(name) : !isOptional,
+        ).map(task => task.waitForLastRun()),
+      );
+      outcome = [outcome, ...outcomes].find(({ error }) => error) ?? outcome;
+    }
+    this.store.setState(({ syncCount }) => ({ syncCount: syncCount - 1 }));
+    return outcome;
+  }
+
+  /** Like `sync`, but keeps the errors and waits only for the poll. */
+  poll(): Promise<TaskOutcome> {
+    return this.pollTask.requestRun();
+  }
+
+  /** Pulls the changes that the event stream has reported. */
+  announce(announcement: Announcement): void {
+    if (announcement.epoch === this.announcement?.epoch) {
+      this.announcement = announcement;
+      this.requestRuns(resource => resource.pull !== undefined);
+    } else {
+      void this.poll();
+    }
+  }
+
+  /** No timer runs in the background; a write made there is still pushed once. */
+  setForeground(isForeground: boolean): void {
+    if (isForeground === this.isForeground) {
+      return;
+    }
+    this.isForeground = isForeground;
+    this.requestThrottledPush.flush();
+    this.setTimersEnabled(isForeground && !this.isStopped);
+    if (isForeground) {
+      void this.sync();
+    }
+  }
+
+  async waitUntilIdle(
+    predicate: ResourcePredicate = () => true,
+  ): Promise<void> {
+    for (const task of [this.pollTask, ...this.listTasks(predicate)]) {
+      await task.waitUntilIdle();
+    }
+  }
+
+  /** Resolves when no sync of the user's data uses the database any more. */
+  stop(): Promise<void> {
+    this.isStopped = true;
+    this.setTimersEnabled(false);
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    // An image download cannot be canceled.
+    return this.waitUntilIdle(resource => !resource.isOptional);
+  }
+
+  private listTasks(predicate: ResourcePredicate): RetryingTask[] {
+    return [...this.resourceTasks]
+      .filter(([resource]) => predicate(resource))
+      .map(([, task]) => task);
+  }
+
+  private listAllTasks(): RetryingTask[] {
+    return [this.pollTask, ...this.resourceTasks.values()];
+  }
+
+  private requestRuns(predicate: ResourcePredicate): void {
+    if (!this.isStopped) {
+      this.listTasks(predicate).forEach(task => task.requestRun());
+    }
+  }
+
+  private pushResources(): void {
+    this.requestRuns(resource => resource.push !== undefined);
+  }
+
+  private requestPush(): void {
+    if (this.isForeground) {
+      this.requestThrottledPush();
+    } else {
+      this.pushResources();
+    }
+  }
+
+  private setTimersEnabled(isEnabled: boolean): void {
+    this.requestThrottledPush.cancel();
+    for (const task of this.listAllTasks()) {
+      task.setRetryEnabled(isEnabled);
+    }
+  }
+
+  private async runPoll(): Promise<void> {
+    let error: Error | null = null;
+    try {
+      await this.refreshAnnouncement();
+    } catch (pollError) {
+      error = pollError as Error;
+      throw error;
+    } finally {
+      this.store.setState({ lastPoll: { error } });
+      // A failure of the poll alone must not hold back the outbox.
+      if (!isConnectionError(error)) {
+        this.requestRuns(() => true);
+      }
+    }
+  }
+
+  private async refreshAnnouncement(): Promise<void> {
+    const { context, resources, fetchAnnouncement } = this.options;
+    const previousAnnouncement = this.announcement;
+    const announcement = await fetchAnnouncement(context);
+    await adoptEpoch(context, resources, announcement.epoch);
+    await context.database.runInTransaction(async transaction => {
+      for (const resource of resources) {
+        await resource.requeueRejected?.(transaction);
+      }
+    });
+    // What the stream delivered during the request may be newer than the response.
+    if (
+      this.announcement === previousAnnouncement ||
+      this.announcement?.epoch !== announcement.epoch
+    ) {
+      this.announcement = announcement;
+    }
+  }
+
+  private async runResource(resource: SyncResource): Promise<void> {
+    try {
+      await resource.push?.(this.options.context);
+      await this.pullResource(resource);
+      this.updateStatus(resource, { isOutdated: false, error: null });
+    } catch (error) {
+      this.updateStatus(resource, { error: error as Error });
+      throw error;
+    }
+  }
+
+  private async pullResource(resource: SyncResource): Promise<void> {
+    const {
+      announcement,
+      options: { context },
+    } = this;
+    if (announcement === null) {
+      return;
+    }
+    const revisions = await listChangedRevisions(
+      context,
+      resource,
+      announcement,
+    );
+    if (revisions.length === 0) {
+      return;
+    }
+    this.updateStatus(resource, { isOutdated: true });
+    const [dependency] = this.listTasks(other => other === resource.dependsOn);
+    const dependencyOutcome = await dependency?.waitForLastRun();
+    if (dependencyOutcome?.error) {
+      throw dependencyOutcome.error;
+    }
+    await pullChanges(context, resource, announcement, revisions);
+  }
+
+  private updateStatus(
+    { name }: SyncResource,
+    changes: Partial<ResourceStatus>,
+  ): void {
+    this.store.setState(({ resources }) => ({
+      resources: {
+        ...resources,
+        [name]: {
+          isOutdated: false,
+          error: null,
+          ...resources[name],
+          ...changes,
+        },
+      },
+    }));
+  }
+}

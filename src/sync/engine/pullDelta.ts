@@ -1,0 +1,28 @@
+import type { Delta } from '../../api/types';
+import { getCursor, getEpoch, setCursor } from '../../db/cursorRepository';
+import type { Database, Transaction } from '../../db/database';
+
+interface DeltaSource<TItem> {
+  cursorKey: string;
+  fetchDelta(since: string | undefined): Promise<Delta<TItem>>;
+  applyDelta(transaction: Transaction, delta: Delta<TItem>): Promise<void>;
+}
+
+/** Fetches the changes since the stored cursor and commits both together. */
+export async function pullDelta<TItem>(
+  database: Database,
+  source: DeltaSource<TItem>,
+): Promise<void> {
+  const since = await getCursor(database.reader, source.cursorKey);
+  const delta = await source.fetchDelta(since);
+  await database.runInTransaction(async transaction => {
+    // A restored server's rows must not replace newer ones before `adoptEpoch`
+    // has queued those.
+    const epoch = await getEpoch(transaction);
+    if (!delta.cursor.startsWith(`${epoch}.`)) {
+      throw new Error(`Cursor ${delta.cursor} is not of epoch ${epoch}.`);
+    }
+    await source.applyDelta(transaction, delta);
+    await setCursor(transaction, source.cursorKey, delta.cursor);
+  });
+}
