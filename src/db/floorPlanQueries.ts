@@ -1,4 +1,4 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { FloorPlan } from '../api/types';
 import type { Reader } from './database';
@@ -7,7 +7,14 @@ import {
   joinExhibitorState,
   LISTING_COLUMNS,
 } from './exhibitorListing';
-import { booths, exhibitors, floorPlans } from './schema';
+import { booths, exhibitors, favorites, floorPlans, visits } from './schema';
+
+export interface BoothExhibitor extends ExhibitorListing {
+  /** Is false unless the exhibitor is a favorite. */
+  isTopChoice: boolean;
+  /** The number that its stop had when it was visited, or 0. */
+  visitedStopNumber: number;
+}
 
 /** A booth and its exhibitors. An exhibitor with no booth forms a group of its own. */
 export interface BoothGroup {
@@ -15,7 +22,7 @@ export interface BoothGroup {
   id: string;
   label: string | null;
   position: { x: number; y: number } | null;
-  exhibitors: ExhibitorListing[];
+  exhibitors: BoothExhibitor[];
 }
 
 export type HallPlan = Pick<
@@ -38,10 +45,18 @@ export async function getFloorPlan(
 export async function listBoothGroups(
   reader: Reader,
   fairId: string,
+  condition?: SQL,
 ): Promise<BoothGroup[]> {
   const selection = reader
     .select({
-      exhibitor: LISTING_COLUMNS,
+      exhibitor: {
+        ...LISTING_COLUMNS,
+        isTopChoice:
+          sql`coalesce(${visits.isTopChoice} and ${favorites.isFavorite}, 0)`.mapWith(
+            Boolean,
+          ),
+        visitedStopNumber: sql<number>`coalesce(${visits.stopNumber}, 0)`,
+      },
       groupId: sql<string>`coalesce(${booths.id}, ${exhibitors.id})`,
       x: sql<number | null>`${booths.x}`,
       y: sql<number | null>`${booths.y}`,
@@ -49,7 +64,7 @@ export async function listBoothGroups(
     .from(exhibitors)
     .$dynamic();
   const rows = await joinExhibitorState(selection)
-    .where(eq(exhibitors.fairId, fairId))
+    .where(and(eq(exhibitors.fairId, fairId), condition))
     .orderBy(sql`${booths.sortKey} nulls last`, asc(exhibitors.sortName));
 
   const groups = new Map<string, BoothGroup>();
@@ -64,4 +79,35 @@ export async function listBoothGroups(
     groups.set(groupId, group);
   }
   return [...groups.values()];
+}
+
+/** Lists the booths that have a favorite, with all their exhibitors. */
+export function listFavoriteBoothGroups(
+  reader: Reader,
+  fairId: string,
+): Promise<BoothGroup[]> {
+  const favoriteBoothIds = reader
+    .select({ boothId: exhibitors.boothId })
+    .from(favorites)
+    .innerJoin(exhibitors, eq(exhibitors.id, favorites.exhibitorId))
+    .where(eq(favorites.isFavorite, true));
+  return listBoothGroups(
+    reader,
+    fairId,
+    or(
+      eq(favorites.isFavorite, true),
+      inArray(exhibitors.boothId, favoriteBoothIds),
+    ),
+  );
+}
+
+/** Returns the subjects of each exhibitor of the fair, for a search on the map. */
+export function listExhibitorSubjects(
+  reader: Reader,
+  fairId: string,
+): Promise<{ id: string; subjects: string[] }[]> {
+  return reader
+    .select({ id: exhibitors.id, subjects: exhibitors.subjects })
+    .from(exhibitors)
+    .where(eq(exhibitors.fairId, fairId));
 }

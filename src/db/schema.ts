@@ -161,6 +161,9 @@ export const visits = sqliteTable('visits', {
   exhibitorId: text().primaryKey(),
   isVisited: integer({ mode: 'boolean' }).notNull(),
   isFollowedUp: integer({ mode: 'boolean' }).notNull(),
+  isTopChoice: integer({ mode: 'boolean' }).notNull().default(false),
+  /** The booth's number in the visit order when it was visited, or 0. */
+  stopNumber: integer().notNull().default(0),
   updatedAt: timestamp().notNull(),
   fieldUpdatedAt: text({ mode: 'json' })
     .$type<Visit['fieldUpdatedAt']>()

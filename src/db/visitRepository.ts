@@ -13,9 +13,17 @@ export interface VisitEdit {
   exhibitorId: string;
   isVisited?: boolean;
   isFollowedUp?: boolean;
+  isTopChoice?: boolean;
+  stopNumber?: number;
 }
 
-const UNVISITED = { isVisited: false, isFollowedUp: false, fieldUpdatedAt: {} };
+const UNVISITED = {
+  isVisited: false,
+  isFollowedUp: false,
+  isTopChoice: false,
+  stopNumber: 0,
+  fieldUpdatedAt: {},
+};
 
 export function listVisits(
   reader: Reader,

@@ -83,11 +83,20 @@ def _parse_row(record: Record) -> _CoordinateRow:
         raise record.build_error("label", "Every row needs a booth label.")
     x, y = (record.parse_cell(axis, _parse_coordinate) for axis in "xy")
     if x is not None and y is not None:
+        _check_extents(record)
         center = Point(_find_center(record, "x", x), _find_center(record, "y", y))
         return _CoordinateRow(record, label, center)
     if x is None and y is None:
         return _CoordinateRow(record, label, None)
     raise record.build_error("x" if x is None else "y", "Give both coordinates or neither.")
+
+
+def _check_extents(record: Record) -> None:
+    for horizontal_field, vertical_field in zip(*_EXTENT_FIELDS.values(), strict=True):
+        fields = [field for field in (horizontal_field, vertical_field) if record.cells.get(field)]
+        if len(fields) == 1:
+            problem = f"Give both {horizontal_field} and {vertical_field}, or neither."
+            raise record.build_error(fields[0], problem)
 
 
 def _find_center(record: Record, axis: str, start: float) -> float:

@@ -22,7 +22,9 @@ async def list_visits(
 
 def _merge_visit(visit: Visit, write: VisitWrite) -> bool:
     flags = write.model_dump(
-        by_alias=False, include={"is_visited", "is_followed_up"}, exclude_none=True
+        by_alias=False,
+        exclude={"exhibitor_id", "updated_at", "field_updated_at"},
+        exclude_none=True,
     )
     newer_flags = accept_newer_fields(visit, flags, write.field_updated_at, write.updated_at)
     visit.sqlmodel_update(newer_flags)

@@ -168,3 +168,9 @@ async def test_rectangle_is_pinned_at_its_center(admin_client, fair, floor_plan,
     await post_booth_file(admin_client, fair, header, line)
 
     assert await get_booth_position(admin_client, fair, "A1") == pytest.approx((0.25, 0.5))
+
+
+async def test_width_without_a_height_is_rejected(admin_client, fair, floor_plan):
+    response = await post_booth_file(admin_client, fair, "Booth,X,Y,Width", "A1,1600,60,800")
+
+    assert "Give both width and height" in response.json()["detail"]

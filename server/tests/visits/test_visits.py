@@ -84,3 +84,14 @@ async def test_flag_with_an_older_timestamp_of_its_own_loses(client, seeker, exh
     [result] = await put_batch(client, seeker, PATH, write)
 
     assert result["item"]["isFollowedUp"] is True
+
+
+async def test_top_choice_leaves_the_visit_and_its_stop_number(client, seeker, exhibitor):
+    await put_batch(client, seeker, PATH, build_visit(exhibitor) | {"stopNumber": 4})
+    later_time = (BASE_TIMESTAMP + ONE_HOUR).isoformat()
+    write = {"exhibitorId": str(exhibitor.id), "isTopChoice": True, "updatedAt": later_time}
+
+    [result] = await put_batch(client, seeker, PATH, write)
+
+    item = result["item"]
+    assert (item["isTopChoice"], item["isVisited"], item["stopNumber"]) == (True, True, 4)

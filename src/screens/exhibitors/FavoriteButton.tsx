@@ -16,6 +16,7 @@ interface FavoriteButtonProps {
   variant: 'plain' | 'raised';
   /** Set where removing the star removes the row. */
   offersUndo?: boolean;
+  undoOffset?: number;
 }
 
 const PEAK_SCALE = 1.3;
@@ -24,8 +25,12 @@ export function FavoriteButton({
   exhibitor,
   variant,
   offersUndo,
+  undoOffset,
 }: FavoriteButtonProps): ReactElement {
-  const { toggleFavorite } = useExhibitorToggles(exhibitor, { offersUndo });
+  const { toggleFavorite } = useExhibitorToggles(exhibitor, {
+    offersUndo,
+    undoOffset,
+  });
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],

@@ -6,10 +6,14 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import type { ExhibitorDetail } from '../../db/exhibitorDetail';
+import { useVisitRoute } from '../../hooks/useVisitRoute';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
-import { useHall } from '../floorPlan/useHall';
-import { findNextStop, formatProgress } from '../floorPlan/visitStops';
+import {
+  findExhibitorStop,
+  findNextStop,
+  formatProgress,
+} from '../../utils/visitStops';
 import { useExhibitorToggles } from './useExhibitorToggles';
 
 /** Marks the exhibitor visited; for a favorite, also shows progress and leads to the next stop. */
@@ -20,11 +24,11 @@ export function VisitCard({
 }): ReactElement {
   const navigation =
     useNavigation<RootScreenProps<'ExhibitorDetail'>['navigation']>();
-  const { toggleVisited } = useExhibitorToggles(exhibitor);
-  const stops = useHall(exhibitor.fairId).data?.stops ?? [];
-  const stop = stops.find(({ exhibitors }) =>
-    exhibitors.some(({ id, isFavorite }) => isFavorite && id === exhibitor.id),
-  );
+  const { toggleVisited, setTopChoice } = useExhibitorToggles(exhibitor);
+  const stops = useVisitRoute(exhibitor.fairId).data?.stops ?? [];
+  const stop = findExhibitorStop(stops, exhibitor.id);
+  const isTopChoice = !!stop?.exhibitors.find(({ id }) => id === exhibitor.id)
+    ?.isTopChoice;
   const nextStop = stop?.isVisited ? findNextStop(stops, stop) : undefined;
   const nextExhibitor = nextStop?.exhibitors.find(
     ({ isFavorite, isVisited }) => isFavorite && !isVisited,
@@ -42,6 +46,14 @@ export function VisitCard({
         isChecked={exhibitor.isVisited}
         onChange={toggleVisited}
       />
+      {stop && !exhibitor.isVisited && (
+        <CheckboxRow
+          label="Top choice"
+          description="Go here first, before interview slots fill"
+          isChecked={isTopChoice}
+          onChange={setTopChoice}
+        />
+      )}
       {nextExhibitor && (
         <Button
           label={`Next stop: ${nextExhibitor.name}`}

@@ -1,28 +1,36 @@
 import { useSnackbar } from '../../components/Snackbar';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
 import { setFavorite } from '../../db/favoriteRepository';
+import { setVisited } from '../../db/stopRepository';
 import { updateVisit } from '../../db/visitRepository';
 import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 
 interface ExhibitorToggles {
   toggleFavorite: () => void;
   toggleVisited: () => void;
+  setTopChoice: (isTopChoice: boolean) => void;
 }
 
 /**
  * Toggles `isFavorite` and `isVisited` of `exhibitor`. Set `offersUndo` where
- * the change takes the exhibitor's row or card off the screen.
+ * the change takes the exhibitor's row or card off the screen, and `undoOffset`
+ * to raise the snackbar by that many points.
  */
 export function useExhibitorToggles(
   { id: exhibitorId, name, isFavorite, isVisited }: ExhibitorListing,
-  { offersUndo = false } = {},
+  { offersUndo = false, undoOffset = 0 } = {},
 ): ExhibitorToggles {
   const writeFavorite = useUnawaitedWrite(setFavorite);
-  const writeVisit = useUnawaitedWrite(updateVisit);
+  const writeVisit = useUnawaitedWrite(setVisited);
+  const writeTopChoice = useUnawaitedWrite(updateVisit);
   const showSnackbar = useSnackbar();
 
   function showUndo(message: string, undo: () => void): void {
-    showSnackbar({ message, action: { label: 'Undo', onPress: undo } });
+    showSnackbar({
+      message,
+      action: { label: 'Undo', onPress: undo },
+      extraBottomOffset: undoOffset,
+    });
   }
 
   return {
@@ -39,6 +47,17 @@ export function useExhibitorToggles(
       if (offersUndo && !isVisited) {
         showUndo(`Marked ${name} as visited.`, () =>
           writeVisit({ exhibitorId, isVisited: false }),
+        );
+      }
+    },
+    setTopChoice: isTopChoice => {
+      writeTopChoice({ exhibitorId, isTopChoice });
+      if (offersUndo) {
+        showUndo(
+          isTopChoice
+            ? `${name} is a top choice.`
+            : `${name} is back in walking order.`,
+          () => writeTopChoice({ exhibitorId, isTopChoice: !isTopChoice }),
         );
       }
     },

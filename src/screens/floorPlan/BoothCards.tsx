@@ -21,7 +21,11 @@ import {
 import { isOwnBooth, type Viewer } from './boothPins';
 import { CardExhibitor } from './CardExhibitor';
 import { VisitProgress } from './VisitProgress';
-import { type BoothSelection, formatProgress, type Stop } from './visitStops';
+import {
+  type BoothSelection,
+  formatProgress,
+  type Stop,
+} from '../../utils/visitStops';
 
 // The body scrolls past this share of the window, so some of the plan always shows.
 const MAX_BODY_HEIGHT_FRACTION = 0.3;

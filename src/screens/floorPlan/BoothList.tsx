@@ -17,7 +17,7 @@ import type { Viewer } from './boothPins';
 import type { BoothFilter } from './useFloorPlanView';
 import type { Hall } from './useHall';
 import { VisitProgress } from './VisitProgress';
-import type { BoothSelection } from './visitStops';
+import type { BoothSelection } from '../../utils/visitStops';
 
 interface BoothListProps {
   hall: Hall;

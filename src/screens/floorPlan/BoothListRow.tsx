@@ -18,7 +18,7 @@ import { useExhibitorToggles } from '../exhibitors/useExhibitorToggles';
 import type { Viewer } from './boothPins';
 import { ExhibitorLink } from './ExhibitorLink';
 import { VisitedButton } from './VisitedButton';
-import type { Stop } from './visitStops';
+import type { Stop } from '../../utils/visitStops';
 
 interface BoothListRowProps {
   group: BoothGroup | Stop;

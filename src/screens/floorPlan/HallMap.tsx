@@ -10,7 +10,7 @@ import { buildPins, type Viewer } from './boothPins';
 import { PlanCanvas } from './PlanCanvas';
 import type { FloorPlanView } from './useFloorPlanView';
 import type { Hall } from './useHall';
-import { findCurrentStop } from './visitStops';
+import { findCurrentStop } from '../../utils/visitStops';
 
 interface HallMapProps {
   hall: Hall;

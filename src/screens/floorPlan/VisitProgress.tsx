@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ProgressBar } from '../../components/ProgressBar';
-import { countVisitedStops, formatProgress, type Stop } from './visitStops';
+import {
+  countVisitedStops,
+  formatProgress,
+  type Stop,
+} from '../../utils/visitStops';
 
 interface VisitProgressProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { BoothGroup } from '../../db/floorPlanQueries';
 import { formatBooth } from '../exhibitors/exhibitorLabels';
 import type { Pin, PinVariant } from './PlanPin';
-import type { Stop } from './visitStops';
+import type { Stop } from '../../utils/visitStops';
 
 /** Seekers see their own marks; a recruiter sees only which booth is theirs. */
 export type Viewer =

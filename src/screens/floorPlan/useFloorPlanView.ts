@@ -9,7 +9,7 @@ import {
   ZOOM_STEP,
 } from './camera';
 import type { Hall } from './useHall';
-import type { BoothSelection } from './visitStops';
+import type { BoothSelection } from '../../utils/visitStops';
 
 export type BoothFilter = 'all' | 'favorites';
 

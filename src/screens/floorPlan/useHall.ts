@@ -8,7 +8,7 @@ import {
   listBoothGroups,
 } from '../../db/floorPlanQueries';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { buildStops, type Stop } from './visitStops';
+import { buildStops, type Stop } from '../../utils/visitStops';
 
 export interface Hall {
   plan: HallPlan | null;

@@ -1,7 +1,4 @@
-import {
-  buildStops,
-  findCurrentStop,
-} from '../../../src/screens/floorPlan/visitStops';
+import { buildStops, findCurrentStop } from '../../src/utils/visitStops';
 
 const PLAN = {
   imageUrl: '/media/hall.png',
@@ -12,6 +9,11 @@ const PLAN = {
 const FAVORITE = { isFavorite: true, isVisited: false };
 const VISITED_FAVORITE = { isFavorite: true, isVisited: true };
 const UNSTARRED = { isFavorite: false, isVisited: false };
+const TOP_CHOICE = { ...FAVORITE, isTopChoice: true };
+
+function visitAsStop(visitedStopNumber) {
+  return { ...VISITED_FAVORITE, visitedStopNumber };
+}
 
 function buildGroup(id, position, exhibitors = [FAVORITE]) {
   return { id, label: id, position, exhibitors };
@@ -59,6 +61,30 @@ describe('buildStops', () => {
       { id: 'A1', stopNumber: 1 },
       { id: 'A2', stopNumber: 2 },
     ]);
+  });
+
+  test('puts top choices first and walks on from the last of them', () => {
+    const stops = buildAisleStops(FAVORITE, FAVORITE, TOP_CHOICE, TOP_CHOICE);
+
+    expect(listIds(stops)).toEqual(['A3', 'A4', 'A2', 'A1']);
+  });
+
+  test('a visited stop keeps its number when a nearer favorite is added', () => {
+    const stops = buildAisleStops(FAVORITE, visitAsStop(1), FAVORITE);
+
+    expect(listIds(stops)).toEqual(['A2', 'A1', 'A3']);
+  });
+
+  test('a visited stop keeps its number when earlier favorites are removed', () => {
+    const stops = buildAisleStops(FAVORITE, visitAsStop(4));
+
+    expect(stops.map(stop => stop.stopNumber)).toEqual([1, 4]);
+  });
+
+  test('two stops that two phones visited under one number get different ones', () => {
+    const stops = buildAisleStops(visitAsStop(2), visitAsStop(2));
+
+    expect(stops.map(stop => stop.stopNumber)).toEqual([1, 2]);
   });
 
   test.each([
