@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, HttpUrl
 
 from fairplanner.catalog.models import DEFAULT_INTERVIEW_SLOT_MINUTES
 from fairplanner.core.fields import Boolean, Integer, LocalTimestamp, Name, Text, TimeZoneName
@@ -35,6 +35,10 @@ class FairPublic(ApiSchema):
 
 class FairUpdateResult(FairPublic):
     warnings: list[str] = Field(description="Scheduled notifications that a move left behind.")
+
+
+class Poster(ApiSchema):
+    app_download_url: HttpUrl | None = Field(description="The server's `APP_DOWNLOAD_URL`.")
 
 
 class FairCreate(AdminRequest):

@@ -13,4 +13,5 @@ class Feedback(Entity, table=True):
     )
     message: str
     reply_email: str | None = None
+    is_handled: bool = False
     created_at: datetime = Field(default_factory=get_current_time)

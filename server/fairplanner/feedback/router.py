@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
@@ -6,8 +7,13 @@ from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import OptionalUser, require_admin
 from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
-from fairplanner.feedback.schemas import FeedbackCreate, FeedbackPublic, FeedbackReceipt
-from fairplanner.feedback.service import add_feedback, find_feedback
+from fairplanner.feedback.schemas import (
+    FeedbackCreate,
+    FeedbackPublic,
+    FeedbackReceipt,
+    FeedbackUpdate,
+)
+from fairplanner.feedback.service import add_feedback, find_feedback, mark_feedback
 from fairplanner.http.rate_limits import ClientIp, RateLimit, RateLimiterDep
 
 router = APIRouter(tags=[ApiTag.APP])
@@ -36,3 +42,12 @@ async def create_feedback(
 async def list_feedback(session: ReadSession) -> list[FeedbackPublic]:
     """Read what people sent through Contact Us, newest first."""
     return [FeedbackPublic.model_validate(feedback) for feedback in await find_feedback(session)]
+
+
+@admin_router.patch("/feedback/{feedback_id}")
+async def update_feedback(
+    feedback_id: UUID, body: FeedbackUpdate, session: WriteSession
+) -> FeedbackPublic:
+    """Mark a message as handled, or reopen it."""
+    feedback = await mark_feedback(session, feedback_id, is_handled=body.is_handled)
+    return FeedbackPublic.model_validate(feedback)

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from fairplanner.core.fields import Email, Text
-from fairplanner.core.schemas import ApiSchema
+from fairplanner.core.fields import Boolean, Email, Text
+from fairplanner.core.schemas import AdminRequest, ApiSchema
 
 
 class FeedbackCreate(ApiSchema):
@@ -25,4 +25,9 @@ class FeedbackPublic(FeedbackReceipt):
     user_id: UUID | None
     message: str
     reply_email: str | None
+    is_handled: bool
     created_at: datetime
+
+
+class FeedbackUpdate(AdminRequest):
+    is_handled: Boolean

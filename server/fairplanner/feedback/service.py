@@ -1,8 +1,10 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.core.errors import NotFoundError
 from fairplanner.core.settings import Settings
 from fairplanner.feedback.models import Feedback
 from fairplanner.feedback.schemas import FeedbackCreate
@@ -30,3 +32,11 @@ async def add_feedback(
 async def find_feedback(session: AsyncSession) -> Sequence[Feedback]:
     result = await session.exec(select(Feedback).order_by(col(Feedback.created_at).desc()))
     return result.all()
+
+
+async def mark_feedback(session: AsyncSession, feedback_id: UUID, *, is_handled: bool) -> Feedback:
+    feedback = await session.get(Feedback, feedback_id, with_for_update=True)
+    if feedback is None:
+        raise NotFoundError("feedback_not_found", "This message no longer exists.")
+    feedback.is_handled = is_handled
+    return feedback

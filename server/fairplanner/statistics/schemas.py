@@ -7,21 +7,38 @@ from fairplanner.core.schemas import ApiSchema
 
 
 class ExhibitorStatistics(ApiSchema):
+    """Each `title` is the header of a CSV column."""
+
     exhibitor_id: UUID
-    name: str
-    favorite_count: int
-    visit_count: int
-    recruiter_count: int
-    assessment_count: int
+    name: str = Field(title="Exhibitor")
+    favorite_count: int = Field(title="Stars")
+    visit_count: int = Field(title="Visits")
+    candidate_count: int = Field(title="Candidates met", description="Distinct people assessed.")
+    recruiter_count: int = Field(title="Recruiters")
+    assessment_count: int = Field(title="Assessments")
+
+
+class CertificationAreaStatistics(ApiSchema):
+    name: str = Field(title="Certification area")
+    seeker_count: int = Field(title="Job seekers")
 
 
 class FairStatistics(ApiSchema):
     seeker_count: Annotated[
-        int, Field(description="People who starred, visited or wrote a note on an exhibitor.")
+        int,
+        Field(description="Account holders who starred, visited, wrote a note or were assessed."),
     ]
+    walk_up_count: Annotated[int, Field(description="People assessed without a profile code.")]
     exhibitor_count: int
     favorite_count: int
     visit_count: int
+    candidate_count: Annotated[
+        int, Field(description="Distinct people assessed by any exhibitor, walk-ups included.")
+    ]
     recruiter_count: int
     assessment_count: int
     exhibitors: Annotated[list[ExhibitorStatistics], Field(description="Most starred first.")]
+    certification_areas: Annotated[
+        list[CertificationAreaStatistics],
+        Field(description="Largest first. A seeker counts in each area of their profile."),
+    ]

@@ -1,7 +1,7 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, union
+from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -9,7 +9,12 @@ from fairplanner.assessments.models import Assessment
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.favorites.models import Favorite
 from fairplanner.memberships.models import Membership
-from fairplanner.notes.models import Note
+from fairplanner.statistics.people import (
+    Candidate,
+    count_certification_areas,
+    find_candidates,
+    find_seeker_areas,
+)
 from fairplanner.statistics.schemas import ExhibitorStatistics, FairStatistics
 from fairplanner.visits.models import Visit
 
@@ -33,6 +38,10 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
     visits = await count_by_exhibitor(Visit, col(Visit.is_visited).is_(True))
     recruiters = await count_by_exhibitor(Membership)
     assessments = await count_by_exhibitor(Assessment, col(Assessment.deleted).is_(False))
+    candidates = await find_candidates(session, fair_id)
+    all_candidates: set[Candidate] = set().union(*candidates.values())
+    assessed_codes = {candidate for candidate in all_candidates if isinstance(candidate, str)}
+    seeker_areas = await find_seeker_areas(session, fair_id, assessed_codes)
     names = await session.exec(
         select(Exhibitor.id, Exhibitor.name).where(is_in_fair, ~col(Exhibitor.is_deleted))
     )
@@ -42,24 +51,21 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
             name=name,
             favorite_count=favorites[exhibitor_id],
             visit_count=visits[exhibitor_id],
+            candidate_count=len(candidates.get(exhibitor_id, ())),
             recruiter_count=recruiters[exhibitor_id],
             assessment_count=assessments[exhibitor_id],
         )
         for exhibitor_id, name in names
     ]
     return FairStatistics(
-        seeker_count=await _count_seekers(session, is_in_fair),
+        seeker_count=len(seeker_areas),
+        walk_up_count=len(all_candidates) - len(assessed_codes),
         exhibitor_count=len(exhibitors),
         favorite_count=favorites.total(),
         visit_count=visits.total(),
+        candidate_count=len(all_candidates),
         recruiter_count=recruiters.total(),
         assessment_count=assessments.total(),
         exhibitors=sorted(exhibitors, key=lambda item: (-item.favorite_count, item.name)),
+        certification_areas=count_certification_areas(seeker_areas),
     )
-
-
-async def _count_seekers(session: AsyncSession, is_in_fair: ColumnElement[bool]) -> int:
-    tables = (Favorite, Note, Visit)
-    user_ids = union(*(select(table.user_id).join(Exhibitor).where(is_in_fair) for table in tables))
-    result = await session.exec(select(func.count()).select_from(user_ids.subquery()))
-    return result.one()

@@ -131,5 +131,9 @@ ROUTES = [
     Route("PATCH", "/admin/notifications/{notification_id}", allow_organizer(), NEW_NOTIFICATION),
     Route("DELETE", "/admin/notifications/{notification_id}", allow_organizer(204)),
     Route("GET", f"{FAIR}/statistics", allow_organizer()),
+    Route("GET", f"{FAIR}/statistics/export", allow_organizer()),
+    Route("GET", f"{FAIR}/checklist", allow_organizer()),
+    Route("GET", f"{FAIR}/poster", allow_organizer()),
     Route("GET", "/admin/feedback", allow_organizer()),
+    Route("PATCH", "/admin/feedback/{feedback_id}", allow_organizer(), {"isHandled": True}),
 ]

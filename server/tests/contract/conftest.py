@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from fairplanner.feedback.models import Feedback
 from fairplanner.floor_plans.models import Booth, FloorPlan
 from fairplanner.invites.models import InviteCode, InviteRequest
 from fairplanner.mail.models import QueuedMail
@@ -25,6 +26,7 @@ async def resource_ids(factory, settings, fair, exhibitor, seeker):
     contact = {"name": "Dana Ortiz", "email": "dana@example.org"}
     rows = {
         "booth_id": Booth(fair_id=fair.id, label="101"),
+        "feedback_id": Feedback(message="Hello"),
         "tip_id": TipArticle(
             fair_id=fair.id, category=TipCategory.ATTIRE, title="Shoes", body_markdown="-", order=1
         ),

@@ -69,3 +69,12 @@ async def test_account_deletion_removes_its_feedback(client, admin_client, seeke
     await client.delete("/me", headers=seeker.headers)
 
     assert await list_feedback(admin_client) == []
+
+
+async def test_handled_message_stays_in_the_organizers_list(client, admin_client):
+    receipt = (await client.post("/feedback", json={"message": "Where do I park?"})).json()
+
+    await admin_client.patch(f"/admin/feedback/{receipt['id']}", json={"isHandled": True})
+
+    [feedback] = (await admin_client.get("/admin/feedback")).json()
+    assert feedback["isHandled"] is True

@@ -1,3 +1,7 @@
+import csv
+
+import pytest
+
 from fairplanner.assessments.models import Assessment
 from tests.support.api_calls import build_favorite, put_batch, put_note
 from tests.support.factories import BASE_TIMESTAMP
@@ -8,15 +12,15 @@ async def get_statistics(admin_client, fair):
 
 
 def build_assessment(recruiter, exhibitor, **overrides):
+    defaults = {"walk_up_name": None if "seeker_code" in overrides else "Sam Rivera"}
     return Assessment(
         recruiter_id=recruiter.id,
         exhibitor_id=exhibitor.id,
         fair_id=exhibitor.fair_id,
-        walk_up_name="Sam Rivera",
         overall=4,
         created_at=BASE_TIMESTAMP,
         updated_at=BASE_TIMESTAMP,
-        **overrides,
+        **defaults | overrides,
     )
 
 
@@ -59,3 +63,90 @@ async def test_deleted_assessment_is_not_counted(admin_client, factory, fair, ex
     )
 
     assert (await get_statistics(admin_client, fair))["assessmentCount"] == 1
+
+
+async def test_assessed_seekers_count_once_with_or_without_a_favorite(
+    admin_client, client, factory, fair, exhibitor, recruiter
+):
+    seekers = [await factory.create_seeker() for _ in range(3)]
+    await put_batch(client, seekers[0], "/favorites", build_favorite(exhibitor))
+    await factory.save(
+        *(
+            build_assessment(recruiter, exhibitor, seeker_code=seeker.profile_code)
+            for seeker in seekers
+        )
+    )
+
+    assert (await get_statistics(admin_client, fair))["seekerCount"] == 3
+
+
+async def test_candidate_assessed_twice_at_a_booth_is_met_once(
+    admin_client, factory, fair, exhibitor, seeker, recruiter
+):
+    await factory.save(
+        *(build_assessment(recruiter, exhibitor, seeker_code=seeker.profile_code) for _ in range(2))
+    )
+
+    [totals] = (await get_statistics(admin_client, fair))["exhibitors"]
+
+    assert (totals["candidateCount"], totals["assessmentCount"]) == (1, 2)
+
+
+async def test_walk_up_at_two_booths_is_one_person_without_an_account(
+    admin_client, factory, fair, exhibitor, recruiter
+):
+    other_exhibitor = await factory.create_exhibitor(fair, name="Alder")
+    await factory.save(
+        build_assessment(recruiter, exhibitor),
+        build_assessment(recruiter, other_exhibitor, walk_up_name="sam  rivera"),
+    )
+
+    statistics = await get_statistics(admin_client, fair)
+
+    assert [statistics[name] for name in ("seekerCount", "walkUpCount", "candidateCount")] == [
+        0,
+        1,
+        1,
+    ]
+
+
+async def test_seeker_counts_in_each_certification_area(
+    admin_client, client, factory, fair, exhibitor
+):
+    for cert_area in ("", "", "Math, Science", "math"):
+        seeker = await factory.create_seeker({"cert_area": cert_area})
+        await put_batch(client, seeker, "/favorites", build_favorite(exhibitor))
+
+    areas = (await get_statistics(admin_client, fair))["certificationAreas"]
+
+    assert [(area["name"], area["seekerCount"]) for area in areas] == [
+        ("Math", 2),
+        ("Science", 1),
+        ("Not given", 2),
+    ]
+
+
+async def download_table(admin_client, fair, table):
+    path = f"/admin/fairs/{fair.id}/statistics/export"
+    response = await admin_client.get(path, params={"table": table})
+    return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines()))
+
+
+async def test_csv_has_a_row_per_exhibitor(admin_client, client, fair, exhibitor, seeker):
+    await put_batch(client, seeker, "/favorites", build_favorite(exhibitor))
+
+    [row] = await download_table(admin_client, fair, "exhibitors")
+
+    assert (row["Exhibitor"], row["Stars"], row["Candidates met"]) == (exhibitor.name, "1", "0")
+
+
+@pytest.mark.parametrize("cert_area", ["=1+1", "+1", "-1", "@SUM(A1)", "\uff1d1"])
+async def test_csv_keeps_a_formula_as_text(
+    admin_client, client, factory, fair, exhibitor, cert_area
+):
+    seeker = await factory.create_seeker({"cert_area": cert_area})
+    await put_batch(client, seeker, "/favorites", build_favorite(exhibitor))
+
+    [row] = await download_table(admin_client, fair, "certification-areas")
+
+    assert row["Certification area"] == f"'{cert_area}"

@@ -1,0 +1,133 @@
+"""What a fair still lacks. Nothing here prevents publishing it."""
+
+from collections.abc import Sequence
+from enum import StrEnum
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.catalog.models import Exhibitor, Fair
+from fairplanner.core.clock import get_current_time
+from fairplanner.core.schemas import ApiSchema
+from fairplanner.floor_plans.layout_service import read_layout
+from fairplanner.floor_plans.schemas import Layout
+from fairplanner.invites.models import InviteCode
+from fairplanner.tips.service import find_tips
+
+MAX_LISTED_NAMES = 3
+
+
+class ChecklistStep(StrEnum):
+    DETAILS = "details"
+    EXHIBITORS = "exhibitors"
+    LOGOS = "logos"
+    FLOOR_PLAN = "floor_plan"
+    RECRUITERS = "recruiters"
+    TIPS = "tips"
+
+
+class ChecklistStatus(StrEnum):
+    DONE = "done"
+    # The fair works without it.
+    SUGGESTED = "suggested"
+    MISSING = "missing"
+
+
+class ChecklistItem(ApiSchema):
+    step: ChecklistStep
+    status: ChecklistStatus
+    detail: str
+
+
+_Result = tuple[ChecklistStatus, str]
+
+
+def _format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"
+
+
+def _format_names(names: list[str]) -> str:
+    listed_names = ", ".join(names[:MAX_LISTED_NAMES])
+    remaining_count = len(names) - MAX_LISTED_NAMES
+    return f"{listed_names} and {remaining_count:,} more" if remaining_count > 0 else listed_names
+
+
+def _check_details(fair: Fair) -> _Result:
+    if not fair.published and fair.ends_at < get_current_time():
+        return ChecklistStatus.MISSING, "The fair's date has passed."
+    if not fair.about.strip():
+        return ChecklistStatus.SUGGESTED, "Tell visitors about parking, check-in and the timetable."
+    return ChecklistStatus.DONE, 'The date, the venue and "About this fair" are set.'
+
+
+def _check_exhibitors(exhibitors: Sequence[Exhibitor]) -> _Result:
+    if not exhibitors:
+        return ChecklistStatus.MISSING, "The exhibitor list is empty."
+    if names := [exhibitor.name for exhibitor in exhibitors if not exhibitor.booth_id]:
+        return ChecklistStatus.MISSING, f"No booth for {_format_names(names)}."
+    return ChecklistStatus.DONE, f"{_format_count(len(exhibitors), 'exhibitor')} with a booth."
+
+
+def _check_logos(exhibitors: Sequence[Exhibitor]) -> _Result:
+    names = [exhibitor.name for exhibitor in exhibitors if not exhibitor.logo_url]
+    if len(names) == len(exhibitors):
+        return ChecklistStatus.SUGGESTED, "Without a logo, the app shows an exhibitor's initials."
+    if names:
+        return ChecklistStatus.SUGGESTED, f"No logo for {_format_names(names)}."
+    return ChecklistStatus.DONE, "Every exhibitor has a logo."
+
+
+def _check_floor_plan(layout: Layout) -> _Result:
+    if layout.plan is None:
+        return ChecklistStatus.MISSING, "Without a plan, job seekers get a list of booths."
+    booths = [booth for booth in layout.booths if booth.exhibitor_names]
+    if labels := [booth.label for booth in booths if booth.position is None]:
+        return ChecklistStatus.MISSING, f"No pin for booth {_format_names(labels)}."
+    if layout.plan.entrance_position is None:
+        return ChecklistStatus.SUGGESTED, "Set the entrance, where walking routes start."
+    return (
+        ChecklistStatus.DONE,
+        f"{_format_count(len(booths), 'booth')} and the entrance are pinned.",
+    )
+
+
+async def _check_recruiters(session: AsyncSession, exhibitors: Sequence[Exhibitor]) -> _Result:
+    result = await session.exec(
+        select(InviteCode.exhibitor_id)
+        .where(col(InviteCode.exhibitor_id).in_([exhibitor.id for exhibitor in exhibitors]))
+        .where(col(InviteCode.revoked_at).is_(None))
+    )
+    invited_ids = set(result)
+    if not invited_ids:
+        return ChecklistStatus.SUGGESTED, "Recruiters need an invite to assess candidates."
+    if names := [exhibitor.name for exhibitor in exhibitors if exhibitor.id not in invited_ids]:
+        return ChecklistStatus.SUGGESTED, f"Nobody is invited for {_format_names(names)}."
+    return ChecklistStatus.DONE, "Every exhibitor has an invited recruiter."
+
+
+def _check_tips(tip_count: int) -> _Result:
+    if tip_count == 0:
+        return ChecklistStatus.SUGGESTED, "The app's Tips tab is empty."
+    return ChecklistStatus.DONE, f"{_format_count(tip_count, 'article')} to prepare with."
+
+
+async def build_checklist(session: AsyncSession, fair: Fair) -> list[ChecklistItem]:
+    result = await session.exec(
+        select(Exhibitor)
+        .where(Exhibitor.fair_id == fair.id, ~col(Exhibitor.is_deleted))
+        .order_by(Exhibitor.name)
+    )
+    exhibitors = result.all()
+    results = {
+        ChecklistStep.DETAILS: _check_details(fair),
+        ChecklistStep.EXHIBITORS: _check_exhibitors(exhibitors),
+        ChecklistStep.LOGOS: _check_logos(exhibitors),
+        ChecklistStep.FLOOR_PLAN: _check_floor_plan(await read_layout(session, fair.id)),
+    }
+    if fair.has_recruiter_access:
+        results[ChecklistStep.RECRUITERS] = await _check_recruiters(session, exhibitors)
+    results[ChecklistStep.TIPS] = _check_tips(len(await find_tips(session, fair.id)))
+    return [
+        ChecklistItem(step=step, status=status, detail=detail)
+        for step, (status, detail) in results.items()
+    ]
