@@ -71,6 +71,40 @@ test('restores the text that lost a conflict', async ({
   );
 });
 
+test('discards the text that lost a conflict on every device', async ({
+  api,
+  device,
+  page,
+  createDevice,
+}) => {
+  const { fair, seeker, exhibitor } = await startSeeker(api, device);
+  await api.putNote(seeker, exhibitor.id, 'Written on the tablet');
+  await api.putNote(seeker, exhibitor.id, 'Written on the phone');
+  await openExhibitorDetail(page);
+
+  await pressButton(page, 'View');
+  await pressButton(page, 'Discard 1 other version');
+  await expect(page.getByRole('button', { name: 'View' })).toBeHidden();
+  await expect(page.getByText('Synced')).toBeVisible();
+
+  const secondDevice = await createDevice();
+  await secondDevice.signIn(seeker, fair);
+  await openFromMe(secondDevice, 'My notes');
+  await expect(
+    secondDevice.page.getByRole('button', { name: 'Written on the phone' }),
+  ).not.toContainText('other version');
+});
+
+test('grows the note field with its text', async ({ api, device, page }) => {
+  await startSeeker(api, device);
+  await openExhibitorDetail(page);
+
+  await getNoteInput(page).fill('Line\n'.repeat(12));
+
+  const box = await getNoteInput(page).boundingBox();
+  expect(box!.height).toBeGreaterThan(12 * 20);
+});
+
 test('lists a note on a withdrawn exhibitor on a new device', async ({
   api,
   device,
@@ -111,13 +145,13 @@ test.describe('with a stored note', () => {
     ]);
   });
 
-  test('opens a thank-you draft without the private note', async ({
+  test('opens an e-mail draft without the private note', async ({
     device,
     page,
   }) => {
     await openFromMe(device, 'Follow-up');
 
-    await page.getByRole('button', { name: 'Thank-you draft' }).click();
+    await page.getByRole('button', { name: 'Introduction draft' }).click();
 
     await expect.poll(() => device.getOpenedUrls()).toHaveLength(1);
     const url = new URL((await device.getOpenedUrls())[0]!);

@@ -78,3 +78,15 @@ test('opens web links and refuses other schemes', async ({
     .poll(() => device.getOpenedUrls())
     .toEqual(['https://example.org/shoes']);
 });
+
+test('keeps the words of a wide table whole', async ({ api, device, page }) => {
+  await openTipWithBody(
+    api,
+    device,
+    '|A|B|C|D|Reimbursement|\n|-|-|-|-|-|\n|1|2|3|4|5|',
+  );
+
+  const box = await page.getByText('Reimbursement').boundingBox();
+
+  expect(box!.height).toBeLessThan(30);
+});

@@ -50,6 +50,10 @@ test('Notes and Follow-up', async ({
   await expect(page.getByText('No notes match.')).toBeVisible();
   await captureScreen('notes-no-match');
 
+  await page.getByLabel('Search notes').fill('portfolo');
+  await expect(page.getByText('similar spellings')).toBeVisible();
+  await captureScreen('notes-near-spelling');
+
   await page.getByLabel('Search notes').fill('tuesday');
   await page.getByRole('button', { name: 'Interview on Tuesday' }).click();
   await expect(page.getByText('Synced')).toBeVisible();

@@ -1,4 +1,32 @@
 import { expect, test } from '../support/fixtures';
+import { createTip } from '../support/seekerSteps';
+
+const RICH_ARTICLE = `Ask whether it is a 501(c)(3), or see www.example.org/loans.
+
+- Before the fair
+  1. Print résumés
+  2. Check parking
+
+| District | Certification | Reimbursement | Starting salary | Notes |
+| --- | --- | --- | --- | --- |
+| Lakeview | Mathematics | Yes | $52,000 | Interviews on the spot |
+
+![Map of the parking lots](data:image/png;base64,AAAA)`;
+
+test('A tip with lists, a table and a failed image', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair();
+  await createTip(api, fair.id, 'Compare offers', RICH_ARTICLE);
+  await device.signIn(await api.createSeeker(), fair);
+  await device.openTab('Tips');
+  await page.getByRole('button', { name: 'Compare offers' }).click();
+  await expect(page.getByText('The picture didn’t load.')).toBeVisible();
+  await captureScreen('tip-article-rich');
+});
 
 test('Tips', async ({ api, device, page, captureScreen }) => {
   const fair = await api.createFair({ name: 'Spring Educator Fair' });

@@ -15,7 +15,12 @@ export class ApiError extends Error {
   readonly fields: Record<string, string>;
 
   constructor(status: number | null, body: ErrorBody) {
-    super(body.detail);
+    // With `fields`, `detail` starts each message with the field's API name.
+    super(
+      body.errorCode === 'validation_failed' && body.fields
+        ? `${Object.values(body.fields).join('. ')}.`
+        : body.detail,
+    );
     this.status = status;
     this.errorCode = body.errorCode;
     this.fields = body.fields ?? {};

@@ -3,6 +3,7 @@ import { keyBy } from 'es-toolkit/array';
 import type { ExhibitorSummary } from '../api/types';
 import { listCatalogSummaries } from './catalogRepository';
 import type { Reader } from './database';
+import { listRestorableTexts } from './replacedTexts';
 import { notes, visits } from './schema';
 
 /** An exhibitor that the user visited or wrote a note on. */
@@ -10,8 +11,14 @@ export interface FollowUp {
   exhibitor: ExhibitorSummary;
   /** Empty when there is no note. */
   noteText: string;
+  /** The note's texts that lost a conflict, newest first. */
+  replacedTexts: string[];
   isVisited: boolean;
   isFollowedUp: boolean;
+}
+
+export function hasNote({ noteText, replacedTexts }: FollowUp): boolean {
+  return noteText !== '' || replacedTexts.length > 0;
 }
 
 const nameCollator = new Intl.Collator('en-US');
@@ -34,6 +41,7 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
     followUpsById.set(visit.exhibitorId, {
       exhibitor: visit.exhibitor,
       noteText: '',
+      replacedTexts: [],
       isVisited: visit.isVisited,
       isFollowedUp: visit.isFollowedUp,
     });
@@ -43,6 +51,7 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
     followUpsById.set(note.exhibitorId, {
       exhibitor: note.exhibitor,
       noteText: note.text.trim(),
+      replacedTexts: listRestorableTexts(note.text, note.replacedTexts),
       isVisited: visit?.isVisited ?? false,
       isFollowedUp: visit?.isFollowedUp ?? false,
     });
@@ -57,6 +66,6 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
       ...followUp,
       exhibitor: summaries[followUp.exhibitor.id] ?? followUp.exhibitor,
     }))
-    .filter(followUp => followUp.isVisited || followUp.noteText !== '')
+    .filter(followUp => followUp.isVisited || hasNote(followUp))
     .sort(compareFollowUps);
 }

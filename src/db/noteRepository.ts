@@ -90,6 +90,7 @@ export async function saveNote(
       unconfirmedText: previous?.unconfirmedText,
       updatedAt: clock.createTimestamp(previous?.updatedAt),
       replacedTexts: previous?.replacedTexts ?? [],
+      discardedTexts: previous?.discardedTexts,
       exhibitor: await getExhibitorSummary(transaction, exhibitorId),
     },
   ]);

@@ -181,6 +181,13 @@ export const notes = sqliteTable('notes', {
   /** The text of the last push, until its response arrives. */
   unconfirmedText: text(),
   replacedTexts: text({ mode: 'json' }).$type<string[]>().notNull(),
+  /** Replaced texts that the user discarded, until a push has removed them from the server. */
+  discardedTexts: text({ mode: 'json' })
+    .$type<string[]>()
+    .notNull()
+    .default([]),
+  /** Whether the queued write has only `discardedTexts` to send. */
+  isTextUnchanged: integer({ mode: 'boolean' }).notNull().default(false),
   exhibitor: text({ mode: 'json' }).$type<ExhibitorSummary>().notNull(),
 });
 

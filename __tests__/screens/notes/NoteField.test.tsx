@@ -73,6 +73,19 @@ test('keeps the text being typed when a sync replaces the note', async () => {
   expect(input).toHaveDisplayValue('Typed here');
 });
 
+test('does not call a text synced after a sync has replaced it', async () => {
+  const { input, replaceStoredText } = await renderNoteField();
+  fireEvent.changeText(input, 'Typed here');
+  await screen.findByText('Saved on this phone');
+
+  await replaceStoredText('From another device');
+
+  expect(
+    await screen.findByText('This note has newer text from another phone.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/Synced|Saved on this phone/)).toBeNull();
+});
+
 test('shows a synced text after the field is blurred', async () => {
   const { input, replaceStoredText } = await renderNoteField();
   fireEvent.changeText(input, 'Typed here');

@@ -42,6 +42,10 @@
         width: calc(100% + 4px) !important;
         border-radius: 99px !important;
       }
+      /* As on a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* As on a phone, a covered screen keeps its size; FlashList otherwise mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

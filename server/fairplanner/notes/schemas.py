@@ -9,6 +9,9 @@ from fairplanner.core.schemas import ApiSchema
 from fairplanner.user_records.schemas import ExhibitorSummary
 
 MAX_NOTE_LENGTH = 4000
+MAX_REPLACED_TEXT_COUNT = 20
+
+NoteText = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
 
 
 class NotePublic(ApiSchema):
@@ -17,13 +20,23 @@ class NotePublic(ApiSchema):
     text: str
     updated_at: datetime
     revision: int
-    replaced_texts: list[str] = Field(description="Texts that lost a conflict, oldest first.")
+    replaced_texts: list[str] = Field(
+        description=f"The last {MAX_REPLACED_TEXT_COUNT} texts that lost a conflict, oldest first."
+    )
     exhibitor: ExhibitorSummary
 
 
 class NoteWrite(ApiSchema):
-    text: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
+    text: NoteText
     updated_at: Timestamp
     base_revision: Count | None = Field(
         default=None, description="The `revision` that the editor loaded, if it loaded a note."
+    )
+    discarded_texts: list[NoteText] = Field(
+        default=[],
+        max_length=MAX_REPLACED_TEXT_COUNT,
+        description="Texts to remove from `replacedTexts`.",
+    )
+    is_text_unchanged: bool = Field(
+        default=False, description="If true, a stored note ignores `text` and `updatedAt`."
     )

@@ -5,14 +5,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.notes.models import Note
-from fairplanner.notes.schemas import NotePublic, NoteWrite
+from fairplanner.notes.schemas import MAX_REPLACED_TEXT_COUNT, NotePublic, NoteWrite
 from fairplanner.sync.revisions import increment_revision
 from fairplanner.user_records.service import load_exhibitor_summaries, serialize_record
 
 
 def _keep_losing_text(note: Note, losing_text: str, revision: int) -> None:
     if losing_text not in note.text and losing_text not in note.replaced_texts:
-        note.replaced_texts = [*note.replaced_texts, losing_text]
+        note.replaced_texts = [*note.replaced_texts, losing_text][-MAX_REPLACED_TEXT_COUNT:]
+        note.revision = revision
+
+
+def _discard_texts(note: Note, discarded_texts: list[str], revision: int) -> None:
+    newest_texts = note.replaced_texts[-MAX_REPLACED_TEXT_COUNT:]
+    kept_texts = [text for text in newest_texts if text not in discarded_texts]
+    if kept_texts != note.replaced_texts:
+        note.replaced_texts = kept_texts
         note.revision = revision
 
 
@@ -54,5 +62,8 @@ async def save_note(
         )
         session.add(note)
     else:
-        _merge_write(note, write, revision)
+        # Discarding comes first, so that it cannot remove a text that this write replaces.
+        _discard_texts(note, write.discarded_texts, revision)
+        if not write.is_text_unchanged:
+            _merge_write(note, write, revision)
     return serialize_record(note, exhibitors[exhibitor_id], NotePublic)

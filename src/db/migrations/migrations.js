@@ -7,6 +7,7 @@ import m0002 from './0002_add_unconfirmed_note_text.sql';
 import m0003 from './0003_add_exhibitor_subject_names.sql';
 import m0004 from './0004_add_revisions_logos_and_field_timestamps.sql';
 import m0005 from './0005_add_top_choices_and_stop_numbers.sql';
+import m0006 from './0006_add_discarded_note_texts.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
+import { hasNote } from '../../db/followUpQueries';
 import { useActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useUnreadNotificationCount } from '../../notifications/useFairNotifications';
 import { formatCount } from '../../utils/formatCount';
-import { hasNote } from '../notes/followUpLists';
 import { useFollowUps } from '../notes/useFollowUps';
 
 export function MainMenu(): ReactElement {

@@ -9,7 +9,8 @@ function addDefaultScheme(link: string): string {
   return /^[a-z][a-z\d+.-]*:/i.test(link) ? link : `https://${link}`;
 }
 
-const WEB_URL_PATTERN = /^https?:\/\/[^\s/.]+(\.[^\s/.]+)+(\/\S*)?$/i;
+/** The host has no "@": with a scheme, an e-mail address is a valid URL. */
+const WEB_URL_PATTERN = /^https?:\/\/[^\s/.@]+(\.[^\s/.@]+)+([/?#]\S*)?$/i;
 
 export const profileSchema = z.object({
   displayName: fullNameSchema,

@@ -12,10 +12,11 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useNote } from '../../hooks/useNote';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import { radii, sizes, spacing } from '../../utils/theme';
 import { NoteField } from '../notes/NoteField';
+import { useNote } from '../notes/useNote';
 import { AboutCard } from './AboutCard';
 import { ExhibitorActions } from './ExhibitorActions';
 import { DETAIL_AVATAR_SIZE, ExhibitorOverview } from './ExhibitorOverview';
@@ -40,7 +41,8 @@ function WithdrawnState({
   exhibitorId: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const hasNote = !!useNote(exhibitorId).data?.text;
+  const { data: note } = useNote(exhibitorId);
+  const hasNote = !!note && (note.text !== '' || note.replacedTexts.length > 0);
   const openNote = {
     label: 'Open my note',
     onPress: () => navigation.navigate('NoteEditor', { exhibitorId }),
@@ -68,6 +70,7 @@ export function ExhibitorDetailScreen({
   const { exhibitorId } = route.params;
   const isSeeker = useCurrentUser().role === 'seeker';
   const { data: exhibitor, error, refetch } = useExhibitorDetail(exhibitorId);
+  const { isRefreshing, refresh } = useSyncRefresh();
 
   function renderContent(): ReactElement {
     if (!exhibitor) {
@@ -112,7 +115,11 @@ export function ExhibitorDetailScreen({
     <FavoriteButton exhibitor={exhibitor} variant="raised" />
   );
   return (
-    <ScrollScreen header={<StackHeader actions={favoriteButton} />}>
+    <ScrollScreen
+      header={<StackHeader actions={favoriteButton} />}
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
+    >
       {renderContent()}
     </ScrollScreen>
   );

@@ -12,8 +12,9 @@ import { updateVisit } from '../../db/visitRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { colors, spacing } from '../../utils/theme';
+import { getDraftKind } from './followUpDraft';
 import { NoteSummary } from './NoteSummary';
-import { useSendThankYou } from './useSendThankYou';
+import { useOpenDraft } from './useOpenDraft';
 
 interface FollowUpCardProps {
   followUp: FollowUp;
@@ -22,9 +23,11 @@ interface FollowUpCardProps {
 export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const sendThankYou = useSendThankYou();
+  const openDraft = useOpenDraft();
   const writeVisit = useUnawaitedWrite(updateVisit);
   const { id: exhibitorId, name, website } = followUp.exhibitor;
+  const draftLabel =
+    getDraftKind(followUp) === 'thankYou' ? 'Thank-you' : 'Introduction';
 
   return (
     <Card style={styles.card}>
@@ -35,12 +38,12 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
       </Touchable>
       <ButtonRow>
         <Button
-          label="Thank-you"
-          aria-label={`Thank-you draft for ${name}`}
+          label={draftLabel}
+          aria-label={`${draftLabel} draft for ${name}`}
           icon="mail-outline"
           variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
           size="compact"
-          onPress={() => sendThankYou(followUp.exhibitor)}
+          onPress={() => openDraft(followUp)}
         />
         {website !== null && (
           <Button

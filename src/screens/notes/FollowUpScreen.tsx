@@ -3,19 +3,21 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../components/QueryContent';
+import { RefreshableContent } from '../../components/RefreshableContent';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { StackHeader } from '../../components/StackHeader';
 import { FollowUpCard } from './FollowUpCard';
 import { groupByFair } from './followUpLists';
 import { useBrowseAction } from './useBrowseAction';
+import { useCurrentContacts } from './useCurrentContacts';
 import { useFollowUps } from './useFollowUps';
 
 export function FollowUpScreen(): ReactElement {
   const query = useFollowUps();
   const browseAction = useBrowseAction();
   const followUps = query.data ?? [];
+  useCurrentContacts(followUps);
   const doneCount = followUps.filter(({ isFollowedUp }) => isFollowedUp).length;
 
   const header = (
@@ -35,14 +37,14 @@ export function FollowUpScreen(): ReactElement {
       <QueryContent query={query}>
         {() =>
           followUps.length === 0 ? (
-            <ScrollContent>
+            <RefreshableContent>
               <EmptyState
                 icon="mail"
                 title="Nobody to follow up with yet."
-                message="Mark an exhibitor visited or write a note, and a thank-you draft is ready here."
+                message="Mark an exhibitor visited or write a note, and an e-mail draft is ready here."
                 action={browseAction}
               />
-            </ScrollContent>
+            </RefreshableContent>
           ) : (
             <SectionedList
               rows={groupByFair(followUps)}

@@ -8,11 +8,13 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Skeleton } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import type { LocalNote } from '../../db/noteRepository';
-import { useNote } from '../../hooks/useNote';
+import { discardReplacedTexts } from '../../db/replacedTexts';
+import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { radii, spacing } from '../../utils/theme';
 import { NoteStatus } from './NoteStatus';
-import { NOTE_MAX_LENGTH } from './noteText';
+import { appendReplacedText, NOTE_MAX_LENGTH } from './noteText';
 import { ReplacedTexts } from './ReplacedTexts';
+import { useNote } from './useNote';
 import { useNoteAutosave } from './useNoteAutosave';
 
 const MIN_HEIGHT = 132;
@@ -40,9 +42,21 @@ function LoadedNoteField({
   focusesWhenEmpty = false,
   note,
 }: NoteFieldProps & { note: LocalNote | null }): ReactElement {
-  const { text, saveStatus, changeText, retrySave, setIsFocused } =
-    useNoteAutosave(exhibitorId, note?.text ?? '');
+  const { text, status, changeText, saveText, finishEditing } =
+    useNoteAutosave(exhibitorId);
+  const writeDiscardedTexts = useUnawaitedWrite(discardReplacedTexts);
   const syncState = note?.syncState;
+
+  function discardTexts(texts: string[]): void {
+    writeDiscardedTexts({ exhibitorId, texts });
+  }
+
+  async function restoreText(replacedText: string): Promise<void> {
+    changeText(appendReplacedText(text, replacedText));
+    if (await saveText()) {
+      discardTexts([replacedText]);
+    }
+  }
 
   return (
     <View style={styles.container}>
@@ -50,39 +64,47 @@ function LoadedNoteField({
         label="My notes"
         placeholder="Who you met, what to ask, what to do next. Only you see this."
         multiline
+        scrollEnabled={false}
         autoFocus={focusesWhenEmpty && text === ''}
         maxLength={NOTE_MAX_LENGTH}
         value={text}
         onChangeText={changeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={finishEditing}
         errorMessage={
           syncState?.status === 'rejected' ? syncState.message : undefined
         }
         footer={
           <>
             <CharacterCounter length={text.length} limit={NOTE_MAX_LENGTH} />
-            {saveStatus === 'saving' && (
+            {status === 'saving' && (
               <AppText variant="secondary">Saving…</AppText>
             )}
-            {saveStatus === 'saved' && syncState && (
+            {status === 'saved' && syncState && (
               <NoteStatus isSynced={syncState.status === 'synced'} />
             )}
           </>
         }
       />
-      {saveStatus === 'failed' && (
+      {status === 'failed' && (
         <Notice
           tone="danger"
           title="This note is not saved"
           message="Free up some storage and try again."
-          action={{ label: 'Retry', onPress: retrySave }}
+          action={{ label: 'Retry', onPress: saveText }}
+        />
+      )}
+      {status === 'outdated' && (
+        <Notice
+          icon="time-outline"
+          message="This note has newer text from another phone."
+          action={{ label: 'Show it', onPress: finishEditing }}
         />
       )}
       <ReplacedTexts
         text={text}
         replacedTexts={note?.replacedTexts ?? []}
-        onRestore={changeText}
+        onRestore={restoreText}
+        onDiscard={discardTexts}
       />
     </View>
   );

@@ -1,23 +1,25 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { NearSpellingNotice } from '../../components/NearSpellingNotice';
 import { QueryContent } from '../../components/QueryContent';
+import { RefreshableContent } from '../../components/RefreshableContent';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { useSnackbar } from '../../components/Snackbar';
 import { StackHeader } from '../../components/StackHeader';
+import { hasNote } from '../../db/followUpQueries';
 import { useShareCsv } from '../../hooks/useShareCsv';
+import { useTextSearch } from '../../hooks/useTextSearch';
 import type { RootScreenProps } from '../../navigation/routes';
 import { buildCsvFileName } from '../../utils/csv';
 import {
   buildNotesTable,
+  getNoteSearchFields,
   groupByFair,
-  hasNote,
-  searchNotes,
 } from './followUpLists';
 import { NoteSummary } from './NoteSummary';
 import { useBrowseAction } from './useBrowseAction';
@@ -31,7 +33,8 @@ export function NotesScreen({
   const shareCsv = useShareCsv();
   const showSnackbar = useSnackbar();
   const [searchText, setSearchText] = useState('');
-  const notes = (query.data ?? []).filter(hasNote);
+  const notes = useMemo(() => query.data?.filter(hasNote) ?? [], [query.data]);
+  const matches = useTextSearch(notes, getNoteSearchFields, searchText);
 
   function exportNotes(): void {
     shareCsv.mutate(
@@ -48,20 +51,19 @@ export function NotesScreen({
   function renderContent(): ReactElement {
     if (notes.length === 0) {
       return (
-        <ScrollContent>
+        <RefreshableContent>
           <EmptyState
             icon="document-text"
             title="No notes yet."
             message="Open an exhibitor and write under “My notes”. Notes from every fair are kept here."
             action={browseAction}
           />
-        </ScrollContent>
+        </RefreshableContent>
       );
     }
-    const matchingNotes = searchNotes(notes, searchText);
-    if (matchingNotes.length === 0) {
+    if (matches.items.length === 0) {
       return (
-        <ScrollContent>
+        <RefreshableContent>
           <EmptyState
             icon="search"
             title="No notes match."
@@ -71,12 +73,18 @@ export function NotesScreen({
               onPress: () => setSearchText(''),
             }}
           />
-        </ScrollContent>
+        </RefreshableContent>
       );
     }
     return (
       <SectionedList
-        rows={groupByFair(matchingNotes)}
+        rows={groupByFair(matches.items)}
+        header={
+          matches.isApproximate ? (
+            <NearSpellingNotice query={searchText} />
+          ) : null
+        }
+        scrollResetKey={searchText}
         renderItem={note => (
           <Card
             onPress={() =>
@@ -85,7 +93,7 @@ export function NotesScreen({
               })
             }
           >
-            <NoteSummary followUp={note} />
+            <NoteSummary followUp={note} terms={matches.terms} />
           </Card>
         )}
       />

@@ -6,19 +6,16 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { listRestorableTexts } from '../../db/replacedTexts';
 import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
-import {
-  appendReplacedText,
-  listRestorableTexts,
-  NOTE_MAX_LENGTH,
-} from './noteText';
+import { appendReplacedText, NOTE_MAX_LENGTH } from './noteText';
 
 interface ReplacedTextsProps {
   text: string;
   replacedTexts: string[];
-  /** Receives the note's full new text. */
-  onRestore: (text: string) => void;
+  onRestore: (replacedText: string) => void;
+  onDiscard: (replacedTexts: string[]) => void;
 }
 
 /** Offers the versions of a note that lost a conflict. */
@@ -26,6 +23,7 @@ export function ReplacedTexts({
   text,
   replacedTexts,
   onRestore,
+  onDiscard,
 }: ReplacedTextsProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const restorableTexts = listRestorableTexts(text, replacedTexts);
@@ -45,6 +43,17 @@ export function ReplacedTexts({
         isVisible={isSheetVisible}
         title="Other versions"
         onClose={() => setIsSheetVisible(false)}
+        footer={
+          <Button
+            label={`Discard ${formatCount(restorableTexts.length, 'other version')}`}
+            icon="trash-outline"
+            variant="secondary"
+            onPress={() => {
+              setIsSheetVisible(false);
+              onDiscard(restorableTexts);
+            }}
+          />
+        }
       >
         <View style={styles.versions}>
           <AppText variant="secondary">
@@ -69,7 +78,7 @@ export function ReplacedTexts({
                     size="compact"
                     onPress={() => {
                       setIsSheetVisible(false);
-                      onRestore(restoredText);
+                      onRestore(replacedText);
                     }}
                   />
                 )}

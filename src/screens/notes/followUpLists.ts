@@ -1,11 +1,13 @@
+import { maxBy } from 'es-toolkit/array';
+
 import type { FollowUp } from '../../db/followUpQueries';
 import type { CsvTable } from '../../utils/csv';
-import { normalizeSearchText } from '../../utils/searchText';
 import { buildSectionRows, type SectionRow } from '../../utils/sectionRows';
-
-export function hasNote(followUp: FollowUp): boolean {
-  return followUp.noteText !== '';
-}
+import {
+  buildSearchText,
+  matchesTerm,
+  type SearchTerm,
+} from '../../utils/textSearch';
 
 export function groupByFair(followUps: FollowUp[]): SectionRow<FollowUp>[] {
   return buildSectionRows(followUps, {
@@ -17,13 +19,26 @@ export function groupByFair(followUps: FollowUp[]): SectionRow<FollowUp>[] {
   });
 }
 
-/** Matches `searchText` in the note, the exhibitor's name or the fair's name. */
-export function searchNotes(notes: FollowUp[], searchText: string): FollowUp[] {
-  const substring = normalizeSearchText(searchText);
-  return notes.filter(({ exhibitor, noteText }) =>
-    [noteText, exhibitor.name, exhibitor.fairName].some(text =>
-      normalizeSearchText(text).includes(substring),
-    ),
+export function getNoteSearchFields({
+  exhibitor,
+  noteText,
+  replacedTexts,
+}: FollowUp): string[] {
+  return [noteText, ...replacedTexts, exhibitor.name, exhibitor.fairName];
+}
+
+/** The version of a note that matches the most `terms`; in a tie, the newest that is not empty. */
+export function findShownText(
+  { noteText, replacedTexts }: FollowUp,
+  terms: SearchTerm[],
+): string {
+  const texts = [noteText, ...replacedTexts].filter(text => text !== '');
+  return (
+    maxBy(
+      texts,
+      text =>
+        terms.filter(term => matchesTerm(buildSearchText([text]), term)).length,
+    ) ?? ''
   );
 }
 
@@ -37,15 +52,19 @@ export function buildNotesTable(notes: FollowUp[]): CsvTable {
       'Followed up',
       'Website',
       'Contact',
+      'Other versions',
     ],
-    rows: notes.map(({ exhibitor, noteText, isVisited, isFollowedUp }) => [
-      exhibitor.fairName,
-      exhibitor.name,
-      noteText,
-      isVisited ? 'Yes' : 'No',
-      isFollowedUp ? 'Yes' : 'No',
-      exhibitor.website,
-      exhibitor.contactEmail,
-    ]),
+    rows: notes.map(
+      ({ exhibitor, noteText, replacedTexts, isVisited, isFollowedUp }) => [
+        exhibitor.fairName,
+        exhibitor.name,
+        noteText,
+        isVisited ? 'Yes' : 'No',
+        isFollowedUp ? 'Yes' : 'No',
+        exhibitor.website,
+        exhibitor.contactEmail,
+        replacedTexts.join('\n\n'),
+      ],
+    ),
   };
 }

@@ -1,67 +1,77 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+import { useStore } from 'zustand';
 
 import { useSnackbar } from '../../components/Snackbar';
-import { saveNote } from '../../db/noteRepository';
+import type { ServerClock } from '../../api/ServerClock';
+import type { Transaction } from '../../db/database';
+import {
+  getNote,
+  type LocalNote,
+  type NoteEdit,
+  saveNote,
+} from '../../db/noteRepository';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
+import { type DraftState, NoteDraft } from './NoteDraft';
+import { buildNoteQueryKey, useNote } from './useNote';
 
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2_000;
 
 interface NoteAutosave {
   text: string;
-  /** Whether `text` is in SQLite. */
-  saveStatus: 'saved' | 'saving' | 'failed';
+  /** `outdated`: `text` was saved, and a sync has since replaced it. */
+  status: DraftState['status'] | 'outdated';
   changeText(text: string): void;
-  retrySave(): void;
-  setIsFocused(isFocused: boolean): void;
+  /** Resolves with false if the write failed. */
+  saveText(): Promise<boolean>;
+  /** Saves the typed text and returns to showing the stored one. */
+  finishEditing(): void;
+}
+
+async function saveAndGetNote(
+  transaction: Transaction,
+  edit: NoteEdit,
+  clock: ServerClock,
+): Promise<LocalNote> {
+  await saveNote(transaction, edit, clock);
+  return getNote(transaction, edit.exhibitorId);
+}
+
+function useNoteDraft(exhibitorId: string): NoteDraft {
+  const writeNote = useDatabaseWrite(saveAndGetNote);
+  const queryClient = useQueryClient();
+  const [draft] = useState(
+    () =>
+      new NoteDraft(async (text, baseText) => {
+        const note = await writeNote({ exhibitorId, text, baseText });
+        // Until the query reloads, the saved draft would otherwise differ from the stored text.
+        queryClient.setQueryData(buildNoteQueryKey(exhibitorId), note);
+      }),
+  );
+  return draft;
 }
 
 /**
- * Holds the text being typed and saves it after a pause, on blur, on unmount
- * and when the app leaves the foreground. The typed text takes precedence over
- * `storedText` until it is saved and the field is blurred, so a sync cannot
- * replace it.
+ * Saves typed text after a pause, on unmount and when the app leaves the
+ * foreground. A sync does not replace it before `finishEditing`. The calling
+ * component must be keyed by `exhibitorId`.
  */
-export function useNoteAutosave(
-  exhibitorId: string,
-  storedText: string,
-): NoteAutosave {
-  const writeNote = useDatabaseWrite(saveNote);
+export function useNoteAutosave(exhibitorId: string): NoteAutosave {
+  const storedText = useNote(exhibitorId).data?.text ?? '';
+  const draft = useNoteDraft(exhibitorId);
+  const { text = storedText, status = 'saved' } = useStore(draft.store) ?? {};
   const showSnackbar = useSnackbar();
-  const [draft, setDraft] = useState<string | null>(null);
-  const [savedDraft, setSavedDraft] = useState<string | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
-  const [isFocused, setIsFocused] = useState(false);
-  const baseTextRef = useRef(storedText);
-  // A ref, because an unmount can precede the render of the last keystroke.
-  const unsavedTextRef = useRef<string | null>(null);
-
-  /** Resolves with false if the write failed. */
-  async function saveText(): Promise<boolean> {
-    const text = unsavedTextRef.current;
-    if (text === null) {
-      return true;
-    }
-    const baseText = baseTextRef.current;
-    baseTextRef.current = text;
-    try {
-      await writeNote({ exhibitorId, text, baseText });
-    } catch {
-      baseTextRef.current = baseText;
-      setHasFailed(true);
-      return false;
-    }
-    if (unsavedTextRef.current === text && baseTextRef.current === text) {
-      unsavedTextRef.current = null;
-    }
-    setHasFailed(false);
-    return true;
-  }
+  const scheduleSave = useDebouncedCallback(
+    () => draft.save(),
+    AUTOSAVE_DELAY_MS,
+    { maxWait: AUTOSAVE_MAX_WAIT_MS },
+  );
 
   async function saveOrOfferRetry(): Promise<void> {
-    if (!(await saveText())) {
+    if (!(await draft.save())) {
       showSnackbar({
         message: 'Your note is not saved. Free up some storage and try again.',
         action: { label: 'Retry', onPress: saveOrOfferRetry },
@@ -69,51 +79,25 @@ export function useNoteAutosave(
     }
   }
   const saveOnUnmount = useEffectEvent(saveOrOfferRetry);
-  const scheduleSave = useDebouncedCallback(saveText, AUTOSAVE_DELAY_MS, {
-    maxWait: AUTOSAVE_MAX_WAIT_MS,
-  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () =>
-      scheduleSave.flush(),
+      draft.save(),
     );
     return () => {
       subscription.remove();
-      scheduleSave.cancel();
       void saveOnUnmount();
     };
-  }, [scheduleSave]);
+  }, [draft]);
 
-  // A draft counts as saved once it has been read back. It stays saved if a
-  // sync then replaces `storedText`.
-  if (draft === storedText && savedDraft !== draft) {
-    setSavedDraft(draft);
-  }
-  const isDraftSaved = draft === savedDraft;
-  useEffect(() => {
-    if (isFocused) {
-      return;
-    }
-    scheduleSave.flush();
-    if (isDraftSaved) {
-      setDraft(null);
-      setSavedDraft(null);
-    }
-  }, [isFocused, isDraftSaved, scheduleSave]);
-
-  const unsavedStatus = hasFailed ? 'failed' : 'saving';
   return {
-    text: draft ?? storedText,
-    saveStatus: isDraftSaved ? 'saved' : unsavedStatus,
-    changeText: text => {
-      if (draft === null) {
-        baseTextRef.current = storedText;
-      }
-      unsavedTextRef.current = text;
-      setDraft(text);
+    text,
+    status: status === 'saved' && text !== storedText ? 'outdated' : status,
+    changeText: typedText => {
+      draft.changeText(typedText, storedText);
       scheduleSave();
     },
-    retrySave: saveText,
-    setIsFocused,
+    saveText: () => draft.save(),
+    finishEditing: () => draft.release(),
   };
 }

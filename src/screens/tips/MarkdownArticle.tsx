@@ -1,13 +1,40 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, {
+  MarkdownIt,
+  renderRules,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, fonts, radii, spacing, typography } from '../../utils/theme';
+import { ArticleImage } from './ArticleImage';
+import { ArticleTable, ArticleTableCell } from './ArticleTable';
+
+// The library's default parser is typographic, and would turn "501(c)(3)" into "501©(3)".
+const markdownParser = MarkdownIt({ linkify: true });
+// With every country's domain, a degree such as "M.Sc" would become a link.
+markdownParser.linkify.tlds([
+  'com',
+  'edu',
+  'gov',
+  'info',
+  'io',
+  'net',
+  'org',
+  'us',
+]);
+
+const renderTableCell: RenderFunction = (node, children, parents) => (
+  <ArticleTableCell
+    key={node.key}
+    table={parents.find(({ type }) => type === 'table')!}
+    columnIndex={node.index}
+  >
+    {children}
+  </ArticleTableCell>
+);
 
 /** The article's title is the level-1 heading, so its own headings start at level 2. */
 function createHeadingRule(level: 2 | 3): RenderFunction {
@@ -43,14 +70,25 @@ function createRules(openLink: (url: string) => void): RenderRules {
       </Text>
     ),
     image: node => (
-      <Image
+      <ArticleImage
         key={node.key}
-        source={{ uri: node.attributes.src }}
-        accessibilityLabel={node.content}
-        contentFit="contain"
-        style={styles.image}
+        uri={node.attributes.src}
+        description={node.content}
       />
     ),
+    // The library's rule draws a bullet if any enclosing list has bullets, so it is given only the nearest.
+    list_item: (node, children, parents, ...styleArguments) =>
+      renderRules.list_item!(
+        node,
+        children,
+        parents.slice(0, 1),
+        ...styleArguments,
+      ),
+    table: (node, children) => (
+      <ArticleTable key={node.key}>{children}</ArticleTable>
+    ),
+    th: renderTableCell,
+    td: renderTableCell,
   };
 }
 
@@ -66,6 +104,7 @@ export function MarkdownArticle({
   const rules = useMemo(() => createRules(openLink), [openLink]);
   return (
     <Markdown
+      markdownit={markdownParser}
       rules={rules}
       style={markdownStyles}
       onLinkPress={url => {
@@ -81,7 +120,6 @@ export function MarkdownArticle({
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.lg },
-  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.md },
 });
 
 const majorHeading = { ...typography.figure, color: colors.heading };
@@ -126,7 +164,7 @@ const markdownStyles = StyleSheet.create({
     backgroundColor: colors.tintLight,
   },
   hr: { marginVertical: spacing.lg, backgroundColor: colors.fieldBorder },
-  table: { marginVertical: spacing.sm, borderColor: colors.fieldBorder },
+  thead: { fontFamily: fonts.semibold, backgroundColor: colors.tintLight },
   tr: { borderColor: colors.fieldBorder },
   code_inline: codeBlock,
   code_block: codeBlock,

@@ -56,10 +56,8 @@ async function sendNote(
 ): Promise<BatchResult<Note>> {
   const { apiClient, database } = context;
   await resolveUnconfirmedPush(context, exhibitorId);
-  const { text, updatedAt, baseRevision } = await getNote(
-    database.reader,
-    exhibitorId,
-  );
+  const { text, updatedAt, baseRevision, discardedTexts, isTextUnchanged } =
+    await getNote(database.reader, exhibitorId);
   await database.runInTransaction(transaction =>
     updatePushState(transaction, exhibitorId, { unconfirmedText: text }),
   );
@@ -67,6 +65,9 @@ async function sendNote(
     text,
     updatedAt,
     baseRevision,
+    discardedTexts,
+    // A restored server, which has no base revision, may lack the text.
+    isTextUnchanged: isTextUnchanged && baseRevision !== null,
   });
   await confirmPush(context, exhibitorId, text, storedNote);
   return buildAcceptedResult(exhibitorId, storedNote);

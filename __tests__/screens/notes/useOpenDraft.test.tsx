@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
-import { useSendThankYou } from '../../../src/screens/notes/useSendThankYou';
+import { useOpenDraft } from '../../../src/screens/notes/useOpenDraft';
 import { BASE_TIMESTAMP, FAIR_ID } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
 
-function ThankYouButton({ contactEmail }: { contactEmail: string | null }) {
-  const sendThankYou = useSendThankYou();
+function DraftButton({ contactEmail }: { contactEmail: string | null }) {
+  const openDraft = useOpenDraft();
   const exhibitor = {
     id: 'exhibitor',
     name: 'Cedar Ridge',
@@ -16,7 +16,12 @@ function ThankYouButton({ contactEmail }: { contactEmail: string | null }) {
     fairName: 'Spring Fair',
     fairStartsAt: BASE_TIMESTAMP,
   };
-  return <Button title="Send" onPress={() => sendThankYou(exhibitor)} />;
+  return (
+    <Button
+      title="Send"
+      onPress={() => openDraft({ exhibitor, isVisited: true })}
+    />
+  );
 }
 
 const expectedDraft = {
@@ -26,7 +31,7 @@ const expectedDraft = {
 
 test('uses the share sheet when the exhibitor has no address', async () => {
   const { services } = await renderWithSession(
-    <ThankYouButton contactEmail={null} />,
+    <DraftButton contactEmail={null} />,
   );
 
   fireEvent.press(screen.getByText('Send'));
@@ -38,7 +43,7 @@ test('uses the share sheet when the exhibitor has no address', async () => {
 
 test('uses the share sheet when the phone has no mail app', async () => {
   const { services } = await renderWithSession(
-    <ThankYouButton contactEmail="jobs@example.org" />,
+    <DraftButton contactEmail="jobs@example.org" />,
   );
   jest
     .spyOn(services.linking, 'openUrl')

@@ -1,24 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { ExhibitorSummary } from '../../api/types';
 import { useSnackbar } from '../../components/Snackbar';
+import type { FollowUp } from '../../db/followUpQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServices } from '../../services/ServicesContext';
 import { buildMailtoUrl } from '../../utils/mailtoUrl';
-import { buildThankYouDraft } from './thankYouDraft';
+import { buildFollowUpDraft } from './followUpDraft';
 
 /**
- * Opens a thank-you draft in the mail app, or in the share sheet when the
+ * Opens the follow-up draft in the mail app, or in the share sheet when the
  * exhibitor has no contact address or the phone has no mail app.
  */
-export function useSendThankYou(): (exhibitor: ExhibitorSummary) => void {
+export function useOpenDraft(): (followUp: FollowUp) => void {
   const { linking, shareSheet } = useServices();
   const { displayName } = useCurrentUser();
   const showSnackbar = useSnackbar();
 
   return useMutation({
-    mutationFn: (exhibitor: ExhibitorSummary) => {
-      const draft = buildThankYouDraft(exhibitor, displayName);
+    mutationFn: (followUp: FollowUp) => {
+      const { exhibitor } = followUp;
+      const draft = buildFollowUpDraft(followUp, displayName);
       if (exhibitor.contactEmail === null) {
         return shareSheet.shareText(draft);
       }
