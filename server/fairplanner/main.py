@@ -13,6 +13,7 @@ from fairplanner.accounts import sign_in_router as sign_in
 from fairplanner.api_docs.page import API_DESCRIPTION, add_api_page
 from fairplanner.api_docs.tags import OPENAPI_TAGS
 from fairplanner.assessments import router as assessments
+from fairplanner.candidates import router as candidates
 from fairplanner.change_feed import router as change_feed
 from fairplanner.change_feed.broadcaster import FeedBroadcaster, run_broadcaster
 from fairplanner.change_feed.fair_states import FairStateReader
@@ -31,6 +32,7 @@ from fairplanner.http.body_limit import BodyLimitMiddleware
 from fairplanner.http.cache_control import NoStoreMiddleware
 from fairplanner.http.error_handlers import register_error_handlers
 from fairplanner.http.request_log import RequestLogMiddleware
+from fairplanner.interviews import router as interviews
 from fairplanner.invites import admin_router as invites_admin
 from fairplanner.invites import router as invites
 from fairplanner.logos import router as logos
@@ -66,7 +68,9 @@ ROUTERS = [
     tips.router,
     change_feed.router,
     invites.router,
+    candidates.router,
     assessments.router,
+    interviews.router,
     feedback.router,
     fairs.admin_router,
     exhibitor_lists.admin_router,

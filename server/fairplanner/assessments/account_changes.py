@@ -61,12 +61,26 @@ async def revise_user_assessments(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-async def anonymize_user_assessments(session: AsyncSession, user_id: UUID) -> None:
-    """Call this before deleting the user, in the same transaction."""
-    user = await session.get_one(User, user_id)
+async def _lock_assessments_about(session: AsyncSession, user: User) -> ColumnElement[bool]:
+    """Return the condition for the assessments of `user` as a candidate. No more can be added."""
     profile = await _lock_profile(session, user.id)
     has_code = col(Assessment.seeker_code) == profile.profile_code if profile else false()
     # A copy from before a restore can have the user's address under an earlier code.
-    is_about_user = (has_code & ~col(Assessment.is_code_unknown)) | _match_seeker_email(user)
+    return (has_code & ~col(Assessment.is_code_unknown)) | _match_seeker_email(user)
+
+
+async def find_assessment_scope_ids(session: AsyncSession, user: User) -> set[UUID]:
+    """Lock the profile, and return the scopes that `anonymize_user_assessments` locks."""
+    is_about_user = await _lock_assessments_about(session, user)
+    is_by_user = col(Assessment.recruiter_id) == user.id
+    return set(
+        await session.exec(select(Assessment.exhibitor_id).where(is_about_user | is_by_user))
+    )
+
+
+async def anonymize_user_assessments(session: AsyncSession, user_id: UUID) -> None:
+    """Call this before deleting the user, in the same transaction."""
+    user = await session.get_one(User, user_id)
+    is_about_user = await _lock_assessments_about(session, user)
     await _revise_assessments(session, is_about_user | (col(Assessment.recruiter_id) == user.id))
     await session.exec(update(Assessment).where(is_about_user).values(ANONYMOUS_VALUES))

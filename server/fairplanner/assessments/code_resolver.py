@@ -49,6 +49,8 @@ class CodeAttemptCounter:
                 await self._limiter.count_distinct_attempt(
                     FAILED_CODE_ATTEMPTS, self._email, profile_code
                 )
+                # That may have been the last attempt.
+                self._has_checked_limit = False
         except RateLimitError as error:
             self._limit_error = error
             raise

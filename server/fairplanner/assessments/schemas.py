@@ -73,6 +73,11 @@ class SeekerCopy(SeekerDetails):
 
 class SeekerPublic(SeekerDetails):
     profile_code: str
+    busy_slots: list[datetime] | None = Field(
+        default=None,
+        exclude_if=lambda slots: slots is None,
+        description="With `fairId`, the start times of the seeker's interviews there.",
+    )
 
 
 class AssessmentWrite(ApiSchema):

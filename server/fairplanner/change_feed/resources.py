@@ -4,6 +4,7 @@ from fairplanner.assessments.models import Assessment
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.favorites.models import Favorite
 from fairplanner.floor_plans.models import Booth, FloorPlan
+from fairplanner.interviews.models import Interview
 from fairplanner.notes.models import Note
 from fairplanner.notification_reads.models import NotificationRead
 from fairplanner.sync.resources import Resource
@@ -25,9 +26,11 @@ USER_RESOURCES = [
     Resource("notes", Note.user_id, Note.revision),
     Resource("visits", Visit.user_id, Visit.revision),
     Resource("notification-reads", NotificationRead.user_id, NotificationRead.revision),
+    Resource("interviews", Interview.seeker_id, Interview.seeker_revision),
 ]
 
 # Reported as `<name>:<exhibitor id>`, for each of the user's memberships.
 EXHIBITOR_RESOURCES = [
     Resource("assessments", Assessment.exhibitor_id, Assessment.revision),
+    Resource("interviews", Interview.exhibitor_id, Interview.exhibitor_revision),
 ]

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
+from fairplanner.interviews.cancellations import cancel_exhibitor_interviews
 
 
 async def withdraw_exhibitors(
@@ -18,3 +19,4 @@ async def withdraw_exhibitors(
         .where(col(Exhibitor.id).in_(exhibitor_ids))
         .values(is_deleted=True, revision=revision, updated_at=get_current_time())
     )
+    await cancel_exhibitor_interviews(session, exhibitor_ids)

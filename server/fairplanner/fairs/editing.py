@@ -21,6 +21,7 @@ from fairplanner.fairs.schedule import (
 )
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate, FairUpdateResult
 from fairplanner.fairs.service import find_fairs
+from fairplanner.interviews.cancellations import check_grid_change
 from fairplanner.notifications.service import lock_scheduled_notifications
 from fairplanner.tips.default_articles import build_default_articles
 
@@ -73,10 +74,14 @@ async def _describe_scheduled_notifications(session: AsyncSession, fair: Fair) -
 async def edit_fair(session: AsyncSession, fair_id: UUID, changes: FairUpdate) -> FairUpdateResult:
     fair = await revise_fair(session, fair_id)
     before = await _get_fair_public(session, fair_id)
+    previous_grid = fair.interview_grid
     move = _apply_changes(fair, changes)
     after = await _get_fair_public(session, fair_id)
     check_previous_values(changes.previous_values, before, after)
 
+    await check_grid_change(
+        session, fair, previous_grid, cancels_interviews=changes.cancels_interviews
+    )
     warnings = []
     if after.starts_at != before.starts_at:
         if changes.moves_notifications:

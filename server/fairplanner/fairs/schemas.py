@@ -100,6 +100,10 @@ class FairUpdate(AdminRequest):
     interviews_start_at: LocalTimestamp | None = None
     interviews_end_at: LocalTimestamp | None = None
     interview_slot_minutes: SlotMinutes | None = None
+    cancels_interviews: Boolean = Field(
+        default=False,
+        description="Cancel every booked interview if the grid changes, instead of a 409.",
+    )
     moves_notifications: Boolean = Field(
         default=False, description="Move the scheduled notifications by as much as `startsAt`."
     )

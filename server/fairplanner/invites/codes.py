@@ -12,11 +12,11 @@ from fairplanner.catalog.models import Exhibitor
 from fairplanner.catalog.service import get_fair
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import NotFoundError
+from fairplanner.invites.membership_removal import delete_memberships
 from fairplanner.invites.messages import enqueue_invite_mail
 from fairplanner.invites.models import InviteCode
 from fairplanner.invites.schemas import InviteRecipient
 from fairplanner.memberships.models import Membership
-from fairplanner.memberships.service import delete_memberships
 from fairplanner.users.profile_codes import generate_code
 
 INVITE_CODE_LENGTH = 12

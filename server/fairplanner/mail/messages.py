@@ -7,6 +7,9 @@ from fairplanner.core.settings import Settings
 from fairplanner.mail.models import QueuedMail
 from fairplanner.mail.one_time_codes import CODE_PLACEHOLDER, derive_code
 
+# In an attachment, this stands for the address of `MAIL_FROM`.
+SENDER_PLACEHOLDER = "sender@fairplanner.invalid"
+
 # Not every mail server supports 8BITMIME.
 _POLICY = email.policy.SMTP.clone(cte_type="7bit")
 
@@ -33,10 +36,12 @@ def build_message(settings: Settings, mail: QueuedMail) -> bytes:
         message.set_content(mail.body.replace(CODE_PLACEHOLDER, derive_code(settings, mail.id)))
     else:
         message.set_content(mail.body)
-    if mail.attachment_type:
+    if mail.attachment_type and mail.attachment_content:
         content_type = _POLICY.header_factory("Content-Type", mail.attachment_type)
         message.add_attachment(
-            mail.attachment_content,
+            mail.attachment_content.replace(
+                SENDER_PLACEHOLDER.encode(), get_sender_address(settings).encode()
+            ),
             maintype=content_type.maintype,
             subtype=content_type.subtype,
             params=content_type.params,

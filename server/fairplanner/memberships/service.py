@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -58,11 +57,3 @@ async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[Me
 async def add_membership(session: AsyncSession, membership: Membership) -> None:
     session.add(membership)
     await notify_change(session, membership.user_id)
-
-
-async def delete_memberships(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    result = await session.exec(
-        delete(Membership).where(condition).returning(col(Membership.user_id))
-    )
-    for user_id in result.scalars():
-        await notify_change(session, user_id)

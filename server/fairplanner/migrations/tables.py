@@ -8,6 +8,7 @@ import fairplanner.favorites.models
 import fairplanner.feedback.models
 import fairplanner.floor_plans.models
 import fairplanner.http.models
+import fairplanner.interviews.models
 import fairplanner.invites.models
 import fairplanner.mail.models
 import fairplanner.memberships.models

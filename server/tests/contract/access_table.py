@@ -84,6 +84,8 @@ ROUTES = [
     Route("PUT", "/visits", allow_users(), NO_ITEMS),
     Route("GET", "/notification-reads", allow_users()),
     Route("PUT", "/notification-reads", allow_users(), NO_ITEMS),
+    Route("GET", "/interviews", allow_users()),
+    Route("PUT", "/interviews", allow_users(), NO_ITEMS),
     Route("GET", "/notes", allow_users()),
     Route("PUT", "/notes/{exhibitor_id}", allow_users(), NOTE),
     # A profile code belongs to no fair, so any membership allows the lookup.

@@ -1,0 +1,114 @@
+"""Writes interviews. The unique indexes, not these functions, decide who gets a slot."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.interviews.errors import AlreadyBookedError, InterviewNotFoundError, SlotTakenError
+from fairplanner.interviews.messages import enqueue_seeker_mail, is_news_for_seeker
+from fairplanner.interviews.models import (
+    HOLDS_SLOT,
+    INTERVIEWER_SLOT_INDEX,
+    SEEKER_EXHIBITOR_INDEX,
+    SEEKER_SLOT_INDEX,
+    CancelReason,
+    Interview,
+    InterviewStatus,
+)
+
+# By index name. No message says with whom the seeker is busy.
+RECRUITER_CLASH_MESSAGES = {
+    SEEKER_SLOT_INDEX: "The candidate is no longer free at that time.",
+    INTERVIEWER_SLOT_INDEX: "The interviewer is no longer free at that time.",
+    SEEKER_EXHIBITOR_INDEX: "Your team already has an interview with this candidate.",
+}
+SEEKER_CLASH_MESSAGES = {
+    SEEKER_SLOT_INDEX: "You have another interview at that time.",
+    INTERVIEWER_SLOT_INDEX: "That time is no longer free. Ask at their booth.",
+    SEEKER_EXHIBITOR_INDEX: "You already have an interview with this exhibitor.",
+}
+
+
+def _get_content(interview: Interview) -> dict[str, object]:
+    return interview.model_dump(exclude={"edited_at", "exhibitor_revision", "seeker_revision"})
+
+
+async def _replace_private_entry(session: AsyncSession, offer: Interview) -> None:
+    await session.exec(
+        update(Interview)
+        .where(
+            col(Interview.is_private),
+            HOLDS_SLOT,
+            col(Interview.seeker_id) == offer.seeker_id,
+            col(Interview.exhibitor_id) == offer.exhibitor_id,
+            col(Interview.starts_at) == offer.starts_at,
+        )
+        .values(
+            status=InterviewStatus.CANCELED,
+            cancel_reason=CancelReason.REPLACED,
+            seeker_revision=offer.seeker_revision,
+        )
+    )
+
+
+async def _write_row(session: AsyncSession, interview: Interview, is_new: bool) -> None:
+    if interview.seeker_id and not interview.is_private and interview.status.holds_slot:
+        await _replace_private_entry(session, interview)
+    if is_new:
+        await session.exec(insert(Interview), params=interview.model_dump())
+    else:
+        await session.exec(
+            update(Interview)
+            .where(col(Interview.id) == interview.id)
+            .values(interview.model_dump())
+        )
+
+
+async def _store_row(
+    session: AsyncSession, interview: Interview, is_new: bool, clash_messages: Mapping[str, str]
+) -> None:
+    """On a clash, raise its error and leave the transaction usable."""
+    try:
+        async with session.begin_nested():
+            await _write_row(session, interview, is_new)
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        index_name = error.orig.diag.constraint_name or ""
+        if index_name not in clash_messages:
+            # The primary key: another user has just taken the same id.
+            raise InterviewNotFoundError from None
+        error_class = AlreadyBookedError if index_name == SEEKER_EXHIBITOR_INDEX else SlotTakenError
+        raise error_class(clash_messages[index_name]) from None
+
+
+async def save_interview(
+    session: AsyncSession,
+    interview: Interview,
+    *,
+    previous: Interview | None,
+    revisions: Mapping[UUID, int],
+    clash_messages: Mapping[str, str] = RECRUITER_CLASH_MESSAGES,
+) -> Interview:
+    """Store `interview` if it differs from `previous`, tell its seeker, and return the stored row.
+
+    `revisions` has the new revision of each scope of the interview, which the caller has locked.
+    """
+    if previous is not None and _get_content(interview) == _get_content(previous):
+        return previous
+    is_news = is_news_for_seeker(interview, previous)
+    interview = interview.copy_with(
+        exhibitor_revision=0 if interview.is_private else revisions[interview.exhibitor_id],
+        seeker_revision=revisions[interview.seeker_id] if interview.seeker_id else 0,
+        calendar_sequence=interview.calendar_sequence + (1 if is_news and previous else 0),
+    )
+    await _store_row(session, interview, previous is None, clash_messages)
+    if is_news:
+        await enqueue_seeker_mail(session, interview, previous)
+    return interview
