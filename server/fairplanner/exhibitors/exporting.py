@@ -4,6 +4,8 @@ import json
 from collections.abc import Callable, Mapping, Sequence
 from uuid import UUID
 
+from anyio import to_process
+
 from fairplanner.exhibitors.importing.values import parse_incentives, parse_list
 from fairplanner.exhibitors.schemas import ExhibitorWithBooth
 from fairplanner.spreadsheets.writer import CellValue, write_workbook
@@ -28,11 +30,11 @@ _COLUMN_WIDTHS = {
 }
 
 
-def write_exhibitor_list(
+async def write_exhibitor_list(
     exhibitors: Sequence[ExhibitorWithBooth], external_ids: Mapping[UUID, str | None]
 ) -> bytes:
     rows = [_build_row(exhibitor, external_ids.get(exhibitor.id)) for exhibitor in exhibitors]
-    return write_workbook("Exhibitors", _COLUMN_WIDTHS, rows)
+    return await to_process.run_sync(write_workbook, "Exhibitors", _COLUMN_WIDTHS, rows)
 
 
 def _build_row(exhibitor: ExhibitorWithBooth, external_id: str | None) -> list[CellValue]:

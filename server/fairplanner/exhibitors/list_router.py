@@ -85,6 +85,6 @@ async def export_exhibitors(fair: FairDep, session: ReadSession) -> Response:
     is_in_fair = col(Exhibitor.fair_id) == fair.id
     exhibitors = await find_exhibitors(session, is_in_fair)
     external_ids = await session.exec(select(Exhibitor.id, Exhibitor.external_id).where(is_in_fair))
-    content = await run_file_parser(write_exhibitor_list, exhibitors, dict(external_ids.all()))
+    content = await write_exhibitor_list(exhibitors, dict(external_ids.all()))
     headers = {"Content-Disposition": 'attachment; filename="exhibitors.xlsx"'}
     return Response(content, media_type=XLSX_MEDIA_TYPE, headers=headers)

@@ -1,12 +1,13 @@
 from collections.abc import Callable
 from datetime import datetime
 from typing import Annotated, Any, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field
 
 from fairplanner.catalog.categories import ExhibitorType, GradeLevel
 from fairplanner.core.fields import Email, Name, ShortText, WebUrl
+from fairplanner.core.safe_writes import PreviousValues
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.exhibitors.fields import Description, OpenPositions, StartingSalary, ValueList
 from fairplanner.exhibitors.importing import values as parsers
@@ -105,7 +106,12 @@ class ExhibitorCreate(ExhibitorFields):
         }
     )
 
-    id: Annotated[UUID | None, Field(description="Repeating an id adds nothing more.")] = None
+    id: Annotated[
+        UUID,
+        Field(
+            default_factory=uuid4, description="Optional. Repeating it adds no second exhibitor."
+        ),
+    ]
     name: _ExhibitorName
 
 
@@ -115,6 +121,7 @@ class ExhibitorUpdate(ExhibitorFields):
     model_config = ConfigDict(json_schema_extra={"examples": [{"boothLabel": "212"}]})
 
     name: _ExhibitorName | None = None
+    previous_values: PreviousValues
 
 
 class LogoMatchRequest(AdminRequest):

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import sqlalchemy
 from sqlalchemy import ColumnElement, CursorResult, func, true
@@ -15,6 +15,7 @@ from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError
+from fairplanner.core.safe_writes import check_previous_values
 from fairplanner.exhibitors.models import ImportedRow
 from fairplanner.exhibitors.schemas import (
     ExhibitorCreate,
@@ -58,10 +59,9 @@ async def add_exhibitor(
     editor = await lock_floor_plan(
         session, fair_id, [values.booth_label] if values.booth_label else []
     )
-    exhibitor_id = values.id or uuid4()
-    exhibitor = await session.get(Exhibitor, exhibitor_id)
+    exhibitor = await session.get(Exhibitor, values.id)
     if exhibitor is None:
-        exhibitor = Exhibitor(id=exhibitor_id, fair_id=fair_id, name=values.name)
+        exhibitor = Exhibitor(id=values.id, fair_id=fair_id, name=values.name)
     elif exhibitor.fair_id != fair_id or exhibitor.is_deleted:
         raise ConflictError("id_in_use", "This id belongs to another exhibitor.")
     changes = values.model_dump(by_alias=False, exclude={"id"})
@@ -75,9 +75,12 @@ async def edit_exhibitor(
     if_occupied: OccupiedBoothAction,
 ) -> ExhibitorWithBooth:
     editor, exhibitor = await _lock_listed_exhibitor(session, exhibitor_id, changes.booth_label)
-    values = changes.model_dump(by_alias=False, exclude_unset=True)
+    values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"previous_values"})
     values["name"] = changes.name or exhibitor.name
-    return await _save_exhibitor(session, editor, exhibitor, values, if_occupied)
+    [before] = await find_exhibitors(session, col(Exhibitor.id) == exhibitor_id)
+    after = await _save_exhibitor(session, editor, exhibitor, values, if_occupied)
+    check_previous_values(changes.previous_values, before, after)
+    return after
 
 
 async def withdraw_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> None:

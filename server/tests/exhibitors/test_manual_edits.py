@@ -97,3 +97,17 @@ async def test_swap_exchanges_the_booths_once(
         await admin_client.patch(f"{alder_path}?ifOccupied=swap", json={"boothLabel": "212"})
 
     assert await get_booth_labels() == {"Alder": "212", "Birch": "104"}
+
+
+async def test_swap_from_an_outdated_page_changes_nothing(
+    admin_client, alder_path, get_booth_labels
+):
+    await admin_client.patch(alder_path, json={"boothLabel": "305"})
+
+    response = await admin_client.patch(
+        f"{alder_path}?ifOccupied=swap",
+        json={"boothLabel": "212", "previousValues": {"boothLabel": "104"}},
+    )
+
+    assert response.json()["errorCode"] == "edit_conflict"
+    assert await get_booth_labels() == {"Alder": "305", "Birch": "212"}

@@ -47,7 +47,7 @@ class KeptEdit(ApiSchema):
     file_value: FieldValue
 
 
-class ExhibitorSummary(ApiSchema):
+class MatchCandidate(ApiSchema):
     id: UUID
     name: str
     city: str
@@ -61,7 +61,7 @@ class ImportQuestion(ApiSchema):
     row: int
     name: str
     message: str
-    candidates: list[ExhibitorSummary]
+    candidates: list[MatchCandidate]
     answer: Annotated[Answer | None, Field(description="Null until `answers` has a valid one.")]
 
 

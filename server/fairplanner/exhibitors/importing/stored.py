@@ -6,7 +6,7 @@ from functools import cached_property
 from uuid import UUID
 
 from fairplanner.exhibitors.importing.identity import Identity, get_identity
-from fairplanner.exhibitors.importing.schemas import ExhibitorSummary, FieldValue
+from fairplanner.exhibitors.importing.schemas import FieldValue, MatchCandidate
 
 
 @dataclass(frozen=True, eq=False)
@@ -41,5 +41,5 @@ class StoredExhibitor:
     def is_compatible(self, identity: Identity) -> bool:
         return any(map(identity.is_compatible, self.identities))
 
-    def summarize(self) -> ExhibitorSummary:
-        return ExhibitorSummary.model_validate({"id": self.id, **self.values})
+    def summarize(self) -> MatchCandidate:
+        return MatchCandidate.model_validate({"id": self.id, **self.values})
