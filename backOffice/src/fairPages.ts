@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ExhibitorsPage } from './pages/exhibitors/ExhibitorsPage';
 import { FloorPlanPage } from './pages/floorPlan/FloorPlanPage';
 import { OverviewPage } from './pages/overview/OverviewPage';
 import type { NavigationItem } from './shell/Frame';
@@ -15,6 +16,12 @@ export const FAIR_PAGES: FairPage[] = [
     label: 'Overview',
     icon: 'grid-outline',
     Component: OverviewPage,
+  },
+  {
+    path: 'exhibitors',
+    label: 'Exhibitors',
+    icon: 'business-outline',
+    Component: ExhibitorsPage,
   },
   {
     path: 'floor-plan',

@@ -9,7 +9,7 @@ import { EmptyState } from './EmptyState';
 
 const SKELETON_ROW_COUNT = 5;
 
-function ListSkeleton(): JSX.Element {
+export function ListSkeleton(): JSX.Element {
   return (
     <Card>
       <Stack gap="lg">

@@ -1,0 +1,134 @@
+import { Card, Checkbox, List } from '@mantine/core';
+import type { JSX } from 'react';
+
+import { Callout } from '../../../components/Callout';
+import { ExpandableTable } from '../../../components/ExpandableTable';
+import { FigureCards } from '../../../components/FigureCards';
+import { SectionCard } from '../../../components/SectionCard';
+import { SkippedRowsCard } from '../../../components/spreadsheet/SkippedRowsCard';
+import { formatCount } from '../../../utils/format';
+import { ChangesCard, KeptEditsCard } from './ChangeCards';
+import { QuestionsCard } from './QuestionsCard';
+import type { ImportChoices, ImportReport } from './useExhibitorImport';
+
+export function ImportFigures({
+  report,
+}: {
+  report: ImportReport;
+}): JSX.Element {
+  return (
+    <FigureCards
+      figures={[
+        {
+          label: 'New',
+          value: report.createdCount,
+          icon: 'add',
+          tone: 'match',
+        },
+        {
+          label: 'Changed',
+          value: report.updatedCount,
+          icon: 'create-outline',
+        },
+        {
+          label: 'Unchanged',
+          value: report.unchangedCount,
+          icon: 'checkmark',
+          tone: 'neutral',
+        },
+        {
+          label: 'Skipped',
+          value: report.skippedRows.length,
+          icon: 'eye-off-outline',
+          tone: 'warning',
+        },
+        ...(report.removedCount > 0
+          ? [
+              {
+                label: 'Removed',
+                value: report.removedCount,
+                icon: 'remove',
+                tone: 'danger',
+              } as const,
+            ]
+          : []),
+      ]}
+    />
+  );
+}
+
+interface ImportFindingsProps {
+  report: ImportReport;
+  choices: ImportChoices;
+  onChange: (choices: ImportChoices) => void;
+}
+
+/** The parts of a dry run's report, with those that need a decision first. */
+export function ImportFindings({
+  report,
+  choices,
+  onChange,
+}: ImportFindingsProps): JSX.Element {
+  return (
+    <>
+      {report.questions.length > 0 && (
+        <QuestionsCard
+          questions={report.questions}
+          answers={choices.answers}
+          onChange={answers => onChange({ ...choices, answers })}
+        />
+      )}
+      {report.warnings.length > 0 && (
+        <Callout tone="warning">
+          <List
+            size="sm"
+            fz={14}
+            spacing={6}
+            listStyleType="none"
+            p={0}
+            aria-label="Warnings"
+          >
+            {report.warnings.map(warning => (
+              <List.Item key={warning}>{warning}</List.Item>
+            ))}
+          </List>
+        </Callout>
+      )}
+      {(report.missingCount > 0 || choices.removeMissing) && (
+        <Card>
+          <Checkbox
+            label={`Remove ${formatCount(report.missingCount, 'missing exhibitor')}`}
+            description="Those that this file lacks or skips leave the app. You can list them again."
+            checked={choices.removeMissing}
+            onChange={({ currentTarget: { checked } }) =>
+              onChange({ ...choices, removeMissing: checked })
+            }
+          />
+        </Card>
+      )}
+      <SkippedRowsCard
+        rows={report.skippedRows}
+        acceptedStatuses={choices.acceptedStatuses}
+        onAcceptedStatusesChange={acceptedStatuses =>
+          onChange({ ...choices, acceptedStatuses })
+        }
+      />
+      {report.mergedRows.length > 0 && (
+        <SectionCard
+          title="Repeated rows"
+          description="Each of these becomes one exhibitor. To keep rows apart, give them different names."
+        >
+          <ExpandableTable
+            headers={['Exhibitor', 'Rows']}
+            items={report.mergedRows}
+            renderCells={({ name, rows }) => [name, rows.join(', ')]}
+          />
+        </SectionCard>
+      )}
+      {report.keptEdits.length > 0 && (
+        <KeptEditsCard edits={report.keptEdits} />
+      )}
+      {report.changes.length > 0 && <ChangesCard changes={report.changes} />}
+    </>
+  );
+}
