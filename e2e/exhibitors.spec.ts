@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import {
   getStar,
   getStars,
@@ -6,6 +7,7 @@ import {
 } from './support/exhibitors';
 import { expect, test } from './support/fixtures';
 import { getSettledBox } from './support/floorPlan';
+import { getNoteInput, sendNotification } from './support/seekerSteps';
 
 const EXHIBITORS = [
   {
@@ -74,6 +76,32 @@ test.describe('with three exhibitors', () => {
       .poll(() => device.getOpenedUrls())
       .toEqual([expect.stringContaining('https://alder.example.org')]);
   });
+});
+
+test('a banner opens its exhibitor above the detail that is open', async ({
+  api,
+  device,
+  page,
+}) => {
+  const fair = await api.createFair();
+  const [alder, brightwater] = await api.importExhibitors(fair.id, EXHIBITORS);
+  await device.signIn(await api.createSeeker(), fair);
+  await openExhibitor(page, alder.name);
+  await getNoteInput(page).fill('Note on Alder');
+
+  await sendNotification(api, fair.id, {
+    title: 'New booth',
+    body: 'Find them by the stage.',
+    targetType: 'exhibitor',
+    targetId: brightwater.id,
+  });
+  await page.getByRole('alert').getByText('Find them by the stage.').click();
+
+  await expect(
+    page.getByRole('heading', { name: brightwater.name }),
+  ).toBeInViewport();
+  await pressButton(page, 'Back');
+  await expect(getNoteInput(page)).toHaveValue('Note on Alder');
 });
 
 test.describe('with 1,000 exhibitors', () => {

@@ -61,6 +61,33 @@ test('exhibitors: list, filters and detail', async ({
   await captureScreen('exhibitors-offline');
 });
 
+test('exhibitors: subjects of a new seeker, and a typo', async ({
+  api,
+  captureScreen,
+  demo,
+  device,
+  page,
+}) => {
+  await device.signIn(await api.createSeeker(), demo.fair);
+  const prompt = page.getByRole('button', { name: 'What do you teach?' });
+  await expect(prompt).toBeVisible();
+  await captureScreen('exhibitors-subject-prompt');
+
+  await prompt.click();
+  await page.getByRole('checkbox', { name: 'Math', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Special education' }).click();
+  await captureScreen('exhibitors-subject-sheet');
+  await page.getByRole('button', { name: 'Show my matches' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Sort by Best match' }),
+  ).toBeVisible();
+  await captureScreen('exhibitors-best-match');
+
+  await searchExhibitors(page, 'sped acadmy');
+  await expect(page.getByText('similar spellings')).toBeVisible();
+  await captureScreen('exhibitors-near-spelling');
+});
+
 test('exhibitors: loading, error and empty', async ({
   api,
   captureScreen,

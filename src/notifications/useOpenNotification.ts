@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { Notification } from '../api/types';
 import { useMarkNotificationsRead } from './useFairNotifications';
@@ -13,9 +13,12 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   return ({ id, targetType, targetId }) => {
     markNotificationsRead([id]);
     if (targetType === 'exhibitor' && targetId) {
-      navigation.navigate('ExhibitorDetail', { exhibitorId: targetId });
+      // `navigate` would load the target into a detail screen that is already open.
+      navigation.dispatch(
+        StackActions.push('ExhibitorDetail', { exhibitorId: targetId }),
+      );
     } else if (targetType === 'tip' && targetId) {
-      navigation.navigate('TipArticle', { tipId: targetId });
+      navigation.dispatch(StackActions.push('TipArticle', { tipId: targetId }));
     } else {
       navigation.navigate('Notifications');
     }
