@@ -26,13 +26,64 @@ test('shows "Code not found" for an unknown code and offers walk-up mode', async
   await enterCode(page, 'ZZZZZZ');
 
   await expect(page.getByText('Code not found')).toBeVisible();
-  await pressButton(page, 'Continue as walk-up');
-  await expect(page.getByText('Code ZZZZZZ')).toBeVisible();
-  await startWithName(page, 'Sam Okafor');
-  await rateAndSave(page);
-  await expect(getAssessmentRows(page)).toHaveText(
-    /Sam Okafor.*Code not found.*Synced/,
-  );
+  await expect(
+    page.getByRole('button', { name: 'Continue as walk-up' }),
+  ).toBeVisible();
+});
+
+test('keeps the focus in the code boxes after an unknown code', async ({
+  page,
+}) => {
+  await enterCode(page, 'ZZZZZZ');
+
+  await expect(page.getByText('Code not found')).toBeVisible();
+  await expect(
+    page.getByRole('textbox', { name: 'Profile code' }),
+  ).toBeFocused();
+});
+
+test.describe('after a walk-up was saved under an unknown code', () => {
+  test.beforeEach(async ({ page }) => {
+    await enterCode(page, 'ZZZZZZ');
+    await pressButton(page, 'Continue as walk-up');
+    await startWithName(page, 'Sam Okafor');
+    await rateAndSave(page);
+  });
+
+  test('marks the row', async ({ page }) => {
+    await expect(getAssessmentRows(page)).toHaveText(
+      /Sam Okafor.*Code not found.*Synced/,
+    );
+  });
+
+  test('starts a new assessment for the next person with that code', async ({
+    page,
+  }) => {
+    await enterCode(page, 'ZZZZZZ');
+    await pressButton(page, 'Continue as walk-up');
+    await startWithName(page, 'Mei Larsen');
+    await rateAndSave(page);
+
+    await expect(getAssessmentRows(page)).toHaveCount(2);
+  });
+
+  test('attaches the seeker when the code is corrected', async ({
+    api,
+    page,
+  }) => {
+    const seeker = await createCandidate(api);
+
+    await getAssessmentRows(page).click();
+    await pressButton(page, 'Edit candidate details');
+    await page
+      .getByRole('textbox', { name: 'Profile code' })
+      .fill(getProfileCode(seeker));
+    await pressButton(page, 'Save');
+
+    await expect(getAssessmentRows(page)).toHaveText(
+      /Jordan Rivera.*Secondary math.*Synced/,
+    );
+  });
 });
 
 test("shows the seeker's profile for a code typed in lower case", async ({
@@ -102,28 +153,6 @@ test('continues by name while the lookup gets no response', async ({
   await expect(
     page.getByRole('textbox', { name: 'Candidate’s name' }),
   ).toBeFocused();
-});
-
-test('attaches the seeker when an unknown code is corrected', async ({
-  api,
-  page,
-}) => {
-  const seeker = await createCandidate(api);
-  await enterCode(page, 'ZZZZZZ');
-  await pressButton(page, 'Continue as walk-up');
-  await startWithName(page, 'Jordan');
-  await rateAndSave(page);
-
-  await getAssessmentRows(page).click();
-  await pressButton(page, 'Edit candidate details');
-  await page
-    .getByRole('textbox', { name: 'Profile code' })
-    .fill(getProfileCode(seeker));
-  await pressButton(page, 'Save');
-
-  await expect(getAssessmentRows(page)).toHaveText(
-    /Jordan Rivera.*Secondary math.*Synced/,
-  );
 });
 
 test('requires the overall rating', async ({ page }) => {
@@ -204,26 +233,6 @@ test('restores a deleted assessment with Undo after the deletion has synced', as
   expect(await syncOnServer(api, booth)).toHaveLength(1);
 });
 
-test("shows a colleague's assessment read-only under Whole team", async ({
-  api,
-  page,
-}) => {
-  const colleague = await api.createRecruiter(booth.exhibitor, {
-    displayName: 'Priya Nair',
-  });
-  await syncOnServer(api, { ...booth, recruiter: colleague }, [
-    { walkUpName: 'Mei Larsen' },
-  ]);
-
-  await selectOption(page, 'Whole team');
-  await getAssessmentRows(page, 'Mei Larsen').click();
-
-  await expect(page.getByText(/Assessed by Priya Nair/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /Save|Delete/ })).toHaveCount(
-    0,
-  );
-});
-
 test.describe('with four assessments', () => {
   test.beforeEach(async ({ api, device }) => {
     await syncOnServer(api, booth, [
@@ -249,7 +258,9 @@ test.describe('with four assessments', () => {
   });
 
   test('sorts by rating', async ({ page }) => {
-    await pressButton(page, 'Sort: Newest');
+    await page.getByRole('button', { name: /Sort and filter/ }).click();
+    await selectOption(page, 'Top rated');
+    await pressButton(page, 'Show 4 candidates');
 
     await expect
       .poll(async () => {

@@ -64,6 +64,28 @@ test('a phone sends back the assessments and edits that the backup lacks', async
   ]);
 });
 
+test('a phone keeps the details of a seeker whom the backup lacks', async () => {
+  const { user } = await server.client.createSeeker({
+    profile: { resumeUrl: 'https://example.org/cv' },
+  });
+  await assessCandidate(
+    device,
+    cedar,
+    { seekerCode: user.profile!.profileCode },
+    backedUpId,
+  );
+  await device.sync();
+  await server.postgres.query('delete from user_account where id = $1', [
+    user.id,
+  ]);
+
+  await restoreAndResync();
+
+  expect(await listVisibleAssessments(device, fair.id)).toMatchObject([
+    { seeker: { email: user.email, resumeUrl: 'https://example.org/cv' } },
+  ]);
+});
+
 test('a phone repeats a deletion that the backup lacks', async () => {
   await device.write(deleteAssessment, backedUpId);
 

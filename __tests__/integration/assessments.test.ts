@@ -219,3 +219,18 @@ test('assessments of an unpublished fair still sync', async () => {
     { id },
   ]);
 });
+
+test('a stale second phone changes only the field that it edited', async () => {
+  const id = await assessCandidate(device, cedar);
+  await device.sync();
+  const staleDevice = await TestDevice.signIn(account, fair);
+  await assessCandidate(device, cedar, { comment: 'Coaches track' }, id);
+  await device.sync();
+
+  await assessCandidate(staleDevice, cedar, { overall: 2 }, id);
+  await staleDevice.sync();
+
+  expect(await fetchServerAssessments(account, fair.id)).toMatchObject([
+    { comment: 'Coaches track', overall: 2 },
+  ]);
+});

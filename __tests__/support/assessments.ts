@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { LocalAssessment } from '../../src/db/assessmentRepository';
-import type { AssessmentContent } from '../../src/utils/assessmentSchema';
+import type { AssessmentContent } from '../../src/db/assessmentContent';
 import {
   BASE_TIMESTAMP,
   buildMembership,
@@ -45,6 +45,7 @@ export function buildAssessment(
     seeker: null,
     createdAt: BASE_TIMESTAMP,
     updatedAt: BASE_TIMESTAMP,
+    fieldUpdatedAt: {},
     deleted: false,
     syncState: { status: 'synced' },
     ...overrides,

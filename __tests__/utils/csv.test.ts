@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { buildCsv, buildCsvFileName } from '../../src/utils/csv';
+import { buildCsv } from '../../src/utils/csv';
 
 function roundTripCell(cell) {
   const csv = buildCsv({ header: ['Value', 'End'], rows: [[cell, 'end']] });
@@ -24,6 +24,7 @@ describe('buildCsv', () => {
     'Rivera, Jordan',
     'Said "yes".\nCoaches track, too.\nCall Friday.',
     'Grades 6-8 + algebra',
+    'Strengths:\n- algebra\n- coaching',
   ])('preserves %j', cell => {
     expect(roundTripCell(cell)).toBe(cell);
   });
@@ -33,7 +34,6 @@ describe('buildCsv', () => {
     '+1+1',
     '-1+1',
     '@SUM(A1)',
-    '\t=1+1',
     '  =1+1',
     '＝1+1',
     '=1+1\nsecond line',
@@ -41,24 +41,18 @@ describe('buildCsv', () => {
   ])('prefixes %j with an apostrophe so that it stays text', cell => {
     expect(roundTripCell(cell)).toBe(`'${cell}`);
   });
-});
 
-describe('buildCsvFileName', () => {
-  test('joins the parts as ASCII slugs', () => {
-    expect(buildCsvFileName('Spring Fair 2027', 'École St. José')).toBe(
-      'spring-fair-2027_ecole-st-jose.csv',
-    );
-  });
-
-  test('removes path separators', () => {
-    expect(buildCsvFileName('../K-12/Charter')).toBe('k-12-charter.csv');
-  });
-
-  test('omits a part with no ASCII letters', () => {
-    expect(buildCsvFileName('李明', 'Notes')).toBe('notes.csv');
-  });
-
-  test('truncates a long part', () => {
-    expect(buildCsvFileName('a'.repeat(300))).toBe(`${'a'.repeat(60)}.csv`);
-  });
+  test.each([
+    ['\t=1+1', "'\t'=1+1"],
+    ['ok;=1+1', "ok;'=1+1"],
+    ['ok; "@SUM(A1)', `ok;' "@SUM(A1)`],
+    ['ok\t+1;-1', "ok\t'+1;'-1"],
+    ['ok\n=1+1', "ok\n'=1+1"],
+    ['ok\n- SUM(A1)', "ok\n'- SUM(A1)"],
+  ])(
+    'escapes the formula that another separator exposes in %j',
+    (cell, expected) => {
+      expect(roundTripCell(cell)).toBe(expected);
+    },
+  );
 });

@@ -173,12 +173,11 @@ test("long names and a colleague's assessments", async ({
   await expect(getAssessmentRows(page, 'Jordan Rivera')).toBeVisible();
   await captureScreen('assessments-long-names');
 
-  await getAssessmentRows(page, 'Jordan Rivera').click();
-  await expect(page.getByText(/Assessed by/)).toBeVisible();
-  await captureScreen('assessment-colleague');
-
-  await pressButton(page, 'Back');
   await getAssessmentRows(page, LONG_NAME).click();
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
+  await captureScreen('candidate-long-names');
+
+  await pressButton(page, 'Edit my assessment');
   await pressButton(page, 'Edit candidate details');
   await captureScreen('assessment-editor-long-names');
 

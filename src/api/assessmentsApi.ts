@@ -24,7 +24,10 @@ export async function syncAssessments(
 export async function fetchSeeker(
   client: ApiClient,
   profileCode: string,
+  fairId: string,
 ): Promise<Seeker> {
-  const response = await client.get<Seeker>(`/seekers/${profileCode}`);
+  const response = await client.get<Seeker>(`/seekers/${profileCode}`, {
+    params: { fairId },
+  });
   return response.data;
 }

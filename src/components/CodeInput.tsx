@@ -16,6 +16,7 @@ interface CodeInputProps {
   onChangeText: (code: string) => void;
   errorMessage?: string;
   autoFocus?: boolean;
+  onFocus?: () => void;
 }
 
 const INVALID_CHARACTERS = { numeric: /\D/g, alphanumeric: /[^A-Z\d]/g };
@@ -33,6 +34,7 @@ export function CodeInput({
   onChangeText,
   errorMessage,
   autoFocus = true,
+  onFocus,
 }: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const caretIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
@@ -72,7 +74,10 @@ export function CodeInput({
           aria-label={label}
           value={value}
           onChangeText={normalizeInput}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => setIsFocused(false)}
           autoFocus={autoFocus}
           autoCorrect={false}

@@ -20,7 +20,7 @@ import { Touchable } from './Touchable';
 const MESSAGE_TIMEOUT_MS = 3500;
 const ACTION_TIMEOUT_MS = 8000;
 // Keeps the snackbar above the tab bar and above a pinned footer.
-const BOTTOM_CLEARANCE = 88;
+const BOTTOM_OFFSET = 88;
 
 interface SnackbarContent {
   message: string;
@@ -80,7 +80,7 @@ function Snackbar({
       offset={{ opened: bottom }}
       style={[
         styles.layer,
-        { bottom: bottom + BOTTOM_CLEARANCE + extraBottomOffset },
+        { bottom: bottom + BOTTOM_OFFSET + extraBottomOffset },
       ]}
     >
       <SlideIn role="status" offset={spacing.xl} style={styles.snackbar}>

@@ -8,12 +8,14 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title?: string;
+  subtitle?: string;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 export function StackHeader({
   title,
+  subtitle,
   actions,
   children,
 }: StackHeaderProps): ReactElement {
@@ -37,6 +39,16 @@ export function StackHeader({
               numberOfLines={2}
             >
               {title}
+            </AppText>
+          ) : null}
+          {subtitle ? (
+            <AppText
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="secondary"
+              align="center"
+              numberOfLines={1}
+            >
+              {subtitle}
             </AppText>
           ) : null}
         </View>

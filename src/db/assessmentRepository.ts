@@ -1,15 +1,22 @@
 import { and, count, desc, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { mapValues, omit } from 'es-toolkit/object';
 
 import type { ServerClock } from '../api/ServerClock';
 import type { User } from '../api/types';
-import type { AssessmentContent } from '../utils/assessmentSchema';
+import {
+  type AssessmentContent,
+  type AssessmentDraftContent,
+  type AssessmentField,
+  convertToContent,
+  listChangedFields,
+  rebaseContent,
+} from './assessmentContent';
 import {
   type AssessmentDraft,
   deleteDraft,
   findDraft,
   saveDraft,
 } from './assessmentDraftRepository';
-import { upsertRows } from './bulkWrites';
 import type { Reader, Transaction } from './database';
 import {
   enqueueWrites,
@@ -41,6 +48,8 @@ interface SaveAssessmentInput {
   key: AssessmentKey;
   recruiter: Pick<User, 'id' | 'displayName'>;
   content: AssessmentContent;
+  /** What the editor started from. It defaults to the stored content. */
+  baseContent?: AssessmentDraftContent | null;
   codeMatch: CodeMatch;
 }
 
@@ -95,45 +104,83 @@ export async function findAssessment(
   return assessment ?? null;
 }
 
-export async function findAssessmentByCode(
+/** Lists the user's and colleagues' assessments that have `seekerCode`. */
+export function listAssessmentsByCode(
   reader: Reader,
-  key: { exhibitorId: string; recruiterId: string; seekerCode: string },
-): Promise<LocalAssessment | null> {
-  const [assessment] = await selectAssessments(
+  exhibitorId: string,
+  seekerCode: string,
+): Promise<LocalAssessment[]> {
+  return selectAssessments(
     reader,
     and(
-      eq(assessments.exhibitorId, key.exhibitorId),
-      eq(assessments.recruiterId, key.recruiterId),
-      eq(assessments.seekerCode, key.seekerCode),
+      eq(assessments.exhibitorId, exhibitorId),
+      eq(assessments.seekerCode, seekerCode),
     ),
   );
-  return assessment ?? null;
 }
 
-/** Stores and queues the assessment, and deletes its draft. */
+/** Stores and queues what the user changed, if anything, and deletes the draft. */
 export async function saveAssessment(
   transaction: Transaction,
-  { key, recruiter, content, codeMatch }: SaveAssessmentInput,
+  {
+    key,
+    recruiter,
+    content,
+    baseContent = null,
+    codeMatch,
+  }: SaveAssessmentInput,
   clock: ServerClock,
 ): Promise<void> {
+  await deleteDraft(transaction, key.id);
   const storedRow = await findAssessmentRow(transaction, key.id);
-  const updatedAt = clock.createTimestamp(storedRow?.updatedAt);
-  await upsertRows(transaction, assessments, assessments.id, [
-    {
+  if (!storedRow) {
+    const timestamp = clock.createTimestamp();
+    await insertAssessment(transaction, {
       ...key,
-      ...content,
+      ...convertToColumns(content),
       ...codeMatch,
-      seekerCode: content.seekerCode || null,
-      walkUpContact: content.walkUpContact || null,
       recruiterId: recruiter.id,
       recruiterName: recruiter.displayName,
-      createdAt: storedRow?.createdAt ?? updatedAt,
-      updatedAt,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+      fieldUpdatedAt: {},
       deleted: false,
-    },
-  ]);
-  await enqueueWrites(transaction, 'assessment', [key.id]);
-  await deleteDraft(transaction, key.id);
+    });
+    return;
+  }
+  const newContent = rebaseContent(storedRow, content, baseContent);
+  const fields = listChangedFields(newContent, convertToContent(storedRow));
+  if (fields.length > 0 || storedRow.deleted) {
+    await updateAssessment(transaction, storedRow.id, {
+      ...convertToColumns(newContent),
+      ...(fields.includes('seekerCode') && codeMatch),
+      ...createEditTimes(storedRow, fields, clock),
+      deleted: false,
+    });
+  }
+}
+
+/**
+ * Files the assessment and its draft under `targetKey`. An assessment belongs to
+ * one exhibitor for good, so the original is deleted and a copy is stored.
+ */
+export async function moveAssessment(
+  transaction: Transaction,
+  { id, targetKey }: { id: string; targetKey: AssessmentKey },
+  clock: ServerClock,
+): Promise<void> {
+  const storedRow = await findAssessmentRow(transaction, id);
+  const { draft } = await deleteAssessment(transaction, id, clock);
+  if (storedRow) {
+    await insertAssessment(transaction, {
+      ...storedRow,
+      ...targetKey,
+      deleted: false,
+    });
+  }
+  if (draft) {
+    await saveDraft(transaction, { ...draft, ...targetKey }, clock);
+  }
 }
 
 /** Deletes the draft and soft-deletes the saved row; either may be absent. */
@@ -166,14 +213,58 @@ async function setDeletedFlag(
   clock: ServerClock,
 ): Promise<void> {
   const storedRow = await findAssessmentRow(transaction, id);
-  if (!storedRow) {
-    return;
+  if (storedRow) {
+    await updateAssessment(transaction, id, {
+      ...createEditTimes(storedRow, [], clock),
+      deleted,
+    });
   }
+}
+
+async function insertAssessment(
+  transaction: Transaction,
+  row: AssessmentRow,
+): Promise<void> {
+  await transaction.insert(assessments).values(row);
+  await enqueueWrites(transaction, 'assessment', [row.id]);
+}
+
+async function updateAssessment(
+  transaction: Transaction,
+  id: string,
+  changes: Partial<AssessmentRow>,
+): Promise<void> {
   await transaction
     .update(assessments)
-    .set({ deleted, updatedAt: clock.createTimestamp(storedRow.updatedAt) })
+    .set(changes)
     .where(eq(assessments.id, id));
   await enqueueWrites(transaction, 'assessment', [id]);
+}
+
+/** Every field other than `editedFields` keeps its time, so it loses to another phone's edit. */
+function createEditTimes(
+  row: AssessmentRow,
+  editedFields: AssessmentField[],
+  clock: ServerClock,
+): Pick<AssessmentRow, 'updatedAt' | 'fieldUpdatedAt'> {
+  const previousTimes = {
+    ...mapValues(convertToContent(row), () => row.updatedAt),
+    ...row.fieldUpdatedAt,
+  };
+  return {
+    updatedAt: clock.createTimestamp(row.updatedAt),
+    fieldUpdatedAt: omit(previousTimes, editedFields),
+  };
+}
+
+function convertToColumns(
+  content: AssessmentContent,
+): Pick<AssessmentRow, AssessmentField> {
+  return {
+    ...content,
+    seekerCode: content.seekerCode || null,
+    walkUpContact: content.walkUpContact || null,
+  };
 }
 
 function findAssessmentRow(

@@ -66,7 +66,12 @@ export function storeAssessments(
   transaction: Transaction,
   items: Assessment[],
 ): Promise<void> {
-  return upsertRows(transaction, assessments, assessments.id, items);
+  // The entered name is kept beside a seeker, for when the code is removed again.
+  const rows = items.map(item => ({
+    ...item,
+    walkUpName: item.walkUpName ?? item.enteredName,
+  }));
+  return upsertRows(transaction, assessments, assessments.id, rows);
 }
 
 /**

@@ -19,7 +19,7 @@ import type {
   User,
   Visit,
 } from '../api/types';
-import type { AssessmentDraftContent } from '../utils/assessmentSchema';
+import type { AssessmentDraftContent } from './assessmentContent';
 
 // There are no foreign keys: endpoints are pulled independently, and a user's
 // rows outlive the exhibitor, fair and membership that they refer to.
@@ -213,6 +213,11 @@ export const assessments = sqliteTable(
     followUp: text().$type<Assessment['followUp']>().notNull(),
     createdAt: timestamp().notNull(),
     updatedAt: timestamp().notNull(),
+    /** The edit times of the fields that are older than `updatedAt`. */
+    fieldUpdatedAt: text({ mode: 'json' })
+      .$type<Assessment['fieldUpdatedAt']>()
+      .notNull()
+      .default({}),
     deleted: integer({ mode: 'boolean' }).notNull(),
   },
   table => [index('assessments_fair').on(table.fairId)],
@@ -224,6 +229,8 @@ export const assessmentDrafts = sqliteTable('assessment_drafts', {
   fairId: text().notNull(),
   exhibitorId: text().notNull(),
   content: text({ mode: 'json' }).$type<AssessmentDraftContent>().notNull(),
+  /** The saved content that the editor started from; null for a new assessment. */
+  baseContent: text({ mode: 'json' }).$type<AssessmentDraftContent>(),
   updatedAt: timestamp().notNull(),
 });
 

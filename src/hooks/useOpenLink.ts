@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { useSnackbar } from '../components/Snackbar';
 import { useServices } from '../services/ServicesContext';
 
-const ALLOWED_SCHEME_PATTERN = /^(https?:\/\/|mailto:)/i;
+const ALLOWED_SCHEME_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 
-/** Opens an http, https or mailto URL, and tells the user when it cannot. */
+/** Opens an http, https, mailto or tel URL, and tells the user when it cannot. */
 export function useOpenLink(): (url: string) => void {
   const { linking } = useServices();
   const showSnackbar = useSnackbar();
@@ -13,7 +13,9 @@ export function useOpenLink(): (url: string) => void {
   return useCallback(
     url => {
       if (!ALLOWED_SCHEME_PATTERN.test(url)) {
-        showSnackbar({ message: 'Only web and e-mail links can be opened.' });
+        showSnackbar({
+          message: 'Only web, e-mail and phone links can be opened.',
+        });
         return;
       }
       linking.openUrl(url).catch(() => {

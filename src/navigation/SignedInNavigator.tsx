@@ -13,11 +13,12 @@ import { ContactUsScreen } from '../screens/account/ContactUsScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { MeScreen } from '../screens/account/MeScreen';
 import { NotificationsScreen } from '../screens/account/NotificationsScreen';
-import { AssessmentEditorScreen } from '../screens/assessments/AssessmentEditorScreen';
-import { FairAssessmentsScreen } from '../screens/assessments/FairAssessmentsScreen';
-import { NewAssessmentScreen } from '../screens/assessments/NewAssessmentScreen';
+import { CandidateScreen } from '../screens/assessments/CandidateScreen';
+import { AssessmentEditorScreen } from '../screens/assessments/editor/AssessmentEditorScreen';
+import { NewAssessmentScreen } from '../screens/assessments/entry/NewAssessmentScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScreen';
+import { FairAssessmentsScreen } from '../screens/export/FairAssessmentsScreen';
 import { FairPickerScreen } from '../screens/fairs/FairPickerScreen';
 import { InviteCodeScreen } from '../screens/invites/InviteCodeScreen';
 import { InviteRequestScreen } from '../screens/invites/InviteRequestScreen';
@@ -92,6 +93,7 @@ export function SignedInNavigator({
             name="AssessmentEditor"
             component={AssessmentEditorScreen}
           />
+          <RootStack.Screen name="Candidate" component={CandidateScreen} />
           <RootStack.Screen name="InviteCode" component={InviteCodeScreen} />
           <RootStack.Screen
             name="InviteRequest"

@@ -6,6 +6,10 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AssessLinkParams } from '../utils/profileCode';
+
+export type CodeEntryMethod = 'scan' | 'type';
+
 export type TabParamList = {
   Exhibitors: undefined;
   Assessments: undefined;
@@ -27,8 +31,22 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ExhibitorDetail: { exhibitorId: string };
   NewAssessment:
-    { profileCode?: string; name?: string; fairId?: string } | undefined;
-  AssessmentEditor: { assessmentId: string };
+    | (Partial<AssessLinkParams> & {
+        entryMethod?: CodeEntryMethod;
+        /** The code that was just saved, which may still be in front of the camera. */
+        previousProfileCode?: string;
+        /** The user has chosen to stay at the active fair. */
+        isFairConfirmed?: boolean;
+      })
+    | undefined;
+  /** `entryMethod` and `busy` are set when New assessment opened the editor. */
+  AssessmentEditor: {
+    assessmentId: string;
+    entryMethod?: CodeEntryMethod;
+    busy?: string;
+  };
+  /** The candidate whom any of `assessmentIds` is about. */
+  Candidate: { fairId: string; assessmentIds: string[] };
   FairAssessments: { fairId: string };
   TipArticle: { tipId: string };
   Account: undefined;

@@ -1,12 +1,15 @@
 import Papa from 'papaparse';
 
-import { normalizeSearchText } from './searchText';
-
 export type CsvCell = string | number | null;
 
 export interface CsvTable {
   header: string[];
   rows: CsvCell[][];
+}
+
+export interface FileContent {
+  bytes: Uint8Array;
+  mimeType: string;
 }
 
 // Excel decodes a CSV file as UTF-8 only when it starts with a byte order mark.
@@ -17,24 +20,33 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // match a formula that contains a line break.
 const EVALUATED_CELL_PATTERN = /^[\t\r]|^\s*[=+\-@＝＋－＠]|^\d+E\d+$/;
 
-const MAX_FILE_NAME_PART_LENGTH = 60;
+// A spreadsheet whose separator is not the comma ignores this file's quotes, and
+// starts a new cell after each semicolon, tab and line break.
+const INNER_FORMULA_PATTERN = /([;\t\r\n])([ "]*[=+\-@＝＋－＠][^;\t\r\n]*)/g;
+
+// "- Coaches track": with no function call, DDE link or sheet reference it can do no harm.
+const LIST_ITEM_PATTERN = /^ *- [^(|!]*$/;
+
+function escapeInnerFormulas(cell: CsvCell): CsvCell {
+  if (typeof cell !== 'string') {
+    return cell;
+  }
+  return cell.replace(INNER_FORMULA_PATTERN, (match, separator, text) =>
+    LIST_ITEM_PATTERN.test(text) ? match : `${separator}'${text}`,
+  );
+}
 
 export function buildCsv({ header, rows }: CsvTable): string {
-  const records = Papa.unparse([header, ...rows], {
-    newline: '\r\n',
-    escapeFormulae: EVALUATED_CELL_PATTERN,
-  });
+  const records = Papa.unparse(
+    [header, ...rows.map(row => row.map(escapeInnerFormulas))],
+    { newline: '\r\n', escapeFormulae: EVALUATED_CELL_PATTERN },
+  );
   return `${BYTE_ORDER_MARK}${records}`;
 }
 
-/** Joins `parts` into an ASCII name, which every share target accepts. */
-export function buildCsvFileName(...parts: string[]): string {
-  const slugs = parts.map(part =>
-    normalizeSearchText(part)
-      .slice(0, MAX_FILE_NAME_PART_LENGTH)
-      .split(/[^a-z0-9]+/)
-      .filter(Boolean)
-      .join('-'),
-  );
-  return `${slugs.filter(Boolean).join('_')}.csv`;
+export function encodeCsv(table: CsvTable): FileContent {
+  return {
+    bytes: new TextEncoder().encode(buildCsv(table)),
+    mimeType: 'text/csv',
+  };
 }

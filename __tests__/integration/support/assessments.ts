@@ -7,7 +7,7 @@ import {
   listAssessments,
   saveAssessment,
 } from '../../../src/db/assessmentRepository';
-import type { AssessmentContent } from '../../../src/utils/assessmentSchema';
+import type { AssessmentContent } from '../../../src/db/assessmentContent';
 import { findMembership } from '../../../src/utils/findMembership';
 import { buildContent } from '../../support/assessments';
 import { backend } from './backend';

@@ -3,7 +3,11 @@ import { RefreshControl } from 'react-native';
 
 import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
 import { AssessmentsScreen } from '../../../src/screens/assessments/AssessmentsScreen';
-import { buildAssessment, buildAuthor } from '../../support/assessments';
+import {
+  buildAssessment,
+  buildAuthor,
+  buildSeekerDetails,
+} from '../../support/assessments';
 import { renderWithSession } from '../../support/renderWithSession';
 
 function renderList(assessments = []) {
@@ -64,4 +68,36 @@ test('syncs on pull-to-refresh', async () => {
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   await waitFor(() => expect(sync).toHaveBeenCalledTimes(1));
+});
+
+test('counts people, not assessments, in the team view', async () => {
+  const jordan = { seekerCode: 'K7MQ4X', seeker: buildSeekerDetails() };
+  await renderList([
+    buildAssessment({ ...jordan, followUp: 'maybe' }),
+    buildAssessment({
+      ...jordan,
+      followUp: 'interview',
+      recruiterId: 'colleague',
+    }),
+    buildAssessment({ recruiterId: 'colleague' }),
+  ]);
+
+  await fireEventAsync.press(await screen.findByText('Whole team'));
+
+  expect(screen.root).toHaveTextContent(/2Met1Interview0Maybe/);
+});
+
+test("points to the team's candidates when the user has none", async () => {
+  await renderList([buildAssessment({ recruiterId: 'colleague' })]);
+  await screen.findByText('Your team has met 1 candidate.');
+
+  await fireEventAsync.press(screen.getByText('Show the whole team'));
+
+  expect(await screen.findByText('Sam Okafor')).toBeOnTheScreen();
+});
+
+test('shows the date of a row from another day', async () => {
+  await renderList([buildAssessment({ createdAt: '2020-03-04T18:00:00Z' })]);
+
+  expect(await screen.findByText('· Mar 4')).toBeOnTheScreen();
 });

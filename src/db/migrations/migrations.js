@@ -8,6 +8,7 @@ import m0003 from './0003_add_exhibitor_subject_names.sql';
 import m0004 from './0004_add_revisions_logos_and_field_timestamps.sql';
 import m0005 from './0005_add_top_choices_and_stop_numbers.sql';
 import m0006 from './0006_add_discarded_note_texts.sql';
+import m0007 from './0007_merge_assessment_fields.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   

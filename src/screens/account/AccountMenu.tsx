@@ -17,8 +17,22 @@ function formatSignOutMessage(unsentCount: number): string {
   return `This phone holds ${formatCount(unsentCount, 'unsent change')}. We keep your data here until you sign in again with this e-mail.`;
 }
 
+function formatDeletionMessage(
+  isRecruiter: boolean,
+  unsentCount: number,
+): string {
+  const consequence = isRecruiter
+    ? 'You leave your booths, and your data is erased from all your phones. Your colleagues keep the assessments that have synced, without your name.'
+    : 'Your profile, favorites and notes are erased from all your phones. Recruiters keep their assessments, without your name.';
+  const unsentWarning =
+    unsentCount > 0
+      ? ` This phone holds ${formatCount(unsentCount, 'unsent change')}, which will be lost.`
+      : '';
+  return `${consequence}${unsentWarning} This can’t be undone.`;
+}
+
 export function AccountMenu(): ReactElement {
-  const { email } = useCurrentUser();
+  const { email, role } = useCurrentUser();
   const { data: unsentCount = 0 } = useUnsentCount();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -66,7 +80,7 @@ export function AccountMenu(): ReactElement {
         isVisible={dialog === 'delete'}
         icon="trash-outline"
         title="Delete your account?"
-        message="Your profile, favorites and notes are erased from all your phones. Recruiters keep their assessments, without your name. This can’t be undone."
+        message={formatDeletionMessage(role === 'recruiter', unsentCount)}
         confirmLabel="Delete my account"
         isDestructive
         isLoading={deleteAccount.isPending}

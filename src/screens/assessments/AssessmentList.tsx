@@ -1,32 +1,40 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { NearSpellingNotice } from '../../components/NearSpellingNotice';
 import { Notice } from '../../components/Notice';
 import { ScreenList } from '../../components/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { LocalAssessment } from '../../db/assessmentRepository';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSession } from '../../hooks/useSession';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useTextSearch } from '../../hooks/useTextSearch';
+import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
-import { AssessmentCard } from './AssessmentCard';
+import { OWNERSHIP_OPTIONS } from './assessmentLabels';
+import { BoothSummary } from './BoothSummary';
 import {
   applyFilter,
   DEFAULT_FILTER,
   filterByOwnership,
   type Ownership,
-} from './assessmentFilter';
-import { OWNERSHIP_OPTIONS } from './assessmentLabels';
+} from './candidateFilter';
+import { CandidateRow } from './CandidateRow';
+import { type Candidate, groupByCandidate } from './candidates';
+import { getSearchFields } from './candidateSearch';
 import { DraftList } from './DraftList';
 import { FilterChips } from './FilterChips';
 import { NoAssessmentsState } from './NoAssessmentsState';
-import { TotalsCard } from './TotalsCard';
 import { useDrafts } from './useAssessmentQueries';
 import type { RecruitingContext } from './useRecruitingContext';
 
 interface AssessmentListProps {
   context: RecruitingContext;
   assessments: LocalAssessment[];
+  initialOwnership: Ownership;
   searchText: string;
   onClearSearch: () => void;
   extraBottomPadding?: number;
@@ -35,52 +43,96 @@ interface AssessmentListProps {
 export function AssessmentList({
   context: { membership, scope, timeZone },
   assessments,
+  initialOwnership,
   searchText,
   onClearSearch,
   extraBottomPadding,
 }: AssessmentListProps): ReactElement {
-  const { syncEngine, userId } = useSession();
+  const navigation = useNavigation();
+  const { userId } = useSession();
   const { isRefreshing, refresh } = useSyncRefresh();
   const { data: drafts = [] } = useDrafts(scope.fairId);
-  const [ownership, setOwnership] = useState<Ownership>('mine');
+  const isShortWindow = useIsShortWindow();
+  const [ownership, setOwnership] = useState(initialOwnership);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
-  const ownedAssessments = useMemo(
-    () => filterByOwnership(assessments, ownership, userId),
+  const isTeamView = membership !== null && ownership === 'team';
+  const candidates = useMemo(
+    () => groupByCandidate(filterByOwnership(assessments, ownership, userId)),
     [assessments, ownership, userId],
   );
-  const visibleAssessments = useMemo(
-    () => applyFilter(ownedAssessments, filter, searchText),
-    [ownedAssessments, filter, searchText],
+  const search = useTextSearch(candidates, getSearchFields, searchText);
+  const results = useMemo(
+    () => applyFilter(search.items, filter),
+    [search.items, filter],
   );
-  const isSearching = searchText !== '';
 
-  function changeOwnership(nextOwnership: Ownership): void {
-    setOwnership(nextOwnership);
-    // Colleagues' writes trigger no sync on this phone.
-    if (nextOwnership === 'team') {
-      void syncEngine.sync();
-    }
-  }
+  const openCandidate = useCallback(
+    (candidate: Candidate) => {
+      const assessmentIds = candidate.assessments.map(item => item.id);
+      if (isTeamView || assessmentIds.length > 1) {
+        navigation.navigate('Candidate', {
+          fairId: scope.fairId,
+          assessmentIds,
+        });
+      } else {
+        navigation.navigate('AssessmentEditor', {
+          assessmentId: candidate.primaryAssessment.id,
+        });
+      }
+    },
+    [isTeamView, navigation, scope.fairId],
+  );
 
   function clearSearchAndFilter(): void {
     onClearSearch();
     setFilter(DEFAULT_FILTER);
   }
 
+  function renderEmptyState(): ReactElement | null {
+    if (candidates.length > 0) {
+      return (
+        <EmptyState
+          icon="search"
+          title="No assessments match."
+          message="Check the spelling, or remove a filter."
+          secondaryAction={{
+            label: 'Clear search and filters',
+            onPress: clearSearchAndFilter,
+          }}
+        />
+      );
+    }
+    if (assessments.length > 0) {
+      const teamCount = groupByCandidate(assessments).length;
+      return (
+        <EmptyState
+          icon="people"
+          title={`Your team has met ${formatCount(teamCount, 'candidate')}.`}
+          message="Your own assessments will appear here."
+          secondaryAction={{
+            label: 'Show the whole team',
+            onPress: () => setOwnership('team'),
+          }}
+        />
+      );
+    }
+    return (
+      membership && <NoAssessmentsState exhibitorId={membership.exhibitorId} />
+    );
+  }
+
   const listHeader = (
     <View style={styles.header}>
-      {!isSearching && (
+      {searchText === '' && (
         <>
-          {membership ? (
-            <TotalsCard
-              membership={membership}
-              assessments={ownedAssessments}
-            />
-          ) : (
+          {!membership && (
             <Notice
               title="Your booth access has ended"
               message="Assessments that didn’t sync stay on this phone, and you can export them."
             />
+          )}
+          {membership && !isShortWindow && (
+            <BoothSummary membership={membership} candidates={candidates} />
           )}
           <DraftList drafts={drafts} timeZone={timeZone} />
         </>
@@ -91,44 +143,40 @@ export function AssessmentList({
             label="Whose assessments"
             options={OWNERSHIP_OPTIONS}
             value={ownership}
-            onChange={changeOwnership}
+            onChange={setOwnership}
           />
-          {ownedAssessments.length > 0 && (
-            <FilterChips filter={filter} onChange={setFilter} />
+          {candidates.length > 0 && (
+            <FilterChips
+              candidates={candidates}
+              resultCount={results.length}
+              filter={filter}
+              onChange={setFilter}
+            />
           )}
         </View>
       )}
+      {search.isApproximate && <NearSpellingNotice query={searchText} />}
     </View>
   );
 
-  const emptyState =
-    ownedAssessments.length > 0 ? (
-      <EmptyState
-        icon="search"
-        title="No assessments match."
-        message="Check the spelling, or remove a filter."
-        secondaryAction={{
-          label: 'Clear search and filters',
-          onPress: clearSearchAndFilter,
-        }}
-      />
-    ) : (
-      membership && <NoAssessmentsState exhibitorId={membership.exhibitorId} />
-    );
-
   return (
     <ScreenList
-      data={visibleAssessments}
-      keyExtractor={item => item.id}
+      data={results}
+      scrollResetKey={searchText}
+      keyExtractor={candidate => candidate.primaryAssessment.id}
       renderItem={({ item }) => (
-        <AssessmentCard
-          assessment={item}
+        <CandidateRow
+          candidate={item}
           timeZone={timeZone}
-          isOwn={item.recruiterId === userId}
+          userId={userId}
+          isTeamView={isTeamView}
+          searchTerms={search.terms}
+          onPress={openCandidate}
         />
       )}
+      ItemSeparatorComponent={CompactSeparator}
       ListHeaderComponent={listHeader}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={results.length === 0 ? renderEmptyState() : null}
       extraBottomPadding={extraBottomPadding}
       refreshing={isRefreshing}
       onRefresh={refresh}
@@ -136,7 +184,12 @@ export function AssessmentList({
   );
 }
 
+function CompactSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.sm },
-  controls: { gap: spacing.xs },
+  header: { gap: spacing.sm, paddingBottom: spacing.xxs },
+  controls: { gap: spacing.xxs },
+  separator: { height: 6 },
 });

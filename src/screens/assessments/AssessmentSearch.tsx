@@ -33,7 +33,7 @@ export function AssessmentSearchField({
       <SearchField
         autoFocus
         label="Search assessments"
-        placeholder="Name, code, subject or comment"
+        placeholder="Name, subject, contact or comment"
         value={searchText}
         onChangeText={onChange}
       />

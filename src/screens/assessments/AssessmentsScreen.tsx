@@ -62,6 +62,7 @@ export function AssessmentsScreen({
           <AssessmentList
             context={context}
             assessments={assessments}
+            initialOwnership="mine"
             searchText={searchText ?? ''}
             onClearSearch={() => setSearchText(null)}
             extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
@@ -69,8 +70,9 @@ export function AssessmentsScreen({
         )}
       </QueryContent>
       <Button
-        icon="add"
+        icon="scan"
         label="New assessment"
+        size="compact"
         style={[styles.floatingButton, { bottom: bottomInset + spacing.sm }]}
         onPress={() => navigation.navigate('NewAssessment')}
       />

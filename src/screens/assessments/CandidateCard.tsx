@@ -10,39 +10,41 @@ import type { AssessmentRow } from '../../db/assessmentRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildMailtoUrl } from '../../utils/mailtoUrl';
+import { buildTelUrl } from '../../utils/phoneNumber';
 import { spacing } from '../../utils/theme';
 import { getCandidateName } from './assessmentValues';
-
-type Candidate = Pick<
-  AssessmentRow,
-  'seeker' | 'seekerCode' | 'isCodeUnknown' | 'walkUpName' | 'walkUpContact'
->;
+import type { ContactDetails } from './contactDetails';
 
 interface CandidateCardProps {
-  candidate: Candidate;
+  candidate: Pick<
+    AssessmentRow,
+    'seeker' | 'seekerCode' | 'isCodeUnknown' | 'walkUpName'
+  >;
+  contact: ContactDetails;
   action?: ReactNode;
   children?: ReactNode;
+  footer?: ReactNode;
 }
 
 export function CandidateCard({
   candidate,
+  contact,
   action,
   children,
+  footer,
 }: CandidateCardProps): ReactElement {
-  const { seeker, seekerCode, isCodeUnknown, walkUpContact } = candidate;
-  const openLink = useOpenLink();
+  const { seeker, seekerCode, isCodeUnknown } = candidate;
   const name = getCandidateName(candidate);
-  const resumeUrl = seeker?.resumeUrl;
   const isWalkUp = !seekerCode || isCodeUnknown;
   const detailLines = [
     joinDetails(isWalkUp ? 'Walk-up' : seeker?.certArea, seekerCode),
-    seeker ? seeker.gradePrefs.join(', ') : walkUpContact,
+    seeker?.gradePrefs.join(', '),
   ];
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Avatar name={name} shape="circle" />
+        <Avatar name={name} size={44} shape="circle" />
         <View style={styles.text}>
           <AppText variant="section" headingLevel={2} numberOfLines={3}>
             {name}
@@ -58,33 +60,57 @@ export function CandidateCard({
         </View>
         {action}
       </View>
-      {seeker && (
-        <View style={styles.links}>
-          {resumeUrl ? (
-            <Chip
-              label="Résumé"
-              icon="document-text"
-              isHighlighted
-              onPress={() => openLink(resumeUrl)}
-            />
-          ) : null}
-          <Chip
-            label="E-mail"
-            aria-label={`E-mail ${seeker.email}`}
-            icon="mail-outline"
-            onPress={() => openLink(buildMailtoUrl(seeker.email))}
-          />
-        </View>
-      )}
       {children}
+      <LinkChips {...contact} resumeUrl={seeker?.resumeUrl} />
+      {footer}
     </Card>
   );
 }
 
+function LinkChips({
+  resumeUrl,
+  email,
+  phone,
+}: ContactDetails & { resumeUrl?: string | null }): ReactNode {
+  const openLink = useOpenLink();
+
+  if (!resumeUrl && !email && !phone) {
+    return null;
+  }
+  return (
+    <View style={styles.links}>
+      {resumeUrl ? (
+        <Chip
+          label="Résumé"
+          icon="document-text"
+          isHighlighted
+          onPress={() => openLink(resumeUrl)}
+        />
+      ) : null}
+      {email ? (
+        <Chip
+          label="E-mail"
+          aria-label={`E-mail ${email}`}
+          icon="mail-outline"
+          onPress={() => openLink(buildMailtoUrl(email))}
+        />
+      ) : null}
+      {phone ? (
+        <Chip
+          label="Call"
+          aria-label={`Call ${phone}`}
+          icon="call-outline"
+          onPress={() => openLink(buildTelUrl(phone))}
+        />
+      ) : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
-  status: { alignItems: 'flex-start' },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  card: { gap: spacing.xs, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { flex: 1 },
+  status: { alignItems: 'flex-start', paddingTop: spacing.xxs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField';
-import type { CandidateValues } from '../../utils/assessmentSchema';
+import type { CandidateValues } from './assessmentSchema';
 
 interface CandidateFieldProps {
   autoFocus?: boolean;

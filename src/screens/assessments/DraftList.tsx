@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { MenuGroup } from '../../components/MenuGroup';
 import { MenuRow } from '../../components/MenuRow';
 import type { AssessmentDraft } from '../../db/assessmentDraftRepository';
-import { formatTime } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/joinDetails';
+import { formatMeetingTime } from './assessmentLabels';
 import { getCandidateName } from './assessmentValues';
 
 interface DraftListProps {
@@ -27,7 +27,10 @@ export function DraftList({ drafts, timeZone }: DraftListProps): ReactNode {
           icon="create"
           tone="warning"
           title={getCandidateName({ ...content, seeker: null })}
-          subtitle={joinDetails('Unfinished', formatTime(updatedAt, timeZone))}
+          subtitle={joinDetails(
+            'Unfinished',
+            formatMeetingTime(updatedAt, timeZone),
+          )}
           onPress={() =>
             navigation.navigate('AssessmentEditor', { assessmentId: id })
           }

@@ -1,61 +1,51 @@
 import { xor } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import type { FollowUpDecision } from '../../utils/assessmentSchema';
-import type { AssessmentFilter, SortOrder } from './assessmentFilter';
-import { FOLLOW_UP_LABELS } from './assessmentLabels';
+import { formatNumber } from '../../utils/formatNumber';
+import { FOLLOW_UP_LABELS, SORT_LABELS } from './assessmentLabels';
+import { countByFollowUp } from './candidateFilter';
+import {
+  CandidateFilterSheet,
+  type FilterControlProps,
+} from './CandidateFilterSheet';
 
-const SORT_LABELS: Record<SortOrder, string> = {
-  time: 'Newest',
-  rating: 'Top rated',
-};
+const FLAGS = ['interview', 'maybe'] as const;
 
-const FOLLOW_UP_CHIPS: { value: FollowUpDecision; label: string }[] = [
-  { value: 'interview', label: FOLLOW_UP_LABELS.interview },
-  { value: 'maybe', label: FOLLOW_UP_LABELS.maybe },
-  { value: 'none', label: 'No follow-up' },
-];
-
-interface FilterChipsProps {
-  filter: AssessmentFilter;
-  onChange: (filter: AssessmentFilter) => void;
-}
-
-export function FilterChips({
-  filter,
-  onChange,
-}: FilterChipsProps): ReactElement {
-  const { followUps, sortOrder } = filter;
-
-  function toggleSortOrder(): void {
-    onChange({
-      ...filter,
-      sortOrder: sortOrder === 'time' ? 'rating' : 'time',
-    });
-  }
-
-  function toggleFollowUp(followUp: FollowUpDecision): void {
-    onChange({ ...filter, followUps: xor(followUps, [followUp]) });
-  }
+/** The chips carry the totals too, which a short screen has no other room for. */
+export function FilterChips(props: FilterControlProps): ReactElement {
+  const { candidates, resultCount, filter, onChange } = props;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const total = formatNumber(candidates.length);
+  const isFiltered = resultCount < candidates.length;
 
   return (
-    <ChipRow>
-      <Chip
-        icon="swap-vertical"
-        label={SORT_LABELS[sortOrder]}
-        aria-label={`Sort: ${SORT_LABELS[sortOrder]}`}
-        onPress={toggleSortOrder}
-      />
-      {FOLLOW_UP_CHIPS.map(({ value, label }) => (
+    <>
+      <ChipRow>
         <Chip
-          key={value}
-          label={label}
-          isSelected={followUps.includes(value)}
-          onPress={() => toggleFollowUp(value)}
+          icon="options-outline"
+          label={isFiltered ? `${resultCount} of ${total}` : `${total} met`}
+          aria-label={`Sort and filter: ${resultCount} of ${total} met, ${SORT_LABELS[filter.sortOrder]}`}
+          isHighlighted={isFiltered || filter.sortOrder === 'rating'}
+          onPress={() => setIsSheetVisible(true)}
         />
-      ))}
-    </ChipRow>
+        {FLAGS.map(flag => (
+          <Chip
+            key={flag}
+            label={`${formatNumber(countByFollowUp(candidates, flag))} ${FOLLOW_UP_LABELS[flag]}`}
+            isSelected={filter.followUps.includes(flag)}
+            onPress={() =>
+              onChange({ ...filter, followUps: xor(filter.followUps, [flag]) })
+            }
+          />
+        ))}
+      </ChipRow>
+      <CandidateFilterSheet
+        {...props}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }

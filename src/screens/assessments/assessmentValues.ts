@@ -1,15 +1,39 @@
+import type { AssessmentDraftContent } from '../../db/assessmentContent';
 import type { AssessmentRow } from '../../db/assessmentRepository';
-import {
-  type AssessmentDraftContent,
-  assessmentSchema,
-  type CandidateValues,
-} from '../../utils/assessmentSchema';
+import { normalizeSearchText } from '../../utils/searchText';
+import type { CandidateValues } from './assessmentSchema';
+
+/** What an assessment or a draft says about who was assessed. */
+export type CandidateIdentity = Pick<
+  AssessmentRow,
+  'seeker' | 'seekerCode' | 'isCodeUnknown' | 'walkUpName' | 'walkUpContact'
+>;
 
 export function getCandidateName({
   seeker,
   walkUpName,
 }: Pick<AssessmentRow, 'seeker' | 'walkUpName'>): string {
   return seeker?.displayName || walkUpName || seeker?.email || 'No name';
+}
+
+/**
+ * Whether `entered` is the person of `existing`. A code that was neither scanned
+ * nor found can be typed for two people, so then the name must agree too.
+ */
+export function isSameCandidate(
+  existing: CandidateIdentity,
+  entered: Pick<CandidateValues, 'seekerCode' | 'walkUpName'>,
+  isCodeConfirmed: boolean,
+): boolean {
+  if (!entered.seekerCode || entered.seekerCode !== existing.seekerCode) {
+    return false;
+  }
+  return (
+    existing.seeker !== null ||
+    (isCodeConfirmed && !existing.isCodeUnknown) ||
+    normalizeSearchText(getCandidateName(existing)) ===
+      normalizeSearchText(entered.walkUpName)
+  );
 }
 
 export function createDraftContent(
@@ -24,29 +48,4 @@ export function createDraftContent(
     followUp: 'none',
     comment: '',
   };
-}
-
-export function convertToDraftContent(
-  assessment: AssessmentRow,
-): AssessmentDraftContent {
-  return {
-    seekerCode: assessment.seekerCode ?? '',
-    walkUpName: getCandidateName(assessment),
-    walkUpContact: assessment.walkUpContact ?? '',
-    overall: assessment.overall,
-    communication: assessment.communication,
-    knowledge: assessment.knowledge,
-    professionalism: assessment.professionalism,
-    followUp: assessment.followUp,
-    comment: assessment.comment,
-  };
-}
-
-export function isSameContent(
-  left: AssessmentDraftContent,
-  right: AssessmentDraftContent,
-): boolean {
-  return assessmentSchema
-    .keyof()
-    .options.every(field => left[field] === right[field]);
 }

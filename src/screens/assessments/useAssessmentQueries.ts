@@ -1,6 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
+  type AssessmentDraftContent,
+  convertToContent,
+  rebaseContent,
+} from '../../db/assessmentContent';
+import {
   type AssessmentDraft,
   findDraft,
   listDrafts,
@@ -16,15 +21,15 @@ import { buildAssessmentCursorKey } from '../../db/assessmentSyncRepository';
 import { getCursor } from '../../db/cursorRepository';
 import type { Reader } from '../../db/database';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import type { AssessmentDraftContent } from '../../utils/assessmentSchema';
-import { convertToDraftContent } from './assessmentValues';
 
 export interface StoredAssessment {
   key: AssessmentKey;
   /** Null until the first save. */
   assessment: LocalAssessment | null;
-  /** The draft's content if there is a draft, else the assessment's. */
+  /** The assessment's content with the draft's changes. */
   content: AssessmentDraftContent;
+  /** The saved content; null until the first save. */
+  baseContent: AssessmentDraftContent | null;
   hasDraft: boolean;
 }
 
@@ -72,18 +77,23 @@ async function findStoredAssessment(
   // The draft is read first: a save between the reads moves it to the assessment.
   const draft = await findDraft(reader, id);
   const assessment = await findAssessment(reader, id);
-  const source =
-    draft ??
-    (assessment && {
-      ...assessment,
-      content: convertToDraftContent(assessment),
-    });
-  return (
-    source && {
-      key: { id, fairId: source.fairId, exhibitorId: source.exhibitorId },
-      assessment,
-      content: source.content,
-      hasDraft: draft !== null,
-    }
-  );
+  const hasDraft = draft !== null;
+  if (assessment === null) {
+    return draft && { ...draft, key: getKey(draft), assessment, hasDraft };
+  }
+  const baseContent = convertToContent(assessment);
+  const content = draft
+    ? rebaseContent(assessment, draft.content, draft.baseContent)
+    : baseContent;
+  return {
+    key: getKey(assessment),
+    assessment,
+    content,
+    baseContent,
+    hasDraft,
+  };
+}
+
+function getKey({ id, fairId, exhibitorId }: AssessmentKey): AssessmentKey {
+  return { id, fairId, exhibitorId };
 }

@@ -10,45 +10,60 @@ import { PROFILE_CODE_LENGTH } from '../../utils/profileCode';
 
 export const UNCHECKED_CODE: CodeMatch = { seeker: null, isCodeUnknown: false };
 
-// The server limits failed lookups, so the editor reuses a recent result.
+// The editor reuses the result that New assessment has just fetched.
 const LOOKUP_STALE_TIME_MS = 5 * 60 * 1000;
 
 export function buildCodeMatchQuery(
   client: ApiClient,
+  fairId: string,
   profileCode: string,
 ): UseQueryOptions<CodeMatch> {
   return {
-    queryKey: ['codeMatch', profileCode],
-    queryFn: () => fetchCodeMatch(client, profileCode),
+    queryKey: ['codeMatch', fairId, profileCode],
+    queryFn: () => fetchCodeMatch(client, fairId, profileCode),
     staleTime: LOOKUP_STALE_TIME_MS,
   };
 }
 
+/** Takes the seeker from the booth's earlier assessments, which needs no connection. */
+export function findLocalMatch(
+  assessments: LocalAssessment[],
+  profileCode: string,
+): CodeMatch {
+  const seeker = assessments.find(
+    item => item.seekerCode === profileCode && item.seeker,
+  )?.seeker;
+  return { ...UNCHECKED_CODE, seeker: seeker ?? null };
+}
+
 /** Looks up `profileCode`, unless `assessment` is saved with the same code. */
 export function useCodeMatch(
+  fairId: string,
   profileCode: string,
   assessment: LocalAssessment | null,
+  boothAssessments: LocalAssessment[],
 ): CodeMatch {
   const client = useApiClient();
   const isOffline = useIsOffline();
   const isSavedCode = assessment?.seekerCode === profileCode;
-  const { data: codeMatch = UNCHECKED_CODE } = useQuery({
-    ...buildCodeMatchQuery(client, profileCode),
+  const { data: codeMatch } = useQuery({
+    ...buildCodeMatchQuery(client, fairId, profileCode),
     enabled:
       !isOffline && !isSavedCode && profileCode.length === PROFILE_CODE_LENGTH,
   });
 
   return isSavedCode
     ? { seeker: assessment.seeker, isCodeUnknown: assessment.isCodeUnknown }
-    : codeMatch;
+    : (codeMatch ?? findLocalMatch(boothAssessments, profileCode));
 }
 
 async function fetchCodeMatch(
   client: ApiClient,
+  fairId: string,
   profileCode: string,
 ): Promise<CodeMatch> {
   try {
-    const seeker = await fetchSeeker(client, profileCode);
+    const seeker = await fetchSeeker(client, profileCode, fairId);
     return { seeker, isCodeUnknown: false };
   } catch (error) {
     if (hasErrorCode(error, 'seeker_not_found')) {

@@ -8,6 +8,8 @@ import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import type { AssessmentExportState } from './useAssessmentExport';
 
+const SHARE_LABELS = { csv: 'Share CSV', xlsx: 'Share Excel file' };
+
 export function ExportActions({
   state,
 }: {
@@ -52,7 +54,9 @@ export function ExportActions({
       ) : (
         <Button
           icon="share-outline"
-          label={isSyncing ? 'Syncing first…' : 'Share CSV'}
+          label={
+            isSyncing ? 'Syncing first…' : SHARE_LABELS[state.options.format]
+          }
           isDisabled={rowCount === 0}
           isLoading={isSyncing || isSharing}
           onPress={state.syncAndShare}

@@ -8,7 +8,13 @@ import { spacing } from '../../utils/theme';
 import { OWNERSHIP_OPTIONS } from '../assessments/assessmentLabels';
 import { ExportPreview } from './ExportPreview';
 import { FileSummary } from './FileSummary';
+import { OmissionNotices } from './OmissionNotices';
 import type { AssessmentExportState } from './useAssessmentExport';
+
+const FORMAT_OPTIONS = [
+  { value: 'csv', label: 'Assessments · CSV' },
+  { value: 'xlsx', label: 'Candidates · Excel' },
+] as const;
 
 const FLAG_OPTIONS = [
   { value: false, label: 'All' },
@@ -20,47 +26,48 @@ export function ExportOptionsForm({
 }: {
   state: AssessmentExportState;
 }): ReactElement {
-  const { options, setOptions, rows = [] } = state;
+  const { options, updateOptions, rows = [] } = state;
 
   return (
     <View style={styles.form}>
       <FileSummary state={state} />
+      <OmissionNotices state={state} />
       <SegmentedControl
-        label="Which assessments"
-        options={FLAG_OPTIONS}
-        value={options.isFlaggedOnly}
-        onChange={isFlaggedOnly => setOptions({ ...options, isFlaggedOnly })}
+        label="Type of file"
+        options={FORMAT_OPTIONS}
+        value={options.format}
+        onChange={format => updateOptions({ format })}
       />
       {state.hasTeam && (
         <SegmentedControl
           label="Whose assessments"
           options={OWNERSHIP_OPTIONS}
           value={options.ownership}
-          onChange={ownership =>
-            setOptions({
-              ...options,
-              ownership,
-              hasDetailColumns: ownership === 'team',
-            })
-          }
+          onChange={ownership => updateOptions({ ownership })}
         />
       )}
-      <Card style={styles.columns}>
-        <SwitchRow
-          label="Add contact details"
-          description="Contact, certification area, résumé link and recruiter"
-          isOn={options.hasDetailColumns}
-          onChange={hasDetailColumns =>
-            setOptions({ ...options, hasDetailColumns })
-          }
-        />
-      </Card>
-      {rows.length > 0 && <ExportPreview rows={rows} />}
+      <SegmentedControl
+        label="Which assessments"
+        options={FLAG_OPTIONS}
+        value={options.isFlaggedOnly}
+        onChange={isFlaggedOnly => updateOptions({ isFlaggedOnly })}
+      />
+      {options.format === 'csv' && (
+        <Card style={styles.columns}>
+          <SwitchRow
+            label="Add contact details"
+            description="Contact, certification area, résumé link and recruiter"
+            isOn={options.hasDetailColumns}
+            onChange={hasDetailColumns => updateOptions({ hasDetailColumns })}
+          />
+        </Card>
+      )}
+      {rows.length > 0 && <ExportPreview rows={rows} format={options.format} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
+  form: { gap: spacing.sm },
   columns: { paddingVertical: spacing.sm },
 });

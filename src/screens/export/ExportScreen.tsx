@@ -1,10 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
-import { useSession } from '../../hooks/useSession';
 import { NotificationBell } from '../../notifications/NotificationBell';
 import { useRecruitingContext } from '../assessments/useRecruitingContext';
 import { ExportActions } from './ExportActions';
@@ -14,14 +12,6 @@ import { useAssessmentExport } from './useAssessmentExport';
 export function ExportScreen(): ReactElement {
   const fair = useRequiredActiveFair();
   const state = useAssessmentExport(useRecruitingContext(fair.id));
-  const { syncEngine } = useSession();
-
-  // Brings the row count up to date with colleagues' assessments.
-  useFocusEffect(
-    useCallback(() => {
-      void syncEngine.sync();
-    }, [syncEngine]),
-  );
 
   return (
     <ScrollScreen

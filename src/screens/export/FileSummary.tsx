@@ -25,7 +25,10 @@ function describeFile(
   }
   if (rows.length > 0) {
     return {
-      title: formatCount(rows.length, 'assessment'),
+      title: formatCount(
+        rows.length,
+        state.options.format === 'csv' ? 'assessment' : 'candidate',
+      ),
       detail: state.fileName,
     };
   }
@@ -36,6 +39,12 @@ function describeFile(
           detail: 'Earlier assessments appear after a sync.',
         }
       : null;
+  }
+  if (state.omittedTeamCount > 0) {
+    return {
+      title: 'None of your own',
+      detail: 'Choose Whole team to export your colleagues’ work.',
+    };
   }
   return {
     title: 'Nothing to export.',
@@ -56,7 +65,7 @@ export function FileSummary({
     <Card style={styles.card}>
       <IconBadge
         icon="document-text"
-        size={56}
+        size={48}
         tone={state.rows?.length ? 'primary' : 'neutral'}
       />
       <View role="status" style={styles.text}>
@@ -66,6 +75,12 @@ export function FileSummary({
             <AppText variant="secondary" numberOfLines={2}>
               {description.detail}
             </AppText>
+            {state.omittedTeamCount > 0 && (
+              <AppText variant="label" color="warning">
+                Leaves out{' '}
+                {formatCount(state.omittedTeamCount, 'team assessment')}
+              </AppText>
+            )}
           </>
         ) : (
           <Skeleton width="60%" height={24} />
@@ -76,6 +91,10 @@ export function FileSummary({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1, gap: spacing.xxs },
 });

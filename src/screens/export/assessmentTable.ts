@@ -2,20 +2,11 @@ import type { LocalAssessment } from '../../db/assessmentRepository';
 import type { CsvCell, CsvTable } from '../../utils/csv';
 import { formatSortableDateTime } from '../../utils/dateFormat';
 import {
-  filterByOwnership,
-  type Ownership,
-} from '../assessments/assessmentFilter';
-import {
   FOLLOW_UP_LABELS,
   RATING_LABELS,
 } from '../assessments/assessmentLabels';
 import { getCandidateName } from '../assessments/assessmentValues';
-
-export interface ExportOptions {
-  isFlaggedOnly: boolean;
-  ownership: Ownership;
-  hasDetailColumns: boolean;
-}
+import type { ExportOptions } from './exportOptions';
 
 interface Column {
   header: string;
@@ -54,26 +45,10 @@ const DETAIL_COLUMNS: Column[] = [
   { header: 'Recruiter', getCell: row => row.recruiterName },
 ];
 
-/**
- * With an `exhibitorId`, omits unsent assessments of a former exhibitor, so
- * that they do not end up in the current exhibitor's file.
- */
-export function selectExportRows(
-  assessments: LocalAssessment[],
-  { isFlaggedOnly, ownership }: ExportOptions,
-  { userId, exhibitorId }: { userId: string; exhibitorId: string | null },
-): LocalAssessment[] {
-  return filterByOwnership(assessments, ownership, userId).filter(
-    row =>
-      (exhibitorId === null || row.exhibitorId === exhibitorId) &&
-      (!isFlaggedOnly || row.followUp !== 'none'),
-  );
-}
-
 /** `assessments` must be newest first; the table is in chronological order. */
 export function buildAssessmentTable(
   assessments: LocalAssessment[],
-  { hasDetailColumns }: ExportOptions,
+  { hasDetailColumns }: Pick<ExportOptions, 'hasDetailColumns'>,
   timeZone: string,
 ): CsvTable {
   const columns = hasDetailColumns

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { partition } from 'es-toolkit/array';
+import { useMemo } from 'react';
 
+import type { AssessmentDraft } from '../../db/assessmentDraftRepository';
 import {
   listAssessments,
   type LocalAssessment,
@@ -8,26 +10,34 @@ import {
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useSession } from '../../hooks/useSession';
-import { useShareCsv } from '../../hooks/useShareCsv';
-import { buildCsvFileName } from '../../utils/csv';
+import { useShareFile } from '../../hooks/useShareFile';
+import { buildFileName } from '../../utils/fileName';
 import {
   useAssessments,
+  useDrafts,
   useHasPulledAssessments,
 } from '../assessments/useAssessmentQueries';
 import type { RecruitingContext } from '../assessments/useRecruitingContext';
+import { buildExportFile, type FileRow, listFileRows } from './exportFile';
 import {
-  buildAssessmentTable,
+  applyDefaults,
   type ExportOptions,
-  selectExportRows,
-} from './assessmentTable';
+  selectAssessments,
+} from './exportOptions';
+import { useExportChoices } from './useExportChoices';
 
 export interface AssessmentExportState {
   options: ExportOptions;
-  setOptions: (options: ExportOptions) => void;
+  updateOptions: (changes: Partial<ExportOptions>) => void;
   hasTeam: boolean;
   fileName: string;
   /** The rows on this phone that `options` select; undefined while loading. */
-  rows: LocalAssessment[] | undefined;
+  rows: FileRow[] | undefined;
+  /** The colleagues' assessments that "Mine" leaves out. */
+  omittedTeamCount: number;
+  /** Unsent assessments of a former exhibitor, which get a file of their own. */
+  formerCount: number;
+  drafts: AssessmentDraft[];
   /** False until the first pull, when an empty `rows` does not mean that there are none. */
   isDownloaded: boolean;
   loadError: Error | null;
@@ -39,13 +49,8 @@ export interface AssessmentExportState {
   hasShareFailed: boolean;
   syncAndShare: () => void;
   shareLocalRows: () => void;
+  shareFormerRows: () => void;
 }
-
-const DEFAULT_OPTIONS: ExportOptions = {
-  isFlaggedOnly: false,
-  ownership: 'mine',
-  hasDetailColumns: false,
-};
 
 export function useAssessmentExport({
   fairName,
@@ -55,53 +60,71 @@ export function useAssessmentExport({
 }: RecruitingContext): AssessmentExportState {
   const { database, syncEngine, userId } = useSession();
   const { data: assessments, error: loadError } = useAssessments(scope);
-  const { data: hasPulled } = useHasPulledAssessments(
-    membership?.exhibitorId ?? '',
-  );
-  const { error: lastSyncError } = useResourceStatus('assessments');
-  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const { data: drafts = [] } = useDrafts(scope.fairId);
+  const { data: hasPulled } = useHasPulledAssessments(scope.exhibitorId ?? '');
+  const { error: syncError } = useResourceStatus('assessments');
+  const { choices, isLoading, updateChoices } = useExportChoices();
   const isOffline = useIsOffline();
-  const shareCsv = useShareCsv();
-  const fileName = buildCsvFileName(
-    fairName,
-    membership?.exhibitorName ?? '',
-    'assessments',
-  );
+  const shareFile = useShareFile();
 
-  function selectRows(rows: LocalAssessment[]): LocalAssessment[] {
-    return selectExportRows(rows, options, {
-      userId,
-      exhibitorId: scope.exhibitorId,
-    });
+  const { options, rows, omittedTeamCount, formerCount } = useMemo(() => {
+    const [current, former] = splitByExhibitor(assessments ?? [], scope);
+    const fullOptions = applyDefaults(
+      choices,
+      current.length === 0 || current.some(row => row.recruiterId === userId),
+    );
+    const selected = selectAssessments(current, fullOptions, userId);
+    const teamOptions = { ...fullOptions, ownership: 'team' } as const;
+    return {
+      options: fullOptions,
+      rows: listFileRows(selected, fullOptions.format),
+      omittedTeamCount:
+        selectAssessments(current, teamOptions, userId).length -
+        selected.length,
+      formerCount: former.length,
+    };
+  }, [assessments, choices, scope, userId]);
+
+  function buildName(organizationName: string): string {
+    const content = options.format === 'csv' ? 'assessments' : 'candidates';
+    return buildFileName([fairName, organizationName, content], options.format);
   }
 
+  const fileName = buildName(membership?.exhibitorName ?? '');
+
   const share = useMutation({
-    mutationFn: async () => {
+    mutationFn: async (exhibitor: 'current' | 'former') => {
       // Read from SQLite: the query has not yet refetched what the sync stored.
-      const rows = selectRows(await listAssessments(database.reader, scope));
-      if (rows.length > 0) {
-        const table = buildAssessmentTable(rows, options, timeZone);
-        await shareCsv.mutateAsync({ fileName, table });
+      const [current, former] = splitByExhibitor(
+        await listAssessments(database.reader, scope),
+        scope,
+      );
+      const isFormer = exhibitor === 'former';
+      const selected = isFormer
+        ? former
+        : selectAssessments(current, options, userId);
+      if (selected.length > 0) {
+        await shareFile({
+          ...(await buildExportFile(selected, options, timeZone)),
+          fileName: isFormer ? buildName('former organization') : fileName,
+        });
       }
     },
   });
 
   const sync = useMutation({
-    mutationFn: async () => {
-      const { error } = await syncEngine.sync(['assessments']);
-      if (error) {
-        throw error;
-      }
-    },
+    mutationFn: () => syncEngine.sync(['assessments']),
   });
 
-  const syncError = sync.error ?? lastSyncError;
   return {
     options,
-    setOptions,
+    updateOptions: updateChoices,
     hasTeam: membership !== null,
     fileName,
-    rows: assessments && selectRows(assessments),
+    rows: assessments && !isLoading ? rows : undefined,
+    omittedTeamCount,
+    formerCount,
+    drafts,
     isDownloaded: membership === null || hasPulled === true,
     loadError,
     isSyncUnavailable: isOffline || syncError !== null,
@@ -110,13 +133,25 @@ export function useAssessmentExport({
     isSharing: share.isPending,
     hasShareFailed: share.isError,
     syncAndShare: () =>
-      sync.mutate(undefined, { onSuccess: () => share.mutate() }),
+      sync.mutate(undefined, {
+        onSuccess: ({ error }) => !error && share.mutate('current'),
+      }),
     shareLocalRows: () => {
       // Detaches a pending sync, which would otherwise share a second time.
-      if (sync.isPending) {
-        sync.reset();
-      }
-      share.mutate();
+      sync.reset();
+      share.mutate('current');
     },
+    shareFormerRows: () => share.mutate('former'),
   };
+}
+
+/** Keeps one organization's candidates out of another's file. */
+function splitByExhibitor(
+  assessments: LocalAssessment[],
+  { exhibitorId }: RecruitingContext['scope'],
+): [current: LocalAssessment[], former: LocalAssessment[]] {
+  return partition(
+    assessments,
+    row => exhibitorId === null || row.exhibitorId === exhibitorId,
+  );
 }

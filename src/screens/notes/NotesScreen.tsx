@@ -15,7 +15,7 @@ import { hasNote } from '../../db/followUpQueries';
 import { useShareCsv } from '../../hooks/useShareCsv';
 import { useTextSearch } from '../../hooks/useTextSearch';
 import type { RootScreenProps } from '../../navigation/routes';
-import { buildCsvFileName } from '../../utils/csv';
+import { buildFileName } from '../../utils/fileName';
 import {
   buildNotesTable,
   getNoteSearchFields,
@@ -39,7 +39,7 @@ export function NotesScreen({
   function exportNotes(): void {
     shareCsv.mutate(
       {
-        fileName: buildCsvFileName('Fair notes'),
+        fileName: buildFileName(['Fair notes'], 'csv'),
         table: buildNotesTable(notes),
       },
       {

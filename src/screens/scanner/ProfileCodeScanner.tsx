@@ -11,22 +11,17 @@ import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 type ProfileCodeScannerProps = Pick<
   ViewfinderProps,
   'onScan' | 'previousProfileCode'
-> & {
-  /** Switches to typing the code. */
-  onTypeCode: () => void;
-};
+>;
 
 /** Grows to fill its parent. */
-export function ProfileCodeScanner({
-  onTypeCode,
-  ...viewfinderProps
-}: ProfileCodeScannerProps): ReactElement {
+export function ProfileCodeScanner(
+  viewfinderProps: ProfileCodeScannerProps,
+): ReactElement {
   const { camera } = useServices();
   const { cameraState, requestPermission } = useCameraState();
   const [hasFailed, setHasFailed] = useState(false);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const typeAction = { label: 'Type the code', onPress: onTypeCode };
 
   if (hasFailed) {
     return (
@@ -36,7 +31,6 @@ export function ProfileCodeScanner({
         title="The camera stopped."
         message="Another app may be using it."
         action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
-        secondaryAction={typeAction}
       />
     );
   }
@@ -51,7 +45,6 @@ export function ProfileCodeScanner({
           title="Scan profile codes"
           message="The camera reads a candidate’s QR code, even with no signal. No picture is saved."
           action={{ label: 'Turn on the camera', onPress: requestPermission }}
-          secondaryAction={typeAction}
         />
       );
     case 'denied':
@@ -65,7 +58,6 @@ export function ProfileCodeScanner({
             label: 'Open Settings',
             onPress: () => void camera.openSettings(),
           }}
-          secondaryAction={typeAction}
         />
       );
     case 'missing':
@@ -75,7 +67,6 @@ export function ProfileCodeScanner({
           tone="neutral"
           title="No camera found."
           message="Type the six characters under the candidate’s QR code."
-          action={typeAction}
         />
       );
     case 'granted':

@@ -133,7 +133,9 @@ function convertToInput(row: AssessmentRow): AssessmentInput {
     id: row.id,
     exhibitorId: row.exhibitorId,
     seekerCode: row.seekerCode,
-    // A restored database may lack the seeker; the name keeps the row valid.
+    // A restored database may lack the seeker; it then stores this copy.
+    seeker: row.seeker,
+    isCodeUnknown: row.isCodeUnknown,
     walkUpName: row.walkUpName ?? (row.seeker?.displayName || null),
     walkUpContact: row.walkUpContact,
     communication: row.communication,
@@ -144,6 +146,7 @@ function convertToInput(row: AssessmentRow): AssessmentInput {
     followUp: row.followUp,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
+    fieldUpdatedAt: row.fieldUpdatedAt,
     deleted: row.deleted,
   };
 }
