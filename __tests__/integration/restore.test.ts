@@ -174,3 +174,21 @@ test('a pull that is retried across a restore does not replace a newer note', as
     text: 'After the backup',
   });
 });
+
+test('a device sends back the replaced texts that the backup lacks', async () => {
+  const exhibitorId = fixture.cedar.id;
+  await createBackup();
+  await server.client.putNote(account, exhibitorId, 'Lost a conflict');
+  await device.editNote(exhibitorId, 'Won');
+  await device.sync();
+  await restoreBackup();
+
+  await device.sync();
+
+  const { data } = await server.client
+    .createUserClient(account.token)
+    .GET('/notes');
+  expect(data!.items).toMatchObject([
+    { text: 'Won', replacedTexts: ['Lost a conflict'] },
+  ]);
+});

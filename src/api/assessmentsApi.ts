@@ -31,3 +31,15 @@ export async function fetchSeeker(
   });
   return response.data;
 }
+
+/** Returns those of `profileCodes` whose account is deleted. */
+export async function fetchDeletedSeekerCodes(
+  client: ApiClient,
+  profileCodes: string[],
+): Promise<string[]> {
+  const response = await client.post<components['schemas']['ProfileCodeList']>(
+    '/seekers/deleted',
+    { profileCodes },
+  );
+  return response.data.profileCodes;
+}

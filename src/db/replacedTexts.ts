@@ -7,7 +7,7 @@ import { enqueueWrites } from './outboxRepository';
 import { notes } from './schema';
 
 /** The server's limit per note. */
-const MAX_REPLACED_TEXT_COUNT = 20;
+export const MAX_REPLACED_TEXT_COUNT = 20;
 
 /** The replaced texts that `text` does not already contain, newest first. */
 export function listRestorableTexts(

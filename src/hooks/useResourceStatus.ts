@@ -1,6 +1,7 @@
 import { createStore, useStore } from 'zustand';
 
-import type { ResourceStatus, SyncStatus } from '../sync/engine/SyncEngine';
+import type { ResourceStatus } from '../sync/engine/ResourceTask';
+import type { SyncStatus } from '../sync/engine/SyncEngine';
 import { useOptionalSession } from './useSession';
 
 const signedOutStore = createStore<SyncStatus>(() => ({

@@ -117,7 +117,10 @@ export class UserSession {
       await deleteCursor(transaction, accountResource.name);
     });
     await this.reloadUser();
-    void this.syncEngine.sync();
+    // A new seeker has nothing to pull until they select a fair.
+    if (user.role !== 'seeker' || this.activeFair.getFair() !== null) {
+      void this.syncEngine.sync();
+    }
   }
 
   /**

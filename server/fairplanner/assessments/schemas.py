@@ -8,7 +8,7 @@ from fairplanner.assessments.models import FollowUp
 from fairplanner.catalog.categories import GradeLevel
 from fairplanner.core.fields import Boolean, Email, ShortText, Text, Timestamp, WebUrl
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.sync.batches import BatchItems, BatchResult
+from fairplanner.sync.batches import MAX_BATCH_SIZE, BatchItems, BatchResult
 from fairplanner.sync.deltas import Delta
 from fairplanner.users.profile_codes import PROFILE_CODE_LENGTH
 
@@ -145,6 +145,10 @@ class AssessmentPublic(ApiSchema):
     updated_at: datetime
     field_updated_at: dict[AssessmentField, datetime] = Field(description=FIELD_TIMES_DESCRIPTION)
     deleted: bool
+
+
+class ProfileCodeList(ApiSchema):
+    profile_codes: list[ProfileCode] = Field(max_length=MAX_BATCH_SIZE)
 
 
 class AssessmentSyncRequest(ApiSchema):

@@ -6,8 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.assessments.schemas import ProfileCode, SeekerPublic
-from fairplanner.assessments.seekers import look_up_seeker
+from fairplanner.assessments.schemas import ProfileCode, ProfileCodeList, SeekerPublic
+from fairplanner.assessments.seekers import find_deletion_times, look_up_seeker
 from fairplanner.auth.dependencies import CurrentUser
 from fairplanner.core.database import ReadSession
 from fairplanner.http.rate_limits import RateLimiterDep
@@ -34,3 +34,17 @@ async def get_seeker(
     if fair_id is not None:
         seeker.busy_slots = await find_busy_slots(session, profile_code, membership)
     return seeker
+
+
+@router.post("/seekers/deleted")
+async def list_deleted_seekers(
+    body: ProfileCodeList, _user: CurrentUser, session: ReadSession
+) -> ProfileCodeList:
+    """Return those of `profileCodes` whose account is deleted.
+
+    A former member gets no more deltas, and asks this to erase the details on their phone.
+    """
+    deletion_times = await find_deletion_times(session, body.profile_codes)
+    return ProfileCodeList(
+        profile_codes=[code for code in body.profile_codes if code in deletion_times]
+    )

@@ -32,6 +32,11 @@ class NoteWrite(ApiSchema):
     base_revision: Count | None = Field(
         default=None, description="The `revision` that the editor loaded, if it loaded a note."
     )
+    replaced_texts: list[NoteText] = Field(
+        default=[],
+        max_length=MAX_REPLACED_TEXT_COUNT,
+        description="Texts to add to `replacedTexts`, which a restored backup may lack.",
+    )
     discarded_texts: list[NoteText] = Field(
         default=[],
         max_length=MAX_REPLACED_TEXT_COUNT,

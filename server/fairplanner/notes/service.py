@@ -66,4 +66,6 @@ async def save_note(
         _discard_texts(note, write.discarded_texts, revision)
         if not write.is_text_unchanged:
             _merge_write(note, write, revision)
+    for replaced_text in write.replaced_texts:
+        _keep_losing_text(note, replaced_text, revision)
     return serialize_record(note, exhibitors[exhibitor_id], NotePublic)

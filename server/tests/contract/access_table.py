@@ -90,6 +90,7 @@ ROUTES = [
     Route("PUT", "/notes/{exhibitor_id}", allow_users(), NOTE),
     # A profile code belongs to no fair, so any membership allows the lookup.
     Route("GET", "/seekers/{profile_code}", Statuses(401, 403, 200, 401)),
+    Route("POST", "/seekers/deleted", allow_users(), {"profileCodes": []}),
     Route("POST", "/assessments/sync", allow_users(403), NO_ITEMS | {"fairId": "{fair_id}"}),
     Route("GET", "/admin/fairs", allow_organizer()),
     Route("POST", "/admin/fairs", allow_organizer(201), NEW_FAIR),

@@ -9,17 +9,12 @@ import type { Unsubscribe } from '../../services/services';
 import type { Connectivity } from '../../session/Connectivity';
 import type { SyncContext } from '../syncContext';
 import { adoptEpoch } from './adoptEpoch';
-import { listChangedRevisions, pullChanges } from './pullChanges';
+import { type ResourceStatus, ResourceTask } from './ResourceTask';
 import { RetryingTask, type TaskOutcome } from './RetryingTask';
 import type { Announcement, SyncResource } from './syncResource';
 
 /** Autosave commits more often than a shared network should carry. */
 const MIN_PUSH_INTERVAL_MS = 1_000;
-
-export interface ResourceStatus extends TaskOutcome {
-  /** The server has announced a change that has not been pulled yet. */
-  isOutdated: boolean;
-}
 
 export interface SyncStatus {
   /** The number of `sync` calls in progress. */
@@ -50,7 +45,7 @@ export class SyncEngine {
     resources: {},
   }));
   private readonly pollTask = new RetryingTask(() => this.runPoll());
-  private readonly resourceTasks: Map<SyncResource, RetryingTask>;
+  private readonly resourceTasks: ResourceTask[];
   private readonly requestThrottledPush = throttle(
     () => this.pushResources(),
     MIN_PUSH_INTERVAL_MS,
@@ -61,11 +56,17 @@ export class SyncEngine {
   private isStopped = false;
 
   constructor(private readonly options: SyncEngineOptions) {
-    this.resourceTasks = new Map(
-      options.resources.map(resource => [
-        resource,
-        new RetryingTask(() => this.runResource(resource)),
-      ]),
+    this.resourceTasks = options.resources.map(
+      resource =>
+        new ResourceTask(resource, {
+          context: options.context,
+          getAnnouncement: () => this.announcement,
+          getDependency: () =>
+            this.resourceTasks.find(
+              task => task.resource === resource.dependsOn,
+            ),
+          onStatusChange: changes => this.updateStatus(resource, changes),
+        }),
     );
   }
 
@@ -107,6 +108,9 @@ export class SyncEngine {
         status => status && { ...status, error: null },
       ),
     }));
+    for (const task of this.resourceTasks) {
+      task.isRefreshDue = true;
+    }
     let outcome = await this.poll();
     if (!isConnectionError(outcome.error)) {
       const outcomes = await Promise.all(
@@ -166,13 +170,11 @@ export class SyncEngine {
   }
 
   private listTasks(predicate: ResourcePredicate): RetryingTask[] {
-    return [...this.resourceTasks]
-      .filter(([resource]) => predicate(resource))
-      .map(([, task]) => task);
+    return this.resourceTasks.filter(task => predicate(task.resource));
   }
 
   private listAllTasks(): RetryingTask[] {
-    return [this.pollTask, ...this.resourceTasks.values()];
+    return [this.pollTask, ...this.resourceTasks];
   }
 
   private requestRuns(predicate: ResourcePredicate): void {
@@ -233,42 +235,6 @@ export class SyncEngine {
     ) {
       this.announcement = announcement;
     }
-  }
-
-  private async runResource(resource: SyncResource): Promise<void> {
-    try {
-      await resource.push?.(this.options.context);
-      await this.pullResource(resource);
-      this.updateStatus(resource, { isOutdated: false, error: null });
-    } catch (error) {
-      this.updateStatus(resource, { error: error as Error });
-      throw error;
-    }
-  }
-
-  private async pullResource(resource: SyncResource): Promise<void> {
-    const {
-      announcement,
-      options: { context },
-    } = this;
-    if (announcement === null) {
-      return;
-    }
-    const revisions = await listChangedRevisions(
-      context,
-      resource,
-      announcement,
-    );
-    if (revisions.length === 0) {
-      return;
-    }
-    this.updateStatus(resource, { isOutdated: true });
-    const [dependency] = this.listTasks(other => other === resource.dependsOn);
-    const dependencyOutcome = await dependency?.waitForLastRun();
-    if (dependencyOutcome?.error) {
-      throw dependencyOutcome.error;
-    }
-    await pullChanges(context, resource, announcement, revisions);
   }
 
   private updateStatus(

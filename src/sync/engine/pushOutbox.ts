@@ -12,7 +12,7 @@ import {
 } from '../../db/outboxRepository';
 
 /** The API's limit on items per batch write. */
-const MAX_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 
 export interface OutboxSender<TItem> {
   resource: OutboxResource;

@@ -32,6 +32,8 @@ export interface SyncResource {
   push?(context: SyncContext): Promise<void>;
   /** Runs once for each scope in which a revision differs. */
   pull?(context: SyncContext, change: ResourceChange): Promise<void>;
+  /** Updates what has no revision. Runs once for each `sync`, not for each poll. */
+  refresh?(context: SyncContext): Promise<void>;
   /** Queues the user's rows after a restore, when they may be the only copy. */
   resend?(context: SyncContext): Promise<void>;
   /** Queues the rejected rows that may be accepted by now. Runs after each poll. */

@@ -9,7 +9,6 @@ import {
   buildAssessmentCursorKey,
   listAssessmentRows,
   listQueuedAssessments,
-  purgeFormerColleagues,
   requeueTemporaryRejections,
   resolveRejectedDeletions,
   storeAssessments,
@@ -86,19 +85,6 @@ export const assessmentResource: SyncResource = {
       await requeueTemporaryRejections(transaction, exhibitorId);
     }
   },
-};
-
-/** Removes what the user could see only through a membership that has ended. */
-export const formerMembershipResource: SyncResource = {
-  name: 'formerMemberships',
-  revisionNames: ['account'],
-  dependsOn: accountResource,
-  pull: ({ database }) =>
-    database.runInTransaction(async transaction => {
-      const { id: userId, memberships } = await getAccount(transaction);
-      const exhibitorIds = memberships.map(({ exhibitorId }) => exhibitorId);
-      await purgeFormerColleagues(transaction, userId, exhibitorIds);
-    }),
 };
 
 async function pushEntries(

@@ -1,6 +1,6 @@
 import type { SyncResource } from '../engine/syncResource';
 import { accountResource } from './account';
-import { assessmentResource, formerMembershipResource } from './assessments';
+import { assessmentResource } from './assessments';
 import {
   catalogResource,
   hallImageResource,
@@ -9,6 +9,7 @@ import {
 } from './catalog';
 import { fairResource } from './fairs';
 import { favoriteResource } from './favorites';
+import { formerMembershipResource } from './formerMemberships';
 import { noteResource } from './notes';
 import { notificationReadResource } from './notificationReads';
 import { tokenResource } from './token';

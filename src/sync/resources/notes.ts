@@ -8,6 +8,7 @@ import {
   storeNotes,
   updatePushState,
 } from '../../db/noteRepository';
+import { MAX_REPLACED_TEXT_COUNT } from '../../db/replacedTexts';
 import { declareUserRows } from '../engine/declareUserRows';
 import { buildAcceptedResult } from '../engine/pushOutbox';
 import type { SyncResource } from '../engine/syncResource';
@@ -56,8 +57,8 @@ async function sendNote(
 ): Promise<BatchResult<Note>> {
   const { apiClient, database } = context;
   await resolveUnconfirmedPush(context, exhibitorId);
-  const { text, updatedAt, baseRevision, discardedTexts, isTextUnchanged } =
-    await getNote(database.reader, exhibitorId);
+  const note = await getNote(database.reader, exhibitorId);
+  const { text, updatedAt, baseRevision, discardedTexts } = note;
   await database.runInTransaction(transaction =>
     updatePushState(transaction, exhibitorId, { unconfirmedText: text }),
   );
@@ -66,8 +67,12 @@ async function sendNote(
     updatedAt,
     baseRevision,
     discardedTexts,
-    // A restored server, which has no base revision, may lack the text.
-    isTextUnchanged: isTextUnchanged && baseRevision !== null,
+    // A restored server, which has no base revision, may lack these texts.
+    isTextUnchanged: note.isTextUnchanged && baseRevision !== null,
+    replacedTexts:
+      baseRevision === null
+        ? note.replacedTexts.slice(-MAX_REPLACED_TEXT_COUNT)
+        : [],
   });
   await confirmPush(context, exhibitorId, text, storedNote);
   return buildAcceptedResult(exhibitorId, storedNote);

@@ -3,7 +3,7 @@ import type { SyncResource } from '../engine/syncResource';
 
 export const tokenResource: SyncResource = {
   name: 'token',
-  async push({ apiClient, token }) {
+  async refresh({ apiClient, token }) {
     if (token.isRefreshDue()) {
       await token.replaceValue((await refreshToken(apiClient)).token);
     }
