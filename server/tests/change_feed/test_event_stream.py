@@ -176,7 +176,7 @@ async def test_more_streams_than_pool_connections_share_one_read(
     for stream in streams:
         await stream.read_event()
 
-    with record_statements() as statements:
+    with record_statements(with_background_tasks=True) as statements:
         await post_notification(admin_client, fair)
         titles = [await stream.read_titles() for stream in streams]
 
@@ -211,7 +211,7 @@ async def test_write_in_another_users_scope_reads_nothing_for_a_stream(
 ):
     other_seeker = await factory.create_seeker()
 
-    with record_statements() as statements:
+    with record_statements(with_background_tasks=True) as statements:
         await put_note(client, other_seeker, exhibitor, "Private")
         await post_notification(admin_client, fair)
         titles = await stream.read_titles()

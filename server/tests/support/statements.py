@@ -8,14 +8,14 @@ _is_recording = ContextVar("is_recording", default=False)
 
 
 @contextmanager
-def record_statements() -> Iterator[list[str]]:
-    """Yield a list that receives the SQL of each statement, except those of background tasks."""
+def record_statements(with_background_tasks: bool = False) -> Iterator[list[str]]:
+    """Yield a list that receives the SQL of each statement that the block causes."""
     statements: list[str] = []
 
     def append_statement(
         connection: object, cursor: object, statement: str, *details: object
     ) -> None:
-        if _is_recording.get():
+        if with_background_tasks or _is_recording.get():
             statements.append(statement)
 
     token = _is_recording.set(True)
