@@ -51,6 +51,8 @@ from fairplanner.visits import router as visits
 
 # A smaller body fits in one packet anyway.
 MIN_GZIP_BYTES = 1400
+# With the default of 700, the collector runs during most requests and soon scans every stream.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 ROUTERS = [
     health.router,
@@ -89,6 +91,7 @@ ROUTERS = [
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Keeps the objects created at startup out of full collections, which pause every request.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         async with (
             run_broadcaster(app.state.settings.database_url, app.state.feed_broadcaster),

@@ -6,23 +6,23 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request, Response
-from sqlalchemy import bindparam, exists
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.dependencies import CurrentUserId
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.catalog.models import Fair
-from fairplanner.core.database import Database, DatabaseDep
+from fairplanner.core.database import Database, get_database
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.sync.deltas import Delta, DeltaRange, SinceQuery, read_delta_range
-from fairplanner.sync.models import FairContent
+from fairplanner.sync.deltas import DeltaRange, SinceQuery, read_delta_range
+from fairplanner.sync.models import DatabaseEpoch, FairContent
 from fairplanner.sync.response_cache import ResponseCache
-from fairplanner.sync.revisions import SELECT_EPOCH_AND_REVISION, Cursor
+from fairplanner.sync.revisions import Cursor, select_scope_revision
 
-_SELECT_PUBLISHED_FAIR_CURSOR = SELECT_EPOCH_AND_REVISION.where(
-    exists().where(col(Fair.id) == bindparam("scope_id"), col(Fair.published))
-)
+_SELECT_PUBLISHED_FAIR_CURSORS = select(
+    select(DatabaseEpoch.epoch).scalar_subquery(), Fair.id, select_scope_revision(col(Fair.id))
+).where(col(Fair.id) == any_(bindparam("fair_ids", type_=ARRAY(Uuid))), Fair.published)
 
 DeltaLoader = Callable[[AsyncSession, DeltaRange], Awaitable[ApiSchema]]
 
@@ -37,7 +37,7 @@ class FairDeltaReader:
     async def get_response(self, table: type[FairContent], schema: type[ApiSchema]) -> Response:
         """Return the delta of `table`, with `schema` read from each row's attributes."""
 
-        async def load_delta(session: AsyncSession, delta_range: DeltaRange) -> Delta[ApiSchema]:
+        async def load_delta(session: AsyncSession, delta_range: DeltaRange) -> ApiSchema:
             result = await session.exec(
                 select(table)
                 .where(table.fair_id == self.cursor.scope_id)
@@ -68,19 +68,21 @@ class FairDeltaReader:
         return await cache.get_response(self.request, key, load_body)
 
 
+async def _load_fair_cursors(database: Database, fair_ids: list[UUID]) -> dict[UUID, Cursor]:
+    result = await database.execute_autocommit(
+        _SELECT_PUBLISHED_FAIR_CURSORS, {"fair_ids": fair_ids}
+    )
+    return {fair_id: Cursor(epoch, fair_id, revision) for epoch, fair_id, revision in result}
+
+
 async def get_fair_delta_reader(
-    request: Request,
-    user_id: CurrentUserId,
-    database: DatabaseDep,
-    fair_id: UUID,
-    since: SinceQuery = None,
+    request: Request, user_id: CurrentUserId, fair_id: UUID, since: SinceQuery = None
 ) -> FairDeltaReader:
-    result = await database.execute_autocommit(_SELECT_PUBLISHED_FAIR_CURSOR, {"scope_id": fair_id})
-    row = result.first()
-    if row is None:
+    database = await get_database(request)
+    cursor = await database.load_batched(_load_fair_cursors, fair_id)
+    if cursor is None:
         raise FairNotFoundError
-    epoch, revision = row
-    return FairDeltaReader(request, database, Cursor(epoch, fair_id, revision), since)
+    return FairDeltaReader(request, database, cursor, since)
 
 
 FairDeltaReaderDep = Annotated[FairDeltaReader, Depends(get_fair_delta_reader)]

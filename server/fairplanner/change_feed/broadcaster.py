@@ -8,9 +8,10 @@ from uuid import UUID
 
 from pydantic import PostgresDsn
 
-from fairplanner.change_feed.fair_states import FairStateReader
+from fairplanner.change_feed.fair_states import FairState, FairStateReader
 from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription
 from fairplanner.change_feed.user_states import load_user_states
+from fairplanner.core.batch_loader import MIN_INTERVAL_SECONDS
 from fairplanner.core.database import Database
 from fairplanner.notifications.models import get_notification_scope_id
 from fairplanner.sync.listener import RETRY_SECONDS, listen_for_changes
@@ -19,6 +20,17 @@ from fairplanner.sync.revisions import GLOBAL_SCOPE_ID
 logger = logging.getLogger(__name__)
 
 MAX_STREAMS_PER_USER = 5
+# Every phone answers an edit of the fair with a request, and thousands must not arrive at once.
+MAX_EDIT_EVENTS_PER_SECOND = 250
+
+
+def _is_only_an_edit(previous: FairState | None, current: FairState) -> bool:
+    """False for a stream's first state and for a notification, which are sent at once."""
+    return (
+        previous is not None
+        and previous != current
+        and previous.version.notification_revision == current.version.notification_revision
+    )
 
 
 class FeedBroadcaster:
@@ -69,6 +81,7 @@ class FeedBroadcaster:
             try:
                 await self._refresh_fair_states()
                 await self._refresh_user_states()
+                await asyncio.sleep(MIN_INTERVAL_SECONDS)
             except Exception:
                 logger.exception("Reading the feed failed; retrying in %d s", RETRY_SECONDS)
                 await asyncio.sleep(RETRY_SECONDS)
@@ -102,8 +115,14 @@ class FeedBroadcaster:
             fair_id: await self._fair_state_reader.load_state(fair_id)
             for fair_id in {subscription.fair_id for subscription in subscriptions}
         }
-        for subscription in subscriptions:
-            subscription.publish_fair_state(states[subscription.fair_id])
+        loop = asyncio.get_running_loop()
+        for index, subscription in enumerate(subscriptions):
+            state = states[subscription.fair_id]
+            if _is_only_an_edit(subscription.fair_state, state):
+                loop.call_later(index / MAX_EDIT_EVENTS_PER_SECOND, subscription.wake)
+            elif state != subscription.fair_state:
+                subscription.wake()
+            subscription.fair_state = state
 
     async def _refresh_user_states(self) -> None:
         user_ids, self._stale_user_ids = self._stale_user_ids, set()
@@ -118,11 +137,14 @@ class FeedBroadcaster:
         ]
         states = await load_user_states(self._database, user_ids)
         for subscription in subscriptions:
-            if state := states.get(subscription.user_id):
-                subscription.publish_user_state(state)
-                self._follow_scopes(subscription.user_id, state.scope_ids)
-            else:
+            state = states.get(subscription.user_id)
+            if state is None:
                 subscription.close()
+                continue
+            if state != subscription.user_state:
+                subscription.user_state = state
+                subscription.wake()
+            self._follow_scopes(subscription.user_id, state.scope_ids)
 
     def _follow_scopes(self, user_id: UUID, scope_ids: frozenset[UUID]) -> None:
         is_subscribed = user_id in self._subscriptions_by_user_id

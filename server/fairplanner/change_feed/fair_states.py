@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, Uuid, bindparam, cast, exists, func, select
+from sqlalchemy import ARRAY, BigInteger, Select, Uuid, bindparam, cast, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,17 +19,25 @@ from fairplanner.sync.revisions import select_scope_revision
 
 MAX_CACHED_STATE_COUNT = 64
 
-_fair_id = bindparam("fair_id", type_=Uuid)
-_SELECT_VERSION = select(
-    col(DatabaseEpoch.epoch),
+_requested = (
+    func.unnest(
+        bindparam("fair_ids", type_=ARRAY(Uuid)),
+        bindparam("notification_scope_ids", type_=ARRAY(Uuid)),
+    )
+    .table_valued("fair_id", "notification_scope_id")
+    .render_derived()
+)
+_SELECT_VERSIONS = select(
+    _requested.c.fair_id,
+    select(col(DatabaseEpoch.epoch)).scalar_subquery(),
     # Each fair's revision only grows, so the sum changes with any of them, in any commit order.
     select(cast(func.coalesce(func.sum(Fair.revision), 0), BigInteger)).scalar_subquery(),
-    exists().where(col(Fair.id) == _fair_id, col(Fair.published)),
-    select_scope_revision(_fair_id),
-    select_scope_revision(bindparam("notification_scope_id")),
+    exists().where(col(Fair.id) == _requested.c.fair_id, col(Fair.published)),
+    select_scope_revision(_requested.c.fair_id),
+    select_scope_revision(_requested.c.notification_scope_id),
 )
 _SELECT_RESOURCE_REVISIONS: Select[*tuple[int | None, ...]] = select(
-    *(resource.select_revision(_fair_id) for resource in FAIR_RESOURCES)
+    *(resource.select_revision(bindparam("fair_id")) for resource in FAIR_RESOURCES)
 )
 
 
@@ -51,15 +59,22 @@ class FairState:
     notifications: list[Notification] = field(compare=False)
 
 
-def _build_parameters(fair_id: UUID | None) -> dict[str, UUID | None]:
-    notification_scope_id = get_notification_scope_id(fair_id) if fair_id else None
-    return {"fair_id": fair_id, "notification_scope_id": notification_scope_id}
+def _build_parameters(fair_ids: list[UUID | None]) -> dict[str, list[UUID | None]]:
+    scope_ids = [get_notification_scope_id(fair_id) if fair_id else None for fair_id in fair_ids]
+    return {"fair_ids": fair_ids, "notification_scope_ids": scope_ids}
+
+
+async def _load_versions(
+    database: Database, fair_ids: list[UUID | None]
+) -> dict[UUID | None, FairVersion]:
+    result = await database.execute_autocommit(_SELECT_VERSIONS, _build_parameters(fair_ids))
+    return {row.fair_id: FairVersion(*row) for row in result}
 
 
 async def _read_state(session: AsyncSession, fair_id: UUID | None) -> FairState:
     connection = await session.connection()
-    result = await connection.execute(_SELECT_VERSION, _build_parameters(fair_id))
-    version = FairVersion(fair_id, *result.one())
+    result = await connection.execute(_SELECT_VERSIONS, _build_parameters([fair_id]))
+    version = FairVersion(*result.one())
     revisions = {"fairs": version.fair_list_revision}
     if fair_id is None:
         return FairState(version, revisions, [])
@@ -75,13 +90,11 @@ class FairStateReader:
         self._states: LoadingCache[FairState] = LoadingCache(MAX_CACHED_STATE_COUNT)
 
     async def load_state(self, fair_id: UUID | None) -> FairState:
-        """Return the current state, which costs one statement unless it has changed."""
+        """Return the current state, which is read only if its version has changed."""
 
         async def read_snapshot() -> FairState:
             async with self._database.create_snapshot_session.begin() as session:
                 return await _read_state(session, fair_id)
 
-        result = await self._database.execute_autocommit(
-            _SELECT_VERSION, _build_parameters(fair_id)
-        )
-        return await self._states.get_value(FairVersion(fair_id, *result.one()), read_snapshot)
+        version = await self._database.load_batched(_load_versions, fair_id)
+        return await self._states.get_value(version, read_snapshot)

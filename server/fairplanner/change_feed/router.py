@@ -59,7 +59,7 @@ async def list_notifications(
     if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
         events = _generate_events(request.app.state.feed_broadcaster, user_id, fair_id, since)
         return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
-    user_states = await load_user_states(database, [user_id])
-    if user_id not in user_states:
+    user_state = await database.load_batched(load_user_states, user_id)
+    if user_state is None:
         raise AccountDeletedError
-    return build_delta(fair_state, user_states[user_id], since)
+    return build_delta(fair_state, user_state, since)

@@ -15,34 +15,31 @@ class Subscription:
     def __init__(self, user_id: UUID, fair_id: UUID | None) -> None:
         self.user_id = user_id
         self.fair_id = fair_id
-        self._fair_state: FairState | None = None
-        self._user_state: UserState | None = None
+        self.fair_state: FairState | None = None
+        self.user_state: UserState | None = None
+        self._returned_states: tuple[FairState, UserState] | None = None
         self._is_closed = False
-        self._has_changed = asyncio.Event()
+        self._is_awake = asyncio.Event()
 
-    def publish_fair_state(self, state: FairState) -> None:
-        if state != self._fair_state:
-            self._fair_state = state
-            self._has_changed.set()
-
-    def publish_user_state(self, state: UserState) -> None:
-        if state != self._user_state:
-            self._user_state = state
-            self._has_changed.set()
+    def wake(self) -> None:
+        self._is_awake.set()
 
     def close(self) -> None:
         self._is_closed = True
-        self._has_changed.set()
+        self.wake()
 
     async def wait_for_states(self) -> tuple[FairState, UserState] | None:
-        """Return the states once one has changed, or None once the subscription is closed."""
+        """Return the states at the first `wake` after one has changed, or None once closed."""
         while True:
-            await self._has_changed.wait()
-            self._has_changed.clear()
+            await self._is_awake.wait()
+            self._is_awake.clear()
             if self._is_closed:
                 return None
-            if self._fair_state and self._user_state:
-                return self._fair_state, self._user_state
+            if self.fair_state and self.user_state:
+                states = (self.fair_state, self.user_state)
+                if states != self._returned_states:
+                    self._returned_states = states
+                    return states
 
 
 class ScopeIndex(Generic[KeyT]):

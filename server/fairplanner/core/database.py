@@ -1,18 +1,28 @@
-from collections.abc import AsyncIterator, Mapping
-from typing import Annotated, Any
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
+from functools import partial
+from typing import Annotated, Any, Self
 
 from fastapi import Depends, Request
-from psycopg import AsyncConnection
+from psycopg import AsyncConnection, OperationalError
 from pydantic import PostgresDsn
-from sqlalchemy import URL, CursorResult, Executable, make_url
+from sqlalchemy import URL, AdaptedConnection, CursorResult, Executable, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fairplanner.core.batch_loader import BatchLoader, KeyT, ValueT
 
 SESSION_POOL_SIZE = 10
 AUTOCOMMIT_POOL_SIZE = 5
 # Both are below the app's 15 s request timeout, so an outage is reported as a 503.
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
+# Nothing else would tell an idle connection that its host has lost power or rebooted.
+KEEPALIVE_OPTIONS: dict[str, Any] = {
+    "keepalives_idle": 5,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 
 def build_driver_url(database_url: PostgresDsn) -> URL:
@@ -34,30 +44,41 @@ async def open_listener_connection(
         autocommit=True,
         application_name=application_name,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # This connection only receives, so nothing else would detect a dead peer.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
+        **KEEPALIVE_OPTIONS,
     )
 
 
+def _check_connection(connection: AdaptedConnection, *pool_objects: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, as it does on a restart.
+
+    `pool_pre_ping` does the same with a round trip, which costs as much as most statements.
+    """
+    try:
+        # The first read can return the server's last message, the second then finds the end.
+        connection.driver_connection.pgconn.consume_input()
+        connection.driver_connection.pgconn.consume_input()
+    except OperationalError as error:
+        raise DisconnectionError from error
+
+
 def _create_engine(url: URL, pool_size: int, isolation_level: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         url,
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        # Replaces a connection that a restart of PostgreSQL has closed.
-        pool_pre_ping=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # Without this, a statement sent to an unreachable host waits about 15 minutes.
             "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
+            **KEEPALIVE_OPTIONS,
         },
         # Parameters hold notes and codes, which must not reach the log in a traceback.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _check_connection)
+    return engine
 
 
 class Database:
@@ -87,6 +108,7 @@ class Database:
             class_=AsyncSession,
             expire_on_commit=False,
         )
+        self._batch_loaders: dict[object, BatchLoader[Any, Any]] = {}
 
     async def execute_autocommit(
         self, statement: Executable, parameters: Mapping[str, Any] | None = None
@@ -94,6 +116,16 @@ class Database:
         """Run `statement` outside any transaction and return its buffered result."""
         async with self._autocommit_engine.connect() as connection:
             return await connection.execute(statement, parameters)
+
+    async def load_batched(
+        self,
+        load_values: Callable[[Self, list[KeyT]], Awaitable[Mapping[KeyT, ValueT]]],
+        key: KeyT,
+    ) -> ValueT | None:
+        """Look up `key` together with those of other requests. See BatchLoader."""
+        if load_values not in self._batch_loaders:
+            self._batch_loaders[load_values] = BatchLoader(partial(load_values, self))
+        return await self._batch_loaders[load_values].load_value(key)
 
     async def close(self) -> None:
         await self._session_engine.dispose()
@@ -108,13 +140,15 @@ async def get_database(request: Request) -> Database:
 DatabaseDep = Annotated[Database, Depends(get_database)]
 
 
-async def get_read_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+async def get_read_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database = await get_database(request)
     async with database.create_read_session() as session:
         yield session
 
 
-async def get_write_session(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
+async def get_write_session(request: Request) -> AsyncIterator[AsyncSession]:
     """The request's one transaction. An exception from the route rolls it back."""
+    database = await get_database(request)
     async with database.create_session() as session:
         yield session
         await session.commit()

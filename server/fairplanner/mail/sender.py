@@ -24,9 +24,11 @@ logger = logging.getLogger(__name__)
 APPLICATION_NAME = "fairplanner-mail"
 LOCK_RETRY_SECONDS = 1
 POLL_INTERVAL_SECONDS = 1
+# Under load, one transaction then records and fetches several messages.
+MIN_POLL_INTERVAL_SECONDS = 0.1
 SHUTDOWN_TIMEOUT_SECONDS = 5
 # Read ahead, so that no connection waits for the database between two messages.
-PREFETCH_COUNT = 20
+PREFETCH_COUNT = 50
 
 
 async def _wait_for_lock(connection: AsyncConnection) -> None:
@@ -89,6 +91,7 @@ class MailSender:
                 await self._synchronize_queue()
             except DATABASE_OUTAGE_ERRORS as error:
                 logger.warning("The mail sender could not use the database: %r", type(error))
+            await asyncio.sleep(MIN_POLL_INTERVAL_SECONDS)
             with suppress(TimeoutError):
                 async with asyncio.timeout(POLL_INTERVAL_SECONDS):
                     await self._has_work.wait()

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID, uuid5
 
 from sqlmodel import Field
@@ -25,6 +26,7 @@ class Notification(FairContent, table=True):
     sent_at: datetime | None = None
 
 
+@lru_cache
 def get_notification_scope_id(fair_id: UUID) -> UUID:
     """Notifications have their own scope, so that one leaves the cursor of the fair's content."""
     return uuid5(fair_id, "notifications")

@@ -8,7 +8,17 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Text, Uuid, bindparam, cast, func, literal, update
+from sqlalchemy import (
+    ColumnElement,
+    ColumnExpressionArgument,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    literal,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,12 +31,12 @@ CHANGE_CHANNEL = "scope_changed"
 GLOBAL_SCOPE_ID = UUID(int=0)
 
 
-def select_scope_revision(scope_id: ColumnElement[UUID]) -> ColumnElement[int]:
+def select_scope_revision(scope_id: ColumnExpressionArgument[UUID]) -> ColumnElement[int]:
     counter = select(RevisionCounter.revision).where(RevisionCounter.scope_id == scope_id)
     return func.coalesce(counter.scalar_subquery(), 0)
 
 
-SELECT_EPOCH_AND_REVISION = select(
+_SELECT_EPOCH_AND_REVISION = select(
     DatabaseEpoch.epoch, select_scope_revision(bindparam("scope_id"))
 )
 
@@ -67,7 +77,8 @@ class Cursor:
 
 
 async def read_cursor(session: AsyncSession, scope_id: UUID) -> Cursor:
-    result = await session.exec(SELECT_EPOCH_AND_REVISION, params={"scope_id": scope_id})
+    connection = await session.connection()
+    result = await connection.execute(_SELECT_EPOCH_AND_REVISION, {"scope_id": scope_id})
     epoch, revision = result.one()
     return Cursor(epoch, scope_id, revision)
 

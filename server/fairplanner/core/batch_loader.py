@@ -1,0 +1,38 @@
+import asyncio
+from collections.abc import Awaitable, Callable, Mapping
+from typing import Generic, TypeVar
+
+KeyT = TypeVar("KeyT")
+ValueT = TypeVar("ValueT")
+
+MIN_INTERVAL_SECONDS = 0.02
+
+
+class BatchLoader(Generic[KeyT, ValueT]):
+    """Combines lookups into at most one call of `load_values` per MIN_INTERVAL_SECONDS.
+
+    Nothing is cached: a lookup is answered by a call that starts after it, so it sees every
+    earlier commit. A lookup on an idle worker does not wait.
+    """
+
+    def __init__(
+        self, load_values: Callable[[list[KeyT]], Awaitable[Mapping[KeyT, ValueT]]]
+    ) -> None:
+        self._load_values = load_values
+        self._next_keys: set[KeyT] = set()
+        self._next_batch: asyncio.Task[Mapping[KeyT, ValueT]] | None = None
+        self._next_start_time = 0.0
+
+    async def load_value(self, key: KeyT) -> ValueT | None:
+        """Return None if `load_values` omits `key`."""
+        self._next_keys.add(key)
+        self._next_batch = self._next_batch or asyncio.create_task(self._load_batch())
+        # Cancelling one request must not cancel the batch of the others.
+        return (await asyncio.shield(self._next_batch)).get(key)
+
+    async def _load_batch(self) -> Mapping[KeyT, ValueT]:
+        loop = asyncio.get_running_loop()
+        await asyncio.sleep(self._next_start_time - loop.time())
+        keys, self._next_keys, self._next_batch = self._next_keys, set(), None
+        self._next_start_time = loop.time() + MIN_INTERVAL_SECONDS
+        return await self._load_values(list(keys))
