@@ -7,7 +7,7 @@ import { createDatabase, dropDatabase, hasDatabase } from './backend/database';
 import { generateSecrets, type Secrets } from './backend/secrets';
 import { PROJECT_DIRECTORY, STATE_DIRECTORY } from './paths';
 
-export const SECRETS_PATH = path.join(STATE_DIRECTORY, 'secrets.json');
+const SECRETS_PATH = path.join(STATE_DIRECTORY, 'secrets.json');
 export const API_LOG_PATH = path.join(STATE_DIRECTORY, 'api.log');
 export const UPLOAD_DIRECTORY = path.join(STATE_DIRECTORY, 'uploads');
 

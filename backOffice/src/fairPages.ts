@@ -1,8 +1,13 @@
 import type { ComponentType } from 'react';
 
+import { DetailsPage } from './pages/details/DetailsPage';
 import { ExhibitorsPage } from './pages/exhibitors/ExhibitorsPage';
 import { FloorPlanPage } from './pages/floorPlan/FloorPlanPage';
+import { InboxPage } from './pages/inbox/InboxPage';
+import { NotificationsPage } from './pages/notifications/NotificationsPage';
 import { OverviewPage } from './pages/overview/OverviewPage';
+import { ReportPage } from './pages/report/ReportPage';
+import { TipsPage } from './pages/tips/TipsPage';
 import type { NavigationItem } from './shell/Frame';
 
 interface FairPage extends NavigationItem {
@@ -18,6 +23,12 @@ export const FAIR_PAGES: FairPage[] = [
     Component: OverviewPage,
   },
   {
+    path: 'details',
+    label: 'Details',
+    icon: 'document-text-outline',
+    Component: DetailsPage,
+  },
+  {
     path: 'exhibitors',
     label: 'Exhibitors',
     icon: 'business-outline',
@@ -28,5 +39,19 @@ export const FAIR_PAGES: FairPage[] = [
     label: 'Floor plan',
     icon: 'map-outline',
     Component: FloorPlanPage,
+  },
+  {
+    path: 'notifications',
+    label: 'Notifications',
+    icon: 'megaphone-outline',
+    Component: NotificationsPage,
+  },
+  { path: 'tips', label: 'Tips', icon: 'bulb-outline', Component: TipsPage },
+  { path: 'inbox', label: 'Inbox', icon: 'mail-outline', Component: InboxPage },
+  {
+    path: 'report',
+    label: 'Report',
+    icon: 'bar-chart-outline',
+    Component: ReportPage,
   },
 ];

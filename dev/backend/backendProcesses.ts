@@ -57,6 +57,7 @@ export async function startBackendProcesses(
     SMTP_SECURITY: 'none',
     MAIL_FROM: 'fair-planner@example.org',
     ORGANIZER_EMAIL: 'organizer@example.org',
+    APP_DOWNLOAD_URL: 'https://example.org/fair-planner',
     UPLOAD_DIRECTORY: settings.uploadDirectory,
     CORS_ORIGINS: settings.corsOrigins.join(','),
   };

@@ -7,6 +7,7 @@ import {
   startBackendProcesses,
 } from '../backend/backendProcesses';
 import { findSignInCode, type MailMessage } from '../backend/mailMessage';
+import { startBackOfficeDevServer } from '../backOfficeDevServer';
 import { DEMO_LOGINS } from '../demo/demoLogins';
 import { seedDemoData } from '../demo/seedDemoData';
 import {
@@ -14,7 +15,6 @@ import {
   DATABASE_NAME,
   prepareDevelopmentState,
   saveSecrets,
-  SECRETS_PATH,
   UPLOAD_DIRECTORY,
 } from '../developmentState';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli';
@@ -109,14 +109,19 @@ async function startDevelopment(): Promise<void> {
   const phoneApiUrl =
     process.env.EXPO_PUBLIC_API_URL ?? `http://${findLanAddress()}:${apiPort}`;
   const metro = await startMetro(metroPort, backend, phoneApiUrl);
+  const backOfficeUrl = await startBackOfficeDevServer(
+    backend.connection.apiUrl,
+  );
 
   console.log(`
   Preview and inbox   ${formatLoopbackUrl(metroPort)}/frame.html
   Job seeker login    ${DEMO_LOGINS.seekerEmail}
   Recruiter login     ${DEMO_LOGINS.recruiterEmail}
 
-  Organizer API       ${backend.connection.apiUrl}/docs
-  Admin token         in ${SECRETS_PATH}
+  Back office         ${backOfficeUrl}
+  Admin token         ${backend.connection.adminToken}
+
+  API reference       ${backend.connection.apiUrl}/docs
   API for phones      ${phoneApiUrl}
   API log             ${API_LOG_PATH}
 

@@ -23,6 +23,20 @@ export interface DemoData {
 /** Every exhibitor at this interval has a logo; the others get a monogram. */
 const LOGO_INTERVAL = 5;
 
+const ABOUT_FAIR = `## Parking
+
+Use the **north garage** on Alder Street. It's free when you show your badge.
+
+## Check-in
+
+Bring photo ID to the desk in the lobby. The coat check is beside it.
+
+## Timetable
+
+- The hall opens for everyone at the same time.
+- Interviews take place at the booths, all day.
+- Lunch is served in Hall C from noon.`;
+
 /** Returns 17:00 to 23:00 UTC, which is a school day in Pacific time. */
 function getFairHours(
   daysFromToday: number,
@@ -44,6 +58,7 @@ export async function seedDemoData(
     venue: 'Riverfront Convention Center',
     city: 'Portland',
     timeZone: 'America/Los_Angeles',
+    about: ABOUT_FAIR,
     ...getFairHours(10),
   });
   const exhibitors = await api.importExhibitors(fair.id, exhibitorRows);

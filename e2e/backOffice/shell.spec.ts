@@ -68,3 +68,48 @@ test('loads the fairs again after a failure', async ({
 
   await expect(page.getByText(fair.name)).toBeVisible();
 });
+
+test('explains an empty list of fairs', async ({
+  office,
+  page,
+  captureScreen,
+}) => {
+  // Fairs cannot be deleted, and the tests of a worker share a database.
+  await page.route('**/admin/fairs', route => route.fulfill({ json: [] }));
+
+  await office.open();
+
+  await expect(page.getByText('No fairs yet')).toBeVisible();
+  await captureScreen('fairs-empty');
+});
+
+test('shows the loading and error states of each page', async ({
+  api,
+  office,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair();
+  await office.stallCalls('/admin/fairs/*/**');
+  await office.openFair(fair);
+  await expect(page.getByRole('status', { name: 'Loading' })).toBeVisible();
+  await captureScreen('loading');
+  await office.failCalls('/admin/fairs/*/**');
+  await office.failCalls('/admin/feedback');
+
+  for (const pagePath of [
+    'overview',
+    'overview/poster',
+    'notifications',
+    'tips',
+    'inbox',
+    'report',
+  ]) {
+    await office.openFair(fair, pagePath);
+    await expect(
+      page.getByRole('button', { name: 'Try again' }),
+      pagePath,
+    ).toBeVisible();
+  }
+  await captureScreen('error');
+});

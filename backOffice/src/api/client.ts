@@ -10,6 +10,13 @@ const UNAUTHORIZED_STATUS = 401;
 const API_URL = new URL('..', location.href).href.replace(/\/$/, '');
 
 async function readError(response: Response): Promise<ApiError> {
+  if (response.status === UNAUTHORIZED_STATUS) {
+    return new ApiError(response.status, {
+      errorCode: 'admin_token_invalid',
+      detail:
+        'The admin token was refused. Once you have signed in, try again.',
+    });
+  }
   // A reverse proxy answers with its own page.
   const isApiResponse =
     response.headers.get('Content-Type') === 'application/json';

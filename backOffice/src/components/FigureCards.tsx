@@ -1,8 +1,9 @@
-import { Card, Group, SimpleGrid, Text } from '@mantine/core';
+import { Card, Group, Text } from '@mantine/core';
 import type { JSX } from 'react';
 
 import { colors, type Tone } from '../theme/values';
 import { formatNumber } from '../utils/format';
+import classes from './FigureCards.module.css';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -15,7 +16,7 @@ export interface Figure {
 
 export function FigureCards({ figures }: { figures: Figure[] }): JSX.Element {
   return (
-    <SimpleGrid minColWidth="9.5rem" autoFlow="auto-fit" spacing="sm">
+    <div className={classes.figures}>
       {figures.map(({ label, value, icon, tone }) => (
         <Card key={label} padding="md" role="group" aria-label={label}>
           <Group justify="space-between" wrap="nowrap" gap="xs">
@@ -29,6 +30,6 @@ export function FigureCards({ figures }: { figures: Figure[] }): JSX.Element {
           </Text>
         </Card>
       ))}
-    </SimpleGrid>
+    </div>
   );
 }

@@ -20,7 +20,12 @@ export function FairSwitcher({
   const section = useMatch('/fairs/:fairId/:section/*')?.params.section ?? '';
   return (
     <Group gap={4} mt={-14} wrap="nowrap" data-screen-only>
-      <Menu position="bottom-start" width={340} withinPortal={false}>
+      <Menu
+        position="bottom-start"
+        width={340}
+        withinPortal={false}
+        menuItemTabIndex={0}
+      >
         <Menu.Target>
           <Button
             variant="subtle"

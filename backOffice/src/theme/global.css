@@ -1,3 +1,9 @@
+/* Keeps a focused field clear of a sticky row of buttons. */
+html,
+.mantine-Modal-content {
+  scroll-padding-block: 6rem;
+}
+
 body {
   min-height: 100vh;
   background:
@@ -32,6 +38,26 @@ body {
 
 .mantine-Card-root {
   border-color: var(--color-card-border);
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--color-control-border);
+}
+
+.mantine-Checkbox-input:not(:checked, [data-indeterminate]),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--color-control-border);
+}
+
+.mantine-SegmentedControl-root {
+  border: 1px solid var(--color-field-border);
+  background: var(--color-surface);
+}
+
+.mantine-SegmentedControl-label {
+  padding: 0.4375rem 1rem;
+  font-size: 0.875rem;
+  line-height: 1.25rem;
 }
 
 .mantine-Menu-item {

@@ -131,7 +131,7 @@ export const mantineTheme = createTheme({
       defaultProps: { ...FIELD_PROPS, color: 'teal', withItemsBorders: false },
     },
     Select: { defaultProps: DROPDOWN_FIELD_PROPS },
-    Switch: { defaultProps: { size: 'md' } },
+    Switch: { defaultProps: { size: 'md', withThumbIndicator: false } },
     Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md' } },
     TagsInput: { defaultProps: { ...DROPDOWN_FIELD_PROPS, radius: 'lg' } },
     Textarea: { defaultProps: { size: 'md', radius: 'lg', autosize: true } },

@@ -71,6 +71,18 @@ export class BackOfficeTab {
     });
   }
 
+  /** Makes the server see another token, as after a change of `ADMIN_TOKEN`. */
+  async rejectToken() {
+    await this.routeCalls('/admin/**', route =>
+      route.continue({
+        headers: {
+          ...route.request().headers(),
+          authorization: 'Bearer replaced',
+        },
+      }),
+    );
+  }
+
   async restoreNetwork() {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }

@@ -1,12 +1,14 @@
-import { Card, SimpleGrid, Stack, Title } from '@mantine/core';
+import { Button, Card, SimpleGrid, Stack, Title } from '@mantine/core';
 import { partition } from 'es-toolkit/array';
-import type { JSX, ReactNode } from 'react';
+import { type JSX, type ReactNode, useState } from 'react';
 
 import type { Fair } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryContent } from '../../components/QueryContent';
 import { useFairs } from '../../hooks/useFair';
+import { NewFairDialog } from '../details/NewFairDialog';
 import { FairCard } from './FairCard';
 
 function FairSection({
@@ -56,15 +58,25 @@ function FairList({ fairs }: { fairs: Fair[] }): JSX.Element {
 
 export function FairListPage(): JSX.Element {
   const fairsQuery = useFairs();
+  const [isCreating, setIsCreating] = useState(false);
   return (
     <>
       <PageHeader
         title="Fairs"
         description="Choose a fair to prepare, run or review."
+        actions={
+          <Button
+            leftSection={<Icon name="add" />}
+            onClick={() => setIsCreating(true)}
+          >
+            New fair
+          </Button>
+        }
       />
       <QueryContent query={fairsQuery}>
         {fairs => <FairList fairs={fairs} />}
       </QueryContent>
+      {isCreating && <NewFairDialog onClose={() => setIsCreating(false)} />}
     </>
   );
 }
