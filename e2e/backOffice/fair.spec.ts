@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { PNG } from 'pngjs';
 import decodeQR from 'qr/decode.js';
 
@@ -133,6 +135,45 @@ test('moves scheduled notifications with the date', async ({
   expect(await listNotifications(api, fair)).toMatchObject([
     { sendAt: '2040-04-19T19:30:00Z' },
   ]);
+});
+
+test('asks before a new date cancels booked interviews', async ({
+  api,
+  office,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair(FAIR_HOURS);
+  const [exhibitor] = await api.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge' },
+  ]);
+  const { token } = await api.createRecruiter(exhibitor!);
+  await api.createUserClient(token).PUT('/interviews', {
+    body: {
+      items: [
+        {
+          id: randomUUID(),
+          exhibitorId: exhibitor!.id,
+          walkUpName: 'Sam Rivera',
+          startsAt: fair.startsAt,
+          location: 'Booth',
+          status: 'offered',
+          updatedAt: new Date().toISOString(),
+        },
+      ],
+    },
+  });
+  await office.openFair(fair, 'details');
+  await page.getByLabel('Date', { exact: true }).fill('2040-04-19');
+
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Booked interviews: 1');
+  await captureScreen('details-interviews');
+  await page
+    .getByRole('button', { name: 'Save and cancel interviews' })
+    .click();
+
+  await expect(page.getByText('Details saved')).toBeVisible();
 });
 
 test('keeps what another tab changed in other fields', async ({

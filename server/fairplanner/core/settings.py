@@ -13,6 +13,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from fairplanner.core.fields import WebUrl
+
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
 
@@ -43,6 +45,7 @@ class Settings(DatabaseSettings):
     smtp_max_connections: int = Field(default=3, ge=1, le=100)
     mail_from: str
     organizer_email: str | None = None
+    app_download_url: WebUrl | None = None
 
     upload_directory: Path
     back_office_directory: DirectoryPath | None = None

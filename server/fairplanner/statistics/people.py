@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import Assessment
 from fairplanner.catalog.models import Exhibitor
-from fairplanner.exhibitors.spellings import SpellingIndex, get_spelling_key
+from fairplanner.exhibitors.spellings import SpellingIndex
 from fairplanner.favorites.models import Favorite
 from fairplanner.notes.models import Note
 from fairplanner.statistics.schemas import CertificationAreaStatistics
@@ -19,6 +19,8 @@ from fairplanner.users.models import SeekerProfile
 from fairplanner.visits.models import Visit
 
 NO_AREA_NAME = "Not given"
+
+_EMAIL_PATTERN = re.compile(r"[\w.+'-]+@[\w.-]+\w")
 
 
 @dataclass(frozen=True)
@@ -31,24 +33,32 @@ class WalkUp:
 Candidate = str | WalkUp
 
 
+def _identify_candidate(assessment: Assessment, codes_by_email: dict[str, str]) -> Candidate:
+    """As in the recruiter's list, a name alone does not make two walk-ups one person."""
+    if assessment.seeker_code and not assessment.is_code_unknown:
+        return assessment.seeker_code
+    typed_contact = (assessment.walk_up_contact or "").lower()
+    email_match = _EMAIL_PATTERN.search(typed_contact)
+    contact = email_match[0] if email_match else re.sub(r"\D", "", typed_contact)
+    name = " ".join((assessment.walk_up_name or "").casefold().split())
+    return codes_by_email.get(contact) or WalkUp(name, contact or str(assessment.id))
+
+
 async def find_candidates(session: AsyncSession, fair_id: UUID) -> dict[UUID, set[Candidate]]:
     """Return the people whom each exhibitor assessed, by exhibitor id."""
     result = await session.exec(
         select(Assessment).where(Assessment.fair_id == fair_id, ~col(Assessment.deleted))
     )
+    assessments = result.all()
+    codes_by_email = {
+        assessment.seeker_details["email"]: assessment.seeker_code
+        for assessment in assessments
+        if assessment.seeker_code and assessment.seeker_details
+    }
     candidates: dict[UUID, set[Candidate]] = defaultdict(set)
-    for assessment in result:
-        candidates[assessment.exhibitor_id].add(_identify_candidate(assessment))
+    for assessment in assessments:
+        candidates[assessment.exhibitor_id].add(_identify_candidate(assessment, codes_by_email))
     return candidates
-
-
-def _identify_candidate(assessment: Assessment) -> Candidate:
-    if assessment.seeker_code and not assessment.is_code_unknown:
-        return assessment.seeker_code
-    return WalkUp(
-        get_spelling_key(assessment.walk_up_name or assessment.seeker_code or ""),
-        get_spelling_key(assessment.walk_up_contact or ""),
-    )
 
 
 async def find_seeker_areas(

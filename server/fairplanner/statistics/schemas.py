@@ -14,6 +14,7 @@ class ExhibitorStatistics(ApiSchema):
     favorite_count: int = Field(title="Stars")
     visit_count: int = Field(title="Visits")
     candidate_count: int = Field(title="Candidates met", description="Distinct people assessed.")
+    interview_count: int = Field(title="Interviews", description="Offered or accepted.")
     recruiter_count: int = Field(title="Recruiters")
     assessment_count: int = Field(title="Assessments")
 
@@ -35,6 +36,7 @@ class FairStatistics(ApiSchema):
     candidate_count: Annotated[
         int, Field(description="Distinct people assessed by any exhibitor, walk-ups included.")
     ]
+    interview_count: int
     recruiter_count: int
     assessment_count: int
     exhibitors: Annotated[list[ExhibitorStatistics], Field(description="Most starred first.")]

@@ -1,13 +1,14 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, TextClause, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.models import Assessment
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.favorites.models import Favorite
+from fairplanner.interviews.models import HOLDS_SLOT, Interview
 from fairplanner.memberships.models import Membership
 from fairplanner.statistics.people import (
     Candidate,
@@ -24,7 +25,8 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
     is_in_fair = col(Exhibitor.fair_id) == fair_id
 
     async def count_by_exhibitor(
-        table: type[Favorite | Visit | Membership | Assessment], *conditions: ColumnElement[bool]
+        table: type[Favorite | Visit | Membership | Assessment | Interview],
+        *conditions: ColumnElement[bool] | TextClause,
     ) -> Counter[UUID]:
         result = await session.exec(
             select(col(table.exhibitor_id), func.count())
@@ -38,6 +40,7 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
     visits = await count_by_exhibitor(Visit, col(Visit.is_visited).is_(True))
     recruiters = await count_by_exhibitor(Membership)
     assessments = await count_by_exhibitor(Assessment, col(Assessment.deleted).is_(False))
+    interviews = await count_by_exhibitor(Interview, ~col(Interview.is_private), HOLDS_SLOT)
     candidates = await find_candidates(session, fair_id)
     all_candidates: set[Candidate] = set().union(*candidates.values())
     assessed_codes = {candidate for candidate in all_candidates if isinstance(candidate, str)}
@@ -52,6 +55,7 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
             favorite_count=favorites[exhibitor_id],
             visit_count=visits[exhibitor_id],
             candidate_count=len(candidates.get(exhibitor_id, ())),
+            interview_count=interviews[exhibitor_id],
             recruiter_count=recruiters[exhibitor_id],
             assessment_count=assessments[exhibitor_id],
         )
@@ -64,6 +68,7 @@ async def compute_statistics(session: AsyncSession, fair_id: UUID) -> FairStatis
         favorite_count=favorites.total(),
         visit_count=visits.total(),
         candidate_count=len(all_candidates),
+        interview_count=interviews.total(),
         recruiter_count=recruiters.total(),
         assessment_count=assessments.total(),
         exhibitors=sorted(exhibitors, key=lambda item: (-item.favorite_count, item.name)),

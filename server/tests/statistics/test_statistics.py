@@ -5,6 +5,7 @@ import pytest
 from fairplanner.assessments.models import Assessment
 from tests.support.api_calls import build_favorite, put_batch, put_note
 from tests.support.factories import BASE_TIMESTAMP
+from tests.support.interview_calls import InterviewCalls
 
 
 async def get_statistics(admin_client, fair):
@@ -97,8 +98,10 @@ async def test_walk_up_at_two_booths_is_one_person_without_an_account(
 ):
     other_exhibitor = await factory.create_exhibitor(fair, name="Alder")
     await factory.save(
-        build_assessment(recruiter, exhibitor),
-        build_assessment(recruiter, other_exhibitor, walk_up_name="sam  rivera"),
+        build_assessment(recruiter, exhibitor, walk_up_contact="(512) 555-0142"),
+        build_assessment(
+            recruiter, other_exhibitor, walk_up_name="sam  rivera", walk_up_contact="512 555 0142"
+        ),
     )
 
     statistics = await get_statistics(admin_client, fair)
@@ -110,17 +113,53 @@ async def test_walk_up_at_two_booths_is_one_person_without_an_account(
     ]
 
 
+async def test_walk_ups_who_share_only_a_name_are_two_people(
+    admin_client, factory, fair, exhibitor, recruiter
+):
+    await factory.save(*(build_assessment(recruiter, exhibitor) for _ in range(2)))
+
+    assert (await get_statistics(admin_client, fair))["walkUpCount"] == 2
+
+
+async def test_walk_up_with_an_assessed_seekers_address_is_that_seeker(
+    admin_client, factory, fair, exhibitor, seeker, recruiter
+):
+    details = {"email": seeker.email}
+    await factory.save(
+        build_assessment(
+            recruiter, exhibitor, seeker_code=seeker.profile_code, seeker_details=details
+        ),
+        build_assessment(recruiter, exhibitor, walk_up_contact=seeker.email.upper()),
+    )
+
+    assert (await get_statistics(admin_client, fair))["candidateCount"] == 1
+
+
+async def test_only_an_exhibitors_live_interviews_are_counted(
+    admin_client, client, factory, fair, exhibitor, seeker, recruiter
+):
+    calls = InterviewCalls(client, fair)
+    await calls.book_offer(recruiter, exhibitor, seeker)
+    offer = await calls.book_offer(recruiter, exhibitor, await factory.create_seeker(), 1)
+    await calls.put_item(recruiter, calls.build_edit(offer, status="canceled"))
+    await calls.put_item(await factory.create_seeker(), calls.build_private_entry(exhibitor, 2))
+
+    statistics = await get_statistics(admin_client, fair)
+
+    assert (statistics["interviewCount"], statistics["exhibitors"][0]["interviewCount"]) == (1, 1)
+
+
 async def test_seeker_counts_in_each_certification_area(
     admin_client, client, factory, fair, exhibitor
 ):
-    for cert_area in ("", "", "Math, Science", "math"):
+    for cert_area in ("", "", "Mathematics, Science", "math"):
         seeker = await factory.create_seeker({"cert_area": cert_area})
         await put_batch(client, seeker, "/favorites", build_favorite(exhibitor))
 
     areas = (await get_statistics(admin_client, fair))["certificationAreas"]
 
     assert [(area["name"], area["seekerCount"]) for area in areas] == [
-        ("Math", 2),
+        ("Mathematics", 2),
         ("Science", 1),
         ("Not given", 2),
     ]

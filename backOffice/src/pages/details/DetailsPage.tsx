@@ -1,9 +1,9 @@
-import { Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { type FormEvent, type JSX, useEffect, useEffectEvent } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
+import { ActionBar } from '../../components/ActionBar';
 import { ArticlePreview } from '../../components/ArticlePreview';
-import { ErrorCallout } from '../../components/Callout';
 import { MarkdownField } from '../../components/MarkdownField';
 import { showNotice } from '../../components/Notices';
 import { PageHeader } from '../../components/PageHeader';
@@ -100,39 +100,20 @@ export function DetailsPage(): JSX.Element {
         <SectionCard title="Recruiting">
           <RecruitingFields control={form.control} />
         </SectionCard>
+        {isDirty && (
+          <ActionBar status="You have unsaved changes." error={error}>
+            <Button
+              variant="default"
+              onClick={async () => (await confirmDiscard()) && loadRecord(fair)}
+            >
+              Discard
+            </Button>
+            <Button type="submit" loading={isSaving}>
+              Save changes
+            </Button>
+          </ActionBar>
+        )}
       </Stack>
-      {isDirty && (
-        <Paper
-          pos="sticky"
-          bottom={16}
-          mt="md"
-          p="sm"
-          radius="xl"
-          shadow="md"
-          withBorder
-          style={{ zIndex: 10 }}
-        >
-          <Stack gap="xs">
-            <ErrorCallout error={error} />
-            <Group gap="xs">
-              <Text fw={600} pl="sm" flex={1}>
-                Unsaved changes
-              </Text>
-              <Button
-                variant="default"
-                onClick={async () =>
-                  (await confirmDiscard()) && loadRecord(fair)
-                }
-              >
-                Discard
-              </Button>
-              <Button type="submit" loading={isSaving}>
-                Save changes
-              </Button>
-            </Group>
-          </Stack>
-        </Paper>
-      )}
     </form>
   );
 }

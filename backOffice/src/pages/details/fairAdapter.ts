@@ -1,7 +1,9 @@
 import { omit } from 'es-toolkit/object';
 
+import { getErrorMessage, hasErrorCode } from '../../api/ApiError';
 import { api, getData } from '../../api/client';
 import type { Fair, Schemas } from '../../api/types';
+import { confirmAction } from '../../components/ConfirmDialog';
 import type { RecordAdapter } from '../../hooks/useRecordEditor';
 import { convertToLocalTime } from '../../utils/localTime';
 
@@ -128,6 +130,33 @@ export function updateFair(
   );
 }
 
+function confirmCancelingInterviews(error: unknown): Promise<boolean> {
+  return confirmAction({
+    title: 'Cancel all booked interviews?',
+    message: `${getErrorMessage(error)} Saving this change cancels them and tells both sides. It can't be undone.`,
+    confirmLabel: 'Save and cancel interviews',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
+async function saveFairChanges(
+  fairId: string,
+  changes: Schemas['FairUpdate'],
+): Promise<Fair> {
+  try {
+    return await updateFair(fairId, changes);
+  } catch (error) {
+    if (
+      hasErrorCode(error, 'interviews_exist') &&
+      (await confirmCancelingInterviews(error))
+    ) {
+      return updateFair(fairId, { ...changes, cancelsInterviews: true });
+    }
+    throw error;
+  }
+}
+
 export const fairAdapter: RecordAdapter<Fair, FairValues, FairFields> = {
   convertToValues,
   convertToFields,
@@ -142,5 +171,5 @@ export const fairAdapter: RecordAdapter<Fair, FairValues, FairFields> = {
         body: { ...omit(fields, ['movesNotifications']), id },
       }),
     ),
-  update: updateFair,
+  update: saveFairChanges,
 };

@@ -24,6 +24,7 @@ export const METRICS: Metric[] = [
     label: 'Candidates met',
     icon: 'chatbubbles-outline',
   },
+  { key: 'interviewCount', label: 'Interviews', icon: 'calendar-outline' },
 ];
 
 export function useStatistics(fairId: string): UseQueryResult<Statistics> {
