@@ -2,27 +2,43 @@
 
 import re
 from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
+from itertools import takewhile
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.spreadsheets.cells import normalize_keyword
 from fairplanner.spreadsheets.errors import quote_names
 
 # Exports put the name of a form or of a record type before a header: "Signup: Spring Fair: City".
-_PREFIXED_HEADER = re.compile(r"(.*)(?::|\s[-\u2013\u2014>|])\s+(\S.*)", re.DOTALL)
+_PREFIXED_HEADER = re.compile(r"(.*)(?::|\s[-\u2013\u2014>|/]\s)\s*(\S.*)", re.DOTALL)
+# One word, as in "Item Name" and "Item Cost", is part of each header's meaning.
+_COMMON_PREFIX = re.compile(r".*\w\W+\w.*[\W_]|.*\w[.:]", re.DOTALL)
 _PERSON_PREFIX = re.compile(
-    r"\b(contact|registrant|billing|rep|representative|recruiter)s?\b", re.I
+    r"\b(contact|registrant|billing|rep|representative|recruiter)s?"
+    r"( (info(rmation)?|details|address|#?\d))?\W*(:|$)",
+    re.I,
 )
 _FORM_INSTRUCTION = re.compile(
     r"\s*\((required|optional|select|check|choose|please|if|as|e\.g)\b[^()]*\)\W*$", re.I
 )
 
 
-def split_header(header: str) -> tuple[str, str]:
-    """Return the prefix, which may be empty, and the title without a form's instruction."""
-    text = _FORM_INSTRUCTION.sub("", header)
-    match = _PREFIXED_HEADER.fullmatch(text)
-    return (match[1], match[2]) if match else ("", text)
+def split_headers(headers: Sequence[str]) -> list[tuple[str, str]]:
+    """Return each header's prefix, which may be empty, and its title without an instruction."""
+    texts = [_FORM_INSTRUCTION.sub("", header) for header in headers]
+    common_prefix = _find_common_prefix(set(filter(None, texts)))
+    return [
+        (match[1], match[2])
+        if (match := _PREFIXED_HEADER.fullmatch(text))
+        else (common_prefix, text.removeprefix(common_prefix))
+        for text in texts
+    ]
+
+
+def _find_common_prefix(texts: Set[str]) -> str:
+    equal_characters = takewhile(lambda items: len(set(items)) == 1, zip(*texts, strict=False))
+    match = _COMMON_PREFIX.match("".join(items[0] for items in equal_characters))
+    return match[0] if match and len(texts) > 1 else ""
 
 
 def _get_header_key(header: str) -> str:
@@ -35,7 +51,7 @@ def _get_titles(headers: Sequence[str]) -> list[str]:
 
     "Name" is the exhibitor's under the prefix that most headers share, but not in "Event: Name".
     """
-    parts = [split_header(header) for header in headers]
+    parts = split_headers(headers)
     prefix_counts = Counter(prefix for prefix, _ in parts if prefix)
     shared_count = max([2, *prefix_counts.values()])
 

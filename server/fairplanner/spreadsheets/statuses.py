@@ -6,29 +6,35 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from fairplanner.spreadsheets.cells import collapse_whitespace, is_placeholder, normalize_keyword
-from fairplanner.spreadsheets.headers import split_header
+from fairplanner.spreadsheets.headers import split_headers
 from fairplanner.spreadsheets.records import Record
 from fairplanner.spreadsheets.table import Table
 
 # These match normalized keywords, which have no spaces or punctuation.
-_SUBJECT = r"(is|has|was|registration|exhibitor|employer|booth|order|signup|booking|attendance)*"
+_NEGATIVE_WORD = (
+    r"(cancell?(ed|ation)|withdraw(n|al)|withdrew|declined|rejected|denied|noshow|wait(ing)?list"
+    r"(ed)?|not(attending|approved|coming)|inactive|droppedout|deleted|refunded|archived)"
+)
 _NEGATIVE_HEADER = re.compile(
-    rf"{_SUBJECT}(cancell?(ed|ation)?|withdraw(n|al)?|withdrew|declined|rejected|denied|noshow"
-    r"|(on)?wait(ing)?list(ed)?|not(attending|approved|coming)|inactive|dropped(out)?|deleted"
-    r"|refunded|archived|pending(approval)?)(registration|status|date|at|on|by|reason|flag|yn|yesno)*"
+    rf"(is|has|was|registration)?{_NEGATIVE_WORD}.*|.*{_NEGATIVE_WORD}(yn|yesno)?"
+    r"|cancel|withdraw|dropped|pending(approval)?"
 )
 _POSITIVE_HEADER = re.compile(
-    rf"{_SUBJECT}(approved|approval|confirmed|accepted|active|registered|rsvp"
-    r"|(areyou|still)?attending|will(you)?(be)?attend(ing)?)(yn|yesno)?"
+    r"approved.*|.*approv(ed|al)(yn|yesno)?|(is|has|registration|exhibitor|employer|booth|booking)*"
+    r"(attendance)?(confirmed|accepted|active|registered|rsvp|attendance|participating"
+    r"|(areyou|still)?attending|will(you)?(be)?attend(ing)?)((the|this)?(fair|event))?(yn|yesno)?"
 )
-_SECONDARY_HEADER = re.compile(
-    r"pay|invoice|billing|tax|profit|visa|sponsor|checkin|member|title|accredit|charter|school"
-    r"|employment|job|logo|mail"
+_STATUS_HEADER = re.compile(r".*status(\d*|of.+)")
+# An exhibitor attends whatever its "Payment Status" or its answer to "Cancellation Policy" is.
+_UNRELATED_HEADER = re.compile(
+    r"policy|terms|agree|acknowledg|understand|deadline|fee|pay|invoice|billing|tax|profit|visa"
+    r"|sponsor|checkin|member|title|accredit|charter|schoolstatus|employment|job|logo|mail"
+    r"|licen[cs]e|lunch|meal|hotel|parking|interview"
 )
 _YES = re.compile(r"yes|y|true|1|x|checked")
 _NO = re.compile(r"no|n|false|0|unchecked")
 _APPROVED = re.compile(
-    r"yes|approved|confirmed|accepted|registered|attending|willattend|active|paid|checkedin"
+    r"yes|approved|confirmed|accepted|registered|attending|willattend|going|active|paid|checkedin"
     r"|completed?$"
 )
 _EXCLUDED = re.compile(
@@ -42,12 +48,13 @@ _CHECK_MARKS = ("✓", "✔", "☑", "✅")
 _DATE_OR_COUNT = re.compile(r"[1-9]\d?$|\d{1,4}[-/.]\d")
 _NEGATION = re.compile(r"\b(no|not|never|cannot|unable)\b|n['\u2019]t\b", re.I)
 _CANCELLATION = re.compile(
-    r"\b(cancell?ed|withdrew|withdrawn|no[- ]?show|dropped out|wait ?list(ed)?"
+    r"\b(cancell?ed|withdrew|withdrawn|no[- ]?show|refunded|dropped out|wait ?list(ed)?"
     r"|(not|no longer) (attending|coming)"
     r"|(will not|won.t|cannot|can.t|unable to) (attend|come))\b",
     re.I,
 )
 _MAX_REMARK_LENGTH = 200
+_MAX_TITLE_WORD_COUNT = 6
 
 
 class _ColumnKind(Enum):
@@ -63,6 +70,8 @@ class _ColumnKind(Enum):
 class _StatusColumn:
     index: int
     header: str
+    title: str
+    """The header without its prefix."""
     kind: _ColumnKind
 
 
@@ -130,19 +139,23 @@ class StatusFilter:
 
 def _find_status_columns(table: Table) -> list[_StatusColumn]:
     return [
-        _StatusColumn(index, header, kind)
-        for index, header in enumerate(table.headers)
-        if (kind := _classify_column(table, index))
+        _StatusColumn(index, table.headers[index], title, kind)
+        for index, (prefix, title) in enumerate(split_headers(table.headers))
+        if (kind := _classify_column(table, index, prefix, title))
     ]
 
 
-def _classify_column(table: Table, index: int) -> _ColumnKind | None:
+def _classify_column(table: Table, index: int, prefix: str, title: str) -> _ColumnKind | None:
     header = table.headers[index]
     is_mapped_status = header == table.column_mapping.get("status")
     if header in table.column_mapping.values() and not is_mapped_status:
         return None
-    prefix, title = split_header(header)
     keyword = normalize_keyword(title)
+    # A prefix of one word names a subject, as in "Payment: Status". A longer one names the event.
+    subject = keyword if " " in prefix else normalize_keyword(header)
+    is_unrelated = _UNRELATED_HEADER.search(subject) or len(title.split()) > _MAX_TITLE_WORD_COUNT
+    if is_unrelated and not is_mapped_status:
+        return None
     if _NEGATIVE_HEADER.fullmatch(keyword):
         return _ColumnKind.NEGATIVE_FLAG
     if _POSITIVE_HEADER.fullmatch(keyword):
@@ -150,10 +163,7 @@ def _classify_column(table: Table, index: int) -> _ColumnKind | None:
         texts = (record.row.get_cell(index) for record in table.records)
         if any(_is_approved(text) or _is_excluded(text) for text in texts):
             return _ColumnKind.POSITIVE_FLAG
-    # An exhibitor attends whatever its "Payment Status" or "Payment: Status" is.
-    subject = keyword if " " in prefix else normalize_keyword(header)
-    is_status = keyword.endswith("status") and not _SECONDARY_HEADER.search(subject)
-    return _ColumnKind.STATUS if is_status or is_mapped_status else None
+    return _ColumnKind.STATUS if _STATUS_HEADER.fullmatch(keyword) or is_mapped_status else None
 
 
 def _is_excluded(text: str) -> bool:
@@ -175,12 +185,15 @@ def _is_empty(text: str) -> bool:
 def _check_status_cell(column: _StatusColumn, record: Record) -> Exclusion | None:
     text = collapse_whitespace(record.row.get_cell(column.index))
     keyword = normalize_keyword(text)
-    title = split_header(column.header)[1]
+    title = column.title
     reason = f'{title} is "{text}".' if text else f"{title} is empty."
     flag_exclusion = Exclusion(reason, f"{title}: {text or 'empty'}")
     match column.kind:
         case _ColumnKind.NEGATIVE_FLAG:
-            is_negated = _NO.fullmatch(keyword) or keyword == f"not{normalize_keyword(title)}"
+            is_negated = _NO.fullmatch(keyword) or keyword in (
+                "active",
+                f"not{normalize_keyword(title)}",
+            )
             return None if is_negated or _is_empty(text) or text == "☐" else flag_exclusion
         case _ColumnKind.POSITIVE_FLAG:
             return None if _is_approved(text) or _DATE_OR_COUNT.match(text) else flag_exclusion

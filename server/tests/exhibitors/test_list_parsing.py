@@ -72,6 +72,8 @@ def test_grade_span_becomes_grade_levels(text, expected_levels):
         ("Openings", "N/A", None),
         ("Salary", "$54,000.00", 54_000),
         ("Salary", "54.5k", 54_500),
+        ("Salary", "54.000", 54_000),
+        ("Salary", "54.000,00", 54_000),
         ("Salary", "54\N{NO-BREAK SPACE}000 USD", 54_000),
         ("Salary", "$54,000/year", 54_000),
         ("Salary", "$52,000 annually", 52_000),
@@ -110,7 +112,6 @@ def test_cell_is_read_as_people_write_it(header, text, expected_value):
         ("Openings", "-1"),
         ("Openings", "1.000"),
         ("Openings", "9999999999"),
-        ("Salary", "54.000"),
         ("Salary", "25.50"),
         ("Salary", "$25/hr"),
         ("Website", "javascript:alert(1)"),
@@ -271,7 +272,7 @@ def test_repeated_row_without_a_state_is_the_same_exhibitor():
     assert len(get_names("Name,City,State", "Alder,Salem,OR", "Alder,Salem,")) == 1
 
 
-@pytest.mark.parametrize("header", ["Division", "Campus Name", "Signup: Department"])
+@pytest.mark.parametrize("header", ["Division", "Campus Name", "Location", "Signup: Department"])
 def test_divisions_of_one_employer_are_named(header):
     names = get_names(f"Employer,{header}", "Metro,North", "Metro,South", "Alder,Personnel")
 

@@ -215,3 +215,12 @@ async def test_invalid_cell_leaves_the_stored_value(admin_client, fair):
     await import_exhibitors(admin_client, fair, "Name,Booth", "Alder,#REF!")
 
     assert (await get_exhibitors_by_name(admin_client, fair))["Alder"]["boothLabel"] == "104"
+
+
+async def test_listed_exhibitor_whose_row_is_canceled_is_reported(admin_client, fair, exhibitor):
+    report = await import_exhibitors(
+        admin_client, fair, "Name,Status", f"{exhibitor.name},Canceled"
+    )
+
+    [warning] = report["warnings"]
+    assert warning.startswith(f'"{exhibitor.name}" is already listed')

@@ -39,6 +39,12 @@ def get_included_names(*lines, **options):
         ("Withdrawn", "", "x"),
         ("Cancellation Date", "", "3/4/2031"),
         ("Waitlisted", "0", "1"),
+        ("Withdrew from fair", "No", "Yes"),
+        ("Date Cancelled", "", "2031-03-04"),
+        ("Canceled", "Active", "Canceled"),
+        ("Approved by Career Services", "Yes", "No"),
+        ("Status of registration", "Going", "Invited"),
+        ("Payment Status", "Unpaid", "Refunded"),
         ("Payment Status", "Pending", "Canceled"),
         ("Notes", "Needs power", "CANCELLED"),
         ("Booth", "104", "canceled 3/4"),
@@ -52,6 +58,12 @@ def test_row_is_excluded_by_its_status(header, included_text, excluded_text):
 
 def test_every_status_column_counts():
     lines = ["Name,Approved,Canceled", "Alder,yes,no", "Birch,yes,yes", "Cedar,no,no"]
+
+    assert get_included_names(*lines) == ["Alder"]
+
+
+def test_status_is_found_under_a_prefix_that_every_header_has():
+    lines = ["Spring Fair Name,Spring Fair Confirmed", "Alder,yes", "Birch,no"]
 
     assert get_included_names(*lines) == ["Alder"]
 
@@ -74,7 +86,14 @@ def test_cancellation_typed_into_the_name_excludes_the_row():
 
 @pytest.mark.parametrize(
     ("header", "text"),
-    [("Cancellation Policy", "yes"), ("Attending", "Dana and Sam"), ("Tax Status", "Exempt")],
+    [
+        ("Cancellation Policy", "yes"),
+        ("Attending", "Dana and Sam"),
+        ("Tax Status", "Exempt"),
+        ("Attending lunch", "No"),
+        ("Approved By", "Dana"),
+        ("Status Date", "3/4/2031"),
+    ],
 )
 def test_lookalike_column_excludes_nothing(header, text):
     assert get_included_names(f"Name,{header}", f"Alder,{text}") == ["Alder"]

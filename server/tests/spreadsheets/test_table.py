@@ -255,6 +255,10 @@ def test_row_is_skipped_if_its_key_cell_is_crossed_out():
     [
         "Signup: Spring 2031: Name,Signup: Spring 2031: Booth",
         "Registration - Name,Registration - Booth",
+        "Signup: Recruiter Day: Name,Signup: Recruiter Day: Booth",
+        "Fair 2031:Name,Fair 2031:Booth",
+        "registration.name,registration.booth",
+        "Spring Fair Name,Spring Fair Booth",
         "Name (required),Booth (if known)",
     ],
 )
@@ -262,7 +266,9 @@ def test_header_is_matched_without_its_prefix_or_instruction(header_line):
     assert read_cells(build_csv(header_line, "Alder,104")) == [{"name": "Alder", "booth": "104"}]
 
 
-@pytest.mark.parametrize("header_line", ["Event: Name,Booth", "Contact: Name,Contact: Phone"])
+@pytest.mark.parametrize(
+    "header_line", ["Event: Name,Booth", "Contact: Name,Contact: Phone", "Item Name,Item Cost"]
+)
 def test_header_whose_prefix_names_something_else_is_not_matched(header_line):
     assert read_error(build_csv(header_line, "Dana,104")).error_code == "column_not_found"
 

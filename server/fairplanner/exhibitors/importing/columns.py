@@ -33,6 +33,7 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
             *_qualify("Name"),
             "Employer: Organization Name",
             "LEA Name",
+            "Account Name",
         ],
         "type": _qualify("Type"),
         "city": [*_qualify("City", "Town"), "City/Town", "Work City"],

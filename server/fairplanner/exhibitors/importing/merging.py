@@ -5,39 +5,55 @@ from collections.abc import Sequence
 
 from fairplanner.catalog.categories import sort_grade_levels
 from fairplanner.exhibitors.importing.entries import ListEntry
+from fairplanner.exhibitors.importing.identity import Identity, get_identity
 from fairplanner.exhibitors.importing.warning_log import WarningLog
 from fairplanner.spreadsheets.cells import collapse_whitespace, is_placeholder, normalize_keyword
-from fairplanner.spreadsheets.headers import split_header
+from fairplanner.spreadsheets.headers import split_headers
 from fairplanner.spreadsheets.records import Record
 from fairplanner.spreadsheets.table import Table
 
 ParsedRow = tuple[Record, ListEntry]
 
-_DIVISION_KEYWORDS = ("division", "campus", "branch", "department", "program", "unit", "site")
+_DIVISION_KEYWORDS = (
+    "division",
+    "campus",
+    "branch",
+    "department",
+    "program",
+    "unit",
+    "site",
+    "location",
+)
 _MAX_NAME_LENGTH = 200
 
 
 def find_division_index(table: Table) -> int | None:
     """Return the first ignored column, such as "Division", that differs between rows of a name."""
+    titles = [
+        normalize_keyword(title).removesuffix("name") for _, title in split_headers(table.headers)
+    ]
     for keyword in _DIVISION_KEYWORDS:
-        for index, header in enumerate(table.headers):
-            title = normalize_keyword(split_header(header)[1]).removesuffix("name")
+        for index, (header, title) in enumerate(zip(table.headers, titles, strict=True)):
             is_division = title in (keyword, f"employer{keyword}", f"organization{keyword}")
-            if is_division and header in table.ignored_columns and _find_split_names(table, index):
+            if (
+                is_division
+                and header in table.ignored_columns
+                and _find_split_identities(table, index)
+            ):
                 return index
     return None
 
 
 def append_divisions(table: Table, division_index: int, rows: Sequence[ParsedRow]) -> None:
     """Append its division to each name that the list has with several divisions."""
-    split_names = _find_split_names(table, division_index)
+    split_identities = _find_split_identities(table, division_index)
     # Rows that share an id are one exhibitor, so they all take the first one's division.
     divisions_by_id: dict[str | None, str] = {}
     for record, entry in rows:
         division = _get_division(record, division_index)
         if entry.external_id:
             division = divisions_by_id.setdefault(entry.external_id, division)
-        if division and entry.identity.name in split_names:
+        if division and get_identity(record.cells) in split_identities:
             is_full_name = normalize_keyword(division).startswith(entry.identity.name)
             name = division if is_full_name else f"{entry.name} \N{EN DASH} {division}"
             entry.values["name"] = name[:_MAX_NAME_LENGTH]
@@ -48,14 +64,18 @@ def _get_division(record: Record, index: int) -> str:
     return "" if is_placeholder(text) else text
 
 
-def _find_split_names(table: Table, index: int) -> set[str]:
+def _find_split_identities(table: Table, index: int) -> set[Identity]:
     """Skipped rows count, so that one division's cancellation does not rename the other."""
-    divisions_by_name: dict[str, dict[object, str]] = defaultdict(dict)
+    divisions_by_identity: dict[Identity, dict[object, str]] = defaultdict(dict)
     for record in table.records:
-        divisions = divisions_by_name[normalize_keyword(record.cells["name"])]
         division = normalize_keyword(_get_division(record, index))
+        divisions = divisions_by_identity[get_identity(record.cells)]
         divisions.setdefault(record.cells.get("id") or record.row_number, division)
-    return {name for name, items in divisions_by_name.items() if len(set(items.values())) > 1}
+    return {
+        identity
+        for identity, items in divisions_by_identity.items()
+        if len(set(items.values())) > 1
+    }
 
 
 def merge_repeated_rows(rows: Sequence[ParsedRow], warnings: WarningLog) -> list[ListEntry]:

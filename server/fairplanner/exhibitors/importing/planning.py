@@ -66,13 +66,11 @@ def plan_import(
     plan = ImportPlan(matches.questions)
     missing_exhibitors = _find_missing_exhibitors(exhibitors, matches)
     plan.missing_count = len(missing_exhibitors)
+    skip_reasons = _find_skip_reasons(missing_exhibitors, exhibitor_list.skipped_rows)
     if remove_missing:
-        _plan_removals(plan, missing_exhibitors, exhibitor_list.skipped_rows)
-    elif missing_exhibitors:
-        plan.warnings.append(
-            "These exhibitors are missing from the file or skipped in it, and stay in the app "
-            f"unless you remove missing exhibitors: {_list_names(missing_exhibitors)}."
-        )
+        _plan_removals(plan, missing_exhibitors, skip_reasons)
+    else:
+        plan.warnings += _describe_missing_exhibitors(missing_exhibitors, skip_reasons)
 
     removed_ids = set(plan.removed_ids)
     open_rows = {question.row for question in plan.questions if question.answer is None}
@@ -114,15 +112,41 @@ def _list_names(exhibitors: Sequence[StoredExhibitor]) -> str:
     return f"{names} and {omitted_count} more" if omitted_count > 0 else names
 
 
+def _find_skip_reasons(
+    exhibitors: list[StoredExhibitor], skipped_rows: list[SkippedRow]
+) -> dict[StoredExhibitor, str]:
+    """Return the reason for each of `exhibitors` whose row is skipped for its status."""
+    reasons = {normalize_keyword(row.name): row.reason for row in skipped_rows if row.status}
+    return {
+        exhibitor: reasons[identity.name]
+        for exhibitor in exhibitors
+        for identity in exhibitor.identities
+        if identity.name in reasons
+    }
+
+
+def _describe_missing_exhibitors(
+    exhibitors: list[StoredExhibitor], skip_reasons: Mapping[StoredExhibitor, str]
+) -> list[str]:
+    condition = "in the app unless you remove missing exhibitors"
+    warnings = [
+        f'"{exhibitor.name}" is already listed and stays {condition}, although {reason}'
+        for exhibitor, reason in skip_reasons.items()
+    ]
+    if others := [exhibitor for exhibitor in exhibitors if exhibitor not in skip_reasons]:
+        warnings.append(f"These are not in the file, and stay {condition}: {_list_names(others)}.")
+    return warnings
+
+
 def _plan_removals(
-    plan: ImportPlan, missing_exhibitors: list[StoredExhibitor], skipped_rows: list[SkippedRow]
+    plan: ImportPlan,
+    missing_exhibitors: list[StoredExhibitor],
+    skip_reasons: Mapping[StoredExhibitor, str],
 ) -> None:
     """An exhibitor with user data is removed only if its row says so, not for a missing row."""
-    excluded_names = {normalize_keyword(row.name) for row in skipped_rows if row.status}
     protected_exhibitors = []
     for exhibitor in missing_exhibitors:
-        is_excluded = any(identity.name in excluded_names for identity in exhibitor.identities)
-        if exhibitor.has_user_data and not is_excluded:
+        if exhibitor.has_user_data and exhibitor not in skip_reasons:
             protected_exhibitors.append(exhibitor)
             continue
         plan.removed_ids.append(exhibitor.id)

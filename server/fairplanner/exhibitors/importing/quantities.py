@@ -18,6 +18,7 @@ _QUANTITY = re.compile(
     """,
     re.I | re.VERBOSE,
 )
+_THOUSANDS_POINT = re.compile(r"(?<![\d,.])([1-9]\d{0,2})\.(\d{3})(?:,\d\d)?(?![\d,.]|\s?k)", re.I)
 _MIN_YEARLY_SALARY = 1000
 
 _validate_open_positions: Callable[[int], int] = build_validator(OpenPositions)
@@ -50,7 +51,8 @@ def parse_open_positions(text: str) -> int:
 
 def parse_salary(text: str) -> int | None:
     example = "a yearly amount in dollars, such as 54000"
-    salary = round(_parse_first_number(text, example))
+    # Nobody earns 54 dollars a year, so the point in "54.000" separates thousands.
+    salary = round(_parse_first_number(_THOUSANDS_POINT.sub(r"\1\2", text), example))
     # Registration forms export an unanswered amount as 0.
     if salary == 0:
         return None

@@ -1,6 +1,6 @@
 """Finds the exhibitors that a row with an unknown name may be."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping
 
 from fairplanner.exhibitors.importing.entries import ListEntry
@@ -15,6 +15,7 @@ from fairplanner.exhibitors.names import (
 )
 
 _MAX_CANDIDATE_COUNT = 5
+_MAX_COMPARISON_COUNT = 20
 _AFFIX_LENGTH = 3
 
 
@@ -27,7 +28,11 @@ class RenameIndex:
             ("booth_label", "website", "contact_email", "description") if is_complete_list else ()
         )
         self._exhibitors_by_key: dict[object, list[StoredExhibitor]] = defaultdict(list)
+        self._fragment_counts: dict[StoredExhibitor, int] = {}
         for exhibitor in exhibitors:
+            self._fragment_counts[exhibitor] = min(
+                len(_get_fragment_keys(name)) for name in exhibitor.names
+            )
             keys = self._get_detail_keys(exhibitor.values)
             for name in exhibitor.names:
                 keys += [*_get_fragment_keys(name), ("acronym", get_acronym(name))]
@@ -41,7 +46,7 @@ class RenameIndex:
         acronym_keys = [("acronym", letters), ("letters", get_acronym(entry.name))]
         similar_exhibitors = [
             exhibitor
-            for exhibitor in self._find_exhibitors(_get_fragment_keys(entry.name))
+            for exhibitor in self._find_by_fragments(entry.name)
             if any(map(identity.has_compatible_location, exhibitor.identities))
             and any(is_similar_name(entry.name, name) for name in exhibitor.names)
         ]
@@ -51,6 +56,18 @@ class RenameIndex:
             *self._find_exhibitors([*acronym_keys, *self._get_detail_keys(entry.values)]),
         ]
         return list(dict.fromkeys(candidates))[:_MAX_CANDIDATE_COUNT]
+
+    def _find_by_fragments(self, name: str) -> list[StoredExhibitor]:
+        """Return those that share at least half of the shorter name's fragments, most first."""
+        keys = _get_fragment_keys(name)
+        shared_counts = Counter(
+            item for key in keys for item in self._exhibitors_by_key.get(key, [])
+        )
+        return [
+            exhibitor
+            for exhibitor, count in shared_counts.most_common(_MAX_COMPARISON_COUNT)
+            if count * 2 >= min(len(keys), self._fragment_counts[exhibitor])
+        ]
 
     def _find_exhibitors(self, keys: Iterable[object]) -> list[StoredExhibitor]:
         groups = (self._exhibitors_by_key.get(key, []) for key in keys)
