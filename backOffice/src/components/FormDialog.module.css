@@ -9,3 +9,8 @@
   padding-block: var(--mantine-spacing-lg);
   background: var(--color-surface);
 }
+
+/* A focused field and its error scroll clear of the footer. */
+.body :is(input, select, textarea) {
+  scroll-margin-block: 6rem 10rem;
+}

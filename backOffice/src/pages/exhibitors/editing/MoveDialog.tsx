@@ -24,7 +24,6 @@ export function MoveDialog({
 }: MoveDialogProps): JSX.Element {
   const [boothLabel, setBoothLabel] = useState('');
   const save = useSaveExhibitor(exhibitor);
-  const isOccupied = hasErrorCode(save.error, 'booth_occupied');
   const occupantsByLabel = useMemo(
     () =>
       groupBy(
@@ -67,44 +66,44 @@ export function MoveDialog({
     );
   }
 
+  if (save.error && hasErrorCode(save.error, 'booth_occupied')) {
+    return (
+      <OccupiedBoothDialog
+        message={save.error.message}
+        currentBoothLabel={exhibitor.boothLabel}
+        onChoose={moveExhibitor}
+        onCancel={save.reset}
+      />
+    );
+  }
   return (
-    <>
-      <FormDialog
-        title={`Move ${exhibitor.name}`}
-        size="md"
-        submitLabel="Move"
-        isDirty={false}
-        isSaving={save.isPending}
-        isSubmitDisabled={!searchText}
-        error={isOccupied ? null : save.error}
-        onSubmit={() => moveExhibitor('refuse')}
-        onClose={onClose}
-      >
-        <Text c="dimmed">
-          {exhibitor.boothLabel
-            ? `Now at booth ${exhibitor.boothLabel}.`
-            : 'It has no booth yet.'}
-        </Text>
-        <Autocomplete
-          data-autofocus
-          label="New booth"
-          description="Type a booth, or find another exhibitor's booth by its name."
-          value={boothLabel}
-          data={suggestions}
-          filter={({ options }) => options as ComboboxItem[]}
-          renderOption={({ option }) => describeBooth(option.value)}
-          comboboxProps={{ radius: 'md', shadow: 'md', position: 'top' }}
-          onChange={setBoothLabel}
-        />
-      </FormDialog>
-      {save.error && isOccupied && (
-        <OccupiedBoothDialog
-          message={save.error.message}
-          currentBoothLabel={exhibitor.boothLabel}
-          onChoose={moveExhibitor}
-          onCancel={save.reset}
-        />
-      )}
-    </>
+    <FormDialog
+      title={`Move ${exhibitor.name}`}
+      size="md"
+      submitLabel="Move"
+      isDirty={false}
+      isSaving={save.isPending}
+      isSubmitDisabled={!searchText}
+      error={save.error}
+      onSubmit={() => moveExhibitor('refuse')}
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        {exhibitor.boothLabel
+          ? `Now at booth ${exhibitor.boothLabel}.`
+          : 'It has no booth yet.'}
+      </Text>
+      <Autocomplete
+        data-autofocus
+        label="New booth"
+        description="Type a booth, or find another exhibitor's booth by its name."
+        value={boothLabel}
+        data={suggestions}
+        filter={({ options }) => options as ComboboxItem[]}
+        renderOption={({ option }) => describeBooth(option.value)}
+        comboboxProps={{ radius: 'md', shadow: 'md', position: 'top' }}
+        onChange={setBoothLabel}
+      />
+    </FormDialog>
   );
 }

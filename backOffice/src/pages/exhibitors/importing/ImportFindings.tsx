@@ -16,42 +16,31 @@ export function ImportFigures({
 }: {
   report: ImportReport;
 }): JSX.Element {
+  const { createdCount, updatedCount, removedCount, unchangedCount } = report;
   return (
     <FigureCards
       figures={[
-        {
-          label: 'New',
-          value: report.createdCount,
-          icon: 'add',
-          tone: 'match',
-        },
-        {
-          label: 'Changed',
-          value: report.updatedCount,
-          icon: 'create-outline',
-        },
-        {
-          label: 'Unchanged',
-          value: report.unchangedCount,
-          icon: 'checkmark',
-          tone: 'neutral',
-        },
+        { label: 'New', value: createdCount, icon: 'add', tone: 'match' },
+        { label: 'Changed', value: updatedCount, icon: 'create-outline' },
+        removedCount > 0
+          ? {
+              label: 'Removed',
+              value: removedCount,
+              icon: 'remove',
+              tone: 'danger',
+            }
+          : {
+              label: 'Unchanged',
+              value: unchangedCount,
+              icon: 'checkmark',
+              tone: 'neutral',
+            },
         {
           label: 'Skipped',
           value: report.skippedRows.length,
           icon: 'eye-off-outline',
           tone: 'warning',
         },
-        ...(report.removedCount > 0
-          ? [
-              {
-                label: 'Removed',
-                value: report.removedCount,
-                icon: 'remove',
-                tone: 'danger',
-              } as const,
-            ]
-          : []),
       ]}
     />
   );
@@ -98,7 +87,7 @@ export function ImportFindings({
         <Card>
           <Checkbox
             label={`Remove ${formatCount(report.missingCount, 'missing exhibitor')}`}
-            description="Those that this file lacks or skips leave the app. You can list them again."
+            description="Those that this file lacks or skips leave the app, and their upcoming interviews are canceled."
             checked={choices.removeMissing}
             onChange={({ currentTarget: { checked } }) =>
               onChange({ ...choices, removeMissing: checked })

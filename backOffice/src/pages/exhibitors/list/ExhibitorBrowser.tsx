@@ -84,7 +84,7 @@ export function ExhibitorBrowser({
     <Stack>
       <Group justify="space-between" gap="sm">
         <SearchField
-          label="Search by name, city, booth or subject"
+          label="Search name, city or booth"
           value={view.query}
           onChange={query => changeView({ query })}
         />

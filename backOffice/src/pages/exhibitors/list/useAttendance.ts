@@ -40,7 +40,7 @@ export function useAttendance(): Attendance {
         : {
             title: `Mark ${exhibitor.name} as a no-show?`,
             message:
-              'It leaves the list and the map on every phone, and its upcoming interviews are canceled. Notes and assessments stay, and you can list it again.',
+              'It leaves the list and the map on every phone, and its upcoming interviews are canceled. Notes and assessments stay. You can list it again, but that does not bring the interviews back.',
             confirmLabel: 'Mark as no-show',
             isDestructive: true,
           },
