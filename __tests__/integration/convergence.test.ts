@@ -1,196 +1,208 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-import fc from 'fast-check';
-
+import { getAccount, updateProfile } from '../../src/db/accountRepository';
+import { convertToContent } from '../../src/db/assessmentContent';
+import { findAssessment } from '../../src/db/assessmentRepository';
 import { saveNote } from '../../src/db/noteRepository';
-import { favorites, notes, visits } from '../../src/db/schema';
+import { assessments, favorites, notes, visits } from '../../src/db/schema';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
+import { assessCandidate } from './support/assessments';
 import {
   backend,
   createFairWithExhibitors,
   type FairFixture,
 } from './support/backend';
-import { stopDevices, TestDevice } from './support/TestDevice';
+import {
+  CONVERGENCE_TIMEOUT_MS,
+  type Edit,
+  expectConvergence,
+  type Scenario,
+} from './support/convergence';
+import { TestDevice } from './support/TestDevice';
 
-const SEED = 20270413;
-const RUN_COUNT = 10;
-const TEST_TIMEOUT_MS = 600_000;
+/** A value of which the last edit must win, whatever other values were edited. */
+interface Field {
+  read(device: TestDevice): Promise<unknown>;
+  /** Writes another value than the device has. */
+  change: Edit;
+}
 
-const stepArbitrary = fc.record({
-  // Conflicts need both devices to sync often between their edits.
-  action: fc.oneof(
-    {
-      weight: 4,
-      arbitrary: fc.constantFrom(
-        'appendToNote',
-        'replaceNote',
-        'saveOpenEditor',
-      ),
-    },
-    { weight: 3, arbitrary: fc.constant('sync') },
-    {
-      weight: 3,
-      arbitrary: fc.constantFrom(
-        'setFavorite',
-        'setVisited',
-        'setFault',
-        'restart',
-      ),
-    },
-  ),
-  deviceIndex: fc.nat(1),
-  exhibitorIndex: fc.nat(1),
-  isSet: fc.boolean(),
-  fault: fc.oneof(
-    fc.constant('none'),
-    fc.constantFrom('reset', 'lostResponse', 'captivePortal', 'serverError'),
-  ),
+let fixture: FairFixture;
+
+beforeEach(async () => {
+  fixture = await createFairWithExhibitors();
 });
 
-type Step =
-  typeof stepArbitrary extends fc.Arbitrary<infer TStep> ? TStep : never;
-
-/** What must be true of one exhibitor at the end. */
-class ExpectedState {
-  /** Each edit types a unique word. Only a user who sees a word can remove it. */
-  readonly words = new Set<string>();
-  /** The text that each device's editor last saved, whatever was pulled since. */
-  readonly editorTexts = ['', ''];
-  isFavorite?: boolean;
-  isVisited?: boolean;
+async function signInTwoSeekerDevices() {
+  const account = await backend.createSeeker();
+  return [
+    await TestDevice.signIn(account, fixture.fair),
+    await TestDevice.signIn(account, fixture.fair),
+  ];
 }
 
-async function runStep(
-  step: Step,
-  word: string,
-  device: TestDevice,
-  exhibitorId: string,
-  expected: ExpectedState,
-) {
-  const storedText = (await device.getNote(exhibitorId))?.text ?? '';
-  const editorText = expected.editorTexts[step.deviceIndex]!;
-
-  function saveText(baseText: string, text: string) {
-    baseText
-      .split(' ')
-      .filter(baseWord => !text.includes(baseWord))
-      .forEach(removedWord => expected.words.delete(removedWord));
-    expected.words.add(word);
-    expected.editorTexts[step.deviceIndex] = text;
-    return device.write(saveNote, { exhibitorId, text, baseText });
-  }
-
-  switch (step.action) {
-    case 'appendToNote':
-      return saveText(storedText, `${storedText} ${word}`);
-    case 'replaceNote':
-      return saveText(storedText, word);
-    case 'saveOpenEditor':
-      return saveText(editorText, `${editorText} ${word}`);
-    case 'setFavorite':
-      expected.isFavorite = step.isSet;
-      return device.setFavorite(exhibitorId, step.isSet);
-    case 'setVisited':
-      if (
-        step.isSet !==
-        ((await listVisits(device.reader, [exhibitorId]))[0]?.isVisited ??
-          false)
-      )
-        expected.isVisited = step.isSet;
-      return device.write(updateVisit, { exhibitorId, isVisited: step.isSet });
-    case 'setFault':
-      device.proxy.fault = step.fault;
-      return;
-    case 'sync':
-      return device.attemptSync();
-    case 'restart':
-      return device.restart();
-  }
-}
-
-async function readUserData({ reader }: TestDevice) {
+function trackFields(
+  fields: Field[],
+): Pick<Scenario, 'edits' | 'expectNoLostWrite'> {
+  const expectedValues = new Map<Field, unknown>();
   return {
-    favorites: await reader
-      .select()
-      .from(favorites)
-      .orderBy(favorites.exhibitorId),
-    notes: await reader.select().from(notes).orderBy(notes.exhibitorId),
-    visits: await reader.select().from(visits).orderBy(visits.exhibitorId),
+    edits: fields.map(field => async (device, word) => {
+      await field.change(device, word);
+      expectedValues.set(field, await field.read(device));
+    }),
+    async expectNoLostWrite(device) {
+      for (const [field, expectedValue] of expectedValues) {
+        expect(await field.read(device)).toBe(expectedValue);
+      }
+    },
   };
 }
 
-async function expectNoLostWrite(
-  device: TestDevice,
-  exhibitorId: string,
-  expected: ExpectedState,
-) {
-  const note = await device.getNote(exhibitorId);
-  const keptWords = [note?.text, ...(note?.replacedTexts ?? [])]
-    .join(' ')
-    .split(' ');
-  const [visit] = await listVisits(device.reader, [exhibitorId]);
-  expect(keptWords).toEqual(expect.arrayContaining([...expected.words]));
-  expect(await device.isFavorite(exhibitorId)).toBe(expected.isFavorite);
-  expect(visit?.isVisited).toBe(expected.isVisited);
+async function createNoteScenario(): Promise<Scenario> {
+  const exhibitorId = fixture.cedar.id;
+  // Each edit types a unique word. Only a user who sees a word can remove it.
+  const expectedWords = new Set<string>();
+  // The text that each device's editor last saved, whatever was pulled since.
+  const editorTexts = new Map<TestDevice, string>();
+  const readText = async (device: TestDevice) =>
+    (await device.getNote(exhibitorId))?.text ?? '';
+
+  function saveWord(
+    device: TestDevice,
+    word: string,
+    baseText: string,
+    isAppended: boolean,
+  ) {
+    const text = isAppended ? `${baseText} ${word}` : word;
+    if (!isAppended) {
+      baseText
+        .split(' ')
+        .forEach(removedWord => expectedWords.delete(removedWord));
+    }
+    expectedWords.add(word);
+    editorTexts.set(device, text);
+    return device.write(saveNote, { exhibitorId, text, baseText });
+  }
+
+  return {
+    devices: await signInTwoSeekerDevices(),
+    edits: [
+      async (device, word) =>
+        saveWord(device, word, await readText(device), true),
+      async (device, word) =>
+        saveWord(device, word, await readText(device), false),
+      (device, word) =>
+        saveWord(device, word, editorTexts.get(device) ?? '', true),
+    ],
+    readRows: ({ reader }) => reader.select().from(notes),
+    async expectNoLostWrite(device) {
+      const note = await device.getNote(exhibitorId);
+      const keptWords = [note?.text, ...(note?.replacedTexts ?? [])]
+        .join(' ')
+        .split(' ');
+      expect(keptWords).toEqual(expect.arrayContaining([...expectedWords]));
+    },
+  };
 }
 
-async function runScenario(
-  { fair, cedar, lakeview }: FairFixture,
-  steps: Step[],
-) {
-  const account = await backend.createSeeker();
-  const devices = [
-    await TestDevice.signIn(account, fair),
-    await TestDevice.signIn(account, fair),
-  ] as const;
-  const targets = [cedar, lakeview].map(({ id }) => ({
-    id,
-    expected: new ExpectedState(),
-  }));
-
-  for (const [stepIndex, step] of steps.entries()) {
-    const { id, expected } = targets[step.exhibitorIndex]!;
-    await runStep(
-      step,
-      `<${stepIndex}>`,
-      devices[step.deviceIndex]!,
-      id,
-      expected,
-    );
-    // Distinct timestamps make the last write the expected winner.
-    await sleep(3);
-  }
-  for (const device of [...devices, ...devices]) {
-    await device.reconnect();
-  }
-
-  expect(await readUserData(devices[0])).toEqual(
-    await readUserData(devices[1]),
+async function createSeekerScenario(): Promise<Scenario> {
+  const exhibitorId = fixture.cedar.id;
+  const visitFields = (['isVisited', 'isFollowedUp'] as const).map(
+    (name): Field => {
+      const read = async ({ reader }: TestDevice) =>
+        (await listVisits(reader, [exhibitorId]))[0]?.[name];
+      return {
+        read,
+        change: async device =>
+          device.write(updateVisit, {
+            exhibitorId,
+            [name]: !(await read(device)),
+          }),
+      };
+    },
   );
-  for (const device of devices) {
-    expect(await device.countUnsentItems()).toBe(0);
-  }
-  for (const { id, expected } of targets) {
-    await expectNoLostWrite(devices[0], id, expected);
-  }
+  const profileFields = (['certArea', 'university'] as const).map(
+    (name): Field => ({
+      read: async ({ reader }) => (await getAccount(reader)).profile![name],
+      change: (device, word) =>
+        device.write(updateProfile, { profile: { [name]: word } }),
+    }),
+  );
+  const nameField: Field = {
+    read: async ({ reader }) => (await getAccount(reader)).displayName,
+    change: (device, word) =>
+      device.write(updateProfile, { displayName: word }),
+  };
+  const favoriteField: Field = {
+    read: device => device.isFavorite(exhibitorId),
+    change: async device =>
+      device.setFavorite(exhibitorId, !(await device.isFavorite(exhibitorId))),
+  };
+  return {
+    ...trackFields([
+      ...visitFields,
+      ...profileFields,
+      nameField,
+      favoriteField,
+    ]),
+    devices: await signInTwoSeekerDevices(),
+    readRows: async ({ reader }) => [
+      await getAccount(reader),
+      await reader.select().from(favorites),
+      await reader.select().from(visits),
+    ],
+  };
 }
 
-test(
-  'two devices converge with no write lost after random edits, outages and restarts',
-  async () => {
-    const fixture = await createFairWithExhibitors();
-    const property = fc
-      .asyncProperty(
-        fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
-        steps => runScenario(fixture, steps),
-      )
-      .afterEach(stopDevices);
+async function createRecruiterScenario(): Promise<Scenario> {
+  const { fair, cedar } = fixture;
+  const recruiter = await backend.createRecruiter(cedar);
+  const firstDevice = await TestDevice.signIn(recruiter, fair);
+  const id = await assessCandidate(firstDevice, cedar);
+  await firstDevice.sync();
+  const secondDevice = await TestDevice.signIn(recruiter, fair);
+  const colleagueDevice = await TestDevice.signIn(
+    await backend.createRecruiter(cedar),
+    fair,
+  );
 
-    await fc.assert(property, {
-      seed: SEED,
-      numRuns: RUN_COUNT,
-      unbiased: true,
-    });
-  },
-  TEST_TIMEOUT_MS,
+  const readContent = async ({ reader }: TestDevice) =>
+    convertToContent((await findAssessment(reader, id))!);
+  const { edits, expectNoLostWrite } = trackFields(
+    (['comment', 'walkUpName', 'walkUpContact'] as const).map(name => ({
+      read: async device => (await readContent(device))[name],
+      change: async (device, word) =>
+        assessCandidate(
+          device,
+          cedar,
+          { ...(await readContent(device)), [name]: word },
+          id,
+        ),
+    })),
+  );
+  const createdIds: string[] = [];
+  return {
+    devices: [firstDevice, secondDevice, colleagueDevice],
+    edits: [
+      ...edits,
+      async device => createdIds.push(await assessCandidate(device, cedar)),
+    ],
+    readRows: ({ reader }) =>
+      reader.select().from(assessments).orderBy(assessments.id),
+    async expectNoLostWrite(device) {
+      await expectNoLostWrite(device);
+      const rows = await device.reader.select().from(assessments);
+      expect(rows.map(row => row.id)).toEqual(
+        expect.arrayContaining(createdIds),
+      );
+    },
+  };
+}
+
+test.each([
+  ['a note', createNoteScenario],
+  ['the profile, a visit and a favorite', createSeekerScenario],
+  ['assessments', createRecruiterScenario],
+])(
+  'devices converge on %s with no write lost after random edits, outages and restarts',
+  (_, createScenario) => expectConvergence(6, createScenario),
+  CONVERGENCE_TIMEOUT_MS,
 );

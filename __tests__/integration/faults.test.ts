@@ -140,3 +140,20 @@ test('a pull loses no row that commits after a later write has started', async (
     text: 'later',
   });
 });
+
+test('a request that fails after the network has recovered does not count as offline', async () => {
+  device.proxy.fault = 'noResponse';
+  device.proxy.routes.length = 0;
+  const stalledRequest = device.session.apiClient
+    .get('/me', { timeout: 3_000 })
+    .catch(error => error);
+  await waitUntil(
+    'the request to stall',
+    async () => device.proxy.routes.length > 0,
+  );
+
+  await device.reconnect();
+
+  expect(isConnectionError(await stalledRequest)).toBe(true);
+  expect(device.isOffline).toBe(false);
+});

@@ -1,4 +1,8 @@
-import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
 
 import { ApiError, createConnectionError, type ErrorBody } from './ApiError';
 import type { ServerClock } from './ServerClock';
@@ -45,8 +49,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     validateStatus: null,
   });
 
-  function handleConnectionFailure(): never {
-    if (!options.signal?.aborted) {
+  let lastResponseTime = 0;
+
+  function handleConnectionFailure({
+    config,
+  }: AxiosError | AxiosResponse): never {
+    // A request can time out after the network has recovered.
+    const hasRecovered =
+      config !== undefined && lastResponseTime > config.startTime;
+    if (!options.signal?.aborted && !hasRecovered) {
       options.onConnectionFailure();
     }
     throw createConnectionError();
@@ -56,8 +67,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     response: AxiosResponse,
   ): Promise<AxiosResponse> {
     if (!isApiResponse(response)) {
-      handleConnectionFailure();
+      handleConnectionFailure(response);
     }
+    lastResponseTime = Date.now();
     await options.clock.updateOffset(
       response.headers.date,
       response.config.startTime,
