@@ -4,21 +4,21 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.accounts.revisions import revise_account
+from fairplanner.auth.sign_ins import AccountMissingError, lock_signed_in_user
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims
-from fairplanner.users.lookup import AccountMissingError, lock_user
 from fairplanner.users.models import User, UserRole
 from fairplanner.users.profile_codes import create_profile_if_missing
 
 
 async def _lock_or_insert_user(session: AsyncSession, claims: TokenClaims) -> User:
     try:
-        return await lock_user(session, claims.user_id)
+        return await lock_signed_in_user(session, claims)
     except AccountMissingError:
         await session.exec(
             insert(User).values(id=claims.user_id, email=claims.email).on_conflict_do_nothing()
         )
     try:
-        return await lock_user(session, claims.user_id)
+        return await lock_signed_in_user(session, claims)
     except AccountMissingError:
         # The address has signed up again since the restore, under another id.
         raise InvalidTokenError from None

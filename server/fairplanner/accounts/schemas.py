@@ -5,10 +5,16 @@ from uuid import UUID
 from pydantic import Field
 
 from fairplanner.catalog.categories import GradeLevel
-from fairplanner.core.fields import ShortText, WebUrl
+from fairplanner.core.fields import Boolean, ShortText, WebUrl
 from fairplanner.core.schemas import ApiSchema
+from fairplanner.fairs.schemas import FairPublic
 from fairplanner.sync.field_merge import FieldTimestamps
 from fairplanner.users.models import UserRole
+
+CONFIRMATION_DESCRIPTION = (
+    "If false, an invite that would make a job seeker a recruiter, or replace a membership, gets "
+    "409 `invite_confirmation_required`, whose `detail` says what would change."
+)
 
 
 class ProfilePublic(ApiSchema):
@@ -61,8 +67,23 @@ class UserUpdate(ApiSchema):
     field_updated_at: FieldTimestamps = Field(default_factory=dict)
 
 
+class OpenInvite(ApiSchema):
+    id: UUID
+    fair_id: UUID
+    fair_name: str
+    exhibitor_name: str
+
+
 class MembershipCreate(ApiSchema):
-    invite_code: ShortText
+    invite_code: ShortText = ""
+    invite_id: UUID | None = Field(
+        default=None, description="From `GET /me/invites`, in place of `inviteCode`."
+    )
+    is_confirmed: Boolean = Field(default=True, description=CONFIRMATION_DESCRIPTION)
+
+
+class JoinedUser(UserPublic):
+    invited_fair: FairPublic | None = Field(description="Null while the fair is unpublished.")
 
 
 class AccountRecovery(ApiSchema):

@@ -14,6 +14,7 @@ from fairplanner.accounts.schemas import MembershipPublic, ProfilePublic, UserPu
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.catalog.service import has_upcoming_recruiter_access
 from fairplanner.core.errors import ConflictError
+from fairplanner.memberships.access_window import ACCESS_PERIOD, has_open_access_window
 from fairplanner.memberships.models import Membership
 from fairplanner.users.models import SeekerProfile, User, UserRole
 from fairplanner.users.profile_codes import create_profile_if_missing
@@ -37,7 +38,7 @@ async def get_or_create_user(session: AsyncSession, email: str) -> User:
 async def _find_memberships(
     session: AsyncSession, user: User
 ) -> Sequence[tuple[Membership, Fair, Exhibitor]]:
-    # Redeeming a code makes a recruiter, and a member cannot change role.
+    # The memberships of a recruiter who has become a seeker are hidden until the next invite.
     if user.role != UserRole.RECRUITER:
         return []
     result = await session.exec(
@@ -86,8 +87,11 @@ async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
 
 
 async def assign_seeker_role(session: AsyncSession, user: User) -> None:
-    if await _find_memberships(session, user):
-        detail = "You are a recruiter for an exhibitor, so you cannot switch to job seeker."
+    if user.role == UserRole.RECRUITER and await has_open_access_window(session, user.id):
+        detail = (
+            f"You can switch to job seeker {ACCESS_PERIOD.days} days after your last fair, "
+            "or once the organizer ends your recruiter access."
+        )
         raise ConflictError("membership_exists", detail)
     user.role = UserRole.SEEKER
     await create_profile_if_missing(session, user.id)

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 from fastapi.responses import JSONResponse
-from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.accounts.joining import find_invited_fair, join_exhibitor
 from fairplanner.accounts.service import assign_default_role, build_user_public, get_or_create_user
 from fairplanner.accounts.sign_in_schemas import (
     CodeDelivery,
@@ -13,21 +13,21 @@ from fairplanner.accounts.sign_in_schemas import (
     SignInResponse,
 )
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import CurrentUser
+from fairplanner.auth.dependencies import CurrentUser, PossiblyExpiredClaims, TokenClaimsDep
 from fairplanner.auth.sign_in_codes import (
     AddressRefusedError,
     get_code_status,
     redeem_sign_in_code,
     send_sign_in_code,
 )
-from fairplanner.auth.tokens import create_token
+from fairplanner.auth.sign_ins import end_sign_in, reject_deleted_account
+from fairplanner.auth.tokens import SignIn, create_token
 from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
-from fairplanner.core.settings import Settings, SettingsDep
+from fairplanner.core.settings import SettingsDep
 from fairplanner.http.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimiterDep
-from fairplanner.invites.redemption import redeem_invite_code
+from fairplanner.invites.redemption import lock_invite_by_code, redeem_open_invites
 from fairplanner.mail.models import MailStatus
 from fairplanner.mail.outcomes import OutcomeWatcherDep
-from fairplanner.users.models import User
 
 # These are per e-mail address, because a whole venue shares one IP address.
 CODES_PER_HOUR = RateLimit("sign-in codes", 5)
@@ -35,14 +35,6 @@ FAILURES_PER_HOUR = RateLimit("failed sign-in attempts", 10)
 FAILURES_PER_DAY = RateLimit("failed sign-in attempts", 30, ONE_DAY)
 
 router = APIRouter(prefix="/auth", tags=[ApiTag.APP])
-
-
-async def _build_sign_in_response(
-    session: AsyncSession, settings: Settings, user: User
-) -> SignInResponse:
-    return SignInResponse(
-        token=create_token(settings, user), user=await build_user_public(session, user)
-    )
 
 
 @router.post(
@@ -88,22 +80,47 @@ async def get_code_delivery(delivery_id: UUID, session: ReadSession) -> CodeDeli
 async def verify_code(
     body: CodeVerification, session: WriteSession, settings: SettingsDep, limiter: RateLimiterDep
 ) -> SignInResponse:
-    """Exchange a code for a token. An invalid invite code leaves the sign-in code usable."""
+    """Exchange a code for a token. An error about the invite code leaves the sign-in code usable.
+
+    Unless the account is a job seeker's, the address's invites are redeemed with no code.
+    """
     async with (
         limiter.count_failure(FAILURES_PER_DAY, body.email),
         limiter.count_failure(FAILURES_PER_HOUR, body.email),
     ):
-        await redeem_sign_in_code(session, settings, body.email, body.code, body.id)
+        code_id = await redeem_sign_in_code(session, settings, body.email, body.code, body.id)
     user = await get_or_create_user(session, body.email)
+    typed_invite = None
     if body.invite_code:
-        await redeem_invite_code(session, limiter, user, body.invite_code)
+        typed_invite = await lock_invite_by_code(session, limiter, user, body.invite_code)
+        await join_exhibitor(session, user, typed_invite, body.is_confirmed)
+    addressed_invite = await redeem_open_invites(session, user)
     await assign_default_role(session, user)
-    return await _build_sign_in_response(session, settings, user)
+    invite = typed_invite or addressed_invite
+    return SignInResponse(
+        # The code's id names the sign-in, so that a repeated request does not start a second.
+        token=create_token(settings, user, SignIn(code_id)),
+        user=await build_user_public(session, user),
+        invited_fair=await find_invited_fair(session, invite) if invite else None,
+    )
 
 
 @router.post("/refresh")
 async def refresh_token(
-    user: CurrentUser, session: ReadSession, settings: SettingsDep
+    claims: TokenClaimsDep, user: CurrentUser, session: ReadSession, settings: SettingsDep
 ) -> SignInResponse:
-    """Exchange a valid token for one that lasts another 30 days."""
-    return await _build_sign_in_response(session, settings, user)
+    """Exchange a valid token for one that lasts another 30 days. A sign-in ends after 180."""
+    return SignInResponse(
+        token=create_token(settings, user, claims.sign_in),
+        user=await build_user_public(session, user),
+    )
+
+
+@router.post("/sign-out", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(claims: PossiblyExpiredClaims, session: WriteSession) -> None:
+    """End every token of this sign-in. Other phones stay signed in.
+
+    The token may have expired or ended. That of a deleted account gets 401 `account_deleted`.
+    """
+    await reject_deleted_account(session, claims.user_id)
+    await end_sign_in(session, claims.sign_in)

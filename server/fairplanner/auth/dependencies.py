@@ -1,20 +1,21 @@
 import secrets
-from typing import Annotated
+from typing import Annotated, NoReturn
 from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, exists, select
-from sqlmodel import col
 
+from fairplanner.auth.sign_ins import (
+    get_signed_in_user,
+    is_signed_in,
+    lock_signed_in_user,
+    raise_token_error,
+)
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims, decode_token
-from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
+from fairplanner.core.database import Database, DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.core.settings import SettingsDep
-from fairplanner.users.lookup import get_user, lock_user
 from fairplanner.users.models import User
-
-_SELECT_IS_AUTHENTICATED = select(exists().where(col(User.id) == bindparam("user_id")))
 
 user_bearer = HTTPBearer(
     scheme_name="UserToken", description="The `token` from `POST /auth/verify`.", auto_error=False
@@ -26,32 +27,45 @@ UserCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(user_be
 AdminCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(admin_bearer)]
 
 
-async def get_token_claims(credentials: UserCredentials, settings: SettingsDep) -> TokenClaims:
+async def decode_credentials(credentials: UserCredentials, settings: SettingsDep) -> TokenClaims:
     if credentials is None:
         raise InvalidTokenError
     return decode_token(settings, credentials.credentials)
 
 
+PossiblyExpiredClaims = Annotated[TokenClaims, Depends(decode_credentials)]
+
+
+async def _reject_token(database: Database, claims: TokenClaims) -> NoReturn:
+    async with database.create_read_session() as session:
+        await raise_token_error(session, claims)
+
+
+async def get_token_claims(
+    credentials: UserCredentials, settings: SettingsDep, database: DatabaseDep
+) -> TokenClaims:
+    claims = await decode_credentials(credentials, settings)
+    if claims.is_expired:
+        await _reject_token(database, claims)
+    return claims
+
+
+# The sign-in may have ended. Pass these claims to a lookup of `sign_ins`.
 TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
 async def get_current_user_id(claims: TokenClaimsDep, database: DatabaseDep) -> UUID:
-    result = await database.execute_autocommit(
-        _SELECT_IS_AUTHENTICATED, {"user_id": claims.user_id}
-    )
-    if not result.scalar_one():
-        # The full lookup raises the error that names the cause.
-        async with database.create_read_session() as session:
-            await get_current_user(claims, session)
+    if not await is_signed_in(database, claims):
+        await _reject_token(database, claims)
     return claims.user_id
 
 
 async def get_current_user(claims: TokenClaimsDep, session: ReadSession) -> User:
-    return await get_user(session, claims.user_id)
+    return await get_signed_in_user(session, claims)
 
 
 async def lock_current_user(claims: TokenClaimsDep, session: WriteSession) -> User:
-    return await lock_user(session, claims.user_id)
+    return await lock_signed_in_user(session, claims)
 
 
 async def lock_optional_user(
@@ -59,7 +73,8 @@ async def lock_optional_user(
 ) -> User | None:
     """Treat a missing or unusable token as anonymous."""
     try:
-        return await lock_current_user(await get_token_claims(credentials, settings), session)
+        claims = await decode_credentials(credentials, settings)
+        return None if claims.is_expired else await lock_signed_in_user(session, claims)
     except UnauthorizedError:
         return None
 

@@ -7,6 +7,7 @@ from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import CurrentUserId
+from fairplanner.auth.sign_ins import AccountDeletedError
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.change_feed.broadcaster import FeedBroadcaster
 from fairplanner.change_feed.deltas import NotificationDelta, build_delta
@@ -15,7 +16,6 @@ from fairplanner.change_feed.user_states import load_user_states
 from fairplanner.core.database import DatabaseDep
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.sync.deltas import SinceQuery
-from fairplanner.users.lookup import AccountDeletedError
 
 EVENT_STREAM_TYPE = "text/event-stream"
 # Closes the stream of a client that has stopped reading.

@@ -38,7 +38,7 @@ _SELECT_USER_STATES: Select[*tuple[Any, ...]] = (
         ),
     )
     .select_from(User)
-    .outerjoin(Membership, col(Membership.user_id) == User.id)
+    .outerjoin(Membership, (col(Membership.user_id) == User.id) & (User.role == UserRole.RECRUITER))
     .outerjoin(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
     .outerjoin(Fair, col(Fair.id) == Membership.fair_id)
     .where(col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))))

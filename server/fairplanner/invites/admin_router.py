@@ -10,10 +10,13 @@ from fairplanner.catalog.dependencies import FairDep
 from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.database import ReadSession, WriteSession
+from fairplanner.core.settings import SettingsDep
 from fairplanner.invites.codes import (
     end_membership,
     find_invite_codes,
     issue_invite_codes,
+    lock_invite_code,
+    resend_code,
     revoke_code,
 )
 from fairplanner.invites.models import InviteRequestStatus
@@ -40,10 +43,10 @@ async def list_invite_requests(
 
 @router.post("/invite-requests/{request_id}/approve")
 async def approve_invite_request(
-    request_id: UUID, body: InviteRequestApproval, session: WriteSession
+    request_id: UUID, body: InviteRequestApproval, session: WriteSession, settings: SettingsDep
 ) -> InviteRequestDetail:
     """Approve a request and e-mail its invite code. Check that the address is the exhibitor's."""
-    return await approve_request(session, request_id, body.exhibitor_id)
+    return await approve_request(session, settings, request_id, body.exhibitor_id)
 
 
 @router.post("/invite-requests/{request_id}/decline")
@@ -54,13 +57,13 @@ async def decline_invite_request(request_id: UUID, session: WriteSession) -> Inv
 
 @router.post("/exhibitors/{exhibitor_id}/invite-codes", status_code=HTTPStatus.CREATED)
 async def create_invite_codes(
-    exhibitor_id: UUID, body: InviteCodesCreate, session: WriteSession
+    exhibitor_id: UUID, body: InviteCodesCreate, session: WriteSession, settings: SettingsDep
 ) -> list[InviteCodePublic]:
-    """E-mail each of an exhibitor's staff their own invite code, with no request needed."""
+    """E-mail each of an exhibitor's staff their own invite, unless the address has one."""
     exhibitor = await session.get(Exhibitor, exhibitor_id)
     if exhibitor is None or exhibitor.is_deleted:
         raise ExhibitorNotFoundError
-    invite_codes = await issue_invite_codes(session, exhibitor, body.recipients)
+    invite_codes = await issue_invite_codes(session, settings, exhibitor, body.recipients)
     return [InviteCodePublic.model_validate(invite_code) for invite_code in invite_codes]
 
 
@@ -69,6 +72,14 @@ async def list_invite_codes(fair: FairDep, session: ReadSession) -> list[InviteC
     """List the fair's invite codes, and see which have been used."""
     invite_codes = await find_invite_codes(session, fair.id)
     return [InviteCodePublic.model_validate(invite_code) for invite_code in invite_codes]
+
+
+@router.post("/invite-codes/{invite_code_id}/resend", status_code=HTTPStatus.NO_CONTENT)
+async def resend_invite_code(
+    invite_code_id: UUID, session: WriteSession, settings: SettingsDep
+) -> None:
+    """E-mail the same invite again, unless it is queued or was sent within the last minute."""
+    await resend_code(session, settings, await lock_invite_code(session, invite_code_id))
 
 
 @router.delete("/invite-codes/{invite_code_id}", status_code=HTTPStatus.NO_CONTENT)

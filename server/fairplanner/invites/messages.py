@@ -5,6 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.settings import Settings
 from fairplanner.invites.models import InviteCode, InviteRequest
+from fairplanner.mail.models import QueuedMail
 from fairplanner.mail.queue import enqueue_mail, enqueue_organizer_mail
 
 
@@ -17,25 +18,36 @@ def enqueue_request_mail(
         f"Skip The Line request from {request.organization}",
         f"{request.name} ({request.email}) of {request.organization} asks for a recruiter "
         f"invite to {fair.name}.\n\n"
-        f"Approve or decline it under Recruiters on the API page.\n"
-        f"Request id: {request.id}\n",
+        "Approve or decline it on that fair's Recruiters page in the back office.\n",
     )
 
 
 def enqueue_invite_mail(
-    session: AsyncSession, invite_code: InviteCode, exhibitor: Exhibitor, fair: Fair
-) -> None:
+    session: AsyncSession,
+    settings: Settings,
+    invite_code: InviteCode,
+    exhibitor: Exhibitor,
+    fair: Fair,
+) -> QueuedMail:
     greeting = f"Hello {invite_code.name}," if invite_code.name else "Hello,"
-    enqueue_mail(
+    download_url = settings.app_download_url
+    first_step = (
+        f"Install Teacher Fair Planner: {download_url}"
+        if download_url
+        else "Open the Teacher Fair Planner app."
+    )
+    return enqueue_mail(
         session,
         invite_code.email,
         f"Your Skip The Line invite for {fair.name}",
         f"{greeting}\n\n"
-        f"You are approved to recruit for {exhibitor.name} at {fair.name}. Your invite code:\n\n"
+        f"You are approved to recruit for {exhibitor.name} at {fair.name}.\n\n"
+        f"1. {first_step}\n"
+        f"2. Sign in with {invite_code.email}. If you already use the app, accept the invite "
+        "under Me.\n\n"
+        "To use another e-mail address, enter this invite code when you sign in:\n\n"
         f"    {invite_code.code}\n\n"
-        "Open Teacher Fair Planner and enter it when you sign in. If you are already signed in, "
-        "enter it under Me.\n\n"
-        "The code works for one person, so each colleague needs their own.\n",
+        "The invite works for one person, so each colleague needs their own.\n",
     )
 
 

@@ -42,8 +42,11 @@ class InviteCode(Entity, table=True):
 
     code: str = Field(unique=True)
     exhibitor_id: UUID = Field(foreign_key="exhibitor.id", index=True)
-    email: str
+    email: str = Field(index=True)
     name: str = ""
+    mail_id: UUID | None = Field(
+        default=None, foreign_key="queued_mail.id", ondelete="SET NULL", index=True
+    )
     invite_request_id: UUID | None = Field(
         default=None, foreign_key="invite_request.id", ondelete="SET NULL", index=True
     )

@@ -3,18 +3,28 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.catalog.models import Exhibitor
+from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.catalog.service import get_fair, get_published_fair
-from fairplanner.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fairplanner.core.errors import (
+    ConflictError,
+    InvalidInputError,
+    NotFoundError,
+    build_field_error,
+)
+from fairplanner.core.safe_writes import insert_if_absent
 from fairplanner.core.settings import Settings
-from fairplanner.invites.codes import issue_invite_codes
+from fairplanner.invites.codes import issue_invite_codes, resend_code
 from fairplanner.invites.messages import enqueue_decline_mail, enqueue_request_mail
 from fairplanner.invites.models import InviteCode, InviteRequest, InviteRequestStatus
-from fairplanner.invites.schemas import InviteRecipient, InviteRequestCreate, InviteRequestDetail
+from fairplanner.invites.schemas import (
+    InviteRecipient,
+    InviteRequestCreate,
+    InviteRequestDetail,
+    OwnInviteRequest,
+)
 
 
 async def add_request(
@@ -24,18 +34,30 @@ async def add_request(
     if not fair.has_recruiter_access:
         detail = "This fair does not take recruiter requests."
         raise InvalidInputError("recruiter_access_unavailable", detail, {"fairId": detail})
-    result = await session.exec(
-        insert(InviteRequest)
-        .values(values.model_dump(by_alias=False))
-        .on_conflict_do_nothing()
-        .returning(InviteRequest)
+    request = InviteRequest(**dict(values))
+    if await insert_if_absent(session, request):
+        enqueue_request_mail(session, settings, request, fair)
+        return request
+    if stored_request := await session.get(InviteRequest, values.id):
+        return stored_request
+    detail = (
+        "This e-mail address already has a request waiting for this fair. "
+        "Sign in with it to see the status."
     )
-    request: InviteRequest | None = result.scalar()
-    if request is None:
-        detail = "This e-mail address already has a request waiting for this fair."
-        raise ConflictError("invite_request_pending", detail)
-    enqueue_request_mail(session, settings, request, fair)
-    return request
+    raise ConflictError("invite_request_pending", detail)
+
+
+async def find_own_requests(session: AsyncSession, email: str) -> list[OwnInviteRequest]:
+    result = await session.exec(
+        select(InviteRequest, Fair.name)
+        .join(Fair)
+        .where(InviteRequest.email == email)
+        .order_by(col(InviteRequest.created_at).desc())
+    )
+    return [
+        OwnInviteRequest(**request.model_dump(), fair_name=fair_name)
+        for request, fair_name in result
+    ]
 
 
 async def get_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
@@ -66,33 +88,48 @@ async def find_requests(
     return [_build_detail(request, invite_code) for request, invite_code in result]
 
 
-async def _lock_pending_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
+async def _lock_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
     request = await get_request(session, request_id)
     await session.refresh(request, with_for_update=True)
-    if request.status != InviteRequestStatus.PENDING:
-        raise ConflictError("invite_request_answered", f"This request is already {request.status}.")
     return request
 
 
+def _require_pending(request: InviteRequest) -> None:
+    if request.status != InviteRequestStatus.PENDING:
+        raise ConflictError("invite_request_answered", f"This request is already {request.status}.")
+
+
 async def approve_request(
-    session: AsyncSession, request_id: UUID, exhibitor_id: UUID
+    session: AsyncSession, settings: Settings, request_id: UUID, exhibitor_id: UUID
 ) -> InviteRequestDetail:
-    request = await _lock_pending_request(session, request_id)
+    """Repeating an approval for the same exhibitor changes nothing."""
+    request = await _lock_request(session, request_id)
+    result = await session.exec(
+        select(InviteCode.code).where(
+            InviteCode.invite_request_id == request_id, InviteCode.exhibitor_id == exhibitor_id
+        )
+    )
+    if issued_code := result.first():
+        return _build_detail(request, issued_code)
+    _require_pending(request)
     exhibitor = await session.get(Exhibitor, exhibitor_id)
     if exhibitor is None or exhibitor.is_deleted or exhibitor.fair_id != request.fair_id:
-        detail = "exhibitorId must be an exhibitor at the fair that the request is for."
-        raise InvalidInputError("validation_failed", detail, {"exhibitorId": detail})
+        raise build_field_error("exhibitorId", "Choose an exhibitor of the request's fair.")
     recipient = InviteRecipient.model_validate(request)
-    [invite_code] = await issue_invite_codes(session, exhibitor, [recipient])
+    [invite_code] = await issue_invite_codes(session, settings, exhibitor, [recipient])
+    # An address that was invited earlier is told of the approval too.
+    await resend_code(session, settings, invite_code)
     invite_code.invite_request_id = request.id
     request.status = InviteRequestStatus.APPROVED
     return _build_detail(request, invite_code.code)
 
 
 async def decline_request(session: AsyncSession, request_id: UUID) -> InviteRequestDetail:
-    request = await _lock_pending_request(session, request_id)
-    request.status = InviteRequestStatus.DECLINED
-    enqueue_decline_mail(session, request, await get_fair(session, request.fair_id))
+    request = await _lock_request(session, request_id)
+    if request.status != InviteRequestStatus.DECLINED:
+        _require_pending(request)
+        request.status = InviteRequestStatus.DECLINED
+        enqueue_decline_mail(session, request, await get_fair(session, request.fair_id))
     return _build_detail(request, None)
 
 

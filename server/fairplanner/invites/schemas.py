@@ -1,16 +1,18 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import ConfigDict, Field
 
 from fairplanner.core.fields import Email, Name, ShortText
+from fairplanner.core.safe_writes import RepeatableId
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 from fairplanner.invites.models import InviteRequestStatus
 from fairplanner.sync.batches import MAX_BATCH_SIZE
 
 
 class InviteRequestCreate(ApiSchema):
+    id: RepeatableId = Field(default_factory=uuid4)
     name: Name
     email: Email
     organization: Name
@@ -22,6 +24,12 @@ class InviteRequestReceipt(ApiSchema):
 
     id: UUID
     status: InviteRequestStatus
+
+
+class OwnInviteRequest(InviteRequestReceipt):
+    email: str
+    organization: str
+    fair_name: str
 
 
 class InviteRequestDetail(InviteRequestReceipt):

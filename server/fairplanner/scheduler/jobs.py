@@ -8,6 +8,7 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.auth.sign_ins import purge_expired_sign_ins
 from fairplanner.core.database import Database
 from fairplanner.http.error_handlers import DATABASE_OUTAGE_ERRORS
 from fairplanner.http.rate_limits import purge_expired_rate_limits
@@ -24,6 +25,7 @@ Job = Callable[[AsyncSession], Awaitable[None]]
 
 async def purge_expired_rows(session: AsyncSession) -> None:
     await purge_finished_mail(session)
+    await purge_expired_sign_ins(session)
     await purge_expired_rate_limits(session)
 
 

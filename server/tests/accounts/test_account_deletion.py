@@ -96,3 +96,11 @@ async def test_deletion_does_not_deadlock_with_a_sign_in(client, factory, mail_s
 
         assert deletion.status_code == 204
         assert verification.status_code in (200, 401)
+
+
+async def test_deletion_removes_a_message_sent_while_signed_out(client, database, seeker):
+    await client.post("/feedback", json={"message": "Help", "replyEmail": seeker.email})
+
+    await client.delete("/me", headers=seeker.headers)
+
+    assert "feedback" not in await find_tables_containing(database, seeker.email)

@@ -177,5 +177,7 @@ class MailSink:
         return list(self._messages_by_recipient.get(recipient, []))
 
     def get_sign_in_code(self, recipient: str) -> str:
-        [code] = re.findall(r"\b\d{6}\b", self.list_messages(recipient)[-1].get_content())
+        messages = self._messages_by_recipient[recipient]
+        message = next(item for item in reversed(messages) if "sign-in code" in item["Subject"])
+        [code] = re.findall(r"\b\d{6}\b", message.get_content())
         return str(code)
