@@ -11,7 +11,6 @@ import { fontFiles } from './src/assets/fontFiles';
 import { CrashFallback } from './src/components/CrashFallback';
 import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { AppNavigation } from './src/navigation/AppNavigation';
-import { InvitedFairProvider } from './src/navigation/InvitedFairProvider';
 import { usePendingLink } from './src/navigation/usePendingLink';
 import type { Services } from './src/services/services';
 import { SessionProvider } from './src/session/SessionProvider';
@@ -36,14 +35,12 @@ export function App({ services }: { services: Services }): ReactNode {
             FallbackComponent={CrashFallback}
             onError={() => SplashScreen.hide()}
           >
-            <InvitedFairProvider>
-              <SessionProvider services={services}>
-                <AppNavigation
-                  pendingLink={pendingLink}
-                  onReady={SplashScreen.hide}
-                />
-              </SessionProvider>
-            </InvitedFairProvider>
+            <SessionProvider services={services}>
+              <AppNavigation
+                pendingLink={pendingLink}
+                onReady={SplashScreen.hide}
+              />
+            </SessionProvider>
           </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>

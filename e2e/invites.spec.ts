@@ -161,7 +161,7 @@ test('takes a seeker who confirms the role change to the invited fair', async ({
 
   await page.getByRole('textbox', { name: 'Invite code' }).fill(inviteCode);
   await page.getByRole('button', { name: 'Use invite code' }).click();
-  await page.getByRole('button', { name: 'Become a recruiter' }).click();
+  await page.getByRole('button', { name: 'Accept invite' }).click();
 
   await expect(
     page.getByRole('tab', { name: 'Assessments', selected: true }),
@@ -169,4 +169,80 @@ test('takes a seeker who confirms the role change to the invited fair', async ({
   await expect(
     page.getByRole('button', { name: 'New assessment' }).first(),
   ).toBeVisible();
+});
+
+test('an invited address reaches its booth with no invite code', async ({
+  api,
+  device,
+  page,
+}) => {
+  const email = createUniqueEmail();
+  await api.createInviteCode(await createExhibitor(api), { email });
+
+  await device.signIn({ email });
+
+  await expect(page.getByRole('tab', { name: 'Assessments' })).toBeVisible();
+});
+
+test("a code on Login opens its own fair, not the recruiter's earliest", async ({
+  api,
+  device,
+  page,
+}) => {
+  const { email } = await api.createRecruiter(await createExhibitor(api));
+  const laterFair = await api.createFair({ name: 'Later Fair' });
+  const [exhibitor] = await api.importExhibitors(laterFair.id, [
+    { name: 'Lakeview' },
+  ]);
+  const inviteCode = await api.createInviteCode(exhibitor!);
+  await device.launch();
+
+  await enterSignInCode(
+    page,
+    await requestSignInCode(page, api, email, inviteCode),
+  );
+
+  await expect(page.getByText('Later Fair').first()).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Assessments' })).toBeVisible();
+});
+
+test('a seeker who declines a code on Login signs in as a seeker', async ({
+  api,
+  device,
+  page,
+}) => {
+  const inviteCode = await api.createInviteCode(await createExhibitor(api));
+  const { email } = await api.createSeeker();
+  await device.launch();
+  await enterSignInCode(
+    page,
+    await requestSignInCode(page, api, email, inviteCode),
+  );
+
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Sign in without an invite');
+
+  await expect(page.getByText('Choose your fair')).toBeVisible();
+});
+
+test('a Contact Us message outlives the unpublishing of the fair', async ({
+  api,
+  device,
+  page,
+}) => {
+  const fair = await api.createFair();
+  await device.signIn(await api.createSeeker(), fair);
+  await device.openTab('Me');
+  await page.getByRole('button', { name: /Contact Us/ }).click();
+  const messageField = page.getByRole('textbox', { name: 'Message' });
+  await messageField.fill('Where do I park?');
+
+  await api.admin.PATCH('/admin/fairs/{fair_id}', {
+    params: { path: { fair_id: fair.id } },
+    body: { published: false },
+  });
+  await page.getByRole('button', { name: 'My account' }).click();
+  await page.getByRole('button', { name: /Contact Us/ }).click();
+
+  await expect(messageField).toHaveValue('Where do I park?');
 });

@@ -1,6 +1,6 @@
 import type { Account } from '../../dev/backend/BackendClient';
 import { waitUntil } from '../../dev/waitUntil';
-import { redeemInviteCode } from '../../src/api/usersApi';
+import { redeemInvite } from '../../src/api/usersApi';
 import { getAccount } from '../../src/db/accountRepository';
 import { exhibitors } from '../../src/db/schema';
 import {
@@ -204,7 +204,7 @@ test('a pull that started before a role change does not undo it', async () => {
     .PATCH('/me', { body: { displayName: 'Changed elsewhere' } });
   device.proxy.interceptResponse('GET /me', async () => {
     await session.storeChangedUser(
-      await redeemInviteCode(session.apiClient, inviteCode),
+      await redeemInvite(session.apiClient, { inviteCode }),
     );
     device.proxy.fault = 'reset';
   });

@@ -15,9 +15,10 @@ export const EPOCH = 'epoch';
 export const BASE_TIMESTAMP = '2030-04-13T14:00:00.000Z';
 
 export function buildUser(overrides: Partial<User> = {}): User {
+  const id = overrides.id ?? randomUUID();
   return {
-    id: randomUUID(),
-    authSubject: randomUUID(),
+    id,
+    authSubject: id,
     role: 'seeker',
     displayName: 'Maya Ortiz',
     email: 'maya@example.com',
@@ -45,6 +46,8 @@ export function buildMembership(
     fairId: FAIR_ID,
     fairName: 'Spring Teacher Fair',
     fairTimeZone: 'America/Chicago',
+    fairEndsAt: buildFair().endsAt,
+    isFairPublished: true,
     exhibitorId: randomUUID(),
     exhibitorName: 'Cedar Ridge ISD',
     ...overrides,

@@ -16,6 +16,7 @@ export async function createFakeServices(apiBaseUrl: string) {
   return {
     apiBaseUrl,
     tokenStore: new KeyValueTokenStore(new FakeKeyValueStore()),
+    endedTokenStore: new KeyValueTokenStore(new FakeKeyValueStore()),
     keyValueStore: new FakeKeyValueStore(),
     databaseStorage,
     sqliteDriver: await createSqliteDriver(databaseStorage),

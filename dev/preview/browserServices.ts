@@ -51,6 +51,7 @@ export async function createBrowserServices({
     services: {
       apiBaseUrl: apiUrl,
       tokenStore: new KeyValueTokenStore(AsyncStorage),
+      endedTokenStore: new KeyValueTokenStore(AsyncStorage, 'endedTokens'),
       keyValueStore: AsyncStorage,
       sqliteDriver: new SqlJsDriver(sqlJs, {
         load: get,

@@ -1,19 +1,20 @@
 import type { KeyValueStore, TokenStore } from '../../src/services/services';
 
-const TOKEN_KEY = 'token';
-
 export class KeyValueTokenStore implements TokenStore {
-  constructor(private readonly keyValueStore: KeyValueStore) {}
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly key = 'token',
+  ) {}
 
   getToken(): Promise<string | null> {
-    return this.keyValueStore.getItem(TOKEN_KEY);
+    return this.keyValueStore.getItem(this.key);
   }
 
   setToken(token: string): Promise<void> {
-    return this.keyValueStore.setItem(TOKEN_KEY, token);
+    return this.keyValueStore.setItem(this.key, token);
   }
 
   clearToken(): Promise<void> {
-    return this.keyValueStore.removeItem(TOKEN_KEY);
+    return this.keyValueStore.removeItem(this.key);
   }
 }

@@ -42,7 +42,7 @@ test('Skip The Line', async ({ api, device, page, captureScreen }) => {
   await approveInviteRequest(api, email, exhibitor!.id);
   await page.getByRole('button', { name: 'Check status' }).click();
   await expect(
-    page.getByRole('button', { name: 'Enter invite code' }),
+    page.getByRole('button', { name: 'Sign in', exact: true }),
   ).toBeVisible();
   await captureScreen('invite-request-approved');
 });
@@ -73,19 +73,41 @@ test('Skip The Line offline and declined', async ({
 });
 
 test('Invite Code', async ({ api, device, page, captureScreen }) => {
-  await device.signIn(await api.createSeeker());
+  const fair = await api.createFair({
+    name: 'Spring Educator Fair',
+    published: false,
+  });
+  const [exhibitor] = await api.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge Independent School District' },
+  ]);
+  const seeker = await api.createSeeker();
+  await api.createInviteCode(exhibitor!, { email: seeker.email });
+  await device.signIn(seeker);
   await page.getByRole('button', { name: 'My account' }).click();
   await page.getByRole('button', { name: /Enter an invite code/ }).click();
+  await expect(page.getByText('You’re invited')).toBeVisible();
+  await captureScreen('invite-code');
+
   await page
     .getByRole('textbox', { name: 'Invite code' })
     .fill('AAAA-BBBB-CCCC');
-  await captureScreen('invite-code');
-
   await page.getByRole('button', { name: 'Use invite code' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('invite-code-error');
+
+  await page.getByRole('button', { name: 'Join this booth' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('invite-code-confirmation');
 
-  await page.getByRole('button', { name: 'Become a recruiter' }).click();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen('invite-code-error');
+  await page.getByRole('button', { name: 'Accept invite' }).click();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'isn’t open yet' }),
+  ).toBeVisible();
+  await captureScreen('invite-code-unpublished');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /Switch to job seeker/ }).click();
+  await page.getByRole('button', { name: 'Become a job seeker' }).click();
+  await expect(page.getByText(/You can switch to job seeker/)).toBeVisible();
+  await captureScreen('become-seeker-refused');
 });

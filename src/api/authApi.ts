@@ -9,6 +9,8 @@ export interface SignInCredentials {
   email: string;
   code: string;
   inviteCode?: string;
+  /** Whether the user has agreed to what the invite changes. */
+  isConfirmed?: boolean;
 }
 
 /** Returns the id of the delivery if the code is queued, and undefined if it has been sent. */
@@ -39,4 +41,13 @@ export async function verifySignInCode(
 
 export async function refreshToken(client: ApiClient): Promise<SignInResponse> {
   return (await client.post<SignInResponse>('/auth/refresh')).data;
+}
+
+export async function revokeToken(
+  client: ApiClient,
+  token: string,
+): Promise<void> {
+  await client.post('/auth/sign-out', undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 }

@@ -7,7 +7,7 @@ export interface FeedbackInput {
 
 export async function sendFeedback(
   client: ApiClient,
-  input: FeedbackInput,
+  input: FeedbackInput & { id: string },
 ): Promise<void> {
   await client.post('/feedback', input);
 }

@@ -28,7 +28,11 @@ export type Seeker = Schemas['SeekerPublic'];
 export type Notification = Schemas['NotificationPublic'];
 export type NotificationDelta = Schemas['NotificationDelta'];
 export type NotificationRead = Schemas['NotificationReadItem'];
-export type InviteRequest = Schemas['InviteRequestReceipt'];
+export type OpenInvite = Schemas['OpenInvite'];
+export type InviteRedemption = Partial<Schemas['MembershipCreate']>;
+export type JoinedUser = Schemas['JoinedUser'];
+export type InviteRequest = Schemas['OwnInviteRequest'];
+export type InviteRequestReceipt = Schemas['InviteRequestReceipt'];
 export type InviteRequestInput = Schemas['InviteRequestCreate'];
 
 // OpenAPI has no generics, so the two envelopes are declared here.

@@ -1,5 +1,5 @@
 import type { ApiClient } from './apiClient';
-import type { User, UserUpdate } from './types';
+import type { InviteRedemption, JoinedUser, User, UserUpdate } from './types';
 
 export async function fetchCurrentUser(client: ApiClient): Promise<User> {
   return (await client.get<User>('/me')).data;
@@ -23,9 +23,9 @@ export async function deleteCurrentUser(client: ApiClient): Promise<void> {
   await client.delete('/me');
 }
 
-export async function redeemInviteCode(
+export async function redeemInvite(
   client: ApiClient,
-  inviteCode: string,
-): Promise<User> {
-  return (await client.post<User>('/me/memberships', { inviteCode })).data;
+  redemption: InviteRedemption,
+): Promise<JoinedUser> {
+  return (await client.post<JoinedUser>('/me/memberships', redemption)).data;
 }

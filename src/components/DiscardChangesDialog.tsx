@@ -11,11 +11,13 @@ import { Dialog } from './Dialog';
 
 interface DiscardChangesDialogProps {
   hasChanges: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks for confirmation before the screen is removed while `hasChanges` is true. */
 export function DiscardChangesDialog({
   hasChanges,
+  onDiscard,
 }: DiscardChangesDialogProps): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
@@ -36,6 +38,13 @@ export function DiscardChangesDialog({
     }
   });
 
+  function discardChanges(): void {
+    if (blockedAction) {
+      onDiscard?.();
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return (
     <Dialog
       isVisible={blockedAction !== null}
@@ -45,7 +54,7 @@ export function DiscardChangesDialog({
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />
   );

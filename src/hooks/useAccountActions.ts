@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { SignInCredentials } from '../api/authApi';
-import { redeemInviteCode, updateCurrentUser } from '../api/usersApi';
+import { updateCurrentUser } from '../api/usersApi';
 import { useSessionContext } from '../session/SessionContext';
 import { useSession } from './useSession';
 
@@ -32,16 +32,6 @@ export function useBecomeSeeker(): AccountAction {
     mutationFn: async () =>
       session.storeChangedUser(
         await updateCurrentUser(session.apiClient, { role: 'seeker' }),
-      ),
-  });
-}
-
-export function useRedeemInviteCode(): AccountAction<string> {
-  const session = useSession();
-  return useMutation({
-    mutationFn: async inviteCode =>
-      session.storeChangedUser(
-        await redeemInviteCode(session.apiClient, inviteCode),
       ),
   });
 }

@@ -26,7 +26,6 @@ import { FollowUpScreen } from '../screens/notes/FollowUpScreen';
 import { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
 import { TipArticleScreen } from '../screens/tips/TipArticleScreen';
-import { useSelectInvitedFair } from './InvitedFairProvider';
 import { ROOT_SCREEN_OPTIONS, RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 import type { PendingLink } from './usePendingLink';
@@ -46,7 +45,6 @@ export function SignedInNavigator({
   pendingLink: PendingLink;
 }): ReactElement {
   const homeRouteName = getHomeRouteName(useCurrentUser(), useActiveFair());
-  useSelectInvitedFair();
 
   return (
     <>

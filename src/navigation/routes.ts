@@ -20,7 +20,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  /** `inviteEmail` prefills the address and shows the invite code field. */
+  /** `inviteEmail` prefills the address. */
   Login: { inviteEmail: string } | undefined;
   /** `deliveryId` is set when the code was queued rather than sent. */
   VerifyCode: { email: string; inviteCode?: string; deliveryId?: string };

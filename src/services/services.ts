@@ -101,6 +101,8 @@ export interface Services {
   /** Origin of the API, with no trailing slash. */
   apiBaseUrl: string;
   tokenStore: TokenStore;
+  /** Holds the tokens of ended sessions, as one JSON text. */
+  endedTokenStore: TokenStore;
   keyValueStore: KeyValueStore;
   sqliteDriver: SqliteDriver;
   fileStore: FileStore;

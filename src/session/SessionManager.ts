@@ -9,7 +9,9 @@ import { deleteCurrentUser } from '../api/usersApi';
 import { findAccount, getAccount, storeAccount } from '../db/accountRepository';
 import type { Database } from '../db/database';
 import type { Services, Unsubscribe } from '../services/services';
-import { Connectivity } from './Connectivity';
+import { ActiveFair } from './ActiveFair';
+import { Connectivity, isOffline } from './Connectivity';
+import { EndedSignIns } from './EndedSignIns';
 import { importFairList } from './importFairList';
 import { getTokenSubject } from './SessionToken';
 import { openUserDatabase } from './userDatabase';
@@ -36,6 +38,7 @@ export class SessionManager {
   readonly connectivity = new Connectivity();
   readonly anonymousApiClient: ApiClient;
   private readonly clock: ServerClock;
+  private readonly endedSignIns: EndedSignIns;
   /** A session must be closed before the next one opens the same file. */
   private readonly transitionMutex = new Mutex();
   private unsubscribeFromNetwork: Unsubscribe | undefined;
@@ -48,6 +51,12 @@ export class SessionManager {
       onResponse: () => this.connectivity.setRequestsFailing(false),
       onConnectionFailure: () => this.connectivity.setRequestsFailing(true),
     });
+    this.endedSignIns = new EndedSignIns(services, this.anonymousApiClient);
+    this.connectivity.store.subscribe((state, previousState) => {
+      if (isOffline(previousState) && !isOffline(state)) {
+        void this.endedSignIns.reportAll();
+      }
+    });
   }
 
   getSession(): UserSession | null {
@@ -55,7 +64,7 @@ export class SessionManager {
     return state.status === 'signedIn' ? state.session : null;
   }
 
-  /** Restores the stored session from the device alone, with no request. */
+  /** Restores the stored session from the device alone, waiting for no request. */
   start(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
       this.unsubscribeFromNetwork = this.services.networkMonitor.subscribe(
@@ -63,6 +72,7 @@ export class SessionManager {
       );
       await this.clock.restoreOffset();
       await this.restoreSession();
+      void this.endedSignIns.reportAll();
     });
   }
 
@@ -77,7 +87,7 @@ export class SessionManager {
   }
 
   async signIn(credentials: SignInCredentials): Promise<void> {
-    const { token, user } = await verifySignInCode(
+    const { token, user, invitedFair } = await verifySignInCode(
       this.anonymousApiClient,
       credentials,
     );
@@ -89,7 +99,12 @@ export class SessionManager {
       await database.runInTransaction(transaction =>
         storeAccount(transaction, user),
       );
+      if (invitedFair) {
+        const { keyValueStore } = this.services;
+        await new ActiveFair(keyValueStore, user.id).selectFair(invitedFair);
+      }
       await this.services.tokenStore.setToken(token);
+      await this.endedSignIns.releaseData(user.authSubject);
       await this.openSession(
         database,
         await getAccount(database.reader),
@@ -121,7 +136,7 @@ export class SessionManager {
       }
       // The iOS keychain survives a reinstallation; the database does not.
       await database.close();
-      await tokenStore.clearToken();
+      await this.retireToken({ hasData: false });
     }
     this.store.setState({ status: 'signedOut', cause: null }, true);
   }
@@ -161,12 +176,22 @@ export class SessionManager {
         return;
       }
       this.store.setState({ status: 'signedOut', cause }, true);
+      let hasData = true;
       try {
-        await session.close(retention);
+        hasData = await session.close(retention);
       } finally {
         // Last, because a sync in progress can still store a refreshed token.
-        await this.services.tokenStore.clearToken();
+        await this.retireToken({ hasData });
       }
+      void this.endedSignIns.reportAll();
     });
+  }
+
+  private async retireToken({ hasData }: { hasData: boolean }): Promise<void> {
+    const token = await this.services.tokenStore.getToken();
+    await this.services.tokenStore.clearToken();
+    if (token !== null) {
+      await this.endedSignIns.add({ token, hasData });
+    }
   }
 }

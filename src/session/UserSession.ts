@@ -20,7 +20,6 @@ import { accountResource } from '../sync/resources/account';
 import { ActiveFair } from './ActiveFair';
 import type { Connectivity } from './Connectivity';
 import { ImageCache } from './ImageCache';
-import { deleteInviteRequests } from './inviteRequestStorage';
 import {
   buildMediaQueryKey,
   createQueryClient,
@@ -28,7 +27,7 @@ import {
   reloadQueries,
 } from './queryCache';
 import { SessionToken } from './SessionToken';
-import { deleteUserDatabase } from './userDatabase';
+import { deleteUserData, deleteUserFiles } from './userData';
 
 export type SignOutReason = 'expired' | 'accountDeleted';
 
@@ -135,7 +134,8 @@ export class UserSession {
     return () => release();
   }
 
-  async close(retention: DataRetention): Promise<void> {
+  /** Returns whether the user's database remains on the phone. */
+  async close(retention: DataRetention): Promise<boolean> {
     this.abortController.abort();
     await this.syncEngine.stop();
     await this.databaseRelease;
@@ -148,15 +148,12 @@ export class UserSession {
     }
     await this.database.close();
     this.queryClient.clear();
-    const { services, user } = this.options;
     if (shouldDelete) {
-      await deleteUserDatabase(services.sqliteDriver, user.authSubject);
-      await this.activeFair.deleteStoredFair();
-      await deleteInviteRequests(services.keyValueStore, user);
+      await deleteUserData(this.options.services, this.userId);
+    } else if (retention !== 'keep') {
+      await deleteUserFiles(this.options.services, this.userId);
     }
-    if (retention !== 'keep') {
-      await services.fileStore.deleteExportFiles();
-    }
+    return !shouldDelete;
   }
 
   private handleResponse(error: ApiError | null): void {

@@ -1,58 +1,39 @@
-import type { InviteRequest, User } from '../api/types';
+import type { InviteRequest } from '../api/types';
 import type { KeyValueStore } from '../services/services';
 import { readJsonItem, writeJsonItem } from './jsonStorage';
 
-/** The server returns only id and status, so the phone keeps what the request was about. */
-export interface StoredInviteRequest extends InviteRequest {
-  email: string;
-  organization: string;
-  fairName: string;
-}
-
-type Requester = Pick<User, 'id' | 'email'>;
-
 const SIGNED_OUT_KEY = 'inviteRequest';
 
-function buildStorageKey(user: Requester | null): string {
-  return user === null ? SIGNED_OUT_KEY : `${SIGNED_OUT_KEY}:${user.id}`;
+function buildStorageKey(userId: string | undefined): string {
+  return userId ? `${SIGNED_OUT_KEY}:${userId}` : SIGNED_OUT_KEY;
 }
 
-async function readSignedOutRequest(
+/** Returns the requests of `userId`, or those made while signed out, newest first. */
+export async function readInviteRequests(
   store: KeyValueStore,
-  user: Requester | null,
-): Promise<StoredInviteRequest | null> {
-  const request = await readJsonItem<StoredInviteRequest>(
+  userId: string | undefined,
+): Promise<InviteRequest[]> {
+  // Release 0.1.0 stored a single request.
+  const stored = await readJsonItem<InviteRequest | InviteRequest[]>(
     store,
-    SIGNED_OUT_KEY,
+    buildStorageKey(userId),
   );
-  return user === null || request?.email === user.email ? request : null;
+  return [stored ?? []].flat();
 }
 
-/** A request made before sign-in belongs to the account that has its e-mail address. */
-export async function readInviteRequest(
+export function writeInviteRequests(
   store: KeyValueStore,
-  user: Requester | null,
-): Promise<StoredInviteRequest | null> {
-  return (
-    (await readJsonItem<StoredInviteRequest>(store, buildStorageKey(user))) ??
-    readSignedOutRequest(store, user)
-  );
-}
-
-export function writeInviteRequest(
-  store: KeyValueStore,
-  user: Requester | null,
-  request: StoredInviteRequest,
+  userId: string | undefined,
+  requests: InviteRequest[],
 ): Promise<void> {
-  return writeJsonItem(store, buildStorageKey(user), request);
+  return writeJsonItem(store, buildStorageKey(userId), requests);
 }
 
+/** A request made before sign-in can have any address, so it counts as the user's. */
 export async function deleteInviteRequests(
   store: KeyValueStore,
-  user: Requester,
+  userId: string,
 ): Promise<void> {
-  await store.removeItem(buildStorageKey(user));
-  if (await readSignedOutRequest(store, user)) {
-    await store.removeItem(SIGNED_OUT_KEY);
-  }
+  await store.removeItem(buildStorageKey(userId));
+  await store.removeItem(SIGNED_OUT_KEY);
 }

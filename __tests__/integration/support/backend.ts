@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import {
   type Account,
@@ -34,6 +34,8 @@ export function createTokenExpiringIn({ token }: Account, seconds: number) {
   const [header, payload] = token.split('.');
   const claims = {
     ...JSON.parse(Buffer.from(payload!, 'base64url').toString()),
+    // Ending this token's sign-in must not end that of the account's own token.
+    sid: randomUUID(),
     exp: Math.floor(Date.now() / 1000) + seconds,
   };
   const content = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;

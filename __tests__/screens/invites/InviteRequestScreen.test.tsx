@@ -1,8 +1,11 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { buildFair } from '../../support/factories';
-import { createTestServices } from '../../support/testServices';
+import { buildFair, buildUser } from '../../support/factories';
+import {
+  createSignedInServices,
+  createTestServices,
+} from '../../support/testServices';
 
 async function renderFilledForm() {
   const services = await createTestServices();
@@ -93,19 +96,53 @@ test('shows the stored status offline after a restart', async () => {
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
 
-test('leads from an approved request to Login with the address and the invite field', async () => {
+test('leads from an approved request to Login with its address', async () => {
   const { api } = await renderFilledForm();
   api.on('GET /invite-requests/request-1', {
     body: { id: 'request-1', status: 'approved' },
   });
   await pressButton('Send request');
+  await fireEventAsync.press(await screen.findByText('Check status'));
 
   await fireEventAsync.press(
-    await screen.findByRole('button', { name: 'Enter invite code' }),
+    await screen.findByRole('button', { name: 'Sign in' }),
   );
 
-  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(
     'dana@example.com',
   );
+});
+
+test('repeats the id of a request whose response was lost', async () => {
+  const { api } = await renderFilledForm();
+  api.on('POST /invite-requests', () => Promise.reject(new Error('Lost')));
+  await pressButton('Send request');
+  await screen.findByText('Needs connection');
+
+  await pressButton('Retry');
+
+  await screen.findByText('Needs connection');
+  const [first, retry] = api.requests.filter(
+    ({ route }) => route === 'POST /invite-requests',
+  );
+  expect(first?.body.id).toBeDefined();
+  expect(retry?.body).toEqual(first?.body);
+});
+
+test('shows each request of the signed-in address on another phone', async () => {
+  const user = buildUser({ role: 'none', profile: null });
+  const services = await createSignedInServices({ user, fair: null });
+  const details = { email: user.email, organization: 'Cedar Ridge ISD' };
+  services.api.on('GET /me/invite-requests', {
+    body: [
+      { id: 'fall', status: 'pending', fairName: 'Fall Fair', ...details },
+      { id: 'spring', status: 'declined', fairName: 'Spring Fair', ...details },
+    ],
+  });
+  render(<App services={services} />);
+
+  await fireEventAsync.press(await screen.findByText(/Request or check/));
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(screen.getByText('Declined')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 
-import { keychainTokenStore } from '../../../src/services/native/keychainTokenStore';
+import { createKeychainTokenStore } from '../../../src/services/native/keychainTokenStore';
 
 jest.mock('react-native-keychain', () => {
   const items = new Map();
@@ -19,6 +19,8 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({ service }) => items.delete(service),
   };
 });
+
+const keychainTokenStore = createKeychainTokenStore('token');
 
 test('returns the stored token', async () => {
   await keychainTokenStore.setToken('abc');

@@ -31,6 +31,8 @@ class MembershipPublic(ApiSchema):
     fair_id: UUID
     fair_name: str
     fair_time_zone: str
+    fair_ends_at: datetime
+    is_fair_published: bool
     exhibitor_id: UUID
     exhibitor_name: str
 

@@ -59,6 +59,8 @@ def _build_membership_public(
         fair_id=fair.id,
         fair_name=fair.name,
         fair_time_zone=fair.time_zone,
+        fair_ends_at=fair.ends_at,
+        is_fair_published=fair.published,
         exhibitor_id=exhibitor.id,
         exhibitor_name=exhibitor.name,
     )

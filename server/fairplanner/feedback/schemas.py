@@ -1,14 +1,16 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
 from fairplanner.core.fields import Boolean, Email, Text
+from fairplanner.core.safe_writes import RepeatableId
 from fairplanner.core.schemas import AdminRequest, ApiSchema
 
 
 class FeedbackCreate(ApiSchema):
+    id: RepeatableId = Field(default_factory=uuid4)
     message: Annotated[
         Text, StringConstraints(strip_whitespace=True, min_length=1, max_length=2000)
     ]

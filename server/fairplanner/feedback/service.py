@@ -5,6 +5,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import NotFoundError
+from fairplanner.core.safe_writes import insert_if_absent
 from fairplanner.core.settings import Settings
 from fairplanner.feedback.models import Feedback
 from fairplanner.feedback.schemas import FeedbackCreate
@@ -15,11 +16,12 @@ from fairplanner.users.models import User
 async def add_feedback(
     session: AsyncSession, settings: Settings, user: User | None, values: FeedbackCreate
 ) -> Feedback:
-    feedback = Feedback(message=values.message, reply_email=values.reply_email)
+    feedback = Feedback(id=values.id, message=values.message, reply_email=values.reply_email)
     if user:
         feedback.user_id = user.id
         feedback.reply_email = values.reply_email or user.email
-    session.add(feedback)
+    if not await insert_if_absent(session, feedback):
+        return feedback
     enqueue_organizer_mail(
         session,
         settings,

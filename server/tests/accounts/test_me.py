@@ -57,6 +57,8 @@ async def test_memberships_name_the_fair_and_exhibitor(client, recruiter, fair, 
         "fairId": str(fair.id),
         "fairName": fair.name,
         "fairTimeZone": fair.time_zone,
+        "fairEndsAt": fair.ends_at.isoformat().replace("+00:00", "Z"),
+        "isFairPublished": True,
         "exhibitorId": str(exhibitor.id),
         "exhibitorName": exhibitor.name,
     }

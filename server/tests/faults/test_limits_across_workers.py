@@ -35,7 +35,7 @@ async def test_failed_sign_in_limit_holds(client, seeker):
 
 async def test_failed_profile_code_limit_holds(client, recruiter):
     statuses = await count_statuses(
-        client.get("/seekers/ZZZZZZ", headers=recruiter.headers) for _ in range(40)
+        client.get(f"/seekers/ZZZZ{index:02}", headers=recruiter.headers) for index in range(40)
     )
 
     assert statuses == {404: 30, 429: 10}

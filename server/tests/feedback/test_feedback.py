@@ -78,3 +78,13 @@ async def test_handled_message_stays_in_the_organizers_list(client, admin_client
 
     [feedback] = (await admin_client.get("/admin/feedback")).json()
     assert feedback["isHandled"] is True
+
+
+async def test_repeated_id_stores_and_mails_one_message(client, admin_client, database, mail_sink):
+    feedback_id = (await post_feedback(client)).json()["id"]
+
+    response = await post_feedback(client, id=feedback_id)
+    await wait_for_empty_queue(database)
+
+    assert response.json() == {"id": feedback_id}
+    assert (len(await list_feedback(admin_client)), len(mail_sink.messages)) == (1, 1)

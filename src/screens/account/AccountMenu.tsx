@@ -9,6 +9,7 @@ import { useDeleteAccount, useSignOut } from '../../hooks/useAccountActions';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useUnsentCount } from '../../hooks/useUnsentCount';
 import { formatCount } from '../../utils/formatCount';
+import { BecomeSeekerRow } from './BecomeSeekerRow';
 
 function formatSignOutMessage(unsentCount: number): string {
   if (unsentCount === 0) {
@@ -48,6 +49,7 @@ export function AccountMenu(): ReactElement {
     <>
       <SectionHeading title="Account" />
       <MenuGroup>
+        {role === 'recruiter' && <BecomeSeekerRow />}
         <MenuRow
           icon="log-out-outline"
           title="Sign out"

@@ -18,6 +18,8 @@ import { StackHeader } from '../../components/StackHeader';
 import { useAuthStatus } from '../../hooks/useAuthStatus';
 import type { RootScreenProps } from '../../navigation/routes';
 import { emailSchema } from '../../utils/emailSchema';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { useFormDraft } from './useFormDraft';
 import { useSendFeedback } from './useSendFeedback';
 
 const MESSAGE_MAX_LENGTH = 2_000;
@@ -35,12 +37,16 @@ export function ContactUsScreen({
 }: RootScreenProps<'ContactUs'>): ReactElement {
   const isSignedIn = useAuthStatus() === 'signedIn';
   const sendFeedback = useSendFeedback();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(feedbackSchema),
     defaultValues: { message: '', replyEmail: '' },
   });
+  const { control, handleSubmit } = form;
+  const { isRestored, deleteDraft } = useFormDraft('contactUs', form);
   const message = useWatch({ control, name: 'message' });
-  const submitFeedback = handleSubmit(values => sendFeedback.mutate(values));
+  const submitFeedback = handleSubmit(values =>
+    sendFeedback.mutate(values, { onSuccess: deleteDraft }),
+  );
   const header = <StackHeader title="Contact Us" />;
 
   if (sendFeedback.isSuccess) {
@@ -72,6 +78,7 @@ export function ContactUsScreen({
           ? 'Tell us about a problem, ask a question or suggest something. Replies go to the e-mail you signed in with.'
           : 'Code not arriving, or something else in the way? Tell us what happened.'}
       </AppText>
+      {isRestored && <RestoredDraftNotice />}
       <RequestErrorNotice error={sendFeedback.error} onRetry={submitFeedback} />
       <FormTextField
         control={control}
@@ -95,7 +102,10 @@ export function ContactUsScreen({
           {...EMAIL_INPUT_PROPS}
         />
       )}
-      <DiscardChangesDialog hasChanges={message.trim() !== ''} />
+      <DiscardChangesDialog
+        hasChanges={message.trim() !== ''}
+        onDiscard={deleteDraft}
+      />
     </ScrollScreen>
   );
 }

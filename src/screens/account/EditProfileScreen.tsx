@@ -17,7 +17,9 @@ import { useUpdateProfile } from '../../hooks/useUpdateProfile';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
 import { profileSchema } from './profileSchema';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { SeekerProfileFields } from './SeekerProfileFields';
+import { useFormDraft } from './useFormDraft';
 
 export function EditProfileScreen({
   navigation,
@@ -26,7 +28,7 @@ export function EditProfileScreen({
   const isSeeker = user.role === 'seeker';
   const showSnackbar = useSnackbar();
   const updateProfile = useMutation({ mutationFn: useUpdateProfile() });
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       displayName: user.displayName,
@@ -37,13 +39,15 @@ export function EditProfileScreen({
       university: user.profile?.university ?? '',
     },
   });
+  const { control, handleSubmit, formState } = form;
+  const { isRestored, deleteDraft } = useFormDraft('profile', form);
   // An untouched field may have been changed on another phone since the form opened.
   const dirtyNames = Object.keys(formState.dirtyFields);
   const submitProfile = handleSubmit(values => {
     const { displayName, ...profile } = pickBy(values, (_, name) =>
       dirtyNames.includes(name),
     );
-    updateProfile.mutate({ displayName, profile });
+    updateProfile.mutate({ displayName, profile }, { onSuccess: deleteDraft });
   });
 
   // Leaves from an effect, after DiscardChangesDialog has stopped blocking it.
@@ -66,6 +70,7 @@ export function EditProfileScreen({
       }
       contentStyle={styles.content}
     >
+      {isRestored && <RestoredDraftNotice />}
       <RequestErrorNotice error={updateProfile.error} onRetry={submitProfile} />
       <FormTextField
         control={control}
@@ -82,6 +87,7 @@ export function EditProfileScreen({
       {isSeeker && <SeekerProfileFields control={control} />}
       <DiscardChangesDialog
         hasChanges={formState.isDirty && !updateProfile.isSuccess}
+        onDiscard={deleteDraft}
       />
     </ScrollScreen>
   );

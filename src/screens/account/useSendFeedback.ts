@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type FeedbackInput, sendFeedback } from '../../api/feedbackApi';
 import { useApiClient } from '../../hooks/useApiClient';
+import { useRequestId } from '../../hooks/useRequestId';
 
 export function useSendFeedback(): UseMutationResult<
   void,
@@ -9,5 +10,9 @@ export function useSendFeedback(): UseMutationResult<
   FeedbackInput
 > {
   const client = useApiClient();
-  return useMutation({ mutationFn: input => sendFeedback(client, input) });
+  const getRequestId = useRequestId();
+  return useMutation({
+    mutationFn: input =>
+      sendFeedback(client, { id: getRequestId(input), ...input }),
+  });
 }

@@ -29,17 +29,14 @@ const loginSchema = z.object({
 
 interface LoginFormProps {
   defaultEmail: string;
-  isInviteExpected: boolean;
   onCodeRequested: (params: RootStackParamList['VerifyCode']) => void;
 }
 
 export function LoginForm({
   defaultEmail,
-  isInviteExpected,
   onCodeRequested,
 }: LoginFormProps): ReactElement {
-  const [isInviteFieldVisible, setIsInviteFieldVisible] =
-    useState(isInviteExpected);
+  const [isInviteFieldVisible, setIsInviteFieldVisible] = useState(false);
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(loginSchema),
@@ -77,7 +74,7 @@ export function LoginForm({
         <FormTextField
           control={control}
           name="inviteCode"
-          autoFocus={!isInviteExpected}
+          autoFocus
           onSubmitEditing={() => requestCode()}
           {...INVITE_CODE_INPUT_PROPS}
         />

@@ -46,7 +46,6 @@ export function LoginScreen({
         <LoginForm
           key={inviteEmail}
           defaultEmail={inviteEmail ?? expiredEmail}
-          isInviteExpected={inviteEmail !== undefined}
           onCodeRequested={params => navigation.navigate('VerifyCode', params)}
         />
       </View>

@@ -72,7 +72,7 @@ export function RoleChoiceScreen({
           icon="briefcase"
           tone="match"
           title="Recruiter"
-          description="Assess candidates at your booth. Needs an invite code."
+          description="Assess candidates at your booth. Needs an invite."
           onPress={() => navigation.navigate('InviteCode')}
         />
         <RequestErrorNotice error={roleError} onRetry={() => becomeSeeker()} />

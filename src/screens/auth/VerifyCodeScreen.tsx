@@ -9,7 +9,6 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextField } from '../../components/TextField';
 import { useSignIn } from '../../hooks/useAccountActions';
-import { useTrackInvite } from '../../navigation/InvitedFairProvider';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../utils/theme';
@@ -17,6 +16,10 @@ import {
   getInviteCodeError,
   INVITE_CODE_INPUT_PROPS,
 } from '../invites/inviteCodeInput';
+import {
+  InviteConfirmationDialog,
+  needsInviteConfirmation,
+} from '../invites/InviteConfirmationDialog';
 import { DeliveryHeading, DeliveryNotice } from './DeliveryStatus';
 import { ResendCodeButton } from './ResendCodeButton';
 import { useDeliveryStatus } from './useDeliveryStatus';
@@ -35,20 +38,19 @@ export function VerifyCodeScreen({
   const [requestId] = useState(() => services.generateUuid());
   const deliveryStatus = useDeliveryStatus(deliveryId);
   const signIn = useSignIn();
-  const trackInvite = useTrackInvite();
 
   const isCodeRejected = hasErrorStatus(signIn.error, UNAUTHORIZED_STATUS);
   const inviteCodeError = getInviteCodeError(signIn.error);
 
-  function submitCode(completeCode: string): void {
+  function submitCode(completeCode: string, isConfirmed?: boolean): void {
     const enteredInviteCode = inviteCode.trim() || undefined;
-    trackInvite(enteredInviteCode ? [] : null);
     signIn.mutate(
       {
         id: requestId,
         email,
         code: completeCode,
         inviteCode: enteredInviteCode,
+        isConfirmed,
       },
       { onError: prepareCorrection },
     );
@@ -60,6 +62,12 @@ export function VerifyCodeScreen({
     } else if (getInviteCodeError(error)) {
       setIsInviteFieldVisible(true);
     }
+  }
+
+  function declineInvite(): void {
+    signIn.reset();
+    setInviteCode('');
+    setIsInviteFieldVisible(true);
   }
 
   function changeCode(nextCode: string): void {
@@ -104,12 +112,14 @@ export function VerifyCodeScreen({
           {...INVITE_CODE_INPUT_PROPS}
         />
       )}
-      {!isCodeRejected && !inviteCodeError && (
-        <RequestErrorNotice
-          error={signIn.error}
-          onRetry={() => submitCode(code)}
-        />
-      )}
+      {!isCodeRejected &&
+        !inviteCodeError &&
+        !needsInviteConfirmation(signIn.error) && (
+          <RequestErrorNotice
+            error={signIn.error}
+            onRetry={() => submitCode(code)}
+          />
+        )}
       <Button
         label={
           isInviteFieldVisible && !inviteCode.trim()
@@ -132,6 +142,11 @@ export function VerifyCodeScreen({
         variant="text"
         onPress={() => navigation.navigate('ContactUs')}
         style={styles.contact}
+      />
+      <InviteConfirmationDialog
+        error={signIn.error}
+        onConfirm={() => submitCode(code, true)}
+        onCancel={declineInvite}
       />
     </ScrollScreen>
   );

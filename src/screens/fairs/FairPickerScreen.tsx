@@ -16,6 +16,7 @@ import {
 } from '../../hooks/useActiveFair';
 import { useFairs } from '../../hooks/useFairs';
 import type { RootScreenProps } from '../../navigation/routes';
+import { UnpublishedFairNotice } from '../invites/UnpublishedFairNotice';
 import { FairList } from './FairList';
 import { FairListSkeleton } from './FairListSkeleton';
 
@@ -62,6 +63,7 @@ export function FairPickerScreen({
       isRefreshing={isRefreshing}
       onRefresh={refreshFairs}
     >
+      {!unpublishedFair && <UnpublishedFairNotice />}
       {unpublishedFair && (
         <Notice
           title="Fair no longer available"

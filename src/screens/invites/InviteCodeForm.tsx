@@ -1,82 +1,106 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import type { InviteRedemption } from '../../api/types';
+import { redeemInvite } from '../../api/usersApi';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { FormTextField } from '../../components/FormTextField';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import { useRedeemInviteCode } from '../../hooks/useAccountActions';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useTrackInvite } from '../../navigation/InvitedFairProvider';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
 import { getInviteCodeError, INVITE_CODE_INPUT_PROPS } from './inviteCodeInput';
+import {
+  InviteConfirmationDialog,
+  needsInviteConfirmation,
+} from './InviteConfirmationDialog';
+import { OpenInviteList } from './OpenInviteList';
+import { UnpublishedFairNotice } from './UnpublishedFairNotice';
 
 const inviteCodeSchema = z.object({
   inviteCode: z.string().trim().min(1, 'Enter your invite code.'),
 });
 
+interface InviteCodeFormProps {
+  /** Not called for a fair that is unpublished, which the form explains itself. */
+  onFairOpened?: () => void;
+}
+
 export function InviteCodeForm({
-  onRedeemed,
-}: {
-  onRedeemed?: () => void;
-}): ReactElement {
-  const user = useCurrentUser();
-  const redemption = useRedeemInviteCode();
-  const trackInvite = useTrackInvite();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
+  onFairOpened,
+}: InviteCodeFormProps): ReactElement {
+  const session = useSession();
+  const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(inviteCodeSchema),
     defaultValues: { inviteCode: '' },
   });
-
-  const redeemCode = handleSubmit(({ inviteCode }) => {
-    setIsConfirming(false);
-    trackInvite(user.memberships.map(({ id }) => id));
-    redemption.mutate(inviteCode, {
-      onSuccess: () => onRedeemed?.(),
-      onError: showCodeError,
-    });
+  const redemption = useMutation({
+    async mutationFn(input: InviteRedemption) {
+      const { invitedFair, ...user } = await redeemInvite(
+        session.apiClient,
+        input,
+      );
+      await session.storeChangedUser(user);
+      if (invitedFair) {
+        await session.selectFair(invitedFair);
+      }
+      return invitedFair;
+    },
   });
-  const submitForm =
-    user.role === 'seeker'
-      ? handleSubmit(() => setIsConfirming(true))
-      : redeemCode;
+  const { error, variables } = redemption;
+  const pendingInput = redemption.isPending ? variables : undefined;
 
-  function showCodeError(error: Error): void {
-    const message = getInviteCodeError(error);
+  function submitInvite(input: InviteRedemption): void {
+    redemption.mutate(
+      { isConfirmed: false, ...input },
+      {
+        onSuccess: invitedFair => (invitedFair ? onFairOpened?.() : reset()),
+        onError: showCodeError,
+      },
+    );
+  }
+
+  function showCodeError(codeError: Error): void {
+    const message = getInviteCodeError(codeError);
     if (message) {
       setError('inviteCode', { message });
     }
   }
 
+  const submitCode = handleSubmit(values => submitInvite(values));
+
   return (
     <View style={styles.form}>
+      <UnpublishedFairNotice />
+      <OpenInviteList
+        acceptingInviteId={pendingInput?.inviteId}
+        onAccept={inviteId => submitInvite({ inviteId })}
+      />
       <FormTextField
         control={control}
         name="inviteCode"
         enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={() => submitCode()}
         {...INVITE_CODE_INPUT_PROPS}
       />
-      {!getInviteCodeError(redemption.error) && (
-        <RequestErrorNotice error={redemption.error} onRetry={redeemCode} />
+      {!getInviteCodeError(error) && !needsInviteConfirmation(error) && (
+        <RequestErrorNotice
+          error={error}
+          onRetry={() => submitInvite({ ...variables })}
+        />
       )}
       <Button
         label="Use invite code"
-        isLoading={redemption.isPending}
-        onPress={submitForm}
+        isLoading={pendingInput?.inviteCode !== undefined}
+        onPress={submitCode}
       />
-      <Dialog
-        isVisible={isConfirming}
-        icon="briefcase"
-        title="Switch to recruiter?"
-        message="The recruiter tabs replace your job seeker tabs. You keep all of your notes, under Me."
-        confirmLabel="Become a recruiter"
-        onConfirm={redeemCode}
-        onCancel={() => setIsConfirming(false)}
+      <InviteConfirmationDialog
+        error={error}
+        onConfirm={() => submitInvite({ ...variables, isConfirmed: true })}
+        onCancel={redemption.reset}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function InviteCodeScreen({
   const showSnackbar = useSnackbar();
 
   function leaveScreen(): void {
-    showSnackbar({ message: 'Invite code accepted.' });
+    showSnackbar({ message: 'Invite accepted.' });
     if (hasTabs) {
       navigation.popTo('Tabs', { screen: 'Assessments' });
     } else if (navigation.isFocused()) {
@@ -31,7 +31,7 @@ export function InviteCodeScreen({
         The organizer e-mails it to you. It links your account to your
         organization’s booth.
       </IntroHeading>
-      <InviteCodeForm onRedeemed={leaveScreen} />
+      <InviteCodeForm onFairOpened={leaveScreen} />
       <View style={styles.request}>
         <InviteRequestCard />
       </View>

@@ -6,12 +6,18 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { IconBadge } from '../../components/IconBadge';
+import { useAuthStatus } from '../../hooks/useAuthStatus';
 import { spacing } from '../../utils/theme';
-import { useStoredInviteRequest } from './useInviteRequest';
+import { useStoredInviteRequests } from './useInviteRequests';
 
 export function InviteRequestCard(): ReactElement {
   const navigation = useNavigation();
-  const hasRequest = Boolean(useStoredInviteRequest().data);
+  const hasRequest = Boolean(useStoredInviteRequests().data?.length);
+  // Another phone may have sent a request with the signed-in address.
+  const requestLabel =
+    useAuthStatus() === 'signedIn'
+      ? 'Request or check a Skip The Line invite'
+      : 'Request Skip The Line invite';
 
   return (
     <Card
@@ -22,9 +28,7 @@ export function InviteRequestCard(): ReactElement {
       <View style={styles.text}>
         <AppText variant="secondary">Recruiting at a fair?</AppText>
         <AppText variant="row">
-          {hasRequest
-            ? 'Check your Skip The Line request'
-            : 'Request Skip The Line invite'}
+          {hasRequest ? 'Check your Skip The Line request' : requestLabel}
         </AppText>
       </View>
       <DisclosureIcon />

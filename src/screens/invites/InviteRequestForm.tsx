@@ -17,6 +17,7 @@ import {
 import { IconBadge } from '../../components/IconBadge';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAuthStatus } from '../../hooks/useAuthStatus';
 import { formatLongDate } from '../../utils/dateFormat';
 import { EMAIL_FORMAT_MESSAGE } from '../../utils/emailSchema';
 import { spacing } from '../../utils/theme';
@@ -24,7 +25,7 @@ import {
   inviteRequestSchema,
   type InviteRequestValues,
 } from './inviteRequestSchema';
-import { useSendInviteRequest } from './useInviteRequest';
+import { useSendInviteRequest } from './useInviteRequests';
 
 function isEmailError(error: unknown): boolean {
   return error instanceof ApiError && error.fields.email !== undefined;
@@ -33,13 +34,16 @@ function isEmailError(error: unknown): boolean {
 interface InviteRequestFormProps {
   header: ReactElement;
   fairs: Fair[];
+  onSent: () => void;
 }
 
 export function InviteRequestForm({
   header,
   fairs,
+  onSent,
 }: InviteRequestFormProps): ReactElement {
-  const submission = useSendInviteRequest(fairs);
+  const submission = useSendInviteRequest(fairs, onSent);
+  const isSignedOut = useAuthStatus() === 'signedOut';
   const onlyFair = fairs.length === 1 ? fairs[0] : undefined;
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(inviteRequestSchema),
@@ -84,7 +88,7 @@ export function InviteRequestForm({
         <IconBadge icon="flash" size={48} />
         <AppText color="secondary" style={styles.introductionText}>
           Tell us who you recruit for. Once the organizer approves, we e-mail
-          you an invite code.
+          you an invite.
         </AppText>
       </View>
       <FairField control={control} fairs={fairs} />
@@ -114,6 +118,12 @@ export function InviteRequestForm({
         autoCapitalize="words"
         enterKeyHint="done"
       />
+      {isSignedOut && (
+        <AppText variant="secondary" align="center">
+          Already asked on another phone? Sign in with that e-mail to see the
+          status.
+        </AppText>
+      )}
       <DiscardChangesDialog hasChanges={formState.isDirty} />
     </ScrollScreen>
   );

@@ -11,30 +11,36 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { listRecruitingFairs } from '../../utils/fairSchedule';
 import { InviteRequestForm } from './InviteRequestForm';
 import { InviteRequestStatus } from './InviteRequestStatus';
-import { useStoredInviteRequest } from './useInviteRequest';
+import {
+  useInviteStatusCheck,
+  useStoredInviteRequests,
+} from './useInviteRequests';
 
 export function InviteRequestScreen({
   navigation,
 }: RootScreenProps<'InviteRequest'>): ReactElement {
   const { fairs, error, refetch } = useFairs();
-  const { data: storedRequest, isPending: isReadingStorage } =
-    useStoredInviteRequest();
-  // "Make another request" hides the stored request until a new one replaces it.
-  const [hiddenRequestId, setHiddenRequestId] = useState<string>();
+  const { data: requests = [], isPending: isReadingStorage } =
+    useStoredInviteRequests();
+  const statusCheck = useInviteStatusCheck();
+  const [isWritingRequest, setIsWritingRequest] = useState(false);
   const recruitingFairs = listRecruitingFairs(fairs ?? []);
   const titledHeader = <StackHeader title="Skip The Line" />;
 
-  if (storedRequest && storedRequest.id !== hiddenRequestId) {
+  if (requests.length > 0 && !isWritingRequest) {
     return (
       <ScrollScreen header={<StackHeader />}>
         <InviteRequestStatus
-          request={storedRequest}
-          onNewRequest={() => setHiddenRequestId(storedRequest.id)}
+          requests={requests}
+          statusCheck={statusCheck}
+          onNewRequest={() => setIsWritingRequest(true)}
         />
       </ScrollScreen>
     );
   }
-  if (isReadingStorage || (!fairs && !error)) {
+  const isLoadingRequests =
+    !isWritingRequest && (isReadingStorage || !statusCheck.isFetchedAfterMount);
+  if (isLoadingRequests || (!fairs && !error)) {
     return (
       <Screen header={titledHeader}>
         <SkeletonList rowCount={3} />
@@ -42,7 +48,13 @@ export function InviteRequestScreen({
     );
   }
   if (recruitingFairs.length > 0) {
-    return <InviteRequestForm header={titledHeader} fairs={recruitingFairs} />;
+    return (
+      <InviteRequestForm
+        header={titledHeader}
+        fairs={recruitingFairs}
+        onSent={() => setIsWritingRequest(false)}
+      />
+    );
   }
   return (
     <ScrollScreen header={titledHeader}>

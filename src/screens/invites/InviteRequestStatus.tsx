@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { InviteRequest } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,9 +12,7 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAuthStatus } from '../../hooks/useAuthStatus';
-import type { StoredInviteRequest } from '../../session/inviteRequestStorage';
 import { spacing } from '../../utils/theme';
-import { useInviteStatusCheck } from './useInviteRequest';
 
 const STATUS_CONTENT = {
   pending: {
@@ -28,7 +28,7 @@ const STATUS_CONTENT = {
     icon: 'checkmark-done',
     outcome: 'approved',
     message:
-      'Your invite code is in your e-mail. Enter it to start recruiting.',
+      'Sign in with your work e-mail to start recruiting, or use the code we sent there.',
   },
   declined: {
     label: 'Declined',
@@ -41,22 +41,58 @@ const STATUS_CONTENT = {
 } as const;
 
 interface InviteRequestStatusProps {
-  request: StoredInviteRequest;
+  /** At least one, newest first. */
+  requests: InviteRequest[];
+  statusCheck: UseQueryResult;
   onNewRequest: () => void;
 }
 
 export function InviteRequestStatus({
-  request,
+  requests,
+  statusCheck,
   onNewRequest,
 }: InviteRequestStatusProps): ReactElement {
-  const navigation = useNavigation();
-  const isSignedIn = useAuthStatus() === 'signedIn';
-  const statusCheck = useInviteStatusCheck(request);
-  const { label, tone, icon, outcome, message } =
-    STATUS_CONTENT[request.status];
+  const { icon, outcome, message } = STATUS_CONTENT[requests[0]!.status];
   useAnnouncement(`Request ${outcome}`);
 
-  function openInviteCodeField(): void {
+  return (
+    <>
+      <IntroHeading icon={icon} title="Request" accentTitle={outcome}>
+        {message}
+      </IntroHeading>
+      {requests.map(request => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      <RequestErrorNotice
+        error={statusCheck.error}
+        onRetry={() => statusCheck.refetch()}
+      />
+      <View style={styles.actions}>
+        {requests.some(({ status }) => status === 'pending') && (
+          <Button
+            label="Check status"
+            variant="secondary"
+            icon="refresh"
+            isLoading={statusCheck.isFetching}
+            onPress={() => statusCheck.refetch()}
+          />
+        )}
+        <Button
+          label="Make another request"
+          variant="text"
+          onPress={onNewRequest}
+        />
+      </View>
+    </>
+  );
+}
+
+function RequestCard({ request }: { request: InviteRequest }): ReactElement {
+  const navigation = useNavigation();
+  const isSignedIn = useAuthStatus() === 'signedIn';
+  const { label, tone } = STATUS_CONTENT[request.status];
+
+  function openInvite(): void {
     if (isSignedIn) {
       navigation.navigate('InviteCode', undefined, { pop: true });
     } else {
@@ -69,50 +105,28 @@ export function InviteRequestStatus({
   }
 
   return (
-    <>
-      <IntroHeading icon={icon} title="Request" accentTitle={outcome}>
-        {message}
-      </IntroHeading>
-      <Card>
-        <View style={styles.statusRow}>
-          <AppText variant="overline">Skip The Line invite</AppText>
-          <Tag label={label} tone={tone} />
-        </View>
-        <Detail label="Fair" value={request.fairName} />
-        <Detail label="Organization" value={request.organization} />
-        <Detail label="Work e-mail" value={request.email} />
-      </Card>
-      <RequestErrorNotice
-        error={statusCheck.error}
-        onRetry={() => statusCheck.refetch()}
-      />
-      <View style={styles.actions}>
-        {request.status === 'pending' && (
-          <Button
-            label="Check status"
-            variant="secondary"
-            icon="refresh"
-            isLoading={statusCheck.isFetching}
-            onPress={() => statusCheck.refetch()}
-          />
-        )}
-        {request.status === 'approved' && (
-          <Button label="Enter invite code" onPress={openInviteCodeField} />
-        )}
-        {request.status === 'declined' && (
-          <Button
-            label="Contact Us"
-            variant="secondary"
-            onPress={() => navigation.navigate('ContactUs')}
-          />
-        )}
-        <Button
-          label="Make another request"
-          variant="text"
-          onPress={onNewRequest}
-        />
+    <Card>
+      <View style={styles.statusRow}>
+        <AppText variant="overline">Skip The Line invite</AppText>
+        <Tag label={label} tone={tone} />
       </View>
-    </>
+      <Detail label="Fair" value={request.fairName} />
+      <Detail label="Organization" value={request.organization} />
+      <Detail label="Work e-mail" value={request.email} />
+      {request.status === 'approved' && (
+        <Button
+          label={isSignedIn ? 'Use my invite' : 'Sign in'}
+          onPress={openInvite}
+        />
+      )}
+      {request.status === 'declined' && (
+        <Button
+          label="Contact Us"
+          variant="secondary"
+          onPress={() => navigation.navigate('ContactUs')}
+        />
+      )}
+    </Card>
   );
 }
 

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services';
 import { blobUtilFileStore } from './blobUtilFileStore';
 import { expoSqliteDriver } from './expoSqliteDriver';
-import { keychainTokenStore } from './keychainTokenStore';
+import { createKeychainTokenStore } from './keychainTokenStore';
 import { createNetInfoNetworkMonitor } from './netInfoNetworkMonitor';
 import { systemLinking } from './systemLinking';
 import { systemShareSheet } from './systemShareSheet';
@@ -18,7 +18,8 @@ export function createNativeServices(apiUrl: string | undefined): Services {
   }
   return {
     apiBaseUrl: apiUrl.replace(/\/+$/, ''),
-    tokenStore: keychainTokenStore,
+    tokenStore: createKeychainTokenStore('token'),
+    endedTokenStore: createKeychainTokenStore('endedTokens'),
     keyValueStore: AsyncStorage,
     sqliteDriver: expoSqliteDriver,
     fileStore: blobUtilFileStore,
