@@ -68,10 +68,10 @@ test('opens web links and refuses other schemes', async ({
   await openTipWithBody(
     api,
     device,
-    '[Call](tel:5550100) or [read](https://example.org/shoes)',
+    '[Download](ftp://example.org/shoes) or [read](https://example.org/shoes)',
   );
 
-  await page.getByRole('link', { name: 'Call' }).click();
+  await page.getByRole('link', { name: 'Download' }).click();
   await page.getByRole('link', { name: 'read' }).click();
 
   await expect

@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { storeFavorites } from '../../../src/db/favoriteRepository';
 import { ExhibitorDetailScreen } from '../../../src/screens/exhibitors/ExhibitorDetailScreen';
@@ -152,4 +158,17 @@ test('an announced exhibitor is not "no longer listed" while it downloads', asyn
   );
   await act(async () => respond({ body: buildSnapshot([exhibitor]) }));
   expect(await screen.findByText('Aspen Academy')).toBeOnTheScreen();
+});
+
+test('pull-to-refresh shows the organizer’s edit', async () => {
+  const exhibitor = buildExhibitor();
+  const { api } = await renderExhibitor(exhibitor);
+  api.announce({ [`exhibitors:${exhibitor.fairId}`]: 1 });
+  api.on(`GET /fairs/${exhibitor.fairId}/exhibitors`, {
+    body: buildSnapshot([{ ...exhibitor, description: 'Now hiring' }]),
+  });
+
+  fireEvent(screen.getByText('About'), 'refresh');
+
+  expect(await screen.findByText('Now hiring')).toBeOnTheScreen();
 });

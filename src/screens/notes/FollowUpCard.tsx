@@ -8,13 +8,11 @@ import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Touchable } from '../../components/Touchable';
 import type { FollowUp } from '../../db/followUpQueries';
-import { updateVisit } from '../../db/visitRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { colors, spacing } from '../../utils/theme';
 import { getDraftKind } from './followUpDraft';
 import { NoteSummary } from './NoteSummary';
-import { useOpenDraft } from './useOpenDraft';
+import { useFollowUpActions } from './useFollowUpActions';
 
 interface FollowUpCardProps {
   followUp: FollowUp;
@@ -23,8 +21,7 @@ interface FollowUpCardProps {
 export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const openDraft = useOpenDraft();
-  const writeVisit = useUnawaitedWrite(updateVisit);
+  const { openDraft, setFollowedUp } = useFollowUpActions(followUp);
   const { id: exhibitorId, name, website } = followUp.exhibitor;
   const draftLabel =
     getDraftKind(followUp) === 'thankYou' ? 'Thank-you' : 'Introduction';
@@ -43,7 +40,7 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
           icon="mail-outline"
           variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
           size="compact"
-          onPress={() => openDraft(followUp)}
+          onPress={openDraft}
         />
         {website !== null && (
           <Button
@@ -60,7 +57,7 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
         <CheckboxRow
           label="Followed up"
           isChecked={followUp.isFollowedUp}
-          onChange={isFollowedUp => writeVisit({ exhibitorId, isFollowedUp })}
+          onChange={setFollowedUp}
         />
       </View>
     </Card>

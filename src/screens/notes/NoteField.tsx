@@ -8,14 +8,13 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Skeleton } from '../../components/Skeleton';
 import { TextField } from '../../components/TextField';
 import type { LocalNote } from '../../db/noteRepository';
-import { discardReplacedTexts } from '../../db/replacedTexts';
-import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { radii, spacing } from '../../utils/theme';
 import { NoteStatus } from './NoteStatus';
-import { appendReplacedText, NOTE_MAX_LENGTH } from './noteText';
+import { NOTE_MAX_LENGTH } from './noteText';
 import { ReplacedTexts } from './ReplacedTexts';
 import { useNote } from './useNote';
 import { useNoteAutosave } from './useNoteAutosave';
+import { useReplacedTextActions } from './useReplacedTextActions';
 
 const MIN_HEIGHT = 132;
 
@@ -42,21 +41,13 @@ function LoadedNoteField({
   focusesWhenEmpty = false,
   note,
 }: NoteFieldProps & { note: LocalNote | null }): ReactElement {
-  const { text, status, changeText, saveText, finishEditing } =
-    useNoteAutosave(exhibitorId);
-  const writeDiscardedTexts = useUnawaitedWrite(discardReplacedTexts);
+  const autosave = useNoteAutosave(exhibitorId);
+  const { text, status, changeText, saveText, finishEditing } = autosave;
+  const { restoreText, discardTexts } = useReplacedTextActions(
+    exhibitorId,
+    autosave,
+  );
   const syncState = note?.syncState;
-
-  function discardTexts(texts: string[]): void {
-    writeDiscardedTexts({ exhibitorId, texts });
-  }
-
-  async function restoreText(replacedText: string): Promise<void> {
-    changeText(appendReplacedText(text, replacedText));
-    if (await saveText()) {
-      discardTexts([replacedText]);
-    }
-  }
 
   return (
     <View style={styles.container}>

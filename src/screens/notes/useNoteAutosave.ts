@@ -20,7 +20,7 @@ import { buildNoteQueryKey, useNote } from './useNote';
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2_000;
 
-interface NoteAutosave {
+export interface NoteAutosave {
   text: string;
   /** `outdated`: `text` was saved, and a sync has since replaced it. */
   status: DraftState['status'] | 'outdated';

@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
-import { useOpenDraft } from '../../../src/screens/notes/useOpenDraft';
+import { useFollowUpActions } from '../../../src/screens/notes/useFollowUpActions';
 import { BASE_TIMESTAMP, FAIR_ID } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
 
 function DraftButton({ contactEmail }: { contactEmail: string | null }) {
-  const openDraft = useOpenDraft();
   const exhibitor = {
     id: 'exhibitor',
     name: 'Cedar Ridge',
@@ -16,12 +15,8 @@ function DraftButton({ contactEmail }: { contactEmail: string | null }) {
     fairName: 'Spring Fair',
     fairStartsAt: BASE_TIMESTAMP,
   };
-  return (
-    <Button
-      title="Send"
-      onPress={() => openDraft({ exhibitor, isVisited: true })}
-    />
-  );
+  const { openDraft } = useFollowUpActions({ exhibitor, isVisited: true });
+  return <Button title="Send" onPress={openDraft} />;
 }
 
 const expectedDraft = {
