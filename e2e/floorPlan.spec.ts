@@ -13,6 +13,7 @@ import {
   pinchOut,
   type Point,
   tapPin,
+  waitForMap,
 } from './support/floorPlan';
 import { buildBooths, createHall, TEN_BOOTHS } from './support/hall';
 import { countCommits, installCommitCounter } from './support/reactCommits';
@@ -78,6 +79,7 @@ test.describe('with ten booths', () => {
     page,
   }) => {
     await device.openTab('Floor Plan');
+    await waitForMap(page);
     const pin = getPin(page, 'B5');
     const imageBefore = await getSettledBox(getHallImage(page));
     const pinBefore = await getSettledBox(pin);
@@ -96,6 +98,7 @@ test.describe('with ten booths', () => {
 
   test('a double tap zooms in', async ({ device, page }) => {
     await device.openTab('Floor Plan');
+    await waitForMap(page);
     const image = getHallImage(page);
     const { width } = await getSettledBox(image);
     const { x, y } = await getCenter(image);
@@ -112,6 +115,7 @@ test.describe('with ten booths', () => {
     page,
   }) => {
     await device.openTab('Floor Plan');
+    await waitForMap(page);
     const center = await getCenter(getHallImage(page));
     await page.getByRole('button', { name: 'Zoom in' }).click();
 
@@ -129,6 +133,37 @@ test.describe('with ten booths', () => {
       const pinCenter = await getCenter(getPin(page, label));
       expect(getDistance(pinCenter, center), label).toBeLessThan(100);
     }
+  });
+
+  test('a tap on the head of a badge opens its own booth', async ({
+    device,
+    page,
+  }) => {
+    await starExhibitors(page, ['School 2', 'School 9']);
+    await device.openTab('Floor Plan');
+    await page.getByRole('radio', { name: 'Favorites only' }).click();
+    await waitForMap(page);
+    const { x, y } = await getCenter(
+      getPin(page, 'B2').getByText('2', { exact: true }),
+    );
+
+    await page.touchscreen.tap(x, y - 8);
+
+    await expect(page.getByTestId('booth-card')).toContainText('School 2');
+  });
+
+  test('a search result opens its booth, which shows the name', async ({
+    device,
+    page,
+  }) => {
+    await device.openTab('Floor Plan');
+    await page.getByRole('button', { name: 'Search the map' }).click();
+    await page.getByLabel('Search booths').fill('b7');
+
+    await page.getByRole('button', { name: /School 7/ }).click();
+
+    await expect(page.getByRole('heading', { name: 'Booth B7' })).toBeVisible();
+    await expect(getPin(page, 'B7')).toContainText('School 7');
   });
 
   test('"Show on map" centers on the booth each time', async ({ page }) => {
@@ -179,6 +214,7 @@ test('pinching and panning cause no React render per frame', async ({
   await installCommitCounter(page);
   await device.signIn(await api.createSeeker(), fair);
   await device.openTab('Floor Plan');
+  await waitForMap(page);
   const center = await getCenter(getHallImage(page));
 
   const commitCount = await countCommits(page, async () => {

@@ -49,12 +49,11 @@ export const HALL_BOOTHS: BoothPosition[] = BOOTH_CELLS.map(cell => ({
 
 export const HALL_ENTRANCE = { x: 0.5, y: 0.94 };
 
-/** The label is in the lower half, because a pin covers the upper half. */
 function drawBooth({ label, left, top }: BoothCell): string {
   return `
     <rect x="${left + 3}" y="${top + 3}" width="${BOOTH_WIDTH - 6}" height="${BOOTH_HEIGHT - 6}"
       rx="12" fill="#ffffff" stroke="#cfdad6" stroke-width="3"/>
-    <text x="${left + BOOTH_WIDTH / 2}" y="${top + BOOTH_HEIGHT - 13}" font-size="28" fill="#566862">${label}</text>`;
+    <text x="${left + BOOTH_WIDTH / 2}" y="${top + BOOTH_HEIGHT / 2 + 9}" font-size="26" fill="#566862">${label}</text>`;
 }
 
 function drawRoom(

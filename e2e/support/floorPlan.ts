@@ -55,7 +55,13 @@ export async function getPlanPosition(pin: Locator): Promise<Point> {
   };
 }
 
+/** Waits until the plan's image has loaded and the map takes touches. */
+export async function waitForMap(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+}
+
 export async function tapPin(page: Page, boothLabel: string): Promise<void> {
+  await waitForMap(page);
   const { x, y } = await getCenter(getPin(page, boothLabel));
   await page.touchscreen.tap(x, y);
 }

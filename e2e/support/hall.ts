@@ -24,6 +24,9 @@ export const TEN_BOOTHS = buildBooths(2, 5);
 export async function createHall(
   api: BackendClient,
   booths = TEN_BOOTHS,
+  { entrance, png }: { entrance: { x: number; y: number }; png?: Buffer } = {
+    entrance: ENTRANCE,
+  },
 ): Promise<{ fair: Fair; exhibitors: Exhibitor[] }> {
   const fair = await api.createFair();
   const exhibitors = await api.importExhibitors(
@@ -33,6 +36,6 @@ export async function createHall(
       boothLabel: label,
     })),
   );
-  await api.uploadFloorPlan(fair.id, booths, ENTRANCE);
+  await api.uploadFloorPlan(fair.id, booths, entrance, png);
   return { fair, exhibitors };
 }

@@ -29,6 +29,10 @@
       textarea {
         outline: none;
       }
+      /* A phone cannot drag an image out of the page, which would end a pan of the floor plan. */
+      img {
+        pointer-events: none;
+      }
       /* react-native-web ignores `thumbColor` while a switch is on, and draws a smaller one than phones do. */
       div:has(> input[role='switch']) {
         zoom: 1.4;

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import {
   ScrollView,
@@ -10,7 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
-import type { BoothGroup } from '../../db/floorPlanQueries';
+import type { BoothExhibitor, BoothGroup } from '../../db/floorPlanQueries';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { shadows, spacing } from '../../utils/theme';
 import {
@@ -52,6 +53,28 @@ function CardFrame({
   );
 }
 
+function MissingPinNote({ group }: { group: BoothGroup }): ReactNode {
+  return (
+    !group.position && (
+      <View style={styles.note}>
+        <Tag
+          icon="alert-circle"
+          tone="warning"
+          label={
+            group.label === null
+              ? 'No pin, because it has no booth yet'
+              : 'Not on the map. Ask at check-in.'
+          }
+        />
+      </View>
+    )
+  );
+}
+
+function listFavoritesFirst({ exhibitors }: Stop): BoothExhibitor[] {
+  return partition(exhibitors, ({ isFavorite }) => isFavorite).flat();
+}
+
 function getSeekerLayout({ exhibitors }: BoothGroup): 'single' | 'shared' {
   return exhibitors.length === 1 ? 'single' : 'shared';
 }
@@ -90,6 +113,7 @@ export function BoothCard({
         </>
       }
     >
+      <MissingPinNote group={group} />
       {group.exhibitors.map(exhibitor => (
         <CardExhibitor
           key={exhibitor.id}
@@ -107,6 +131,8 @@ export function BoothCard({
 interface StopCardProps {
   stop: Stop;
   stops: Stop[];
+  /** Raises the Undo snackbar above the card's buttons. */
+  undoOffset: number;
   onSelect: (selection: BoothSelection) => void;
 }
 
@@ -114,9 +140,14 @@ interface StopCardProps {
 export function StopCard({
   stop,
   stops,
+  undoOffset,
   onSelect,
 }: StopCardProps): ReactElement {
-  const title = `Stop ${stop.stopNumber} of ${stops.length}`;
+  const hasSkippedNumbers =
+    stops[stops.length - 1]?.stopNumber !== stops.length;
+  const title = hasSkippedNumbers
+    ? `Stop ${stop.stopNumber}`
+    : `Stop ${stop.stopNumber} of ${stops.length}`;
   useAnnouncement(
     `${title}, ${formatBooth(stop.label)}. ${formatProgress(stops)}.`,
   );
@@ -139,7 +170,7 @@ export function StopCard({
     );
   }
 
-  const index = stop.stopNumber - 1;
+  const index = stops.indexOf(stop);
   return (
     <CardFrame
       header={
@@ -150,13 +181,17 @@ export function StopCard({
         </>
       }
     >
-      {stop.exhibitors.map(exhibitor => (
+      <MissingPinNote group={stop} />
+      {listFavoritesFirst(stop).map(exhibitor => (
         <CardExhibitor
           key={exhibitor.id}
           exhibitor={exhibitor}
           subtitle={formatBoothAndPositions(exhibitor)}
           layout={getSeekerLayout(stop)}
-          onToggleVisited={() => onSelect({ id: stop.id, wasVisited: false })}
+          stopOptions={{
+            undoOffset,
+            onChange: () => onSelect({ id: stop.id, wasVisited: false }),
+          }}
         />
       ))}
     </CardFrame>
@@ -178,6 +213,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingLeft: spacing.md,
   },
+  note: { alignItems: 'flex-start' },
   body: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

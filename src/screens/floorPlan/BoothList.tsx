@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ScreenList } from '../../components/ScreenList';
 import type { BoothGroup } from '../../db/floorPlanQueries';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
@@ -17,14 +18,13 @@ import type { Viewer } from './boothPins';
 import type { BoothFilter } from './useFloorPlanView';
 import type { Hall } from './useHall';
 import { VisitProgress } from './VisitProgress';
-import type { BoothSelection } from '../../utils/visitStops';
 
 interface BoothListProps {
   hall: Hall;
   boothFilter: BoothFilter;
   viewer: Viewer;
-  /** Each new object scrolls the list, so the same booth can be requested twice. */
-  selection: BoothSelection | null;
+  /** The list scrolls to this booth. */
+  selectedBoothId: string | undefined;
   /** Explains why the list stands in for the map. */
   notice: ReactNode;
 }
@@ -33,7 +33,7 @@ export function BoothList({
   hall,
   boothFilter,
   viewer,
-  selection,
+  selectedBoothId,
   notice,
 }: BoothListProps): ReactElement {
   const { isRefreshing, refresh } = useSyncRefresh();
@@ -42,14 +42,14 @@ export function BoothList({
   const listRef = useRef<FlashListRef<BoothGroup>>(null);
 
   function scrollToSelection(): void {
-    const index = groups.findIndex(({ id }) => id === selection?.id);
+    const index = groups.findIndex(({ id }) => id === selectedBoothId);
     if (index >= 0) {
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
     }
   }
 
   const onSelectionChange = useEffectEvent(scrollToSelection);
-  useEffect(() => onSelectionChange(), [selection]);
+  useEffect(() => onSelectionChange(), [selectedBoothId]);
 
   return (
     <ScreenList
@@ -65,7 +65,8 @@ export function BoothList({
         <BoothListRow
           group={item}
           viewer={viewer}
-          isSelected={item.id === selection?.id}
+          lacksPin={!!hall.plan && item.label !== null && !item.position}
+          isSelected={item.id === selectedBoothId}
         />
       )}
       refreshing={isRefreshing}
@@ -79,6 +80,10 @@ export function BoothList({
                 title={hall.plan ? 'Walking order' : 'Booth order'}
                 stops={hall.stops}
               />
+              <AppText variant="secondary">
+                Flag top choices to go there first, before their interview slots
+                fill.
+              </AppText>
             </View>
           )}
         </>
@@ -88,5 +93,5 @@ export function BoothList({
 }
 
 const styles = StyleSheet.create({
-  headerItem: { marginBottom: spacing.md },
+  headerItem: { gap: spacing.sm, marginBottom: spacing.md },
 });

@@ -5,11 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { Tag } from '../../components/Tag';
-import type { ExhibitorListing } from '../../db/exhibitorListing';
-import type { BoothGroup } from '../../db/floorPlanQueries';
-import { colors, radii, sizes, spacing } from '../../utils/theme';
+import { Icon } from '../../components/Icon';
+import { joinDetails } from '../../utils/joinDetails';
+import { BoothLabel } from './BoothLabel';
+import { TopChoiceButton } from './TopChoiceButton';
+import { hasTopChoice } from '../../utils/visitStops';
+import type { BoothExhibitor, BoothGroup } from '../../db/floorPlanQueries';
+import { colors, radii, spacing } from '../../utils/theme';
 import {
-  formatBooth,
   formatBoothAndPositions,
   formatTypeAndLocation,
 } from '../exhibitors/exhibitorLabels';
@@ -24,11 +27,14 @@ interface BoothListRowProps {
   group: BoothGroup | Stop;
   viewer: Viewer;
   isSelected: boolean;
+  /** Whether the fair has a map that does not show this booth. */
+  lacksPin: boolean;
 }
 
 interface ExhibitorLineProps {
-  exhibitor: ExhibitorListing;
-  viewer: Viewer;
+  exhibitor: BoothExhibitor;
+  /** Precedes the subtitle. */
+  remark: string;
 }
 
 function StopNumber({ stop }: { stop: Stop }): ReactElement {
@@ -37,7 +43,11 @@ function StopNumber({ stop }: { stop: Stop }): ReactElement {
       accessible
       role="img"
       aria-label={`Stop ${stop.stopNumber}`}
-      style={[styles.stopNumber, stop.isVisited && styles.visitedStopNumber]}
+      style={[
+        styles.stopNumber,
+        hasTopChoice(stop) && styles.topChoiceStopNumber,
+        stop.isVisited && styles.visitedStopNumber,
+      ]}
     >
       <AppText variant="row" color="onPrimary">
         {stop.stopNumber}
@@ -46,44 +56,41 @@ function StopNumber({ stop }: { stop: Stop }): ReactElement {
   );
 }
 
-function BoothLabel({ label }: { label: string | null }): ReactElement {
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={formatBooth(label)}
-      style={[styles.boothLabel, label === null && styles.unassigned]}
-    >
-      <AppText
-        variant="label"
-        color={label === null ? 'secondary' : 'primary'}
-        align="center"
-      >
-        {label ?? 'TBA'}
-      </AppText>
-    </View>
-  );
-}
-
 function StopLine({
   exhibitor,
-}: {
-  exhibitor: ExhibitorListing;
-}): ReactElement {
+  remark,
+  isShared,
+}: ExhibitorLineProps & { isShared: boolean }): ReactElement {
   const { toggleVisited } = useExhibitorToggles(exhibitor);
+  // A top choice moves its row, which may leave the screen.
+  const { setTopChoice } = useExhibitorToggles(exhibitor, { offersUndo: true });
+  const subtitle = exhibitor.isFavorite
+    ? formatBoothAndPositions(exhibitor)
+    : 'Also at this booth';
   return (
     <View style={styles.line}>
       <ExhibitorLink
         exhibitor={exhibitor}
-        subtitle={formatBoothAndPositions(exhibitor)}
+        subtitle={joinDetails(remark, subtitle)}
+        leading={
+          isShared &&
+          exhibitor.isFavorite && <Icon name="star" size={16} color="star" />
+        }
       />
+      {exhibitor.isFavorite && !exhibitor.isVisited && (
+        <TopChoiceButton exhibitor={exhibitor} onChange={setTopChoice} />
+      )}
       <VisitedButton exhibitor={exhibitor} onPress={toggleVisited} />
     </View>
   );
 }
 
-function BoothLine({ exhibitor, viewer }: ExhibitorLineProps): ReactElement {
-  const subtitle = formatTypeAndLocation(exhibitor);
+function BoothLine({
+  exhibitor,
+  remark,
+  viewer,
+}: ExhibitorLineProps & { viewer: Viewer }): ReactElement {
+  const subtitle = joinDetails(remark, formatTypeAndLocation(exhibitor));
   if (viewer.role === 'seeker') {
     return (
       <View style={styles.line}>
@@ -116,8 +123,10 @@ export const BoothListRow = memo(function BoothListRowContent({
   group,
   viewer,
   isSelected,
+  lacksPin,
 }: BoothListRowProps): ReactElement {
   const isStop = 'stopNumber' in group;
+  const remark = lacksPin ? 'Not on the map' : '';
   return (
     <Card style={[styles.card, isSelected && styles.selectedCard]}>
       {isStop ? (
@@ -129,9 +138,19 @@ export const BoothListRow = memo(function BoothListRowContent({
         {group.exhibitors.map((exhibitor, index) =>
           // Index keys let the list recycle these views.
           isStop ? (
-            <StopLine key={index} exhibitor={exhibitor} />
+            <StopLine
+              key={index}
+              remark={remark}
+              isShared={group.exhibitors.length > 1}
+              exhibitor={exhibitor}
+            />
           ) : (
-            <BoothLine key={index} exhibitor={exhibitor} viewer={viewer} />
+            <BoothLine
+              key={index}
+              remark={remark}
+              exhibitor={exhibitor}
+              viewer={viewer}
+            />
           ),
         )}
       </View>
@@ -149,16 +168,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   selectedCard: { borderColor: colors.accent },
-  boothLabel: {
-    minWidth: sizes.control,
-    maxWidth: '30%',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    padding: spacing.sm,
-    borderRadius: radii.md,
-    backgroundColor: colors.tint,
-  },
-  unassigned: { backgroundColor: colors.neutralBackground },
   stopNumber: {
     minWidth: STOP_NUMBER_SIZE,
     minHeight: STOP_NUMBER_SIZE,
@@ -167,6 +176,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  topChoiceStopNumber: { backgroundColor: colors.danger },
   visitedStopNumber: { backgroundColor: colors.secondary },
   lines: { flex: 1, gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center' },

@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DisclosureIcon } from '../../components/DisclosureIcon';
 import { IconButton } from '../../components/IconButton';
-import type { ExhibitorListing } from '../../db/exhibitorListing';
+import type { BoothExhibitor } from '../../db/floorPlanQueries';
+import { TopChoiceButton } from './TopChoiceButton';
 import { ExhibitorAvatar } from '../exhibitors/ExhibitorAvatar';
 import { FavoriteButton } from '../exhibitors/FavoriteButton';
 import { useExhibitorToggles } from '../exhibitors/useExhibitorToggles';
@@ -14,21 +15,36 @@ import { ExhibitorLink } from './ExhibitorLink';
 import { VisitedButton } from './VisitedButton';
 
 interface CardExhibitorProps {
-  exhibitor: ExhibitorListing;
+  exhibitor: BoothExhibitor;
   subtitle: string;
   /** A shared booth shows one line per exhibitor, so that all of them fit. */
   layout: 'readOnly' | 'single' | 'shared';
-  onToggleVisited?: () => void;
+  /** Set on a stop, whose card moves on after a change. */
+  stopOptions?: {
+    undoOffset: number;
+    /** Is called at a change of Visited or Top choice. */
+    onChange: () => void;
+  };
 }
 
 export function CardExhibitor({
   exhibitor,
   subtitle,
   layout,
-  onToggleVisited,
+  stopOptions,
 }: CardExhibitorProps): ReactElement {
   const navigation = useNavigation();
-  const { toggleVisited } = useExhibitorToggles(exhibitor);
+  const undoOptions = {
+    offersUndo: !!stopOptions,
+    undoOffset: stopOptions?.undoOffset,
+  };
+  const { toggleVisited, setTopChoice } = useExhibitorToggles(
+    exhibitor,
+    undoOptions,
+  );
+  const favoriteButton = (
+    <FavoriteButton exhibitor={exhibitor} variant="plain" {...undoOptions} />
+  );
   const avatar = <ExhibitorAvatar exhibitor={exhibitor} size={44} />;
 
   function openNote(): void {
@@ -37,7 +53,12 @@ export function CardExhibitor({
 
   function handleVisitedPress(): void {
     toggleVisited();
-    onToggleVisited?.();
+    stopOptions?.onChange();
+  }
+
+  function handleTopChoiceChange(isTopChoice: boolean): void {
+    setTopChoice(isTopChoice);
+    stopOptions?.onChange();
   }
 
   switch (layout) {
@@ -56,7 +77,7 @@ export function CardExhibitor({
       return (
         <View style={styles.row}>
           <ExhibitorLink exhibitor={exhibitor} subtitle={subtitle} />
-          <FavoriteButton exhibitor={exhibitor} variant="plain" />
+          {favoriteButton}
           <IconButton
             icon="create-outline"
             label={`Add note on ${exhibitor.name}`}
@@ -73,9 +94,15 @@ export function CardExhibitor({
             <ExhibitorLink
               exhibitor={exhibitor}
               subtitle={subtitle}
-              leading={avatar}
+              leading={!stopOptions && avatar}
             />
-            <FavoriteButton exhibitor={exhibitor} variant="plain" />
+            {stopOptions && !exhibitor.isVisited && (
+              <TopChoiceButton
+                exhibitor={exhibitor}
+                onChange={handleTopChoiceChange}
+              />
+            )}
+            {favoriteButton}
           </View>
           <ButtonRow>
             <Button
@@ -86,8 +113,10 @@ export function CardExhibitor({
               onPress={openNote}
             />
             <Button
-              label={exhibitor.isVisited ? 'Undo visit' : 'Visited'}
-              icon={exhibitor.isVisited ? 'arrow-undo-outline' : 'checkmark'}
+              label={exhibitor.isVisited ? 'Undo visit' : 'Mark visited'}
+              icon={
+                exhibitor.isVisited ? 'arrow-undo-outline' : 'ellipse-outline'
+              }
               variant={exhibitor.isVisited ? 'secondary' : 'primary'}
               size="compact"
               onPress={handleVisitedPress}

@@ -5,14 +5,12 @@ import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { colors, radii } from '../../utils/theme';
 import type { Point } from './camera';
+import { ENTRANCE_SIZE } from './pinLayout';
 
 interface EntranceMarkerProps {
   position: Point;
   inverseScaleStyle: AnimatedStyle<ViewStyle>;
 }
-
-const MARKER_WIDTH = 74;
-const MARKER_HEIGHT = 22;
 
 export function EntranceMarker({
   position,
@@ -36,10 +34,9 @@ export function EntranceMarker({
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    width: MARKER_WIDTH,
-    height: MARKER_HEIGHT,
-    marginLeft: -MARKER_WIDTH / 2,
-    marginTop: -MARKER_HEIGHT / 2,
+    ...ENTRANCE_SIZE,
+    marginLeft: -ENTRANCE_SIZE.width / 2,
+    marginTop: -ENTRANCE_SIZE.height / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,31 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { FairDataGate } from '../../components/FairDataGate';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TabHeader } from '../../components/TabHeader';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useMediaUri } from '../../hooks/useMediaUri';
 import { findMembership } from '../../utils/findMembership';
 import { NoExhibitorsState } from '../exhibitors/NoExhibitorsState';
 import { BoothList } from './BoothList';
 import type { Viewer } from './boothPins';
+import { BoothSearchResults } from './BoothSearchResults';
+import { FloorPlanHeader } from './FloorPlanHeader';
+import { useBoothSearch } from './useBoothSearch';
+import { usePlanImage } from './usePlanImage';
 import { HallMap } from './HallMap';
 import { MapSkeleton } from './MapSkeleton';
-import { type BoothFilter, useFloorPlanView } from './useFloorPlanView';
+import { useFloorPlanView } from './useFloorPlanView';
 import { type Hall, useHall } from './useHall';
-
-const FILTER_OPTIONS: { value: BoothFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'favorites', label: 'Favorites only' },
-];
 
 function useViewer(fairId: string): Viewer {
   const { role, memberships } = useCurrentUser();
@@ -59,10 +54,20 @@ export function FloorPlanScreen(): ReactElement {
   const hallQuery = useHall(fair.id);
   const view = useFloorPlanView(hallQuery.data);
   const plan = hallQuery.data?.plan;
-  const imageUri = useMediaUri(plan?.imageUrl ?? null);
-  // Holds the URI, so a finished download or a replaced plan brings the map back.
-  const [failedImageUri, setFailedImageUri] = useState<string | null>();
-  const canShowMap = !!plan && imageUri !== failedImageUri;
+  const search = useBoothSearch(
+    fair.id,
+    hallQuery.data?.boothGroups,
+    view.query,
+  );
+  const hasBooths = !!hallQuery.data?.boothGroups.length;
+  const isRouteEmpty =
+    !search &&
+    view.boothFilter === 'favorites' &&
+    !hallQuery.data?.stops.length;
+  const isMapRequested =
+    !!plan && hasBooths && !isRouteEmpty && !view.isListRequested;
+  const image = usePlanImage(plan?.imageUrl ?? null, isMapRequested);
+  const canShowMap = !!plan && image.status !== 'failed';
 
   function renderNotice(): ReactElement | null {
     if (canShowMap) {
@@ -72,7 +77,7 @@ export function FloorPlanScreen(): ReactElement {
       <Notice
         icon="map-outline"
         message="Couldn’t load the map, so booths are listed instead."
-        action={{ label: 'Retry', onPress: () => setFailedImageUri(undefined) }}
+        action={{ label: 'Retry', onPress: image.retry }}
       />
     ) : (
       <Notice
@@ -84,52 +89,46 @@ export function FloorPlanScreen(): ReactElement {
   }
 
   function renderHall(hall: Hall): ReactElement {
-    if (hall.boothGroups.length === 0) {
+    if (!hasBooths) {
       return <NoExhibitorsState />;
     }
-    if (view.boothFilter === 'favorites' && hall.stops.length === 0) {
+    if (isRouteEmpty) {
       return <NoFavoritesState />;
     }
-    return canShowMap && !view.isListRequested ? (
-      <HallMap
-        hall={hall}
-        plan={plan}
-        imageUri={imageUri}
-        view={view}
-        viewer={viewer}
-        onImageError={() => setFailedImageUri(imageUri)}
-      />
+    if (canShowMap && isMapRequested) {
+      return (
+        <HallMap
+          hall={hall}
+          plan={plan}
+          image={image}
+          matchingGroups={search?.groups ?? null}
+          view={view}
+          viewer={viewer}
+        />
+      );
+    }
+    return search ? (
+      <BoothSearchResults search={search} view={view} canShowMap={canShowMap} />
     ) : (
       <BoothList
         hall={hall}
         boothFilter={view.boothFilter}
         viewer={viewer}
-        selection={view.selection}
+        selectedBoothId={view.selection?.id}
         notice={renderNotice()}
       />
     );
   }
 
-  const listToggle = (
-    <IconButton
-      icon={view.isListRequested ? 'map-outline' : 'list'}
-      label={view.isListRequested ? 'Show map' : 'Show booth list'}
-      onPress={view.toggleList}
-    />
-  );
   return (
     <Screen
       header={
-        <TabHeader title="Floor Plan" actions={canShowMap && listToggle}>
-          {viewer.role === 'seeker' && (
-            <SegmentedControl
-              label="Booths shown"
-              options={FILTER_OPTIONS}
-              value={view.boothFilter}
-              onChange={view.setBoothFilter}
-            />
-          )}
-        </TabHeader>
+        <FloorPlanHeader
+          view={view}
+          viewer={viewer}
+          canSearch={hasBooths}
+          canShowMap={canShowMap}
+        />
       }
     >
       <FairDataGate skeleton={<MapSkeleton />}>

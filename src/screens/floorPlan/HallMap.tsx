@@ -2,91 +2,118 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { SlideIn } from '../../components/SlideIn';
-import type { HallPlan } from '../../db/floorPlanQueries';
+import type { BoothGroup, HallPlan } from '../../db/floorPlanQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, spacing } from '../../utils/theme';
+import { findCurrentStop } from '../../utils/visitStops';
 import { BoothCard, StopCard } from './BoothCards';
 import { buildPins, type Viewer } from './boothPins';
+import type { Camera } from './camera';
+import { MapSkeleton } from './MapSkeleton';
 import { PlanCanvas } from './PlanCanvas';
 import type { FloorPlanView } from './useFloorPlanView';
 import type { Hall } from './useHall';
-import { findCurrentStop } from '../../utils/visitStops';
+import { useMapCamera } from './useMapCamera';
+import type { PlanImage } from './usePlanImage';
+import { ZoomControls } from './ZoomControls';
 
 interface HallMapProps {
   hall: Hall;
   plan: HallPlan;
-  imageUri: string | null;
+  image: PlanImage;
+  /** The booths that a search found, which replace the filter. */
+  matchingGroups: BoothGroup[] | null;
   view: FloorPlanView;
   viewer: Viewer;
-  onImageError: () => void;
 }
 
 // Keeps the scale positive when large text or a short window leaves no room.
 const MIN_VIEWPORT_HEIGHT = 120;
 
-/** The zoomable plan, with the card of the selected booth floating over it. */
-export function HallMap({
+function MapContent({
   hall: { boothGroups, stops },
   plan,
-  imageUri,
-  view: { boothFilter, selection, cameraRequest, selectBooth },
+  image,
+  matchingGroups,
+  view: { boothFilter, selection, cameraRequest, selectBooth, requestCamera },
   viewer,
-  onImageError,
-}: HallMapProps): ReactElement {
+  size,
+}: HallMapProps & { size: LayoutRectangle }): ReactElement {
   const bottomInset = useBottomInset();
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
 
-  const isFavoritesOnly = boothFilter === 'favorites';
-  const pins = useMemo(
-    () => buildPins(isFavoritesOnly ? stops : boothGroups, viewer),
-    [boothGroups, isFavoritesOnly, stops, viewer],
-  );
-  const currentStop = isFavoritesOnly
-    ? findCurrentStop(stops, selection)
-    : undefined;
+  const isRoute = boothFilter === 'favorites' && !matchingGroups;
+  const groups = matchingGroups ?? (isRoute ? stops : boothGroups);
+  const currentStop = isRoute ? findCurrentStop(stops, selection) : undefined;
   const selectedGroup =
     currentStop ?? boothGroups.find(({ id }) => id === selection?.id);
+  const selectedPinId = selectedGroup?.id ?? null;
 
-  const coveredHeight = bottomInset + (selectedGroup ? cardHeight : 0);
-  const viewport = useMemo(
-    () =>
-      layout && {
-        width: layout.width,
-        height: Math.max(layout.height - coveredHeight, MIN_VIEWPORT_HEIGHT),
-        planAspectRatio: plan.widthPx / plan.heightPx,
-      },
-    [coveredHeight, layout, plan.heightPx, plan.widthPx],
+  const pins = useMemo(() => buildPins(groups, viewer), [groups, viewer]);
+  const scene = useMemo(
+    () => ({
+      pins,
+      selectedPinId,
+      highlightsAll: matchingGroups !== null,
+      entrancePosition: plan.entrancePosition,
+    }),
+    [matchingGroups, pins, plan.entrancePosition, selectedPinId],
   );
+  const coveredHeight = bottomInset + (selectedGroup ? cardHeight : 0);
+  const { camera, viewport } = useMapCamera({
+    plan,
+    boothGroups,
+    scene,
+    request: cameraRequest,
+    width: size.width,
+    height: Math.max(size.height - coveredHeight, MIN_VIEWPORT_HEIGHT),
+  });
 
+  const moveCamera = useCallback(
+    (next: Camera): void =>
+      requestCamera({ mode: 'manual', camera: next, pinId: selectedPinId }),
+    [requestCamera, selectedPinId],
+  );
   const selectPin = useCallback(
     (pinId: string | null): void => {
+      if (!isRoute) {
+        // Opening or closing the card must not fit the camera anew.
+        moveCamera(camera);
+      }
       if (pinId !== null) {
         const stop = stops.find(({ id }) => id === pinId);
         selectBooth({ id: pinId, wasVisited: stop?.isVisited ?? false });
-      } else if (!isFavoritesOnly) {
+      } else if (!isRoute) {
         selectBooth(null);
       }
     },
-    [isFavoritesOnly, selectBooth, stops],
+    [camera, isRoute, moveCamera, selectBooth, stops],
   );
 
   return (
-    <View
-      testID="hall-map"
-      style={styles.map}
-      onLayout={event => setLayout(event.nativeEvent.layout)}
-    >
-      {viewport && imageUri && (
+    <>
+      {image.uri && (
         <PlanCanvas
-          imageUri={imageUri}
-          entrancePosition={plan.entrancePosition}
-          pins={pins}
-          selectedPinId={selectedGroup?.id ?? null}
-          cameraRequest={cameraRequest}
+          imageUri={image.uri}
+          scene={scene}
+          camera={camera}
           viewport={viewport}
+          onMoveCamera={moveCamera}
           onSelectPin={selectPin}
-          onImageError={onImageError}
+          onImageLoad={image.reportLoad}
+          onImageError={image.reportError}
+        />
+      )}
+      {image.status === 'loading' ? (
+        <View style={styles.loadingCover}>
+          <MapSkeleton />
+        </View>
+      ) : (
+        <ZoomControls
+          camera={camera}
+          viewport={viewport}
+          onMoveCamera={moveCamera}
+          onShowOverview={() => requestCamera({ mode: 'overview' })}
         />
       )}
       {selectedGroup && (
@@ -97,22 +124,47 @@ export function HallMap({
           onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
         >
           {currentStop ? (
-            <StopCard stop={currentStop} stops={stops} onSelect={selectBooth} />
+            <StopCard
+              stop={currentStop}
+              stops={stops}
+              undoOffset={cardHeight}
+              onSelect={selectBooth}
+            />
           ) : (
             <BoothCard
               group={selectedGroup}
               viewer={viewer}
-              onClose={() => selectBooth(null)}
+              onClose={() => selectPin(null)}
             />
           )}
         </SlideIn>
       )}
+    </>
+  );
+}
+
+/** The zoomable plan, with the card of the selected booth floating over it. */
+export function HallMap(props: HallMapProps): ReactElement {
+  const [size, setSize] = useState<LayoutRectangle | null>(null);
+  return (
+    <View
+      testID="hall-map"
+      style={styles.map}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+    >
+      {size && size.width > 0 && <MapContent {...props} size={size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: colors.neutralBackground },
+  loadingCover: {
+    position: 'absolute',
+    inset: 0,
+    paddingTop: spacing.md,
+    backgroundColor: colors.neutralBackground,
+  },
   card: {
     position: 'absolute',
     left: spacing.page,

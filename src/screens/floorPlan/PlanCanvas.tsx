@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,81 +8,79 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { IconButton } from '../../components/IconButton';
-import { colors, durations, sizes, spacing } from '../../utils/theme';
+import { colors, durations } from '../../utils/theme';
 import {
   type Camera,
-  findNearestPin,
+  getPlanSize,
   type Point,
   projectPosition,
   type Viewport,
 } from './camera';
 import { EntranceMarker } from './EntranceMarker';
-import { type Pin, PlanPin } from './PlanPin';
+import { PinDots } from './PinDots';
+import { findTappedPin, layOutPins, type PinScene } from './pinLayout';
+import { PinMarker } from './PinMarker';
 import { usePlanCamera } from './usePlanCamera';
 
 export interface PlanCanvasProps {
   imageUri: string;
-  entrancePosition: Point | null;
-  pins: Pin[];
-  selectedPinId: string | null;
-  /** Each new object moves the camera, so the same position can be requested twice. */
-  cameraRequest: Camera;
+  scene: PinScene;
+  /** Where the camera rests, or is moving to. */
+  camera: Camera;
   viewport: Viewport;
+  /** Is called at the end of a gesture. */
+  onMoveCamera: (camera: Camera) => void;
   /** Receives null for a tap that hits no pin. */
   onSelectPin: (pinId: string | null) => void;
+  onImageLoad: () => void;
   onImageError: () => void;
 }
 
-// A marker stands above its position, so the target reaches past half of 44 points.
-const TAP_RADIUS = sizes.touchTarget * 0.6;
-
-/** The hall image and its pins under one transform; pins are scaled back to their size. */
+/** The hall image and its pins under one transform; markers are scaled back to their size. */
 export function PlanCanvas({
   imageUri,
-  entrancePosition,
-  pins,
-  selectedPinId,
-  cameraRequest,
+  scene,
+  camera,
   viewport,
+  onMoveCamera,
   onSelectPin,
+  onImageLoad,
   onImageError,
 }: PlanCanvasProps): ReactElement {
-  const handleTap = useCallback(
-    (touchPoint: Point, current: Camera): void => {
-      const pin = findNearestPin(
-        pins,
-        touchPoint,
-        TAP_RADIUS,
-        current,
-        viewport,
-      );
-      onSelectPin(pin?.id ?? null);
-    },
-    [onSelectPin, pins, viewport],
+  const layout = useMemo(
+    () => layOutPins(scene, camera, viewport),
+    [camera, scene, viewport],
   );
-  const { camera, gesture, zoomIn, showOverview } = usePlanCamera({
+  const handleTap = useCallback(
+    (touchPoint: Point, current: Camera): void =>
+      onSelectPin(
+        findTappedPin(layout, touchPoint, current, viewport)?.id ?? null,
+      ),
+    [layout, onSelectPin, viewport],
+  );
+  const { animatedCamera, gesture } = usePlanCamera({
     viewport,
-    cameraRequest,
-    selectedPosition: pins.find(pin => pin.id === selectedPinId)?.position,
+    camera,
+    onMove: onMoveCamera,
     onTap: handleTap,
   });
 
-  const layoutWidth = viewport.width;
-  const layoutHeight = layoutWidth / viewport.planAspectRatio;
+  const planSize = getPlanSize(1, viewport);
   // The height changes when the booth card opens; easing it avoids a jump.
   const animatedHeight = useDerivedValue(() =>
     withTiming(viewport.height, { duration: durations.normal }),
   );
-  // Pins depend on the zoom alone, so panning does not update them.
-  const scale = useDerivedValue(() => camera.get().zoom);
+  // Markers depend on the zoom alone, so panning does not update them.
+  const scale = useDerivedValue(() => animatedCamera.get().zoom);
   const planStyle = useAnimatedStyle(() => {
-    const current = { ...viewport, height: animatedHeight.get() };
-    const center = projectPosition({ x: 0.5, y: 0.5 }, camera.get(), current);
+    const center = projectPosition({ x: 0.5, y: 0.5 }, animatedCamera.get(), {
+      ...viewport,
+      height: animatedHeight.get(),
+    });
     return {
       transform: [
-        { translateX: center.x - layoutWidth / 2 },
-        { translateY: center.y - layoutHeight / 2 },
+        { translateX: center.x - planSize.width / 2 },
+        { translateY: center.y - planSize.height / 2 },
         { scale: scale.get() },
       ],
     };
@@ -92,65 +90,52 @@ export function PlanCanvas({
   }));
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.gestureArea}>
-          <Animated.View
-            testID="hall-image"
-            style={[
-              styles.plan,
-              { width: layoutWidth, height: layoutHeight },
-              planStyle,
-            ]}
-          >
-            <Image
-              source={{ uri: imageUri }}
-              accessible
-              accessibilityLabel="Exhibit hall"
-              contentFit="fill"
-              // Downscaling to the layout size would blur the plan once zoomed.
-              allowDownscaling={false}
-              draggable={false}
-              onError={onImageError}
-              style={StyleSheet.absoluteFill}
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.gestureArea}>
+        <Animated.View
+          testID="hall-image"
+          style={[styles.plan, planSize, planStyle]}
+        >
+          <Image
+            source={{ uri: imageUri }}
+            accessible
+            accessibilityLabel="Exhibit hall"
+            contentFit="fill"
+            // Downscaling to the layout size would blur the plan once zoomed.
+            allowDownscaling={false}
+            onLoad={onImageLoad}
+            onError={onImageError}
+            style={StyleSheet.absoluteFill}
+          />
+          <PinDots
+            layout={layout}
+            camera={camera}
+            viewport={viewport}
+            onSelect={onSelectPin}
+          />
+          {scene.entrancePosition && (
+            <EntranceMarker
+              position={scene.entrancePosition}
+              inverseScaleStyle={inverseScaleStyle}
             />
-            {entrancePosition && (
-              <EntranceMarker
-                position={entrancePosition}
-                inverseScaleStyle={inverseScaleStyle}
-              />
-            )}
-            {pins.map(({ id, position, ...pin }) => (
-              <PlanPin
-                key={id}
-                {...pin}
-                {...position}
-                isSelected={id === selectedPinId}
-                inverseScaleStyle={inverseScaleStyle}
-              />
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <View style={styles.controls}>
-        <IconButton icon="add" label="Zoom in" onPress={zoomIn} />
-        <IconButton
-          icon="scan-outline"
-          label="Show whole hall"
-          onPress={showOverview}
-        />
+          )}
+          {layout.markers.map(marker => (
+            <PinMarker
+              key={marker.pin.id}
+              marker={marker}
+              layout={layout}
+              isSelected={marker.pin.id === scene.selectedPinId}
+              inverseScaleStyle={inverseScaleStyle}
+              onSelect={onSelectPin}
+            />
+          ))}
+        </Animated.View>
       </View>
-    </>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   gestureArea: { flex: 1, overflow: 'hidden' },
   plan: { position: 'absolute', backgroundColor: colors.surface },
-  controls: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    gap: spacing.sm,
-  },
 });

@@ -1,11 +1,40 @@
-import type { BoothGroup } from '../../db/floorPlanQueries';
+import type { BoothExhibitor, BoothGroup } from '../../db/floorPlanQueries';
+import {
+  hasFavorite,
+  hasTopChoice,
+  isBoothVisited,
+  type Stop,
+} from '../../utils/visitStops';
 import { formatBooth } from '../exhibitors/exhibitorLabels';
-import type { Pin, PinVariant } from './PlanPin';
-import type { Stop } from '../../utils/visitStops';
+import type { Point } from './camera';
 
 /** Seekers see their own marks; a recruiter sees only which booth is theirs. */
 export type Viewer =
   { role: 'seeker' } | { role: 'recruiter'; exhibitorId: string | undefined };
+
+export type PinVariant =
+  'default' | 'favorite' | 'topChoice' | 'visited' | 'own';
+
+export interface Pin {
+  id: string;
+  position: Point;
+  /** The accessible name. */
+  label: string;
+  variant: PinVariant;
+  /** Null outside "Favorites only". */
+  stopNumber: number | null;
+  /** The exhibitor that represents the booth: the viewer's own or a favorite, if there is one. */
+  exhibitor: BoothExhibitor;
+  exhibitorCount: number;
+}
+
+const VARIANT_LABELS: Record<PinVariant, string | null> = {
+  default: null,
+  favorite: 'favorite',
+  topChoice: 'top choice',
+  visited: 'visited',
+  own: 'your booth',
+};
 
 export function isOwnBooth(group: BoothGroup, viewer: Viewer): boolean {
   return (
@@ -14,28 +43,18 @@ export function isOwnBooth(group: BoothGroup, viewer: Viewer): boolean {
   );
 }
 
-function getPinVariant(group: BoothGroup | Stop, viewer: Viewer): PinVariant {
+function getPinVariant(group: BoothGroup, viewer: Viewer): PinVariant {
   if (viewer.role === 'recruiter') {
     return isOwnBooth(group, viewer) ? 'own' : 'default';
   }
-  const isVisited =
-    'stopNumber' in group
-      ? group.isVisited
-      : group.exhibitors.every(exhibitor => exhibitor.isVisited);
-  if (isVisited) {
+  if (isBoothVisited(group)) {
     return 'visited';
   }
-  return group.exhibitors.some(exhibitor => exhibitor.isFavorite)
-    ? 'favorite'
-    : 'default';
+  if (hasTopChoice(group)) {
+    return 'topChoice';
+  }
+  return hasFavorite(group) ? 'favorite' : 'default';
 }
-
-const VARIANT_LABELS: Record<PinVariant, string | null> = {
-  default: null,
-  favorite: 'favorite',
-  visited: 'visited',
-  own: 'your booth',
-};
 
 /** Builds one pin for each of `groups` that has a position. */
 export function buildPins(
@@ -43,8 +62,14 @@ export function buildPins(
   viewer: Viewer,
 ): Pin[] {
   return groups.flatMap(group => {
-    const { id, position } = group;
-    if (!position) {
+    const { id, position, exhibitors } = group;
+    const exhibitor =
+      exhibitors.find(candidate =>
+        viewer.role === 'recruiter'
+          ? candidate.id === viewer.exhibitorId
+          : candidate.isFavorite,
+      ) ?? exhibitors[0];
+    if (!position || !exhibitor) {
       return [];
     }
     const variant = getPinVariant(group, viewer);
@@ -56,6 +81,22 @@ export function buildPins(
     ]
       .filter(Boolean)
       .join(', ');
-    return [{ id, position, label, variant, stopNumber }];
+    const exhibitorCount = exhibitors.length;
+    return {
+      id,
+      position,
+      label,
+      variant,
+      stopNumber,
+      exhibitor,
+      exhibitorCount,
+    };
   });
+}
+
+/** For example "Alder Valley +2". */
+export function formatPinName({ exhibitor, exhibitorCount }: Pin): string {
+  return exhibitorCount > 1
+    ? `${exhibitor.name} +${exhibitorCount - 1}`
+    : exhibitor.name;
 }

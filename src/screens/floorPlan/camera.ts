@@ -12,34 +12,44 @@ export interface Camera extends Point {
   zoom: number;
 }
 
-/** The uncovered part of the screen, in points, and the plan's width-to-height ratio. */
+/** The uncovered part of the screen, in points, and the proportions of the plan. */
 export interface Viewport {
   width: number;
   height: number;
   planAspectRatio: number;
+  /** The distance between adjacent booths, in plan widths. */
+  boothSpacing: number;
 }
 
-export const MAX_ZOOM = 10;
-export const ZOOM_STEP = 2.5;
-/** `clampZoom` raises its zoom to the one at which the whole plan fits. */
-export const OVERVIEW_CAMERA: Camera = { x: 0.5, y: 0.5, zoom: 0 };
-export const FULL_WIDTH_CAMERA: Camera = { ...OVERVIEW_CAMERA, zoom: 1 };
+export const ZOOM_STEP = 2;
+/** The size of a booth at the highest zoom, in points. */
+const MAX_BOOTH_SIZE = 200;
+/** The whole plan can shrink to this share of the viewport, which leaves room for pins at its edge. */
+const MIN_PLAN_COVERAGE = 0.6;
 /** Keeps a selected pin and its caption clear of the viewport's edge and the zoom buttons. */
-const REVEAL_MARGIN = 68;
+const REVEAL_MARGIN = 76;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
 
+/** Returns the zoom at which a booth measures `size` points. */
+export function getZoomForBoothSize(size: number, viewport: Viewport): number {
+  'worklet';
+  return size / (viewport.boothSpacing * viewport.width);
+}
+
 export function clampZoom(camera: Camera, viewport: Viewport): Camera {
   'worklet';
   const { width, height, planAspectRatio } = viewport;
-  const minZoom = Math.min(1, (height * planAspectRatio) / width);
-  return { ...camera, zoom: clampValue(camera.zoom, minZoom, MAX_ZOOM) };
+  const minZoom =
+    Math.min(1, (height * planAspectRatio) / width) * MIN_PLAN_COVERAGE;
+  const maxZoom = getZoomForBoothSize(MAX_BOOTH_SIZE, viewport);
+  return { ...camera, zoom: clampValue(camera.zoom, minZoom, maxZoom) };
 }
 
-function getPlanSize(
+export function getPlanSize(
   zoom: number,
   viewport: Viewport,
 ): { width: number; height: number } {
@@ -107,28 +117,4 @@ export function revealPosition(
     y: clampValue(y, REVEAL_MARGIN, viewport.height - REVEAL_MARGIN) - y,
   };
   return panCamera(camera, offset, viewport);
-}
-
-/**
- * Returns the pin closest to `touchPoint` within `radius` points. Touch targets
- * overlap in a dense hall, where the topmost view is not the intended pin.
- */
-export function findNearestPin<T extends { position: Point }>(
-  pins: T[],
-  touchPoint: Point,
-  radius: number,
-  camera: Camera,
-  viewport: Viewport,
-): T | undefined {
-  let nearestPin: T | undefined;
-  let nearestDistance = radius;
-  for (const pin of pins) {
-    const { x, y } = projectPosition(pin.position, camera, viewport);
-    const distance = Math.hypot(x - touchPoint.x, y - touchPoint.y);
-    if (distance <= nearestDistance) {
-      nearestPin = pin;
-      nearestDistance = distance;
-    }
-  }
-  return nearestPin;
 }

@@ -1,37 +1,41 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import type { TabScreenProps } from '../../navigation/routes';
-import {
-  type Camera,
-  FULL_WIDTH_CAMERA,
-  OVERVIEW_CAMERA,
-  ZOOM_STEP,
-} from './camera';
-import type { Hall } from './useHall';
 import type { BoothSelection } from '../../utils/visitStops';
+import type { CameraRequest } from './cameraRequest';
+import type { Hall } from './useHall';
 
 export type BoothFilter = 'all' | 'favorites';
 
 interface ViewState {
   boothFilter: BoothFilter;
   isListRequested: boolean;
+  /** Null while the search field is closed. */
+  query: string | null;
   selection: BoothSelection | null;
-  cameraRequest: Camera;
+  cameraRequest: CameraRequest;
 }
 
-export interface FloorPlanView extends ViewState {
+interface ViewActions {
   setBoothFilter: (boothFilter: BoothFilter) => void;
-  toggleList: () => void;
+  setListRequested: (isListRequested: boolean) => void;
+  setQuery: (query: string | null) => void;
   selectBooth: (selection: BoothSelection | null) => void;
+  requestCamera: (cameraRequest: CameraRequest) => void;
+}
+
+export interface FloorPlanView extends ViewState, ViewActions {
+  /** Selects the booth and zooms in on it. */
+  showBooth: (boothId: string) => void;
 }
 
 type ScreenProps = TabScreenProps<'FloorPlan'>;
 
-/** The stop card is always open, and a whole tall plan above it would be too small to read. */
-function createInitialCamera(boothFilter: BoothFilter): Camera {
-  return { ...(boothFilter === 'all' ? OVERVIEW_CAMERA : FULL_WIDTH_CAMERA) };
-}
+const OVERVIEW_STATE = {
+  selection: null,
+  cameraRequest: { mode: 'overview' },
+} as const;
 
 /** What the Floor Plan tab shows, including the effect of its `boothId` parameter. */
 export function useFloorPlanView(hall: Hall | undefined): FloorPlanView {
@@ -40,49 +44,43 @@ export function useFloorPlanView(hall: Hall | undefined): FloorPlanView {
   const [state, setState] = useState<ViewState>({
     boothFilter: 'all',
     isListRequested: false,
-    selection: null,
-    cameraRequest: OVERVIEW_CAMERA,
+    query: null,
+    ...OVERVIEW_STATE,
   });
 
-  useEffect(() => {
-    if (!requestedBoothId || !hall) {
-      return;
-    }
-    const group = hall.boothGroups.find(({ id }) => id === requestedBoothId);
-    const stop = hall.stops.find(({ id }) => id === requestedBoothId);
+  const actions = useMemo((): ViewActions => {
+    const updateState = (changes: Partial<ViewState>): void =>
+      setState(current => ({ ...current, ...changes }));
+    return {
+      setBoothFilter: boothFilter =>
+        updateState({ boothFilter, ...OVERVIEW_STATE }),
+      setListRequested: isListRequested => updateState({ isListRequested }),
+      setQuery: query =>
+        updateState({ query, isListRequested: !!query, ...OVERVIEW_STATE }),
+      selectBooth: selection => updateState({ selection }),
+      requestCamera: cameraRequest => updateState({ cameraRequest }),
+    };
+  }, []);
+
+  function showBooth(boothId: string): void {
+    const stop = hall?.stops.find(({ id }) => id === boothId);
     setState(current => ({
       boothFilter: stop ? current.boothFilter : 'all',
       isListRequested: false,
-      selection: { id: requestedBoothId, wasVisited: stop?.isVisited ?? false },
-      cameraRequest: group?.position
-        ? { ...group.position, zoom: ZOOM_STEP }
-        : current.cameraRequest,
+      query: null,
+      selection: { id: boothId, wasVisited: stop?.isVisited ?? false },
+      cameraRequest: { mode: 'selection' },
     }));
-    // Clearing the parameter makes the next request for the same booth a change.
-    navigation.setParams({ boothId: undefined });
+  }
+
+  const showRequestedBooth = useEffectEvent(showBooth);
+  useEffect(() => {
+    if (requestedBoothId && hall) {
+      showRequestedBooth(requestedBoothId);
+      // Clearing the parameter makes the next request for the same booth a change.
+      navigation.setParams({ boothId: undefined });
+    }
   }, [hall, navigation, requestedBoothId]);
 
-  const selectBooth = useCallback(
-    (selection: BoothSelection | null) =>
-      setState(current => ({ ...current, selection })),
-    [],
-  );
-
-  return {
-    ...state,
-    selectBooth,
-    setBoothFilter: boothFilter =>
-      setState(current => ({
-        ...current,
-        boothFilter,
-        selection: null,
-        cameraRequest: createInitialCamera(boothFilter),
-      })),
-    toggleList: () =>
-      setState(current => ({
-        ...current,
-        isListRequested: !current.isListRequested,
-        cameraRequest: createInitialCamera(current.boothFilter),
-      })),
-  };
+  return { ...state, ...actions, showBooth };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   Easing,
@@ -10,19 +10,14 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import {
   type Camera,
-  clampZoom,
-  OVERVIEW_CAMERA,
   panCamera,
   type Point,
-  revealPosition,
   type Viewport,
-  ZOOM_STEP,
   zoomCamera,
 } from './camera';
 
 const DOUBLE_TAP_MAX_DELAY_MS = 220;
-/** From this zoom on, a double tap zooms out instead of in. */
-const DOUBLE_TAP_RESET_ZOOM = 2;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 const TAP_MAX_DISTANCE = 10;
 /** A released drag travels as far as its velocity would carry it in this time. */
 const FLING_SECONDS = 0.14;
@@ -30,66 +25,52 @@ const CAMERA_TIMING = { duration: 380, easing: Easing.out(Easing.cubic) };
 
 interface PlanCameraOptions {
   viewport: Viewport;
-  cameraRequest: Camera;
-  /** Is brought into view when it or the viewport changes. */
-  selectedPosition: Point | undefined;
+  /** The animated camera moves here whenever it changes. */
+  camera: Camera;
+  onMove: (camera: Camera) => void;
   onTap: (touchPoint: Point, camera: Camera) => void;
 }
 
 interface PlanCamera {
-  camera: SharedValue<Camera>;
+  animatedCamera: SharedValue<Camera>;
   gesture: ComposedGesture;
-  zoomIn: () => void;
-  showOverview: () => void;
 }
 
-/** Drives the camera from gestures on the UI thread. Only `onTap` reaches React. */
+/** Drives the camera from gestures on the UI thread. React hears only where each gesture ends. */
 export function usePlanCamera({
   viewport,
-  cameraRequest,
-  selectedPosition,
+  camera: { x, y, zoom },
+  onMove,
   onTap,
 }: PlanCameraOptions): PlanCamera {
-  const camera = useSharedValue(clampZoom(cameraRequest, viewport));
-  // Where the running animation ends. A move based on `camera` would cut it short.
-  const destination = useSharedValue(cameraRequest);
+  const animatedCamera = useSharedValue({ x, y, zoom });
+  // Where the last gesture or animation ends.
+  const destination = useSharedValue({ x, y, zoom });
+  const isDragging = useSharedValue(false);
   // The midpoint of the two fingers; null until the current touch becomes a pinch.
   const focalPoint = useSharedValue<Point | null>(null);
 
-  const animateCamera = useCallback(
-    (next: Camera): void => {
-      'worklet';
-      const target = clampZoom(next, viewport);
-      destination.set(target);
-      camera.set(withTiming({ ...target }, CAMERA_TIMING));
-    },
-    [camera, destination, viewport],
-  );
-
-  const appliedRequestRef = useRef<Camera>(null);
   useEffect(() => {
-    const isNewRequest = appliedRequestRef.current !== cameraRequest;
-    appliedRequestRef.current = cameraRequest;
-    // A write from this thread is asynchronous, so `destination` is current only on the UI thread.
     scheduleOnUI(() => {
       'worklet';
-      const target = clampZoom(
-        isNewRequest ? cameraRequest : destination.get(),
-        viewport,
-      );
-      animateCamera(
-        selectedPosition
-          ? revealPosition(selectedPosition, target, viewport)
-          : target,
-      );
+      const current = destination.get();
+      // The camera that a gesture reported is already reached or on its way.
+      const isReported =
+        current.x === x && current.y === y && current.zoom === zoom;
+      if (!isReported && !isDragging.get()) {
+        destination.set({ x, y, zoom });
+        animatedCamera.set(withTiming({ x, y, zoom }, CAMERA_TIMING));
+      }
     });
-  }, [animateCamera, cameraRequest, destination, selectedPosition, viewport]);
+  }, [animatedCamera, destination, isDragging, x, y, zoom]);
 
   const gesture = useMemo(() => {
-    const setCamera = (next: Camera): void => {
+    const finishGesture = (target: Camera): void => {
       'worklet';
-      destination.set(next);
-      camera.set(next);
+      isDragging.set(false);
+      destination.set(target);
+      animatedCamera.set(withTiming({ ...target }, CAMERA_TIMING));
+      scheduleOnRN(onMove, target);
     };
 
     const pinch = Gesture.Pinch()
@@ -102,64 +83,68 @@ export function usePlanCamera({
           });
         }
       })
-      .onChange(event => {
+      .onChange(({ scaleChange }) => {
         const point = focalPoint.get();
         if (point) {
-          setCamera(
-            zoomCamera(camera.get(), event.scaleChange, point, viewport),
+          isDragging.set(true);
+          animatedCamera.set(
+            zoomCamera(animatedCamera.get(), scaleChange, point, viewport),
           );
         }
-      });
+      })
+      .onEnd(() => finishGesture({ ...animatedCamera.get() }));
 
     const pan = Gesture.Pan()
       .averageTouches(true)
       .onBegin(() => focalPoint.set(null))
       .onChange(event => {
         const offset = { x: event.changeX, y: event.changeY };
-        setCamera(panCamera(camera.get(), offset, viewport));
+        isDragging.set(true);
+        animatedCamera.set(panCamera(animatedCamera.get(), offset, viewport));
       })
       .onEnd(event => {
         // After a pinch the velocity is that of one spreading finger, not a fling.
-        if (focalPoint.get()) {
-          return;
-        }
+        const seconds = focalPoint.get() ? 0 : FLING_SECONDS;
         const offset = {
-          x: event.velocityX * FLING_SECONDS,
-          y: event.velocityY * FLING_SECONDS,
+          x: event.velocityX * seconds,
+          y: event.velocityY * seconds,
         };
-        animateCamera(panCamera(camera.get(), offset, viewport));
+        finishGesture(panCamera(animatedCamera.get(), offset, viewport));
       });
 
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
-      .onStart(event => {
-        const current = camera.get();
-        animateCamera(
-          current.zoom < DOUBLE_TAP_RESET_ZOOM
-            ? zoomCamera(current, ZOOM_STEP, event, viewport)
-            : OVERVIEW_CAMERA,
-        );
-      });
+      .onStart(event =>
+        finishGesture(
+          zoomCamera(
+            animatedCamera.get(),
+            DOUBLE_TAP_ZOOM_FACTOR,
+            event,
+            viewport,
+          ),
+        ),
+      );
 
     const singleTap = Gesture.Tap()
       .maxDistance(TAP_MAX_DISTANCE)
       .onStart(event => {
-        scheduleOnRN(onTap, { x: event.x, y: event.y }, camera.get());
+        scheduleOnRN(onTap, { x: event.x, y: event.y }, animatedCamera.get());
       });
 
     return Gesture.Race(
       Gesture.Simultaneous(pinch, pan),
       Gesture.Exclusive(doubleTap, singleTap),
     );
-  }, [animateCamera, camera, destination, focalPoint, onTap, viewport]);
+  }, [
+    animatedCamera,
+    destination,
+    focalPoint,
+    isDragging,
+    onMove,
+    onTap,
+    viewport,
+  ]);
 
-  const center = { x: viewport.width / 2, y: viewport.height / 2 };
-  return {
-    camera,
-    gesture,
-    zoomIn: () =>
-      animateCamera(zoomCamera(destination.get(), ZOOM_STEP, center, viewport)),
-    showOverview: () => animateCamera(OVERVIEW_CAMERA),
-  };
+  return { animatedCamera, gesture };
 }
