@@ -12,7 +12,11 @@ import {
   projectPosition,
   type Viewport,
 } from './camera';
-import { getPinAccessibilityProps, PIN_COLORS } from './pinAppearance';
+import {
+  ANCHOR_SIZE,
+  getPinAccessibilityProps,
+  PIN_COLORS,
+} from './pinAppearance';
 import { isInOverscan, OVERSCAN_FACTOR, type PinLayout } from './pinLayout';
 
 /** Above this count, the dots are one drawing instead of a view each. */
@@ -50,7 +54,7 @@ function DotDrawing({
       accessible
       role="img"
       aria-label={`Booth pins: ${formatNumber(pins.length)}. Zoom in or show the booth list to reach each one.`}
-      style={[styles.target, { left, top }]}
+      style={[styles.drawing, { left, top }]}
     >
       <Svg width={width} height={height}>
         {Object.entries(pinsByColor).map(([color, coloredPins]) => (
@@ -85,8 +89,8 @@ export const PinDots = memo(function PinDotsContent({
   const reach = dotBox.height / 2 - dotBox.y;
 
   function renderDot(pin: Pin): ReactElement {
-    const targetBox = {
-      left: pin.position.x * planSize.width - dotBox.width / 2,
+    const anchorBox = {
+      left: pin.position.x * planSize.width - ANCHOR_SIZE / 2,
       top: pin.position.y * planSize.height - reach,
       height: reach * 2,
     };
@@ -99,7 +103,7 @@ export const PinDots = memo(function PinDotsContent({
       <View
         key={pin.id}
         {...getPinAccessibilityProps(pin, onSelect)}
-        style={[styles.target, targetBox]}
+        style={[styles.anchor, anchorBox]}
       >
         <View style={[styles.dot, dotStyle]} />
       </View>
@@ -126,6 +130,7 @@ export const PinDots = memo(function PinDotsContent({
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', transformOrigin: 'top left' },
-  target: { position: 'absolute' },
+  drawing: { position: 'absolute' },
+  anchor: { position: 'absolute', width: ANCHOR_SIZE, alignItems: 'center' },
   dot: { borderRadius: radii.pill },
 });

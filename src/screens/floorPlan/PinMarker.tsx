@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { colors, radii, spacing } from '../../utils/theme';
 import type { Box } from './badgeLayout';
 import { formatPinName } from './boothPins';
-import { getPinAccessibilityProps } from './pinAppearance';
+import { ANCHOR_SIZE, getPinAccessibilityProps } from './pinAppearance';
 import { PinBadge } from './PinBadge';
 import type { Marker, PinLayout } from './pinLayout';
 
@@ -18,7 +18,6 @@ interface PinMarkerProps {
   onSelect: (pinId: string) => void;
 }
 
-const ANCHOR_SIZE = 12;
 const STEM_WIDTH = 2;
 const RING_WIDTH = 2;
 

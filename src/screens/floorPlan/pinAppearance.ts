@@ -3,6 +3,9 @@ import type { AccessibilityProps } from 'react-native';
 import { colors } from '../../utils/theme';
 import { formatPinName, type Pin, type PinVariant } from './boothPins';
 
+/** The width of a pin's accessible view, which is centered on its booth. */
+export const ANCHOR_SIZE = 12;
+
 export const PIN_COLORS: Record<PinVariant, string> = {
   default: colors.primary,
   favorite: colors.star,
