@@ -10,7 +10,7 @@ afterEach(() => jest.useRealTimers());
 
 describe.each([
   ['a usual link', { name: 'Maya Okafor' }],
-  ['the longest link', { name: '王'.repeat(100), busy: 'f'.repeat(24) }],
+  ['the longest link', { name: '王'.repeat(100), busy: '1z.'.repeat(10) }],
 ])('%s', (_, params) => {
   const link = buildAssessLink({
     profileCode: 'K7MQ4X',

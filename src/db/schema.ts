@@ -14,6 +14,8 @@ import type {
   ExhibitorSummary,
   Fair,
   FloorPlan,
+  Interview,
+  Interviewer,
   Notification,
   Tip,
   User,
@@ -234,10 +236,29 @@ export const assessmentDrafts = sqliteTable('assessment_drafts', {
   updatedAt: timestamp().notNull(),
 });
 
+const interviewColumns = {
+  id: text().primaryKey(),
+  /** The exhibitor's id on a recruiter's phone; empty for a seeker's own. */
+  scopeId: text().notNull(),
+  content: text({ mode: 'json' }).$type<Interview>().notNull(),
+};
+
+/** The server's copy of each interview. */
+export const interviews = sqliteTable('interviews', interviewColumns);
+
+/** The user's version, until the server accepts it. A refused move must not hide the time that stands. */
+export const interviewEdits = sqliteTable('interview_edits', interviewColumns);
+
+export const interviewers = sqliteTable('interviewers', {
+  exhibitorId: text().primaryKey(),
+  members: text({ mode: 'json' }).$type<Interviewer[]>().notNull(),
+});
+
 /** For each kind of outbox entry, the column that its `entityId` refers to. */
 export const OUTBOX_KEY_COLUMNS = {
   assessment: assessments.id,
   favorite: favorites.exhibitorId,
+  interview: interviewEdits.id,
   note: notes.exhibitorId,
   notificationRead: notificationReads.notificationId,
   profile: account.id,

@@ -57,3 +57,4 @@ async def find_fair_memberships(session: AsyncSession, fair_id: UUID) -> list[Me
 async def add_membership(session: AsyncSession, membership: Membership) -> None:
     session.add(membership)
     await notify_change(session, membership.user_id)
+    await notify_change(session, membership.exhibitor_id)

@@ -48,11 +48,8 @@ async def test_poll_without_a_fair_reports_only_the_users_resources(client, recr
     delta = (await client.get("/notifications", headers=recruiter.headers)).json()
 
     assert (delta["items"], delta["cursor"], delta["fairRevision"]) == ([], "", "")
-    assert set(delta["revisions"]) == {
-        "fairs",
-        "account",
-        f"assessments:{exhibitor.id}",
-        f"interviews:{exhibitor.id}",
+    assert set(delta["revisions"]) == {"fairs", "account"} | {
+        f"{name}:{exhibitor.id}" for name in ("assessments", "interviews", "members")
     }
 
 

@@ -9,6 +9,7 @@ import m0004 from './0004_add_revisions_logos_and_field_timestamps.sql';
 import m0005 from './0005_add_top_choices_and_stop_numbers.sql';
 import m0006 from './0006_add_discarded_note_texts.sql';
 import m0007 from './0007_merge_assessment_fields.sql';
+import m0008 from './0008_add_interviews.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

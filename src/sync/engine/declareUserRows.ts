@@ -37,9 +37,9 @@ export function declareUserRows<TItem>(
       }),
 
     pull: ({ apiClient, database }) =>
-      pullDelta<TItem>(database, {
+      pullDelta(database, {
         cursorKey: name,
-        fetchDelta: since => fetchDelta(apiClient, `/${name}`, since),
+        fetchDelta: since => fetchDelta<TItem>(apiClient, `/${name}`, since),
         async applyDelta(transaction, { items, deletedIds }) {
           // The push of a queued row returns the stored one, so no change is lost.
           const queuedIds = await listQueuedIds(transaction, resource);

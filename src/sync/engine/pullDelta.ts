@@ -2,16 +2,16 @@ import type { Delta } from '../../api/types';
 import { getCursor, getEpoch, setCursor } from '../../db/cursorRepository';
 import type { Database, Transaction } from '../../db/database';
 
-interface DeltaSource<TItem> {
+interface DeltaSource<TDelta> {
   cursorKey: string;
-  fetchDelta(since: string | undefined): Promise<Delta<TItem>>;
-  applyDelta(transaction: Transaction, delta: Delta<TItem>): Promise<void>;
+  fetchDelta(since: string | undefined): Promise<TDelta>;
+  applyDelta(transaction: Transaction, delta: TDelta): Promise<void>;
 }
 
 /** Fetches the changes since the stored cursor and commits both together. */
-export async function pullDelta<TItem>(
+export async function pullDelta<TDelta extends Delta<unknown>>(
   database: Database,
-  source: DeltaSource<TItem>,
+  source: DeltaSource<TDelta>,
 ): Promise<void> {
   const since = await getCursor(database.reader, source.cursorKey);
   const delta = await source.fetchDelta(since);

@@ -61,7 +61,7 @@ export const assessmentResource: SyncResource = {
     if (fairId === undefined) {
       throw new Error(`The account has no membership of ${exhibitorId}.`);
     }
-    await pullDelta<Assessment>(database, {
+    await pullDelta(database, {
       cursorKey: buildAssessmentCursorKey(exhibitorId),
       fetchDelta: since =>
         syncAssessments(apiClient, { fairId, since, items: [] }),

@@ -10,6 +10,7 @@ import {
 import { fairResource } from './fairs';
 import { favoriteResource } from './favorites';
 import { formerMembershipResource } from './formerMemberships';
+import { formerBoothInterviewResource, interviewResource } from './interviews';
 import { noteResource } from './notes';
 import { notificationReadResource } from './notificationReads';
 import { tokenResource } from './token';
@@ -30,4 +31,6 @@ export const syncResources: SyncResource[] = [
   notificationReadResource,
   assessmentResource,
   formerMembershipResource,
+  interviewResource,
+  formerBoothInterviewResource,
 ];
