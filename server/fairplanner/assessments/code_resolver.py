@@ -7,7 +7,7 @@ from typing import Self
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.assessments.merging import get_field_time
+from fairplanner.assessments.merging import get_code_time
 from fairplanner.assessments.schemas import AssessmentWrite, SeekerDetails
 from fairplanner.assessments.seekers import SeekerNotFoundError, find_deletion_times, lock_seekers
 from fairplanner.catalog.service import get_fair
@@ -104,11 +104,11 @@ class CodeResolver:
         deleted_at = self.deletion_times_by_code.get(write.seeker_code)
         if deleted_at is None or write.is_code_unknown:
             return False
-        return write.seeker is not None or get_field_time(write, "seekerCode") < deleted_at
+        return write.seeker is not None or get_code_time(write) < deleted_at
 
     def _accept_queued_write(self, write: AssessmentWrite) -> CodeMatch:
         """Keep work that a phone recorded in time, but share nothing more about the seeker."""
-        if get_field_time(write, "seekerCode") > self.access_period_end:
+        if get_code_time(write) > self.access_period_end:
             raise AccessWindowClosedError
         return CodeMatch(write.seeker, write.is_code_unknown)
 

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from fairplanner.core.models import Entity, build_enum_type
-from fairplanner.sync.models import Revisioned
+from fairplanner.sync.models import FieldTimestamped, Revisioned
 
 DELETED_ACCOUNT_NAME = "Deleted account"
 ANONYMOUS_VALUES = {
@@ -24,7 +24,7 @@ class FollowUp(StrEnum):
     MAYBE = "maybe"
 
 
-class Assessment(Entity, Revisioned, table=True):
+class Assessment(Entity, Revisioned, FieldTimestamped, table=True):
     """A row in its exhibitor's revision scope."""
 
     recruiter_id: UUID | None = Field(
@@ -46,8 +46,6 @@ class Assessment(Entity, Revisioned, table=True):
     follow_up: FollowUp = Field(default=FollowUp.NONE, sa_type=build_enum_type(FollowUp))
     created_at: datetime
     updated_at: datetime
-    # ISO 8601 edit times of the fields that are older than `updated_at`, by API name.
-    field_updated_at: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
     deleted: bool = False
 
     @property

@@ -11,15 +11,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.code_resolver import CodeMatch, CodeResolver
 from fairplanner.assessments.merging import (
-    ATTRIBUTE_NAMES,
-    list_later_fields,
+    build_assessment,
+    is_code_changed,
     merge_deletion,
     merge_write,
-    set_timestamps,
 )
 from fairplanner.assessments.models import ANONYMOUS_VALUES, Assessment
 from fairplanner.assessments.schemas import AssessmentDeletion, AssessmentWrite
-from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from fairplanner.memberships.models import Membership
 from fairplanner.sync.revisions import increment_revision
@@ -93,17 +91,8 @@ class AssessmentWriter:
                 f"You have reached the limit of {MAX_ASSESSMENTS_PER_FAIR:,} assessments per fair.",
             )
         code_match = await self.code_resolver.resolve_code(write, is_new_row=True)
-        assessment = Assessment(
-            **{name: getattr(write, name) for name in ATTRIBUTE_NAMES.values()},
-            id=write.id,
-            recruiter_id=self.membership.user_id,
-            exhibitor_id=self.membership.exhibitor_id,
-            fair_id=self.membership.fair_id,
-            created_at=clamp_to_current_time(write.created_at),
-            deleted=write.deleted,
-            revision=self.revision,
-        )
-        set_timestamps(assessment, write.updated_at, write.field_updated_at)
+        assessment = build_assessment(write, self.membership)
+        assessment.revision = self.revision
         _store_code_match(assessment, code_match)
         self.session.add(assessment)
         self.assessments_by_id[write.id] = assessment
@@ -112,9 +101,7 @@ class AssessmentWriter:
     async def _update(self, assessment: Assessment, write: AssessmentWrite) -> None:
         """Only a changed code is matched again, so an edit or a retry is no code attempt."""
         code_match = None
-        if write.seeker_code != assessment.seeker_code and (
-            "seekerCode" in list_later_fields(assessment, write)
-        ):
+        if is_code_changed(assessment, write):
             code_match = await self.code_resolver.resolve_code(write, is_new_row=False)
         elif assessment.is_anonymous:
             code_match = CodeMatch(is_account_deleted=True)
