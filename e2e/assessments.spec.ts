@@ -12,6 +12,7 @@ import {
 } from './support/assessments';
 import { pressButton, selectOption } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { waitUntilSettled } from './support/waitUntilSettled';
 
 let booth: RecruitingBooth;
 
@@ -173,6 +174,8 @@ test('keeps an unfinished assessment across a restart', async ({
   await startWalkUp(page, 'Sam Okafor');
   await selectOption(page, 'Communication 3 of 5');
   await commentField.fill('Coaches tra');
+  // The draft is written asynchronously, and a restart ends the page at once.
+  await waitUntilSettled(page);
 
   await device.restart();
 

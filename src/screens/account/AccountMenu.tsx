@@ -7,9 +7,9 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useDeleteAccount, useSignOut } from '../../hooks/useAccountActions';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useUnsentCount } from '../../hooks/useUnsentCount';
 import { formatCount } from '../../utils/formatCount';
 import { BecomeSeekerRow } from './BecomeSeekerRow';
+import { useUnsentCount } from './useUnsentCount';
 
 function formatSignOutMessage(unsentCount: number): string {
   if (unsentCount === 0) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { useProfileSyncState } from '../../hooks/useProfileSyncState';
+import { useProfileSyncState } from './useProfileSyncState';
 
 /** Shows the server's message when it rejected a queued profile edit. */
 export function ProfileSyncNotice(): ReactNode {

@@ -138,7 +138,7 @@ export function AssessmentList({
         </>
       )}
       {membership && (
-        <View style={styles.controls}>
+        <View>
           <SegmentedControl
             label="Whose assessments"
             options={OWNERSHIP_OPTIONS}
@@ -190,6 +190,5 @@ function CompactSeparator(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.xxs },
-  controls: { gap: spacing.xxs },
   separator: { height: 6 },
 });

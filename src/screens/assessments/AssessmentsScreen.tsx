@@ -73,7 +73,7 @@ export function AssessmentsScreen({
         icon="scan"
         label="New assessment"
         size="compact"
-        style={[styles.floatingButton, { bottom: bottomInset + spacing.sm }]}
+        style={[styles.floatingButton, { bottom: bottomInset + spacing.xs }]}
         onPress={() => navigation.navigate('NewAssessment')}
       />
     </Screen>

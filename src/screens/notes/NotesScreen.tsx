@@ -12,7 +12,6 @@ import { SectionedList } from '../../components/SectionedList';
 import { useSnackbar } from '../../components/Snackbar';
 import { StackHeader } from '../../components/StackHeader';
 import { hasNote } from '../../db/followUpQueries';
-import { useShareCsv } from '../../hooks/useShareCsv';
 import { useTextSearch } from '../../hooks/useTextSearch';
 import type { RootScreenProps } from '../../navigation/routes';
 import { buildFileName } from '../../utils/fileName';
@@ -24,6 +23,7 @@ import {
 import { NoteSummary } from './NoteSummary';
 import { useBrowseAction } from './useBrowseAction';
 import { useFollowUps } from './useFollowUps';
+import { useShareCsv } from './useShareCsv';
 
 export function NotesScreen({
   navigation,

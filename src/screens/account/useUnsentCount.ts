@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { countUnsentItems } from '../db/outboxRepository';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { countUnsentItems } from '../../db/outboxRepository';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 
 export function useUnsentCount(): UseQueryResult<number> {
   return useDatabaseQuery({

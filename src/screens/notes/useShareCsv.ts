@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { type CsvTable, encodeCsv } from '../utils/csv';
-import { useShareFile } from './useShareFile';
+import { useShareFile } from '../../hooks/useShareFile';
+import { type CsvTable, encodeCsv } from '../../utils/csv';
 
 interface CsvFile {
   fileName: string;
