@@ -43,6 +43,7 @@ from fairplanner.memberships import router as memberships
 from fairplanner.notes import router as notes
 from fairplanner.notification_reads import router as notification_reads
 from fairplanner.notifications import router as notifications
+from fairplanner.recruiters import router as recruiters
 from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
 from fairplanner.sync.response_cache import GZIP_LEVEL, ResponseCache
@@ -79,6 +80,7 @@ ROUTERS = [
     exhibitors.admin_router,
     floor_plans.admin_router,
     tips.admin_router,
+    recruiters.admin_router,
     invites_admin.router,
     memberships.admin_router,
     notifications.admin_router,

@@ -48,6 +48,7 @@ INVITE_REQUEST = EMAIL | {"name": "Sam", "organization": "Lakeview", "fairId": "
 NEW_TIP = {"category": "attire", "title": "Coats", "bodyMarkdown": "Lobby"}
 NEW_NOTIFICATION = {"title": "Lunch", "body": "Hall C"}
 EXHIBITOR_FILE = build_csv("Name,City", "Lakeview,Austin")
+RECRUITER_FILE = build_csv("Email,District", "sam@example.org,Cedar Ridge ISD")
 BOOTH_FILE = build_csv("label,x,y", "101,0.5,0.5")
 IMAGE_FILE = build_image()
 
@@ -128,6 +129,9 @@ ROUTES = [
     Route("POST", f"{REQUEST}/approve", allow_organizer(), {"exhibitorId": "{exhibitor_id}"}),
     Route("POST", f"{REQUEST}/decline", allow_organizer()),
     Route("POST", f"{EXHIBITOR}/invite-codes", allow_organizer(201), {"recipients": [EMAIL]}),
+    Route("GET", f"{FAIR}/recruiters", allow_organizer()),
+    Route("POST", f"{FAIR}/recruiters/import", allow_organizer(), file=RECRUITER_FILE),
+    Route("POST", f"{FAIR}/recruiters/import/layout", allow_organizer(), file=RECRUITER_FILE),
     Route("GET", f"{FAIR}/invite-codes", allow_organizer()),
     Route("POST", "/admin/invite-codes/{invite_code_id}/resend", allow_organizer(204)),
     Route("DELETE", "/admin/invite-codes/{invite_code_id}", allow_organizer(204)),
