@@ -124,3 +124,17 @@ export function formatSortableDateTime(
   );
   return `${midnight.toISOString().slice(0, 10)} ${format24HourTime(timestamp, timeZone)}`;
 }
+
+/** "10:42 AM EDT" */
+export const formatTimeWithZone = createFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+});
+
+/** "Tue, Apr 13" */
+export const formatWeekdayDate = createFormatter({
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});

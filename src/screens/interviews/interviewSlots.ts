@@ -32,6 +32,16 @@ export function listSlots(fair: Fair): Slot[] {
   }));
 }
 
+export function getSlotTimes({
+  startMs,
+  endMs,
+}: Slot): Pick<Interview, 'startsAt' | 'endsAt'> {
+  return {
+    startsAt: new Date(startMs).toISOString(),
+    endsAt: new Date(endMs).toISOString(),
+  };
+}
+
 export function holdsSlot({ status }: Pick<Interview, 'status'>): boolean {
   return status === 'offered' || status === 'accepted';
 }
