@@ -88,6 +88,25 @@ test('sends a scheduled notification early, then deletes it', async ({
   await expect(page.getByText('No notifications yet')).toBeVisible();
 });
 
+test('does not send when Enter is pressed in a field', async ({
+  api,
+  office,
+  page,
+}) => {
+  const fair = await api.createFair();
+  await office.openFair(fair, 'notifications');
+  await fillNotification(page, 'Lunch');
+
+  await page.getByLabel('Title').press('Enter');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'New notification' }),
+  ).toBeFocused();
+  expect(await listNotifications(api, fair)).toEqual([]);
+});
+
 test('asks before Escape discards a typed notification', async ({
   api,
   office,

@@ -41,6 +41,7 @@ export function ConfirmDialog(): JSX.Element {
       opened={Boolean(resolve)}
       onClose={() => closeDialog(false)}
       title={confirmation?.title}
+      size="30rem"
       withCloseButton={false}
       // The second click of a double click lands on the backdrop.
       closeOnClickOutside={false}

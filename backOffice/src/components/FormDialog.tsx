@@ -1,5 +1,11 @@
 import { Button, Group, Modal, type ModalProps, Stack } from '@mantine/core';
-import type { FormEvent, JSX, ReactNode } from 'react';
+import {
+  type FormEvent,
+  type JSX,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 
 import { useSession } from '../api/session';
 import { confirmDiscard, useUnsavedChanges } from '../hooks/useUnsavedChanges';
@@ -37,6 +43,9 @@ export function FormDialog({
   children,
 }: FormDialogProps): JSX.Element {
   useUnsavedChanges(isDirty);
+  // Modal restores the focus only when `opened` changes, not when it unmounts.
+  const [opener] = useState(document.activeElement as HTMLElement);
+  useEffect(() => () => opener.focus(), [opener]);
   const isConfirming = useConfirmation(({ resolve }) => Boolean(resolve));
   const isTokenRejected = useSession(({ isRejected }) => isRejected);
   const isTopmost = !isConfirming && !isTokenRejected;

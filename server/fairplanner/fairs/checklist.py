@@ -85,10 +85,7 @@ def _check_floor_plan(layout: Layout) -> _Result:
         return ChecklistStatus.MISSING, f"No pin for booth {_format_names(labels)}."
     if layout.plan.entrance_position is None:
         return ChecklistStatus.SUGGESTED, "Set the entrance, where walking routes start."
-    return (
-        ChecklistStatus.DONE,
-        f"{_format_count(len(booths), 'booth')} and the entrance are pinned.",
-    )
+    return ChecklistStatus.DONE, "The entrance and every exhibitor's booth have a pin."
 
 
 async def _check_recruiters(session: AsyncSession, exhibitors: Sequence[Exhibitor]) -> _Result:

@@ -1,5 +1,5 @@
 import { type ComboboxItem, Textarea } from '@mantine/core';
-import type { JSX } from 'react';
+import type { JSX, KeyboardEvent } from 'react';
 
 import { FormDialog } from '../../components/FormDialog';
 import {
@@ -20,6 +20,13 @@ import { NO_TARGET } from './targets';
 import type { Notification } from './useNotifications';
 
 const MAX_VISIBLE_TARGET_COUNT = 100;
+
+/** Enter in a field would send the notification, which cannot be edited afterwards. */
+function preventImplicitSubmission(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && event.target instanceof HTMLInputElement) {
+    event.preventDefault();
+  }
+}
 
 interface NotificationDialogProps {
   /** Undefined for a new notification. */
@@ -60,49 +67,49 @@ export function NotificationDialog({
       onSubmit={save}
       onClose={onClose}
     >
-      <PreviewLayout preview={<BannerPreview title={title} body={body} />}>
-        <TextField
-          control={control}
-          name="title"
-          label="Title"
-          data-autofocus
-          requiredMessage="Enter a title."
-          // Enter would submit the form, and a sent notification cannot be edited.
-          onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
-        />
-        <Textarea label="Message" minRows={2} maxRows={6} {...bodyField} />
-        <ChoiceField
-          control={control}
-          name="audience"
-          label="Who gets it"
-          options={AUDIENCE_LABELS}
-        />
-        <SelectField
-          control={control}
-          name="target"
-          label="A tap opens"
-          placeholder="Type an exhibitor or a tip"
-          searchable
-          selectFirstOptionOnChange
-          limit={MAX_VISIBLE_TARGET_COUNT}
-          data={[{ value: NO_TARGET, label: 'Nothing' }, ...targetOptions]}
-        />
-        <ChoiceField
-          control={control}
-          name="timing"
-          label="When"
-          options={{ now: 'Now', later: 'Later' }}
-        />
-        {timing === 'later' && (
+      <div onKeyDown={preventImplicitSubmission}>
+        <PreviewLayout preview={<BannerPreview title={title} body={body} />}>
           <TextField
             control={control}
-            name="sendAt"
-            type="datetime-local"
-            label={`Send at (${formatTimeZone(fair.timeZone)})`}
-            requiredMessage="Enter a date and a time."
+            name="title"
+            label="Title"
+            data-autofocus
+            requiredMessage="Enter a title."
           />
-        )}
-      </PreviewLayout>
+          <Textarea label="Message" minRows={2} maxRows={6} {...bodyField} />
+          <ChoiceField
+            control={control}
+            name="audience"
+            label="Who gets it"
+            options={AUDIENCE_LABELS}
+          />
+          <SelectField
+            control={control}
+            name="target"
+            label="A tap opens"
+            placeholder="Type an exhibitor or a tip"
+            searchable
+            selectFirstOptionOnChange
+            limit={MAX_VISIBLE_TARGET_COUNT}
+            data={[{ value: NO_TARGET, label: 'Nothing' }, ...targetOptions]}
+          />
+          <ChoiceField
+            control={control}
+            name="timing"
+            label="When"
+            options={{ now: 'Now', later: 'Later' }}
+          />
+          {timing === 'later' && (
+            <TextField
+              control={control}
+              name="sendAt"
+              type="datetime-local"
+              label={`Send at (${formatTimeZone(fair.timeZone)})`}
+              requiredMessage="Enter a date and a time."
+            />
+          )}
+        </PreviewLayout>
+      </div>
     </FormDialog>
   );
 }

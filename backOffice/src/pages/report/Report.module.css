@@ -48,3 +48,10 @@
     overflow-wrap: anywhere;
   }
 }
+
+@media print {
+  .table :is(th, td) {
+    padding-block: 0.25rem;
+    font-size: var(--mantine-font-size-xs);
+  }
+}
