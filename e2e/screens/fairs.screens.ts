@@ -68,3 +68,40 @@ test('Fair Picker with fairs', async ({ api, device, page, captureScreen }) => {
   await expect(page.getByText('Fair no longer available')).toBeVisible();
   await captureScreen('fair-picker-unpublished');
 });
+
+test('About this fair, for a recruiter', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const fair = await api.createFair({
+    name: 'Spring Educator Fair',
+    ...createSchedule(3),
+  });
+  const [exhibitor] = await api.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge' },
+  ]);
+  await device.signIn(await api.createRecruiter(exhibitor!));
+  await device.openTab('Me');
+  await page.getByRole('button', { name: 'About this fair' }).click();
+  await expect(page.getByText('No more details yet.')).toBeVisible();
+  await captureScreen('about-fair-empty');
+
+  await api.admin.PATCH('/admin/fairs/{fair_id}', {
+    params: { path: { fair_id: fair.id } },
+    body: {
+      about:
+        '## Parking\n\nUse the **north garage**.\n\n## Timetable\n\n- 9:00 Doors open\n- 1:00 Interviews begin',
+    },
+  });
+  await expect(page.getByRole('heading', { name: 'Parking' })).toBeVisible();
+  await captureScreen('about-fair');
+
+  await device.setOffline(true);
+  await device.restart();
+  await device.openTab('Me');
+  await page.getByRole('button', { name: 'About this fair' }).click();
+  await expect(page.getByRole('heading', { name: 'Parking' })).toBeVisible();
+  await captureScreen('about-fair-offline');
+});

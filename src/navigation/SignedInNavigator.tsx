@@ -19,6 +19,7 @@ import { NewAssessmentScreen } from '../screens/assessments/entry/NewAssessmentS
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScreen';
 import { FairAssessmentsScreen } from '../screens/export/FairAssessmentsScreen';
+import { AboutFairScreen } from '../screens/fairs/AboutFairScreen';
 import { FairPickerScreen } from '../screens/fairs/FairPickerScreen';
 import { InviteCodeScreen } from '../screens/invites/InviteCodeScreen';
 import { InviteRequestScreen } from '../screens/invites/InviteRequestScreen';
@@ -63,6 +64,7 @@ export function SignedInNavigator({
                 name="ExhibitorDetail"
                 component={ExhibitorDetailScreen}
               />
+              <RootStack.Screen name="AboutFair" component={AboutFairScreen} />
               <RootStack.Screen
                 name="TipArticle"
                 component={TipArticleScreen}

@@ -48,6 +48,7 @@ export type RootStackParamList = {
   /** The candidate whom any of `assessmentIds` is about. */
   Candidate: { fairId: string; assessmentIds: string[] };
   FairAssessments: { fairId: string };
+  AboutFair: undefined;
   TipArticle: { tipId: string };
   Account: undefined;
   EditProfile: undefined;

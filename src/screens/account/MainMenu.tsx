@@ -49,6 +49,14 @@ export function MainMenu(): ReactElement {
         />
       )}
       {activeFair && <NotificationsRow />}
+      {activeFair && (
+        <MenuRow
+          icon="information-circle-outline"
+          title="About this fair"
+          subtitle="Hours, venue, getting there"
+          onPress={() => navigation.navigate('AboutFair')}
+        />
+      )}
       <MenuRow
         icon="chatbubble-ellipses-outline"
         title="Contact Us"

@@ -5,16 +5,12 @@ import type { Fair } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DisclosureIcon } from '../../components/DisclosureIcon';
-import { Icon, type IconName } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
-import {
-  formatDateRange,
-  formatDayOfMonth,
-  formatMonth,
-} from '../../utils/dateFormat';
+import { formatDayOfMonth, formatMonth } from '../../utils/dateFormat';
 import { formatCountdown, isFairUpcoming } from '../../utils/fairSchedule';
 import { colors, radii, spacing } from '../../utils/theme';
+import { FactLine, FairFacts } from './FairFacts';
 
 interface FairCardProps {
   fair: Fair;
@@ -59,39 +55,15 @@ export function FairCard({
         <DisclosureIcon />
       </View>
       <View style={styles.details}>
-        <DetailLine
-          icon="time-outline"
-          text={formatDateRange(fair.startsAt, fair.endsAt, fair.timeZone)}
-        />
-        <DetailLine
-          icon="location-outline"
-          text={`${fair.venue} · ${fair.city}`}
-        />
+        <FairFacts fair={fair} />
         {exhibitorName && (
-          <DetailLine
+          <FactLine
             icon="briefcase-outline"
             text={`Recruiting for ${exhibitorName}`}
           />
         )}
       </View>
     </Card>
-  );
-}
-
-function DetailLine({
-  icon,
-  text,
-}: {
-  icon: IconName;
-  text: string;
-}): ReactElement {
-  return (
-    <View style={styles.detailLine}>
-      <Icon name={icon} size={16} color="secondary" />
-      <AppText variant="secondary" style={styles.detailText}>
-        {text}
-      </AppText>
-    </View>
   );
 }
 
@@ -114,6 +86,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
-  detailLine: { flexDirection: 'row', gap: spacing.sm },
-  detailText: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { FairDataGate } from '../../components/FairDataGate';
+import { MarkdownArticle } from '../../components/markdown/MarkdownArticle';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -12,7 +13,6 @@ import { StackHeader } from '../../components/StackHeader';
 import type { RootScreenProps } from '../../navigation/routes';
 import { tipResource } from '../../sync/resources/catalog';
 import { spacing } from '../../utils/theme';
-import { MarkdownArticle } from './MarkdownArticle';
 import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
 import { useTips } from './useTips';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { MarkdownArticle } from '../../../src/screens/tips/MarkdownArticle';
-import { renderWithSession } from '../../support/renderWithSession';
+import { MarkdownArticle } from '../../src/components/markdown/MarkdownArticle';
+import { renderWithSession } from '../support/renderWithSession';
 
 function renderArticle(markdown) {
   return renderWithSession(<MarkdownArticle markdown={markdown} />);
