@@ -11,7 +11,7 @@ from fairplanner.auth.tokens import TokenClaims
 from fairplanner.feedback.models import Feedback
 from fairplanner.interviews.cancellations import anonymize_user_interviews, find_interview_scope_ids
 from fairplanner.invites.requests import delete_user_invites
-from fairplanner.mail.queue import delete_queued_mail
+from fairplanner.mail.queue import delete_code_mail, delete_queued_mail
 from fairplanner.sync.models import RevisionCounter
 from fairplanner.sync.revisions import increment_revisions, notify_change
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
@@ -20,15 +20,17 @@ from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 async def delete_account(session: AsyncSession, claims: TokenClaims) -> None:
     """Delete the user. Foreign keys cascade to profile, memberships, notes and the like."""
     # Sign-in locks the mailed codes and then the user. The opposite order would deadlock.
-    await delete_queued_mail(session, claims.email)
+    await delete_code_mail(session, claims.email)
     user = await lock_signed_in_user(session, claims)
+    # Revoking and redeeming lock an invite code before any scope.
+    await delete_user_invites(session, user.id, user.email)
     profile = await session.get(SeekerProfile, user.id)
     # All exhibitors' scopes are locked in one sorted statement: two steps could deadlock.
     scope_ids = await find_assessment_scope_ids(session, user)
     await increment_revisions(session, scope_ids | await find_interview_scope_ids(session, user.id))
     await anonymize_user_assessments(session, user.id)
     await anonymize_user_interviews(session, user.id)
-    await delete_user_invites(session, user.id, user.email)
+    await delete_queued_mail(session, user.email)
     await session.exec(delete(Feedback).where(col(Feedback.reply_email) == user.email))
     session.add(
         DeletedAccount(user_id=user.id, profile_code=profile.profile_code if profile else None)

@@ -74,6 +74,12 @@ async def enqueue_code_mail(database: Database, recipient: str, subject: str, bo
     return mail_id
 
 
+async def delete_code_mail(session: AsyncSession, recipient: str) -> None:
+    await session.exec(
+        delete(QueuedMail).where(col(QueuedMail.recipient) == recipient, col(QueuedMail.has_code))
+    )
+
+
 async def delete_queued_mail(session: AsyncSession, recipient: str) -> None:
     await session.exec(delete(QueuedMail).where(col(QueuedMail.recipient) == recipient))
 
