@@ -16,8 +16,8 @@ from fairplanner.catalog.service import has_upcoming_recruiter_access
 from fairplanner.core.errors import ConflictError
 from fairplanner.memberships.access_window import ACCESS_PERIOD, has_open_access_window
 from fairplanner.memberships.models import Membership
-from fairplanner.users.models import SeekerProfile, User, UserRole
-from fairplanner.users.profile_codes import create_profile_if_missing
+from fairplanner.users.models import User, UserRole
+from fairplanner.users.profile_codes import create_profile_if_missing, find_profile
 
 # The no-op update makes RETURNING yield an existing row too.
 _UPSERT_USER = (
@@ -68,7 +68,7 @@ def _build_membership_public(
 
 async def build_user_public(session: AsyncSession, user: User) -> UserPublic:
     has_role = user.role != UserRole.NONE
-    profile = await session.get(SeekerProfile, user.id) if has_role else None
+    profile = await find_profile(session, user.id) if has_role else None
     memberships = await _find_memberships(session, user)
     membership_versions = [
         MembershipVersion(membership.id, exhibitor.revision, fair.revision)

@@ -56,10 +56,7 @@ async def request_code(
     An address that the mail server refuses gets 422 `address_refused`.
     """
     ip_limit = RateLimit("code requests from this network", settings.code_requests_per_ip_per_hour)
-    async with (
-        limiter.count_success(CODES_PER_HOUR, body.email),
-        limiter.count_success(ip_limit, client_ip),
-    ):
+    async with limiter.count_success({CODES_PER_HOUR: body.email, ip_limit: client_ip}):
         mail_id, status = await send_sign_in_code(database, watcher, body.email)
     # Raised outside the block, so that a bounce counts against the limits.
     if status == MailStatus.BOUNCED:
@@ -84,10 +81,7 @@ async def verify_code(
 
     Unless the account is a job seeker's, the address's invites are redeemed with no code.
     """
-    async with (
-        limiter.count_failure(FAILURES_PER_DAY, body.email),
-        limiter.count_failure(FAILURES_PER_HOUR, body.email),
-    ):
+    async with limiter.count_failure({FAILURES_PER_DAY: body.email, FAILURES_PER_HOUR: body.email}):
         code_id = await redeem_sign_in_code(session, settings, body.email, body.code, body.id)
     user = await get_or_create_user(session, body.email)
     typed_invite = None

@@ -73,9 +73,11 @@ class CodeResolver:
         attempt_counter: CodeAttemptCounter,
     ) -> Self:
         fair = await get_fair(session, membership.fair_id)
+        seekers_by_code = await lock_seekers(session, profile_codes)
+        unmatched_codes = [code for code in profile_codes if code not in seekers_by_code]
         return cls(
-            seekers_by_code=await lock_seekers(session, profile_codes),
-            deletion_times_by_code=await find_deletion_times(session, profile_codes),
+            seekers_by_code=seekers_by_code,
+            deletion_times_by_code=await find_deletion_times(session, unmatched_codes),
             is_window_open=await is_access_window_open(session, membership.exhibitor_id),
             access_period_end=fair.ends_at + ACCESS_PERIOD,
             attempt_counter=attempt_counter,

@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from datetime import datetime
 
+from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,7 +12,9 @@ from fairplanner.core.errors import NotFoundError
 from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
 from fairplanner.users.models import DeletedAccount, SeekerProfile, User
 
-SELECT_PROFILE_AND_USER = select(SeekerProfile, User).join(User)
+_has_code = col(SeekerProfile.profile_code) == any_(bindparam("codes"))
+_SELECT_PROFILES_AND_USERS = select(SeekerProfile, User).join(User).where(_has_code)
+_LOCK_PROFILES = select(SeekerProfile.user_id).where(_has_code).with_for_update(read=True)
 
 
 class SeekerNotFoundError(NotFoundError):
@@ -28,9 +31,7 @@ async def look_up_seeker(
 ) -> SeekerPublic:
     """Return the owner of `profile_code`. An unknown code is a failed attempt of `recruiter`."""
     await limiter.require_remaining_attempt(FAILED_CODE_ATTEMPTS, recruiter.email)
-    result = await session.exec(
-        SELECT_PROFILE_AND_USER.where(SeekerProfile.profile_code == profile_code)
-    )
+    result = await session.exec(_SELECT_PROFILES_AND_USERS, params={"codes": [profile_code]})
     row = result.first()
     if row is None:
         await limiter.count_distinct_attempt(FAILED_CODE_ATTEMPTS, recruiter.email, profile_code)
@@ -46,10 +47,10 @@ async def lock_seekers(
     The lock makes a concurrent profile edit or account deletion wait, so that it sees and revises
     the assessments that this transaction adds.
     """
-    has_code = col(SeekerProfile.profile_code).in_(profile_codes)
-    await session.exec(select(SeekerProfile.user_id).where(has_code).with_for_update(read=True))
+    parameters = {"codes": list(profile_codes)}
+    await session.exec(_LOCK_PROFILES, params=parameters)
     # A second statement, because the first would not see a name that changed while it waited.
-    result = await session.exec(SELECT_PROFILE_AND_USER.where(has_code))
+    result = await session.exec(_SELECT_PROFILES_AND_USERS, params=parameters)
     return {profile.profile_code: build_seeker_details(profile, user) for profile, user in result}
 
 
@@ -57,6 +58,8 @@ async def find_deletion_times(
     session: AsyncSession, profile_codes: Collection[str]
 ) -> dict[str | None, datetime]:
     """Return when each retired one of `profile_codes` lost its account."""
+    if not profile_codes:
+        return {}
     result = await session.exec(
         select(DeletedAccount.profile_code, DeletedAccount.deleted_at).where(
             col(DeletedAccount.profile_code).in_(profile_codes)

@@ -3,12 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.code_resolver import CodeAttemptCounter, CodeResolver
-from fairplanner.assessments.models import Assessment
-from fairplanner.assessments.queries import find_assessments
+from fairplanner.assessments.queries import find_assessments, find_changed_assessments
 from fairplanner.assessments.schemas import (
     AssessmentDeletion,
     AssessmentPublic,
@@ -84,9 +82,7 @@ async def _push_items(
         return []
     outcomes = await _apply_items(session, membership, attempt_counter, raw_items)
     accepted_ids = [outcome for outcome in outcomes if isinstance(outcome, UUID)]
-    assessments = await find_assessments(
-        session, membership.exhibitor_id, col(Assessment.id).in_(accepted_ids)
-    )
+    assessments = await find_assessments(session, membership.exhibitor_id, accepted_ids)
     assessments_by_id = {assessment.id: assessment for assessment in assessments}
     return [
         BatchResult.reject(outcome.id, outcome.error)
@@ -104,9 +100,7 @@ async def push_and_pull(
     results = await _push_items(session, membership, attempt_counter, request.items)
 
     delta_range = await read_delta_range(session, membership.exhibitor_id, request.since)
-    assessments = await find_assessments(
-        session, membership.exhibitor_id, delta_range.filter_revision(Assessment.revision)
-    )
+    assessments = await find_changed_assessments(session, delta_range)
     delta = delta_range.build_delta(
         (assessment for assessment in assessments if not assessment.deleted),
         (assessment.id for assessment in assessments if assessment.deleted),

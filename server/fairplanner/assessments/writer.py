@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import any_, bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,6 +23,11 @@ from fairplanner.memberships.models import Membership
 from fairplanner.sync.revisions import increment_revision
 
 MAX_ASSESSMENTS_PER_FAIR = 2000
+
+_SELECT_ASSESSMENTS = select(Assessment).where(col(Assessment.id) == any_(bindparam("ids")))
+_COUNT_ASSESSMENTS = select(func.count()).where(
+    Assessment.recruiter_id == bindparam("user_id"), Assessment.fair_id == bindparam("fair_id")
+)
 
 
 @dataclass
@@ -46,14 +51,10 @@ class AssessmentWriter:
     ) -> Self:
         """Lock the exhibitor's scope, and read the stored ones of `assessment_ids`."""
         revision = await increment_revision(session, membership.exhibitor_id)
-        assessments = await session.exec(
-            select(Assessment).where(col(Assessment.id).in_(assessment_ids))
-        )
+        assessments = await session.exec(_SELECT_ASSESSMENTS, params={"ids": list(assessment_ids)})
         count_result = await session.exec(
-            select(func.count()).where(
-                Assessment.recruiter_id == membership.user_id,
-                Assessment.fair_id == membership.fair_id,
-            )
+            _COUNT_ASSESSMENTS,
+            params={"user_id": membership.user_id, "fair_id": membership.fair_id},
         )
         assessments_by_id = {assessment.id: assessment for assessment in assessments}
         return cls(

@@ -2,7 +2,7 @@ import secrets
 from typing import Annotated, NoReturn
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from fairplanner.auth.sign_ins import (
@@ -12,9 +12,9 @@ from fairplanner.auth.sign_ins import (
     raise_token_error,
 )
 from fairplanner.auth.tokens import InvalidTokenError, TokenClaims, decode_token
-from fairplanner.core.database import Database, DatabaseDep, ReadSession, WriteSession
+from fairplanner.core.database import ReadSession, WriteSession, get_database
 from fairplanner.core.errors import UnauthorizedError
-from fairplanner.core.settings import SettingsDep
+from fairplanner.core.settings import SettingsDep, get_settings
 from fairplanner.users.models import User
 
 user_bearer = HTTPBearer(
@@ -27,26 +27,25 @@ UserCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(user_be
 AdminCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(admin_bearer)]
 
 
-async def decode_credentials(credentials: UserCredentials, settings: SettingsDep) -> TokenClaims:
+async def decode_credentials(request: Request, credentials: UserCredentials) -> TokenClaims:
     if credentials is None:
         raise InvalidTokenError
-    return decode_token(settings, credentials.credentials)
+    return decode_token(await get_settings(request), credentials.credentials)
 
 
 PossiblyExpiredClaims = Annotated[TokenClaims, Depends(decode_credentials)]
 
 
-async def _reject_token(database: Database, claims: TokenClaims) -> NoReturn:
+async def _reject_token(request: Request, claims: TokenClaims) -> NoReturn:
+    database = await get_database(request)
     async with database.create_read_session() as session:
         await raise_token_error(session, claims)
 
 
-async def get_token_claims(
-    credentials: UserCredentials, settings: SettingsDep, database: DatabaseDep
-) -> TokenClaims:
-    claims = await decode_credentials(credentials, settings)
+async def get_token_claims(request: Request, credentials: UserCredentials) -> TokenClaims:
+    claims = await decode_credentials(request, credentials)
     if claims.is_expired:
-        await _reject_token(database, claims)
+        await _reject_token(request, claims)
     return claims
 
 
@@ -54,9 +53,10 @@ async def get_token_claims(
 TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def get_current_user_id(claims: TokenClaimsDep, database: DatabaseDep) -> UUID:
-    if not await is_signed_in(database, claims):
-        await _reject_token(database, claims)
+async def get_current_user_id(request: Request, credentials: UserCredentials) -> UUID:
+    claims = await get_token_claims(request, credentials)
+    if not await is_signed_in(await get_database(request), claims):
+        await _reject_token(request, claims)
     return claims.user_id
 
 
@@ -69,11 +69,11 @@ async def lock_current_user(claims: TokenClaimsDep, session: WriteSession) -> Us
 
 
 async def lock_optional_user(
-    credentials: UserCredentials, settings: SettingsDep, session: WriteSession
+    request: Request, credentials: UserCredentials, session: WriteSession
 ) -> User | None:
     """Treat a missing or unusable token as anonymous."""
     try:
-        claims = await decode_credentials(credentials, settings)
+        claims = await decode_credentials(request, credentials)
         return None if claims.is_expired else await lock_signed_in_user(session, claims)
     except UnauthorizedError:
         return None

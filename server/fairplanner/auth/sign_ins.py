@@ -3,23 +3,33 @@
 from typing import NoReturn
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, exists
+from sqlalchemy import ColumnElement, bindparam, delete, exists
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.models import EndedSignIn
 from fairplanner.auth.tokens import InvalidTokenError, SignIn, TokenClaims
+from fairplanner.core.batch_loader import unnest_id_arrays
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.database import Database
 from fairplanner.core.errors import UnauthorizedError
 from fairplanner.users.models import DeletedAccount, User
 
-_IS_SIGNED_IN = (col(User.id) == bindparam("user_id")) & ~exists().where(
-    col(EndedSignIn.id) == bindparam("sign_in_id")
+
+def _match_signed_in_user(
+    user_id: ColumnElement[UUID], sign_in_id: ColumnElement[UUID]
+) -> ColumnElement[bool]:
+    return (col(User.id) == user_id) & ~exists().where(col(EndedSignIn.id) == sign_in_id)
+
+
+_requested = unnest_id_arrays("user_ids", "sign_in_ids")
+_SELECT_VALID_SIGN_INS = select(User.id, _requested.c.sign_in_ids).where(
+    _match_signed_in_user(_requested.c.user_ids, _requested.c.sign_in_ids)
 )
-_SELECT_USER_ID = select(User.id).where(_IS_SIGNED_IN)
-_SELECT_USER = select(User).where(_IS_SIGNED_IN)
+_SELECT_USER = select(User).where(
+    _match_signed_in_user(bindparam("user_id"), bindparam("sign_in_id"))
+)
 _LOCK_USER = _SELECT_USER.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
@@ -54,9 +64,18 @@ async def raise_token_error(session: AsyncSession, claims: TokenClaims) -> NoRet
     raise AccountMissingError
 
 
+async def _load_valid_sign_ins(
+    database: Database, id_pairs: list[tuple[UUID, UUID]]
+) -> dict[tuple[UUID, UUID], bool]:
+    user_ids, sign_in_ids = map(list, zip(*id_pairs, strict=True))
+    parameters = {"user_ids": user_ids, "sign_in_ids": sign_in_ids}
+    result = await database.execute_autocommit(_SELECT_VALID_SIGN_INS, parameters)
+    return dict.fromkeys(map(tuple, result), True)
+
+
 async def is_signed_in(database: Database, claims: TokenClaims) -> bool:
-    result = await database.execute_autocommit(_SELECT_USER_ID, _build_parameters(claims))
-    return result.first() is not None
+    id_pair = (claims.user_id, claims.sign_in.id)
+    return bool(await database.load_batched(_load_valid_sign_ins, id_pair))
 
 
 async def get_signed_in_user(session: AsyncSession, claims: TokenClaims) -> User:

@@ -1,8 +1,10 @@
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import UnauthorizedError
@@ -12,6 +14,7 @@ from fairplanner.users.models import User
 TOKEN_LIFETIME = timedelta(days=30)
 SIGN_IN_LIFETIME = timedelta(days=180)
 ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -45,8 +48,8 @@ class TokenClaims:
         return get_current_time() >= min(self.expires_at, self.sign_in.expires_at)
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), ALGORITHM)
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), ALGORITHM)
 
 
 def create_token(settings: Settings, user: User, sign_in: SignIn | None = None) -> str:
@@ -59,15 +62,20 @@ def create_token(settings: Settings, user: User, sign_in: SignIn | None = None) 
         "auth_time": int(sign_in.started_at.timestamp()),
         "exp": get_current_time() + TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, _load_key(settings))
+    return jwt.encode(payload, _load_key(settings.jwt_secret))
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     """Verify the signature only. The caller checks `is_expired`."""
+    return _decode_claims(settings.jwt_secret, token)
+
+
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _decode_claims(secret: SecretStr, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            _load_key(settings),
+            _load_key(secret),
             options={"require": ["sub", "email", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:

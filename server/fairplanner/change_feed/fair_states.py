@@ -4,12 +4,13 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Select, Uuid, bindparam, cast, exists, func, select
+from sqlalchemy import BigInteger, Select, bindparam, cast, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Fair
 from fairplanner.change_feed.resources import FAIR_RESOURCES
+from fairplanner.core.batch_loader import unnest_id_arrays
 from fairplanner.core.database import Database
 from fairplanner.notifications.models import Notification, get_notification_scope_id
 from fairplanner.notifications.service import find_sent_notifications
@@ -19,22 +20,15 @@ from fairplanner.sync.revisions import select_scope_revision
 
 MAX_CACHED_STATE_COUNT = 64
 
-_requested = (
-    func.unnest(
-        bindparam("fair_ids", type_=ARRAY(Uuid)),
-        bindparam("notification_scope_ids", type_=ARRAY(Uuid)),
-    )
-    .table_valued("fair_id", "notification_scope_id")
-    .render_derived()
-)
+_requested = unnest_id_arrays("fair_ids", "notification_scope_ids")
 _SELECT_VERSIONS = select(
-    _requested.c.fair_id,
+    _requested.c.fair_ids.label("fair_id"),
     select(col(DatabaseEpoch.epoch)).scalar_subquery(),
     # Each fair's revision only grows, so the sum changes with any of them, in any commit order.
     select(cast(func.coalesce(func.sum(Fair.revision), 0), BigInteger)).scalar_subquery(),
-    exists().where(col(Fair.id) == _requested.c.fair_id, col(Fair.published)),
-    select_scope_revision(_requested.c.fair_id),
-    select_scope_revision(_requested.c.notification_scope_id),
+    exists().where(col(Fair.id) == _requested.c.fair_ids, col(Fair.published)),
+    select_scope_revision(_requested.c.fair_ids),
+    select_scope_revision(_requested.c.notification_scope_ids),
 )
 _SELECT_RESOURCE_REVISIONS: Select[*tuple[int | None, ...]] = select(
     *(resource.select_revision(bindparam("fair_id")) for resource in FAIR_RESOURCES)

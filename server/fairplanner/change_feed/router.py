@@ -13,7 +13,7 @@ from fairplanner.change_feed.broadcaster import FeedBroadcaster
 from fairplanner.change_feed.deltas import NotificationDelta, build_delta
 from fairplanner.change_feed.fair_states import FairStateReader
 from fairplanner.change_feed.user_states import load_user_states
-from fairplanner.core.database import DatabaseDep
+from fairplanner.core.database import get_database
 from fairplanner.core.schemas import ErrorResponse
 from fairplanner.sync.deltas import SinceQuery
 
@@ -42,7 +42,6 @@ async def _generate_events(
 async def list_notifications(
     request: Request,
     user_id: CurrentUserId,
-    database: DatabaseDep,
     fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
     since: SinceQuery = None,
 ) -> NotificationDelta | Response:
@@ -59,6 +58,7 @@ async def list_notifications(
     if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
         events = _generate_events(request.app.state.feed_broadcaster, user_id, fair_id, since)
         return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
+    database = await get_database(request)
     user_state = await database.load_batched(load_user_states, user_id)
     if user_state is None:
         raise AccountDeletedError

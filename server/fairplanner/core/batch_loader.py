@@ -2,6 +2,8 @@ import asyncio
 from collections.abc import Awaitable, Callable, Mapping
 from typing import Generic, TypeVar
 
+from sqlalchemy import ARRAY, TableValuedAlias, Uuid, bindparam, func
+
 KeyT = TypeVar("KeyT")
 ValueT = TypeVar("ValueT")
 
@@ -36,3 +38,9 @@ class BatchLoader(Generic[KeyT, ValueT]):
         keys, self._next_keys, self._next_batch = self._next_keys, set(), None
         self._next_start_time = loop.time() + MIN_INTERVAL_SECONDS
         return await self._load_values(list(keys))
+
+
+def unnest_id_arrays(*parameter_names: str) -> TableValuedAlias:
+    """Return a table whose columns are the UUID lists bound to, and named as, `parameter_names`."""
+    arrays = (bindparam(name, type_=ARRAY(Uuid)) for name in parameter_names)
+    return func.unnest(*arrays).table_valued(*parameter_names).render_derived()

@@ -2,18 +2,16 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
-from sqlmodel import col
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
-from fairplanner.catalog.models import Fair
 from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
 from fairplanner.fairs.checklist import ChecklistItem, build_checklist
 from fairplanner.fairs.editing import add_fair, edit_fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate, FairUpdateResult, Poster
-from fairplanner.fairs.service import find_fairs
+from fairplanner.fairs.service import find_fairs, find_published_fairs
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(
@@ -24,7 +22,7 @@ admin_router = APIRouter(
 @router.get("/fairs")
 async def list_fairs(session: ReadSession) -> list[FairPublic]:
     """List the published fairs by start time, past ones included."""
-    return await find_fairs(session, col(Fair.published).is_(True))
+    return await find_published_fairs(session)
 
 
 @admin_router.post("", status_code=HTTPStatus.CREATED)

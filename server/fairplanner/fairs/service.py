@@ -13,6 +13,7 @@ _SELECT_FAIRS = (
     .outerjoin(FloorPlan, (col(FloorPlan.fair_id) == Fair.id) & ~col(FloorPlan.is_deleted))
     .order_by(col(Fair.starts_at), col(Fair.name))
 )
+_SELECT_PUBLISHED_FAIRS = _SELECT_FAIRS.where(Fair.published)
 
 
 def _build_fair_public(fair: Fair, floor_plan_id: UUID | None) -> FairPublic:
@@ -27,3 +28,7 @@ def _build_fair_public(fair: Fair, floor_plan_id: UUID | None) -> FairPublic:
 async def find_fairs(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[FairPublic]:
     result = await session.exec(_SELECT_FAIRS.where(*conditions))
     return [_build_fair_public(fair, floor_plan_id) for fair, floor_plan_id in result]
+
+
+async def find_published_fairs(session: AsyncSession) -> list[FairPublic]:
+    return [_build_fair_public(*row) for row in await session.exec(_SELECT_PUBLISHED_FAIRS)]

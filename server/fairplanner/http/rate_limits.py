@@ -2,7 +2,7 @@
 
 import hashlib
 import math
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, replace
 from datetime import timedelta
@@ -10,13 +10,24 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import bindparam, case, delete, update
+from sqlalchemy import (
+    ARRAY,
+    Integer,
+    String,
+    any_,
+    bindparam,
+    case,
+    delete,
+    func,
+    literal,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import UTCDateTime, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
-from fairplanner.core.database import Database, DatabaseDep
+from fairplanner.core.database import Database, get_database
 from fairplanner.core.errors import ApiError, RateLimitError
 from fairplanner.http.models import RateLimitWindow
 
@@ -45,28 +56,42 @@ class RateLimit:
 FAILED_CODE_ATTEMPTS = RateLimit("failed profile or invite code attempts", 30)
 
 # Built once: constructing these statements costs more than executing them.
+_key = col(RateLimitWindow.key)
 _attempt_count = col(RateLimitWindow.attempt_count)
 _expires_at = col(RateLimitWindow.expires_at)
 _is_new_window = (_expires_at <= bindparam("now")) | (_attempt_count == 0)
-_window_end = bindparam("window_end", type_=UTCDateTime())
-_COUNT_ATTEMPT = (
-    insert(RateLimitWindow)
-    .values(key=bindparam("window_key"), attempt_count=1, expires_at=_window_end)
-    .on_conflict_do_update(
-        index_elements=[RateLimitWindow.key],
-        set_={
-            "attempt_count": case((_is_new_window, 1), else_=_attempt_count + 1),
-            "expires_at": case((_is_new_window, _window_end), else_=_expires_at),
-        },
-        where=_is_new_window | (_attempt_count < bindparam("max_count")),
-    )
-    .returning(_attempt_count)
+_keys = bindparam("window_keys", type_=ARRAY(String))
+_max_counts = select(bindparam("max_counts", type_=ARRAY(Integer))).scalar_subquery()
+_new_windows = insert(RateLimitWindow).from_select(
+    ["key", "expires_at", "attempt_count"],
+    select(
+        func.unnest(_keys),
+        func.unnest(bindparam("window_ends", type_=ARRAY(UTCDateTime))),
+        literal(1),
+    ),
 )
-_UNCOUNT_ATTEMPT = (
+# Returns the keys that were below their limit.
+_COUNT_ATTEMPTS = _new_windows.on_conflict_do_update(
+    index_elements=[RateLimitWindow.key],
+    set_={
+        "attempt_count": case((_is_new_window, 1), else_=_attempt_count + 1),
+        "expires_at": case((_is_new_window, _new_windows.excluded.expires_at), else_=_expires_at),
+    },
+    where=_is_new_window | (_attempt_count < _max_counts[func.array_position(_keys, _key)]),
+).returning(_key)
+_LOCK_WINDOWS = select(_key).where(_key == any_(_keys)).order_by(_key).with_for_update()
+_UNCOUNT_ATTEMPTS = (
     update(RateLimitWindow)
-    .where(col(RateLimitWindow.key) == bindparam("window_key"), _attempt_count > 0)
+    .where(_key.in_(_LOCK_WINDOWS), _attempt_count > 0)
     .values(attempt_count=_attempt_count - 1)
 )
+_SELECT_FULL_WINDOW = select(_key).where(
+    _key == bindparam("window_key"),
+    _attempt_count >= bindparam("max_count"),
+    _expires_at > bindparam("now"),
+)
+
+SubjectsByLimit = Mapping[RateLimit, str]
 
 
 class RateLimiter:
@@ -77,19 +102,7 @@ class RateLimiter:
 
     async def count_attempt(self, limit: RateLimit, subject: str) -> None:
         """Count one attempt by `subject`, or raise RateLimitError."""
-        now = get_current_time()
-        key = limit.build_key(subject)
-        result = await self._database.execute_autocommit(
-            _COUNT_ATTEMPT,
-            {
-                "window_key": key,
-                "now": now,
-                "window_end": now + limit.window,
-                "max_count": limit.max_count,
-            },
-        )
-        if result.first() is None:
-            raise await self._build_error(limit, key)
+        await self._count_attempts({limit: subject})
 
     async def count_distinct_attempt(self, limit: RateLimit, subject: str, value: str) -> None:
         """`count_attempt`, unless `subject` has already tried `value` within a window."""
@@ -102,52 +115,65 @@ class RateLimiter:
         try:
             await self.count_attempt(limit, subject)
         except RateLimitError:
-            await self.uncount_attempt(value_limit, value_subject)
+            await self._uncount_attempts([value_limit.build_key(value_subject)])
             raise
 
     async def require_remaining_attempt(self, limit: RateLimit, subject: str) -> None:
         """Raise RateLimitError if `subject` has reached `limit`. Nothing is counted."""
         key = limit.build_key(subject)
-        result = await self._database.execute_autocommit(
-            select(RateLimitWindow.key).where(
-                RateLimitWindow.key == key,
-                _attempt_count >= limit.max_count,
-                _expires_at > get_current_time(),
-            )
-        )
+        parameters = {"window_key": key, "max_count": limit.max_count, "now": get_current_time()}
+        result = await self._database.execute_autocommit(_SELECT_FULL_WINDOW, parameters)
         if result.first() is not None:
             raise await self._build_error(limit, key)
 
-    async def uncount_attempt(self, limit: RateLimit, subject: str) -> None:
-        await self._database.execute_autocommit(
-            _UNCOUNT_ATTEMPT, {"window_key": limit.build_key(subject)}
-        )
-
     @asynccontextmanager
-    async def count_failure(self, limit: RateLimit, subject: str) -> AsyncIterator[None]:
+    async def count_failure(self, subjects: SubjectsByLimit) -> AsyncIterator[None]:
         """Count the block only if it raises a 4xx ApiError other than RateLimitError.
 
         The attempt is counted first and subtracted afterwards, so that concurrent guesses cannot
-        exceed `limit`.
+        exceed a limit.
         """
-        await self.count_attempt(limit, subject)
+        keys = await self._count_attempts(subjects)
         try:
             yield
         except Exception as error:
             if not _is_failed_attempt(error):
-                await self.uncount_attempt(limit, subject)
+                await self._uncount_attempts(keys)
             raise
-        await self.uncount_attempt(limit, subject)
+        await self._uncount_attempts(keys)
 
     @asynccontextmanager
-    async def count_success(self, limit: RateLimit, subject: str) -> AsyncIterator[None]:
+    async def count_success(self, subjects: SubjectsByLimit) -> AsyncIterator[None]:
         """Count the block only if it raises no exception."""
-        await self.count_attempt(limit, subject)
+        keys = await self._count_attempts(subjects)
         try:
             yield
         except Exception:
-            await self.uncount_attempt(limit, subject)
+            await self._uncount_attempts(keys)
             raise
+
+    async def _count_attempts(self, subjects: SubjectsByLimit) -> list[str]:
+        """Count against every limit and return their keys, or against none and raise."""
+        now = get_current_time()
+        limits = {limit.build_key(subject): limit for limit, subject in subjects.items()}
+        # Every statement locks windows in the order of their keys, which prevents a deadlock.
+        keys = sorted(limits)
+        parameters = {
+            "window_keys": keys,
+            "window_ends": [now + limits[key].window for key in keys],
+            "max_counts": [limits[key].max_count for key in keys],
+            "now": now,
+        }
+        result = await self._database.execute_autocommit(_COUNT_ATTEMPTS, parameters)
+        counted_keys = list(result.scalars())
+        for key, limit in limits.items():
+            if key not in counted_keys:
+                await self._uncount_attempts(counted_keys)
+                raise await self._build_error(limit, key)
+        return keys
+
+    async def _uncount_attempts(self, keys: list[str]) -> None:
+        await self._database.execute_autocommit(_UNCOUNT_ATTEMPTS, {"window_keys": keys})
 
     async def _build_error(self, limit: RateLimit, key: str) -> RateLimitError:
         result = await self._database.execute_autocommit(
@@ -176,8 +202,8 @@ async def purge_expired_rate_limits(session: AsyncSession) -> None:
     )
 
 
-async def get_rate_limiter(database: DatabaseDep) -> RateLimiter:
-    return RateLimiter(database)
+async def get_rate_limiter(request: Request) -> RateLimiter:
+    return RateLimiter(await get_database(request))
 
 
 async def get_client_ip(request: Request) -> str:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, TextClause
+from sqlalchemy import ColumnElement, TextClause, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -53,20 +53,28 @@ async def find_interviewers(session: AsyncSession, exhibitor_id: UUID) -> list[I
     return [Interviewer.model_validate(member) for member in members]
 
 
+_is_replaceable = col(Interview.is_private) & (Interview.exhibitor_id == bindparam("exhibitor_id"))
+_SELECT_BUSY_SLOTS = (
+    select(Interview.starts_at)
+    .join(SeekerProfile, col(SeekerProfile.user_id) == Interview.seeker_id)
+    .where(
+        SeekerProfile.profile_code == bindparam("profile_code"),
+        Interview.fair_id == bindparam("fair_id"),
+        HOLDS_SLOT,
+        ~_is_replaceable,
+    )
+    .order_by(col(Interview.starts_at))
+)
+
+
 async def find_busy_slots(
     session: AsyncSession, profile_code: str, membership: Membership
 ) -> list[datetime]:
     """Return the start times at which the member's exhibitor cannot book the seeker."""
-    is_replaceable = col(Interview.is_private) & (Interview.exhibitor_id == membership.exhibitor_id)
-    result = await session.exec(
-        select(Interview.starts_at)
-        .join(SeekerProfile, col(SeekerProfile.user_id) == Interview.seeker_id)
-        .where(
-            SeekerProfile.profile_code == profile_code,
-            Interview.fair_id == membership.fair_id,
-            HOLDS_SLOT,
-            ~is_replaceable,
-        )
-        .order_by(col(Interview.starts_at))
-    )
+    parameters = {
+        "profile_code": profile_code,
+        "fair_id": membership.fair_id,
+        "exhibitor_id": membership.exhibitor_id,
+    }
+    result = await session.exec(_SELECT_BUSY_SLOTS, params=parameters)
     return list(result)

@@ -22,6 +22,9 @@ async def get_image(
 ) -> FileResponse:
     """Return a hall image or a logo. The content of a URL never changes."""
     path = settings.upload_directory / file_name
-    if not await aiofiles.os.path.isfile(path):
-        raise NotFoundError("image_not_found", "This image does not exist.")
-    return FileResponse(path, headers={"Cache-Control": "public, max-age=31536000, immutable"})
+    try:
+        stat_result = await aiofiles.os.stat(path)
+    except FileNotFoundError:
+        raise NotFoundError("image_not_found", "This image does not exist.") from None
+    headers = {"Cache-Control": "public, max-age=31536000, immutable"}
+    return FileResponse(path, headers=headers, stat_result=stat_result)

@@ -7,9 +7,8 @@ fair ends or when the exhibitor is withdrawn. Revoking a membership deletes it.
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.orm import Mapped
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, bindparam
+from sqlmodel import UTCDateTime, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor, Fair
@@ -19,6 +18,10 @@ from fairplanner.memberships.models import Membership
 from fairplanner.memberships.service import MembershipRequiredError
 
 ACCESS_PERIOD = timedelta(days=30)
+
+_MIN_FAIR_END = bindparam(
+    "min_fair_end", callable_=lambda: get_current_time() - ACCESS_PERIOD, type_=UTCDateTime()
+)
 
 
 class AccessWindowClosedError(ForbiddenError):
@@ -30,23 +33,29 @@ class AccessWindowClosedError(ForbiddenError):
         )
 
 
-def match_open_access_window(exhibitor_id: Mapped[UUID] | UUID) -> ColumnElement[bool]:
-    """Return the SQL condition that the window of `exhibitor_id`, a column or a value, is open."""
+def match_open_access_window(exhibitor_id: ColumnExpressionArgument[UUID]) -> ColumnElement[bool]:
+    """Return the SQL condition that the window of `exhibitor_id` is open."""
     return (
         select(Exhibitor.id)
         .join(Fair, col(Fair.id) == Exhibitor.fair_id)
         .where(
             Exhibitor.id == exhibitor_id,
             ~col(Exhibitor.is_deleted),
-            Fair.ends_at > get_current_time() - ACCESS_PERIOD,
+            col(Fair.ends_at) > _MIN_FAIR_END,
         )
         .correlate_except(Exhibitor, Fair)
         .exists()
     )
 
 
+_SELECT_IS_OPEN = select(match_open_access_window(bindparam("exhibitor_id")))
+_SELECT_WINDOWS = select(Membership, match_open_access_window(col(Membership.exhibitor_id))).where(
+    Membership.user_id == bindparam("user_id")
+)
+
+
 async def is_access_window_open(session: AsyncSession, exhibitor_id: UUID) -> bool:
-    return (await session.exec(select(match_open_access_window(exhibitor_id)))).one()
+    return (await session.exec(_SELECT_IS_OPEN, params={"exhibitor_id": exhibitor_id})).one()
 
 
 async def has_open_access_window(session: AsyncSession, user_id: UUID) -> bool:
@@ -68,9 +77,9 @@ async def require_access_window(
 async def _list_windows(
     session: AsyncSession, user_id: UUID, fair_id: UUID | None
 ) -> list[tuple[Membership, bool]]:
-    statement = select(Membership, match_open_access_window(col(Membership.exhibitor_id))).where(
-        Membership.user_id == user_id
-    )
-    if fair_id is not None:
-        statement = statement.where(Membership.fair_id == fair_id)
-    return list(await session.exec(statement))
+    result = await session.exec(_SELECT_WINDOWS, params={"user_id": user_id})
+    return [
+        (membership, is_open)
+        for membership, is_open in result
+        if fair_id in (None, membership.fair_id)
+    ]

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,6 +12,10 @@ from fairplanner.memberships.models import Membership
 from fairplanner.memberships.schemas import MembershipDetail
 from fairplanner.sync.revisions import notify_change
 from fairplanner.users.models import User
+
+_SELECT_MEMBERSHIP = select(Membership).where(
+    Membership.user_id == bindparam("user_id"), Membership.fair_id == bindparam("fair_id")
+)
 
 
 class MembershipRequiredError(ForbiddenError):
@@ -22,9 +27,7 @@ class MembershipRequiredError(ForbiddenError):
 
 
 async def find_membership(session: AsyncSession, user_id: UUID, fair_id: UUID) -> Membership | None:
-    result = await session.exec(
-        select(Membership).where(Membership.user_id == user_id, Membership.fair_id == fair_id)
-    )
+    result = await session.exec(_SELECT_MEMBERSHIP, params={"user_id": user_id, "fair_id": fair_id})
     return result.first()
 
 

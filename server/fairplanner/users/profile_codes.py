@@ -1,9 +1,9 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import String, Uuid, bindparam, exists, select
+from sqlalchemy import String, Uuid, bindparam, exists
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.users.models import DeletedAccount, SeekerProfile
@@ -25,6 +25,11 @@ _INSERT_PROFILE = (
     .returning(col(SeekerProfile.user_id))
     .execution_options(dml_strategy="raw")
 )
+_SELECT_PROFILE = select(SeekerProfile).where(SeekerProfile.user_id == bindparam("user_id"))
+
+
+async def find_profile(session: AsyncSession, user_id: UUID) -> SeekerProfile | None:
+    return (await session.exec(_SELECT_PROFILE, params={"user_id": user_id})).first()
 
 
 def generate_code(length: int) -> str:
@@ -40,8 +45,9 @@ async def create_profile_if_missing(
 ) -> None:
     """Give the user a profile code that no account has or had, `preferred_code` if possible."""
     code = preferred_code if _is_well_formed(preferred_code) else generate_code(PROFILE_CODE_LENGTH)
-    while await session.get(SeekerProfile, user_id) is None:
+    while True:
         parameters = {"new_user_id": user_id, "new_code": code}
-        if (await session.exec(_INSERT_PROFILE, params=parameters)).first():
+        is_inserted = (await session.exec(_INSERT_PROFILE, params=parameters)).first()
+        if is_inserted or await find_profile(session, user_id):
             return
         code = generate_code(PROFILE_CODE_LENGTH)

@@ -52,7 +52,7 @@ async def test_unexpected_exception_gets_an_error_body_without_its_message(app, 
     async def raise_error(*arguments):
         raise RuntimeError("internal detail")
 
-    monkeypatch.setattr(router, "find_fairs", raise_error)
+    monkeypatch.setattr(router, "find_published_fairs", raise_error)
     transport = ASGITransport(app, raise_app_exceptions=False)
     async with AsyncClient(transport=transport, base_url="http://test") as client:
         response = await client.get("/fairs")
