@@ -115,4 +115,10 @@ test('Notifications', async ({ api, device, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Notifications' }).click();
   await expect(page.getByText('Today')).toBeVisible();
   await captureScreen('notifications');
+
+  for (const title of ['Lunch is served', 'Doors close soon']) {
+    await sendNotification(api, fair.id, { title, body: 'In the main hall.' });
+  }
+  await expect(page.getByText('2 new notifications')).toBeVisible();
+  await captureScreen('notification-backlog');
 });
