@@ -32,6 +32,26 @@ test('groups the articles of a new fair by category', async ({
   ]);
 });
 
+test('lists their own articles for recruiters', async ({
+  api,
+  device,
+  page,
+}) => {
+  const fair = await api.createFair();
+  const [exhibitor] = await api.importExhibitors(fair.id, [
+    { name: 'Cedar Ridge' },
+  ]);
+  await device.signIn(await api.createRecruiter(exhibitor!), fair);
+
+  await device.openTab('Tips');
+
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Screening',
+    'Follow-up',
+  ]);
+  await expect(page.getByText('The follow-up e-mail')).toBeHidden();
+});
+
 test('renders headings as formatted headings', async ({
   api,
   device,

@@ -4,6 +4,7 @@ import { getCursor } from '../../src/db/cursorRepository';
 import { migrationScripts } from '../../src/db/migrationScripts';
 import { findNote } from '../../src/db/noteRepository';
 import { openDatabase } from '../../src/db/openDatabase';
+import { tips } from '../../src/db/schema';
 import type { SqliteDriver } from '../../src/services/services';
 import { createSqliteDriver } from '../support/testDatabase';
 import version1Rows from './fixtures/version1Rows.sql';
@@ -30,6 +31,15 @@ test('the current schema reads the data of the first version', async () => {
     replacedTexts: ['Older text'],
     syncState: { status: 'pending' },
   });
+});
+
+test('tips of the first version stay readable and are pulled again', async () => {
+  const { reader } = await openDatabase(driver, FILE_NAME, migrationScripts);
+
+  expect(await reader.select().from(tips)).toMatchObject([
+    { title: 'Shoes', audience: 'all' },
+  ]);
+  expect(await getCursor(reader, 'tips:spring')).toBe('unknown');
 });
 
 test('a later migration runs once and keeps the data', async () => {

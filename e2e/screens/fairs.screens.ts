@@ -82,7 +82,7 @@ test('About this fair, for a recruiter', async ({
   const [exhibitor] = await api.importExhibitors(fair.id, [
     { name: 'Cedar Ridge' },
   ]);
-  await device.signIn(await api.createRecruiter(exhibitor!));
+  await device.signIn(await api.createRecruiter(exhibitor!), fair);
   await device.openTab('Me');
   await page.getByRole('button', { name: 'About this fair' }).click();
   await expect(page.getByText('No more details yet.')).toBeVisible();

@@ -133,6 +133,7 @@ export const logos = sqliteTable('logos', {
 export const tips = sqliteTable('tips', {
   id: text().primaryKey(),
   fairId: text().notNull(),
+  audience: text().$type<Tip['audience']>().notNull().default('all'),
   category: text().$type<Tip['category']>().notNull(),
   title: text().notNull(),
   bodyMarkdown: text().notNull(),

@@ -5,7 +5,8 @@ import classes from './ArticlePreview.module.css';
 import { PhonePreview } from './PhonePreview';
 
 // The app's parser and options. HTML in the source is escaped.
-const parser = new MarkdownIt({ typographer: true });
+const parser = new MarkdownIt({ linkify: true });
+parser.linkify.tlds(['com', 'edu', 'gov', 'info', 'io', 'net', 'org', 'us']);
 const { rules } = parser.renderer;
 // A preview's headings are not part of the page's outline, and its links do not open.
 rules.heading_open = (tokens, index) =>

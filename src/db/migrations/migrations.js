@@ -10,6 +10,7 @@ import m0005 from './0005_add_top_choices_and_stop_numbers.sql';
 import m0006 from './0006_add_discarded_note_texts.sql';
 import m0007 from './0007_merge_assessment_fields.sql';
 import m0008 from './0008_add_interviews.sql';
+import m0009 from './0009_add_tip_audience.sql';
 
   export default {
     journal,
@@ -22,7 +23,8 @@ m0004,
 m0005,
 m0006,
 m0007,
-m0008
+m0008,
+m0009
     }
   }
   

@@ -14,13 +14,13 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { tipResource } from '../../sync/resources/catalog';
 import { spacing } from '../../utils/theme';
 import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
-import { useTips } from './useTips';
+import { useAllTips } from './useTips';
 
 export function TipArticleScreen({
   navigation,
   route,
 }: RootScreenProps<'TipArticle'>): ReactElement {
-  const query = useTips();
+  const query = useAllTips();
   const tip = query.data?.find(({ id }) => id === route.params.tipId);
 
   if (!tip) {

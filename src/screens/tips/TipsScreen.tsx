@@ -15,7 +15,7 @@ import { NotificationBell } from '../../notifications/NotificationBell';
 import { tipResource } from '../../sync/resources/catalog';
 import { buildSectionRows, type SectionRow } from '../../utils/sectionRows';
 import { formatReadingTime, TIP_CATEGORIES } from './tipCategories';
-import { type StoredTip, useTips } from './useTips';
+import { type StoredTip, useListedTips } from './useTips';
 
 interface TipGroup {
   category: string;
@@ -39,7 +39,7 @@ function groupByCategory(tips: StoredTip[]): SectionRow<TipGroup>[] {
 
 export function TipsScreen(): ReactElement {
   const navigation = useNavigation();
-  const query = useTips();
+  const query = useListedTips();
   const { refresh } = useSyncRefresh();
 
   function renderGroup(group: TipGroup): ReactElement {
