@@ -6,6 +6,7 @@ import { FloorPlanPage } from './pages/floorPlan/FloorPlanPage';
 import { InboxPage } from './pages/inbox/InboxPage';
 import { NotificationsPage } from './pages/notifications/NotificationsPage';
 import { OverviewPage } from './pages/overview/OverviewPage';
+import { RecruitersPage } from './pages/recruiters/RecruitersPage';
 import { ReportPage } from './pages/report/ReportPage';
 import { TipsPage } from './pages/tips/TipsPage';
 import type { NavigationItem } from './shell/Frame';
@@ -39,6 +40,12 @@ export const FAIR_PAGES: FairPage[] = [
     label: 'Floor plan',
     icon: 'map-outline',
     Component: FloorPlanPage,
+  },
+  {
+    path: 'recruiters',
+    label: 'Recruiters',
+    icon: 'people-outline',
+    Component: RecruitersPage,
   },
   {
     path: 'notifications',

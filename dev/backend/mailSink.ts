@@ -8,6 +8,9 @@ import { SMTPServer } from 'smtp-server';
 import { formatLoopbackUrl, LOOPBACK_HOST } from '../ports';
 import type { MailMessage } from './mailMessage';
 
+/** Mail to an address that starts with this bounces. */
+const REFUSED_ADDRESS_PREFIX = 'bounce';
+
 interface MailSink {
   smtpPort: number;
   /** `GET /?to=<address>` lists the messages, oldest first; `to` is optional. */
@@ -27,6 +30,12 @@ export async function startMailSink(
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      const refusal = Object.assign(new Error('No such user'), {
+        responseCode: 550,
+      });
+      callback(address.startsWith(REFUSED_ADDRESS_PREFIX) ? refusal : null);
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const receivedAt = new Date().toISOString();

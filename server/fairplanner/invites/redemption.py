@@ -15,6 +15,7 @@ from fairplanner.core.errors import ConflictError, InvalidInputError
 from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
 from fairplanner.invites.codes import end_membership, format_invite_code
 from fairplanner.invites.models import InviteCode
+from fairplanner.memberships.access_window import ACCESS_PERIOD
 from fairplanner.memberships.models import Membership
 from fairplanner.memberships.service import add_membership, find_membership
 from fairplanner.users.models import User, UserRole
@@ -95,8 +96,8 @@ async def require_no_confirmation(session: AsyncSession, user: User, invite: Inv
     membership = await find_membership(session, user.id, invite.fair.id)
     if user.role == UserRole.SEEKER:
         consequence = (
-            "The recruiter tabs replace your job seeker tabs until 30 days after the fair. "
-            "You keep all of your notes, under Me."
+            "The recruiter tabs replace your job seeker tabs, and your notes stay under Me. "
+            f"You can switch back {ACCESS_PERIOD.days} days after the fair."
         )
     elif membership and membership.exhibitor_id != invite.exhibitor.id:
         previous_exhibitor = await session.get_one(Exhibitor, membership.exhibitor_id)

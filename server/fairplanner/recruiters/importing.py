@@ -100,7 +100,6 @@ class _ImportPlan:
                     if index < _MAX_SUGGESTION_COUNT
                     else None
                 ),
-                assigned_exhibitor_id=self._assignments.get(label),
             )
             for index, (label, invitees) in enumerate(self._unknown_invitees.items())
         ]

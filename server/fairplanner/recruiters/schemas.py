@@ -86,7 +86,6 @@ class UnknownExhibitor(ApiSchema):
     label: str
     address_count: int
     suggested_exhibitor_id: UUID | None
-    assigned_exhibitor_id: UUID | None
 
 
 class RecruiterImportReport(ApiSchema):

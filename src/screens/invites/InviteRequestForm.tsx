@@ -120,8 +120,7 @@ export function InviteRequestForm({
       />
       {isSignedOut && (
         <AppText variant="secondary" align="center">
-          Already asked on another phone? Sign in with that e-mail to see the
-          status.
+          Already asked on another phone? Sign in to see the status.
         </AppText>
       )}
       <DiscardChangesDialog hasChanges={formState.isDirty} />

@@ -1,11 +1,11 @@
-import { Card, Checkbox, List } from '@mantine/core';
+import { Card, Checkbox } from '@mantine/core';
 import type { JSX } from 'react';
 
-import { Callout } from '../../../components/Callout';
 import { ExpandableTable } from '../../../components/ExpandableTable';
 import { FigureCards } from '../../../components/FigureCards';
 import { SectionCard } from '../../../components/SectionCard';
 import { SkippedRowsCard } from '../../../components/spreadsheet/SkippedRowsCard';
+import { WarningsCallout } from '../../../components/spreadsheet/WarningsCallout';
 import { formatCount } from '../../../utils/format';
 import { ChangesCard, KeptEditsCard } from './ChangeCards';
 import { QuestionsCard } from './QuestionsCard';
@@ -67,22 +67,7 @@ export function ImportFindings({
           onChange={answers => onChange({ ...choices, answers })}
         />
       )}
-      {report.warnings.length > 0 && (
-        <Callout tone="warning">
-          <List
-            size="sm"
-            fz={14}
-            spacing={6}
-            listStyleType="none"
-            p={0}
-            aria-label="Warnings"
-          >
-            {report.warnings.map(warning => (
-              <List.Item key={warning}>{warning}</List.Item>
-            ))}
-          </List>
-        </Callout>
-      )}
+      <WarningsCallout warnings={report.warnings} />
       {(report.missingCount > 0 || choices.removeMissing) && (
         <Card>
           <Checkbox

@@ -1,20 +1,14 @@
-import {
-  keepPreviousData,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-
-import { hasErrorCode } from '../../../api/ApiError';
 import { api, buildMultipart, getData } from '../../../api/client';
 import type { Schemas } from '../../../api/types';
 import {
   buildSpreadsheetForm,
-  isLayoutComplete,
   type SpreadsheetField,
   type SpreadsheetSettings,
 } from '../../../components/spreadsheet/spreadsheetSettings';
+import {
+  type SpreadsheetImport,
+  useSpreadsheetImport,
+} from '../../../components/spreadsheet/useSpreadsheetImport';
 import { useFair } from '../../../hooks/useFair';
 import { FIELD_LABELS } from '../exhibitorFields';
 
@@ -28,7 +22,7 @@ export interface ImportChoices {
   removeMissing: boolean;
 }
 
-export const IMPORT_FIELDS: SpreadsheetField[] = [
+const IMPORT_FIELDS: SpreadsheetField[] = [
   ...Object.entries(FIELD_LABELS).map(([name, label]) => ({
     name: name === 'boothLabel' ? 'booth' : name,
     label,
@@ -38,26 +32,11 @@ export const IMPORT_FIELDS: SpreadsheetField[] = [
   { name: 'status', label: 'Registration status', isAutomatic: true },
 ];
 
-// Each of these queries uploads the file, so only a changed choice repeats it.
-const UPLOAD_QUERY_OPTIONS = {
-  staleTime: 'static',
-  gcTime: 0,
-  placeholderData: keepPreviousData,
-} as const;
-
-interface ExhibitorImport {
-  layout: UseQueryResult<Schemas['TableLayout']>;
-  /** Whether the sheet and columns are settled, which `preview` waits for. */
-  hasColumns: boolean;
-  preview: UseQueryResult<ImportReport>;
-  confirmation: UseMutationResult<ImportReport, Error, void>;
-}
-
 export function useExhibitorImport(
   uploadId: string,
   file: File,
   choices: ImportChoices,
-): ExhibitorImport {
+): SpreadsheetImport<ImportReport> {
   const params = { path: { fair_id: useFair().id } };
   const { settings, acceptedStatuses, answers, removeMissing } = choices;
   const form = buildSpreadsheetForm(file, settings);
@@ -81,10 +60,12 @@ export function useExhibitorImport(
     );
   }
 
-  const layout = useQuery({
-    ...UPLOAD_QUERY_OPTIONS,
-    queryKey: ['exhibitorListLayout', uploadId, settings],
-    queryFn: ({ signal }) =>
+  return useSpreadsheetImport({
+    uploadId,
+    fields: IMPORT_FIELDS,
+    choices,
+    sendFile: sendList,
+    readLayout: signal =>
       getData(
         api.POST('/admin/fairs/{fair_id}/exhibitors/import/layout', {
           params,
@@ -93,22 +74,4 @@ export function useExhibitorImport(
         }),
       ),
   });
-  const hasColumns =
-    layout.isSuccess && isLayoutComplete(IMPORT_FIELDS, layout.data);
-  const preview = useQuery({
-    ...UPLOAD_QUERY_OPTIONS,
-    queryKey: ['exhibitorImportPreview', uploadId, choices],
-    queryFn: ({ signal }) => sendList(true, signal),
-    enabled: hasColumns && !layout.isPlaceholderData,
-  });
-  const confirmation = useMutation({
-    mutationFn: () => sendList(false),
-    onError: error => {
-      // The fair changed after the preview.
-      if (hasErrorCode(error, 'unanswered_questions')) {
-        void preview.refetch();
-      }
-    },
-  });
-  return { layout, hasColumns, preview, confirmation };
 }

@@ -1,5 +1,4 @@
-import { deburr } from 'es-toolkit/string';
-
+import { buildSearchText, createMatcher } from '../../../utils/search';
 import { type Exhibitor, TYPE_LABELS } from '../exhibitorFields';
 
 export type SortKey = 'name' | 'boothLabel';
@@ -28,10 +27,6 @@ export interface IndexedExhibitor {
   searchText: string;
 }
 
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase();
-}
-
 export function indexExhibitors(exhibitors: Exhibitor[]): IndexedExhibitor[] {
   return exhibitors.map(exhibitor => {
     const { name, city, state, boothLabel, type, subjects } = exhibitor;
@@ -43,7 +38,7 @@ export function indexExhibitors(exhibitors: Exhibitor[]): IndexedExhibitor[] {
       TYPE_LABELS[type],
       ...subjects,
     ];
-    return { exhibitor, searchText: normalizeText(texts.join(' ')) };
+    return { exhibitor, searchText: buildSearchText(texts) };
   });
 }
 
@@ -63,8 +58,8 @@ export function searchExhibitors(
   items: IndexedExhibitor[],
   query: string,
 ): Exhibitor[] {
-  const words = normalizeText(query).split(/[\s,]+/);
+  const isMatch = createMatcher(query);
   return items
-    .filter(({ searchText }) => words.every(word => searchText.includes(word)))
+    .filter(({ searchText }) => isMatch(searchText))
     .map(({ exhibitor }) => exhibitor);
 }

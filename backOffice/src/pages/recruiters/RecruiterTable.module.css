@@ -1,0 +1,12 @@
+.table {
+  table-layout: fixed;
+  overflow-wrap: anywhere;
+}
+
+.statusColumn {
+  width: 19%;
+}
+
+.actionColumn {
+  width: 11rem;
+}
