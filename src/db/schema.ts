@@ -255,6 +255,23 @@ export const interviewers = sqliteTable('interviewers', {
   members: text({ mode: 'json' }).$type<Interviewer[]>().notNull(),
 });
 
+/** What recruiters did to a seeker's interviews, until the seeker answers or dismisses it. Not synced. */
+export const interviewChanges = sqliteTable('interview_changes', {
+  interviewId: text().primaryKey(),
+  /** What the phone showed before; null for a new offer. */
+  previous: text({ mode: 'json' }).$type<Interview>(),
+  /** In device time. Null for the first pull, which also brings old offers. */
+  receivedAt: integer(),
+});
+
+/** A favorite as it was before it moved or withdrew, until the seeker dismisses that. Not synced. */
+export const favoriteChanges = sqliteTable('favorite_changes', {
+  exhibitorId: text().primaryKey(),
+  fairId: text().notNull(),
+  name: text().notNull(),
+  previousBoothLabel: text(),
+});
+
 /** For each kind of outbox entry, the column that its `entityId` refers to. */
 export const OUTBOX_KEY_COLUMNS = {
   assessment: assessments.id,

@@ -1,10 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -15,18 +14,19 @@ const BANNER_DURATION_MS = 8_000;
 interface NotificationBannerProps {
   title: string;
   body: string;
+  icon?: IconName;
   onPress: () => void;
   onDismiss: () => void;
 }
 
+/** Render it inside `NotificationHost`, which positions it. */
 export function NotificationBanner({
   title,
   body,
+  icon = 'megaphone',
   onPress,
   onDismiss,
 }: NotificationBannerProps): ReactElement {
-  const insets = useSafeAreaInsets();
-
   useAnnouncement(`${title}. ${body}`);
 
   const dismissOnTimeout = useEffectEvent(onDismiss);
@@ -40,11 +40,11 @@ export function NotificationBanner({
       role="alert"
       entering={FadeInUp.duration(durations.normal)}
       exiting={FadeOutUp.duration(durations.fast)}
-      style={[styles.banner, { top: insets.top + spacing.sm }]}
+      style={styles.banner}
     >
       <Touchable onPress={onPress} style={styles.content}>
         <View style={styles.iconCircle}>
-          <Icon name="megaphone" size={18} color="onPrimary" />
+          <Icon name={icon} size={18} color="onPrimary" />
         </View>
         <View style={styles.text}>
           <AppText variant="row" color="onPrimary" numberOfLines={2}>
@@ -72,9 +72,6 @@ export function NotificationBanner({
 
 const styles = StyleSheet.create({
   banner: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.xs,

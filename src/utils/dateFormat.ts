@@ -1,5 +1,6 @@
 type DateFormatter = (timestamp: string, timeZone: string) => string;
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /**

@@ -11,6 +11,7 @@ import m0006 from './0006_add_discarded_note_texts.sql';
 import m0007 from './0007_merge_assessment_fields.sql';
 import m0008 from './0008_add_interviews.sql';
 import m0009 from './0009_add_tip_audience.sql';
+import m0010 from './0010_add_interview_and_favorite_changes.sql';
 
   export default {
     journal,
@@ -24,7 +25,8 @@ m0005,
 m0006,
 m0007,
 m0008,
-m0009
+m0009,
+m0010
     }
   }
   

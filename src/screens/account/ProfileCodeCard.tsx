@@ -11,6 +11,8 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildAssessLink } from '../../utils/profileCode';
 import { colors, spacing } from '../../utils/theme';
+import { encodeBusySlots } from '../interviews/interviewSlots';
+import { useBusySlots } from './useBusySlots';
 
 const QR_CODE_SIZE = 176;
 
@@ -25,6 +27,7 @@ export function ProfileCodeCard({
 }: ProfileCodeCardProps): ReactElement {
   const { profileCode, certArea, gradePrefs, resumeUrl } = profile;
   const fairId = useActiveFair()?.id;
+  const busy = encodeBusySlots(useBusySlots());
   const openLink = useOpenLink();
   const summary = joinDetails(certArea, gradePrefs.join(', '));
 
@@ -42,7 +45,12 @@ export function ProfileCodeCard({
       </View>
       <View accessible role="img" aria-label="QR code of your profile code">
         <QRCode
-          value={buildAssessLink({ profileCode, name: displayName, fairId })}
+          value={buildAssessLink({
+            profileCode,
+            name: displayName,
+            fairId,
+            busy,
+          })}
           size={QR_CODE_SIZE}
           ecl="L"
           color={colors.heading}
