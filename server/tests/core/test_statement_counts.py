@@ -1,8 +1,9 @@
 from benchmarks.endpoints import measure_operations
 from benchmarks.environment import Environment
 
-# An import writes 200 rows per statement. Every list in the large dataset has over 5 more rows.
-MAX_EXTRA_STATEMENTS = 2
+# An import writes three tables, 200 rows per statement. Every list in the large dataset has over
+# 5 more rows.
+MAX_EXTRA_STATEMENTS = 3
 
 
 async def count_statements(app, environment, exhibitor_count):

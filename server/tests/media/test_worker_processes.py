@@ -32,13 +32,13 @@ def assert_process_ended(process_id):
         os.kill(process_id, 0)
 
 
-@pytest.fixture
-async def process_id():
-    """The id of the idle worker process that takes the next call."""
+async def get_idle_process_id():
+    """Not a fixture: anyio ends its processes when the task that started the first one ends."""
     return await run_file_parser(os.getpid)
 
 
-async def test_process_ends_at_the_timeout(process_id, monkeypatch):
+async def test_process_ends_at_the_timeout(monkeypatch):
+    process_id = await get_idle_process_id()
     monkeypatch.setattr(worker_processes, "PARSE_TIMEOUT_SECONDS", 0.2)
 
     with pytest.raises(InvalidInputError, match=r"limit of 0\.2 seconds"):
@@ -48,7 +48,9 @@ async def test_process_ends_at_the_timeout(process_id, monkeypatch):
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="Only Linux enforces the limit.")
-async def test_process_ends_at_the_memory_limit(process_id):
+async def test_process_ends_at_the_memory_limit():
+    process_id = await get_idle_process_id()
+
     with pytest.raises(InvalidInputError, match="limit of 1 GiB"):
         await run_file_parser(bytearray, 2**30)
 
@@ -63,7 +65,9 @@ async def test_image_at_the_pixel_limit_fits_the_memory_limit():
     assert image.size == (4096, 2048)
 
 
-async def test_process_ends_when_the_client_disconnects(process_id):
+async def test_process_ends_when_the_client_disconnects():
+    process_id = await get_idle_process_id()
+
     async def receive_disconnect():
         await asyncio.sleep(0.2)
         return {"type": "http.disconnect"}
