@@ -1,4 +1,4 @@
-"""The interactive API page, which is the organizers' back office."""
+"""The interactive API page."""
 
 import json
 
@@ -6,9 +6,11 @@ from fastapi import FastAPI
 from swagger_ui import api_doc
 
 API_DESCRIPTION = """\
-To publish a fair, choose **Authorize**, paste the admin token under **AdminToken**, and work
-through the numbered sections. Open a call, fill it in and choose **Execute**; the answer appears
-below it under **Server response**.
+The back office at `/organizer` does all of this without ids or JSON.
+
+To publish a fair from here, choose **Authorize**, paste the admin token under **AdminToken**, and
+work through the numbered sections. Open a call, fill it in and choose **Execute**; the answer
+appears below it under **Server response**.
 
 1. **Create Fair**, and copy the `id` from the answer. The other calls ask for it as `fair_id`.
 2. **Import Exhibitors** from a spreadsheet.
