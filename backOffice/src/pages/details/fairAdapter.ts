@@ -110,10 +110,9 @@ function convertToFields({
     ...values,
     startsAt,
     endsAt,
-    interviewsStartAt: hasOwnInterviewHours
-      ? values.interviewsStartAt
-      : startsAt,
-    interviewsEndAt: hasOwnInterviewHours ? values.interviewsEndAt : endsAt,
+    interviewsStartAt:
+      (hasOwnInterviewHours && values.interviewsStartAt) || startsAt,
+    interviewsEndAt: (hasOwnInterviewHours && values.interviewsEndAt) || endsAt,
     interviewSlotMinutes: Number(values.interviewSlotMinutes),
   };
 }

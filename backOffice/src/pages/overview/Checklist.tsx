@@ -1,14 +1,12 @@
-import { Box, Progress, Text, UnstyledButton } from '@mantine/core';
+import { Progress } from '@mantine/core';
 import type { JSX } from 'react';
-import { Link } from 'react-router';
 
 import type { Fair, Schemas } from '../../api/types';
-import { Icon, type IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
+import type { IconName } from '../../components/Icon';
 import { SectionCard } from '../../components/SectionCard';
 import { StatusBadge } from '../../components/StatusBadge';
-import { colors, type Tone } from '../../theme/values';
-import classes from './Overview.module.css';
+import type { Tone } from '../../theme/values';
+import { LinkRow } from './LinkRow';
 
 export type ChecklistItem = Schemas['ChecklistItem'];
 
@@ -71,29 +69,19 @@ export function Checklist({
         mb="xs"
       />
       {items.map(({ step, status, detail }) => (
-        <UnstyledButton
+        <LinkRow
           key={step}
-          component={Link}
-          to={`/fairs/${fair.id}/${STEPS[step].path}`}
-          className={classes.row}
-        >
-          <IconTile
-            name={status === 'done' ? 'checkmark' : STEPS[step].icon}
-            tone={status === 'done' ? 'match' : 'primary'}
-          />
-          <Box flex={1} miw={0}>
-            <Text fw={600} c={colors.heading}>
-              {STEPS[step].title}
-            </Text>
-            <Text size="sm" c="dimmed">
-              {detail}
-            </Text>
-          </Box>
-          <StatusBadge tone={STATUSES[status].tone}>
-            {STATUSES[status].label}
-          </StatusBadge>
-          <Icon name="chevron-forward" size={16} color={colors.secondary} />
-        </UnstyledButton>
+          path={STEPS[step].path}
+          icon={status === 'done' ? 'checkmark' : STEPS[step].icon}
+          tone={status === 'done' ? 'match' : 'primary'}
+          title={STEPS[step].title}
+          detail={detail}
+          badge={
+            <StatusBadge tone={STATUSES[status].tone}>
+              {STATUSES[status].label}
+            </StatusBadge>
+          }
+        />
       ))}
     </SectionCard>
   );
