@@ -4,7 +4,7 @@
 }
 
 .statusColumn {
-  width: 19%;
+  width: 7rem;
 }
 
 .actionColumn {
