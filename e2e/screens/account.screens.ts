@@ -122,3 +122,24 @@ test('Notifications', async ({ api, device, page, captureScreen }) => {
   await expect(page.getByText('2 new notifications')).toBeVisible();
   await captureScreen('notification-backlog');
 });
+
+test('Contact Us with a restored message', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  async function openContactUs() {
+    await page.getByRole('button', { name: 'My account' }).click();
+    await page.getByRole('button', { name: /Contact Us/ }).click();
+  }
+  await device.signIn(await api.createSeeker());
+  await openContactUs();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Where do I park?');
+
+  await device.restart();
+  await openContactUs();
+
+  await expect(page.getByText('We kept what you were typing')).toBeVisible();
+  await captureScreen('contact-us-restored');
+});
