@@ -1,16 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import type { InviteRedemption } from '../../api/types';
-import { redeemInvite } from '../../api/usersApi';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
 import { getInviteCodeError, INVITE_CODE_INPUT_PROPS } from './inviteCodeInput';
 import {
@@ -19,6 +16,7 @@ import {
 } from './InviteConfirmationDialog';
 import { OpenInviteList } from './OpenInviteList';
 import { UnpublishedFairNotice } from './UnpublishedFairNotice';
+import { useRedeemInvite } from './useInvites';
 
 const inviteCodeSchema = z.object({
   inviteCode: z.string().trim().min(1, 'Enter your invite code.'),
@@ -32,24 +30,11 @@ interface InviteCodeFormProps {
 export function InviteCodeForm({
   onFairOpened,
 }: InviteCodeFormProps): ReactElement {
-  const session = useSession();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(inviteCodeSchema),
     defaultValues: { inviteCode: '' },
   });
-  const redemption = useMutation({
-    async mutationFn(input: InviteRedemption) {
-      const { invitedFair, ...user } = await redeemInvite(
-        session.apiClient,
-        input,
-      );
-      await session.storeChangedUser(user);
-      if (invitedFair) {
-        await session.selectFair(invitedFair);
-      }
-      return invitedFair;
-    },
-  });
+  const redemption = useRedeemInvite();
   const { error, variables } = redemption;
   const pendingInput = redemption.isPending ? variables : undefined;
 

@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fetchOpenInvites } from '../../api/invitesApi';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { useApiClient } from '../../hooks/useApiClient';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { colors, radii, spacing } from '../../utils/theme';
+import { useOpenInvites } from './useInvites';
 
 interface OpenInviteListProps {
   acceptingInviteId: string | null | undefined;
@@ -19,14 +16,7 @@ export function OpenInviteList({
   acceptingInviteId,
   onAccept,
 }: OpenInviteListProps): ReactNode {
-  const apiClient = useApiClient();
-  const membershipIds = useCurrentUser().memberships.map(({ id }) => id);
-  const { data: invites } = useQuery({
-    queryKey: ['openInvites', membershipIds],
-    queryFn: () => fetchOpenInvites(apiClient),
-  });
-
-  return invites?.map(({ id, exhibitorName, fairName }) => (
+  return useOpenInvites()?.map(({ id, exhibitorName, fairName }) => (
     <View key={id} style={styles.invite}>
       <View style={styles.text}>
         <AppText variant="overline">You’re invited</AppText>
