@@ -8,7 +8,6 @@ from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
-from fairplanner.fairs.checklist import ChecklistItem, build_checklist
 from fairplanner.fairs.editing import add_fair, edit_fair
 from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate, FairUpdateResult, Poster
 from fairplanner.fairs.service import find_fairs, find_published_fairs
@@ -41,12 +40,6 @@ async def list_all_fairs(session: ReadSession) -> list[FairPublic]:
 async def update_fair(fair_id: UUID, body: FairUpdate, session: WriteSession) -> FairUpdateResult:
     """Publish, unpublish or correct a fair. Send only the fields that change."""
     return await edit_fair(session, fair_id, body)
-
-
-@admin_router.get("/{fair_id}/checklist")
-async def get_fair_checklist(fair: FairDep, session: ReadSession) -> list[ChecklistItem]:
-    """See what is missing before you publish."""
-    return await build_checklist(session, fair)
 
 
 @admin_router.get("/{fair_id}/poster")

@@ -6,6 +6,7 @@ from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
 from fairplanner.core.database import ReadSession
+from fairplanner.statistics.checklist import ChecklistItem, build_checklist
 from fairplanner.statistics.csv_tables import write_csv
 from fairplanner.statistics.schemas import (
     CertificationAreaStatistics,
@@ -15,6 +16,12 @@ from fairplanner.statistics.schemas import (
 from fairplanner.statistics.service import compute_statistics
 
 admin_router = APIRouter(tags=[ApiTag.RESULTS], dependencies=[Depends(require_admin)])
+
+
+@admin_router.get("/admin/fairs/{fair_id}/checklist")
+async def get_fair_checklist(fair: FairDep, session: ReadSession) -> list[ChecklistItem]:
+    """See what is missing before you publish."""
+    return await build_checklist(session, fair)
 
 
 @admin_router.get("/admin/fairs/{fair_id}/statistics")

@@ -153,3 +153,11 @@ async def test_repeated_update_is_no_conflict(admin_client, fair):
     await admin_client.patch(f"/admin/fairs/{fair.id}", json=body)
 
     assert (await admin_client.patch(f"/admin/fairs/{fair.id}", json=body)).status_code == 200
+
+
+async def test_poster_has_the_download_link(admin_client, settings, fair):
+    settings.app_download_url = "https://fairs.example.org/app"
+
+    response = await admin_client.get(f"/admin/fairs/{fair.id}/poster")
+
+    assert response.json() == {"appDownloadUrl": "https://fairs.example.org/app"}

@@ -1,6 +1,7 @@
 import pytest
 
 from fairplanner.invites.models import InviteCode
+from fairplanner.mail.models import MailStatus, QueuedMail
 from tests.support.factories import BASE_TIMESTAMP, ONE_HOUR
 from tests.support.files import build_image
 from tests.support.organizer_calls import import_exhibitors, post_booth_file, put_floor_plan
@@ -67,9 +68,13 @@ async def test_fair_without_recruiter_access_needs_no_invites(admin_client, fact
     assert "recruiters" not in await get_checklist(admin_client, fair)
 
 
-async def test_poster_has_the_download_link(admin_client, settings, fair):
-    settings.app_download_url = "https://fairs.example.org/app"
+async def test_bounced_invite_is_named(admin_client, factory, fair, exhibitor):
+    mail = QueuedMail(recipient="a@example.org", subject="", body="", status=MailStatus.BOUNCED)
+    await factory.save(mail)
+    await factory.save(
+        InviteCode(exhibitor_id=exhibitor.id, code="AAAA", email=mail.recipient, mail_id=mail.id)
+    )
 
-    response = await admin_client.get(f"/admin/fairs/{fair.id}/poster")
+    checklist = await get_checklist(admin_client, fair)
 
-    assert response.json() == {"appDownloadUrl": "https://fairs.example.org/app"}
+    assert checklist["recruiters"] == ("missing", "No invite reached a@example.org.")

@@ -11,7 +11,8 @@ from fairplanner.core.clock import get_current_time
 from fairplanner.core.schemas import ApiSchema
 from fairplanner.floor_plans.layout_service import read_layout
 from fairplanner.floor_plans.schemas import Layout
-from fairplanner.invites.models import InviteCode
+from fairplanner.recruiters.roster import find_recruiters
+from fairplanner.recruiters.schemas import Recruiter, RecruiterStatus
 from fairplanner.tips.service import find_tips
 
 MAX_LISTED_NAMES = 3
@@ -88,13 +89,19 @@ def _check_floor_plan(layout: Layout) -> _Result:
     return ChecklistStatus.DONE, "The entrance and every exhibitor's booth have a pin."
 
 
-async def _check_recruiters(session: AsyncSession, exhibitors: Sequence[Exhibitor]) -> _Result:
-    result = await session.exec(
-        select(InviteCode.exhibitor_id)
-        .where(col(InviteCode.exhibitor_id).in_([exhibitor.id for exhibitor in exhibitors]))
-        .where(col(InviteCode.revoked_at).is_(None))
-    )
-    invited_ids = set(result)
+def _check_recruiters(exhibitors: Sequence[Exhibitor], recruiters: list[Recruiter]) -> _Result:
+    bounced_emails = [
+        recruiter.email
+        for recruiter in recruiters
+        if recruiter.status == RecruiterStatus.BOUNCED and not recruiter.is_exhibitor_withdrawn
+    ]
+    if bounced_emails:
+        return ChecklistStatus.MISSING, f"No invite reached {_format_names(bounced_emails)}."
+    invited_ids = {
+        recruiter.exhibitor_id
+        for recruiter in recruiters
+        if recruiter.status != RecruiterStatus.REVOKED
+    }
     if not invited_ids:
         return ChecklistStatus.SUGGESTED, "Recruiters need an invite to assess candidates."
     if names := [exhibitor.name for exhibitor in exhibitors if exhibitor.id not in invited_ids]:
@@ -122,7 +129,8 @@ async def build_checklist(session: AsyncSession, fair: Fair) -> list[ChecklistIt
         ChecklistStep.FLOOR_PLAN: _check_floor_plan(await read_layout(session, fair.id)),
     }
     if fair.has_recruiter_access:
-        results[ChecklistStep.RECRUITERS] = await _check_recruiters(session, exhibitors)
+        recruiters = await find_recruiters(session, fair.id)
+        results[ChecklistStep.RECRUITERS] = _check_recruiters(exhibitors, recruiters)
     results[ChecklistStep.TIPS] = _check_tips(len(await find_tips(session, fair.id)))
     return [
         ChecklistItem(step=step, status=status, detail=detail)
