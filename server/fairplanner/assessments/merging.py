@@ -5,7 +5,7 @@ assessment that was never edited carries no field times.
 """
 
 from datetime import datetime
-from typing import get_args
+from typing import Any, get_args
 
 from pydantic.alias_generators import to_snake
 
@@ -32,16 +32,18 @@ def is_code_changed(assessment: Assessment, write: AssessmentWrite) -> bool:
 
 def build_assessment(write: AssessmentWrite, membership: Membership) -> Assessment:
     assessment = Assessment(
+        **_get_field_values(write),
         id=write.id,
         recruiter_id=membership.user_id,
         exhibitor_id=membership.exhibitor_id,
         fair_id=membership.fair_id,
-        overall=write.overall,
         created_at=clamp_to_current_time(write.created_at),
         updated_at=clamp_to_current_time(write.updated_at),
+        field_updated_at={
+            field: time.isoformat() for field, time in write.field_updated_at.items()
+        },
         deleted=write.deleted,
     )
-    _copy_newer_fields(assessment, write)
     _drop_current_field_times(assessment)
     return assessment
 
@@ -66,11 +68,14 @@ def merge_deletion(assessment: Assessment, deleted_at: datetime) -> None:
         assessment.updated_at = clamp_to_current_time(deleted_at)
 
 
+def _get_field_values(write: AssessmentWrite) -> dict[str, Any]:
+    return {name: getattr(write, name) for name in _ATTRIBUTE_NAMES}
+
+
 def _copy_newer_fields(assessment: Assessment, write: AssessmentWrite) -> None:
-    values = {name: getattr(write, name) for name in _ATTRIBUTE_NAMES}
     timestamps = {str(field): time for field, time in write.field_updated_at.items()}
     assessment.sqlmodel_update(
-        accept_newer_fields(assessment, values, timestamps, write.updated_at)
+        accept_newer_fields(assessment, _get_field_values(write), timestamps, write.updated_at)
     )
 
 
