@@ -46,7 +46,8 @@ from fairplanner.notifications import router as notifications
 from fairplanner.recruiters import router as recruiters
 from fairplanner.scheduler.jobs import run_scheduler
 from fairplanner.statistics import router as statistics
-from fairplanner.sync.response_cache import GZIP_LEVEL, ResponseCache
+from fairplanner.sync.loading_cache import LoadingCache
+from fairplanner.sync.response_cache import GZIP_LEVEL, MAX_CACHE_BYTES, ResponseCache
 from fairplanner.tips import router as tips
 from fairplanner.visits import router as visits
 
@@ -55,7 +56,13 @@ MIN_GZIP_BYTES = 1400
 # With the default of 700, the collector runs during most requests and soon scans every stream.
 GC_ALLOCATION_THRESHOLD = 20_000
 
+# Routes are matched in this order, so the most frequent come first.
 ROUTERS = [
+    change_feed.router,
+    exhibitors.router,
+    floor_plans.router,
+    tips.router,
+    logos.router,
     health.router,
     fairs.router,
     sign_in.router,
@@ -64,12 +71,7 @@ ROUTERS = [
     notes.router,
     visits.router,
     notification_reads.router,
-    exhibitors.router,
-    logos.router,
-    floor_plans.router,
     media.router,
-    tips.router,
-    change_feed.router,
     invites.router,
     candidates.router,
     assessments.router,
@@ -113,6 +115,7 @@ def create_api() -> FastAPI:
         description=API_DESCRIPTION,
         openapi_tags=OPENAPI_TAGS,
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={
@@ -135,6 +138,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.database = Database(settings.database_url)
     app.state.outcome_watcher = OutcomeWatcher(app.state.database)
     app.state.response_cache = ResponseCache()
+    app.state.image_cache = LoadingCache[bytes](MAX_CACHE_BYTES, get_size=len)
     app.state.fair_state_reader = FairStateReader(app.state.database)
     app.state.feed_broadcaster = FeedBroadcaster(app.state.database, app.state.fair_state_reader)
     if settings.back_office_directory:
@@ -144,13 +148,14 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_GZIP_BYTES, compresslevel=GZIP_LEVEL)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=settings.cors_origins,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["Date", "Retry-After", "X-Request-ID"],
-    )
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Date", "Retry-After", "X-Request-ID"],
+        )
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     return app

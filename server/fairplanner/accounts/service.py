@@ -95,8 +95,8 @@ async def assign_seeker_role(session: AsyncSession, user: User) -> None:
             "or once the organizer ends your recruiter access."
         )
         raise ConflictError("membership_exists", detail)
-    user.role = UserRole.SEEKER
     await create_profile_if_missing(session, user.id)
+    user.role = UserRole.SEEKER
 
 
 async def assign_default_role(session: AsyncSession, user: User) -> None:

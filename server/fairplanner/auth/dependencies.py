@@ -53,11 +53,19 @@ async def get_token_claims(request: Request, credentials: UserCredentials) -> To
 TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def get_current_user_id(request: Request, credentials: UserCredentials) -> UUID:
-    claims = await get_token_claims(request, credentials)
-    if not await is_signed_in(await get_database(request), claims):
-        await _reject_token(request, claims)
-    return claims.user_id
+class SignedInUserBearer(HTTPBearer):
+    """The scheme and the check as one dependency, because every cached request resolves it."""
+
+    async def __call__(self, request: Request) -> UUID:  # type: ignore[override]
+        claims = await get_token_claims(request, await super().__call__(request))
+        if not await is_signed_in(await get_database(request), claims):
+            await _reject_token(request, claims)
+        return claims.user_id
+
+
+signed_in_user_bearer = SignedInUserBearer(
+    scheme_name=user_bearer.scheme_name, description=user_bearer.model.description, auto_error=False
+)
 
 
 async def get_current_user(claims: TokenClaimsDep, session: ReadSession) -> User:
@@ -86,7 +94,7 @@ async def require_admin(credentials: AdminCredentials, settings: SettingsDep) ->
 
 
 # For routes that answer from a cache. It holds no connection afterwards.
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+CurrentUserId = Annotated[UUID, Depends(signed_in_user_bearer)]
 # CurrentUser belongs to the request's ReadSession, the other two to its WriteSession.
 CurrentUser = Annotated[User, Depends(get_current_user)]
 LockedUser = Annotated[User, Depends(lock_current_user)]

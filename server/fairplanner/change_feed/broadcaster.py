@@ -9,9 +9,9 @@ from uuid import UUID
 from pydantic import PostgresDsn
 
 from fairplanner.change_feed.fair_states import FairState, FairStateReader
-from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription
+from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription, WakeQueue
 from fairplanner.change_feed.user_states import load_user_states
-from fairplanner.core.batch_loader import MIN_INTERVAL_SECONDS
+from fairplanner.core.batch_loader import BATCH_INTERVAL_SECONDS
 from fairplanner.core.database import Database
 from fairplanner.notifications.models import get_notification_scope_id
 from fairplanner.sync.listener import RETRY_SECONDS, listen_for_changes
@@ -20,8 +20,6 @@ from fairplanner.sync.revisions import GLOBAL_SCOPE_ID
 logger = logging.getLogger(__name__)
 
 MAX_STREAMS_PER_USER = 5
-# Every phone answers an edit of the fair with a request, and thousands must not arrive at once.
-MAX_EDIT_EVENTS_PER_SECOND = 250
 
 
 def _is_only_an_edit(previous: FairState | None, current: FairState) -> bool:
@@ -35,6 +33,7 @@ def _is_only_an_edit(previous: FairState | None, current: FairState) -> bool:
 
 class FeedBroadcaster:
     def __init__(self, database: Database, fair_state_reader: FairStateReader) -> None:
+        self.edit_queue = WakeQueue()
         self._database = database
         self._fair_state_reader = fair_state_reader
         self._subscriptions_by_fair_id: dict[UUID | None, set[Subscription]] = {}
@@ -81,7 +80,7 @@ class FeedBroadcaster:
             try:
                 await self._refresh_fair_states()
                 await self._refresh_user_states()
-                await asyncio.sleep(MIN_INTERVAL_SECONDS)
+                await asyncio.sleep(BATCH_INTERVAL_SECONDS)
             except Exception:
                 logger.exception("Reading the feed failed; retrying in %d s", RETRY_SECONDS)
                 await asyncio.sleep(RETRY_SECONDS)
@@ -115,11 +114,10 @@ class FeedBroadcaster:
             fair_id: await self._fair_state_reader.load_state(fair_id)
             for fair_id in {subscription.fair_id for subscription in subscriptions}
         }
-        loop = asyncio.get_running_loop()
-        for index, subscription in enumerate(subscriptions):
+        for subscription in subscriptions:
             state = states[subscription.fair_id]
             if _is_only_an_edit(subscription.fair_state, state):
-                loop.call_later(index / MAX_EDIT_EVENTS_PER_SECOND, subscription.wake)
+                self.edit_queue.add_subscription(subscription)
             elif state != subscription.fair_state:
                 subscription.wake()
             subscription.fair_state = state
@@ -162,6 +160,7 @@ async def run_broadcaster(
     tasks = [
         asyncio.create_task(listen_for_changes(database_url, broadcaster.mark_stale)),
         asyncio.create_task(broadcaster.refresh_stale_states()),
+        asyncio.create_task(broadcaster.edit_queue.wake_subscriptions()),
     ]
     try:
         yield

@@ -1,4 +1,5 @@
-from uuid import uuid5
+from functools import lru_cache
+from uuid import UUID, uuid5
 
 from pydantic import Field
 
@@ -10,6 +11,7 @@ from fairplanner.notifications.models import get_notification_scope_id
 from fairplanner.notifications.schemas import NotificationPublic
 from fairplanner.sync.deltas import Delta
 from fairplanner.sync.revisions import Cursor
+from fairplanner.users.models import UserRole
 
 
 class NotificationDelta(Delta[NotificationPublic]):
@@ -22,6 +24,12 @@ class NotificationDelta(Delta[NotificationPublic]):
         "is a resource's name, followed by `:<id>` in a fair's or an exhibitor's scope. The "
         "user's own resources are absent until they have a row."
     )
+
+
+@lru_cache
+def _get_cursor_scope_id(fair_id: UUID, role: UserRole) -> UUID:
+    """A cursor is valid for one role, so a user whose role changes gets a snapshot."""
+    return uuid5(get_notification_scope_id(fair_id), role)
 
 
 def build_delta(fair: FairState, user: UserState, since: str | None) -> NotificationDelta:
@@ -41,8 +49,7 @@ def build_delta(fair: FairState, user: UserState, since: str | None) -> Notifica
     if not version.is_published:
         raise FairNotFoundError
 
-    # A cursor is valid for one role, so a user whose role changes gets a snapshot.
-    scope_id = uuid5(get_notification_scope_id(version.fair_id), user.role)
+    scope_id = _get_cursor_scope_id(version.fair_id, user.role)
     cursor = Cursor(version.epoch, scope_id, version.notification_revision)
     since_revision = cursor.resolve_since(since)
     delta.cursor = cursor.encode()

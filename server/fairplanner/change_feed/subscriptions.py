@@ -1,4 +1,5 @@
 import asyncio
+import time
 from collections.abc import Collection
 from typing import Generic, TypeVar
 from uuid import UUID
@@ -7,6 +8,10 @@ from fairplanner.change_feed.fair_states import FairState
 from fairplanner.change_feed.user_states import UserState
 
 KeyT = TypeVar("KeyT")
+
+WAKE_INTERVAL_SECONDS = 0.02
+# An event and the request that it causes take a worker about a millisecond.
+WAKES_PER_IDLE_SECOND = 1000
 
 
 class Subscription:
@@ -40,6 +45,38 @@ class Subscription:
                 if states != self._returned_states:
                     self._returned_states = states
                     return states
+
+
+async def _measure_idle_seconds(duration_seconds: float) -> float:
+    """Sleep for `duration_seconds`, and return the part of it in which this thread used no CPU."""
+    start_cpu_seconds = time.thread_time()
+    await asyncio.sleep(duration_seconds)
+    return max(0, duration_seconds - (time.thread_time() - start_cpu_seconds))
+
+
+class WakeQueue:
+    """Wakes subscriptions in proportion to the worker's idle time.
+
+    Each phone answers its event with a request, and thousands at once would delay sign-ins.
+    """
+
+    def __init__(self) -> None:
+        self._queue: asyncio.Queue[Subscription] = asyncio.Queue()
+        self._queued_subscriptions: set[Subscription] = set()
+
+    def add_subscription(self, subscription: Subscription) -> None:
+        if subscription not in self._queued_subscriptions:
+            self._queued_subscriptions.add(subscription)
+            self._queue.put_nowait(subscription)
+
+    async def wake_subscriptions(self) -> None:
+        """Run until cancelled."""
+        while True:
+            idle_seconds = await _measure_idle_seconds(WAKE_INTERVAL_SECONDS)
+            for _ in range(1 + int(idle_seconds * WAKES_PER_IDLE_SECOND)):
+                subscription = await self._queue.get()
+                self._queued_subscriptions.remove(subscription)
+                subscription.wake()
 
 
 class ScopeIndex(Generic[KeyT]):

@@ -71,9 +71,9 @@ def _build_user_state(rows: Sequence[RowMapping]) -> UserState:
     for row in membership_rows:
         # The account shows the exhibitor's name, which is edited in the fair's scope.
         scope_ids |= {row["exhibitor_id"], row["fair_id"]}
-        for resource in EXHIBITOR_RESOURCES:
-            key = f"{resource.name}:{row['exhibitor_id']}"
-            revisions[key] = row[f"exhibitor:{resource.name}"] or 0
+        for exhibitor_resource in EXHIBITOR_RESOURCES:
+            key = f"{exhibitor_resource.name}:{row['exhibitor_id']}"
+            revisions[key] = row[f"exhibitor:{exhibitor_resource.name}"] or 0
     return UserState(user_row["role"], revisions, frozenset(scope_ids))
 
 

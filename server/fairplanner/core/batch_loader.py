@@ -7,27 +7,27 @@ from sqlalchemy import ARRAY, TableValuedAlias, Uuid, bindparam, func
 KeyT = TypeVar("KeyT")
 ValueT = TypeVar("ValueT")
 
-MIN_INTERVAL_SECONDS = 0.02
+BATCH_INTERVAL_SECONDS = 0.05
 
 
 class BatchLoader(Generic[KeyT, ValueT]):
-    """Combines lookups into at most one call of `load_values` per MIN_INTERVAL_SECONDS.
+    """Combines lookups into one call of `load_values` per BATCH_INTERVAL_SECONDS.
 
     Nothing is cached: a lookup is answered by a call that starts after it, so it sees every
-    earlier commit. A lookup on an idle worker does not wait.
+    earlier commit. Lookups wait for the interval only while they overlap.
     """
 
     def __init__(
         self, load_values: Callable[[list[KeyT]], Awaitable[Mapping[KeyT, ValueT]]]
     ) -> None:
         self._load_values = load_values
-        self._next_keys: set[KeyT] = set()
+        self._next_keys: list[KeyT] = []
         self._next_batch: asyncio.Task[Mapping[KeyT, ValueT]] | None = None
         self._next_start_time = 0.0
 
     async def load_value(self, key: KeyT) -> ValueT | None:
         """Return None if `load_values` omits `key`."""
-        self._next_keys.add(key)
+        self._next_keys.append(key)
         self._next_batch = self._next_batch or asyncio.create_task(self._load_batch())
         # Cancelling one request must not cancel the batch of the others.
         return (await asyncio.shield(self._next_batch)).get(key)
@@ -35,9 +35,10 @@ class BatchLoader(Generic[KeyT, ValueT]):
     async def _load_batch(self) -> Mapping[KeyT, ValueT]:
         loop = asyncio.get_running_loop()
         await asyncio.sleep(self._next_start_time - loop.time())
-        keys, self._next_keys, self._next_batch = self._next_keys, set(), None
-        self._next_start_time = loop.time() + MIN_INTERVAL_SECONDS
-        return await self._load_values(list(keys))
+        keys, self._next_keys, self._next_batch = self._next_keys, [], None
+        if len(keys) > 1:
+            self._next_start_time = loop.time() + BATCH_INTERVAL_SECONDS
+        return await self._load_values(list(set(keys)))
 
 
 def unnest_id_arrays(*parameter_names: str) -> TableValuedAlias:

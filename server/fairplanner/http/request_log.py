@@ -7,6 +7,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger(__name__)
 
+SLOW_REQUEST_MS = 1000
+
 LOG_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -30,7 +32,7 @@ LOG_CONFIG: dict[str, Any] = {
 
 
 class RequestLogMiddleware:
-    """Logs one line per request, with the route's template because a path can hold a code."""
+    """Logs writes, failures and slow reads, with the route's template: a path can hold a code."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -53,6 +55,16 @@ class RequestLogMiddleware:
         finally:
             path_template = scope["route"].path if "route" in scope else "-"
             duration_ms = (time.perf_counter() - start_time) * 1000
-            logger.info(
-                "%s %s %d %.0f ms", scope["method"], path_template, status_code, duration_ms
+            is_routine = (
+                scope["method"] == "GET"
+                and status_code == HTTPStatus.OK
+                and duration_ms < SLOW_REQUEST_MS
+            )
+            logger.log(
+                logging.DEBUG if is_routine else logging.INFO,
+                "%s %s %d %.0f ms",
+                scope["method"],
+                path_template,
+                status_code,
+                duration_ms,
             )

@@ -15,7 +15,7 @@ from fairplanner.mail.models import MailStatus, QueuedMail
 
 logger = logging.getLogger(__name__)
 
-POLL_INTERVAL_SECONDS = 0.05
+POLL_INTERVAL_SECONDS = 0.1
 
 _SELECT_OUTCOMES = select(QueuedMail.id, QueuedMail.status).where(
     col(QueuedMail.id) == any_(bindparam("mail_ids")), QueuedMail.status != MailStatus.QUEUED

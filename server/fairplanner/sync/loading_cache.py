@@ -22,5 +22,8 @@ class LoadingCache(Generic[ValueT]):
         if key not in self._values:
             async with self._locks.setdefault(key, asyncio.Lock()):
                 if key not in self._values:
-                    self._values[key] = await load_value()
+                    value = await load_value()
+                    if self._values.getsizeof(value) > self._values.maxsize:
+                        return value
+                    self._values[key] = value
         return self._values[key]

@@ -11,6 +11,7 @@ from httpx import AsyncClient
 from sqlalchemy import text
 
 from fairplanner.change_feed.broadcaster import MAX_STREAMS_PER_USER, run_broadcaster
+from fairplanner.change_feed.subscriptions import WAKE_INTERVAL_SECONDS, WAKES_PER_IDLE_SECOND
 from fairplanner.core.database import SESSION_POOL_SIZE
 from fairplanner.sync.listener import APPLICATION_NAME
 from fairplanner.sync.revisions import rotate_epoch
@@ -275,3 +276,15 @@ async def test_stream_beyond_the_limit_closes_only_the_oldest(
 
     assert await stream.read_until_end() == []
     assert [await newer.read_titles() for newer in newer_streams] == [["Doors open"]] * 5
+
+
+async def test_edit_reaches_more_streams_than_one_interval_wakes(factory, open_stream, fair):
+    stream_count = 2 * int(WAKE_INTERVAL_SECONDS * WAKES_PER_IDLE_SECOND)
+    streams = [await open_stream(await factory.create_seeker()) for _ in range(stream_count)]
+    for stream in streams:
+        await stream.read_event()
+
+    exhibitor = await factory.create_exhibitor(fair)
+
+    revisions = {(await stream.read_revisions())[f"exhibitors:{fair.id}"] for stream in streams}
+    assert revisions == {exhibitor.revision}

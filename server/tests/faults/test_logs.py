@@ -21,7 +21,8 @@ async def test_log_has_no_address_code_token_or_note_text(
     await client.get("/me", headers={"Authorization": f"Bearer {token}"})
     await put_note(client, seeker, exhibitor, "confidential")
     await put_note(client, seeker, exhibitor, "confidential\x00")
-    response = await client.get(f"/seekers/{seeker.profile_code}", headers=recruiter.headers)
+    await client.get(f"/seekers/{seeker.profile_code}", headers=recruiter.headers)
+    response = await client.get(f"/seekers/{seeker.profile_code}", headers=seeker.headers)
     await wait_for_log_line(server, response)
 
     log = server.read_log()
@@ -29,3 +30,10 @@ async def test_log_has_no_address_code_token_or_note_text(
     assert mail_sink.get_sign_in_code(seeker.email) not in log.replace('"', " ").split()
     for secret in (seeker.email, token, seeker.profile_code, "confidential"):
         assert secret not in log
+
+
+async def test_fast_successful_read_is_not_logged(client, server, seeker):
+    read_response = await client.get("/me", headers=seeker.headers)
+    await wait_for_log_line(server, await client.get("/me"))
+
+    assert read_response.headers["X-Request-ID"] not in server.read_log()
