@@ -4,12 +4,15 @@ import { runScript } from '../runScript';
 import { SetupError } from '../SetupError';
 
 const GENERATED_PATHS =
-  'server/openapi.json src/api/schema.d.ts src/api/subjects.json src/db/migrations';
+  'server/constraints.txt server/openapi.json src/api/schema.d.ts src/api/subjects.json src/db/migrations';
 
 runScript(async () => {
-  execSync('npm run generate:api && npm run generate:migration', {
-    stdio: 'inherit',
-  });
+  execSync(
+    'npm run generate:api && npm run generate:constraints && npm run generate:migration',
+    {
+      stdio: 'inherit',
+    },
+  );
   // `git diff` would miss a new migration file.
   const changes = execSync(`git status --porcelain -- ${GENERATED_PATHS}`, {
     encoding: 'utf8',
