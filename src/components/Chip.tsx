@@ -9,8 +9,9 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** When given, the chip is a checkbox. */
+  /** When given, the chip has `selectionRole`. */
   isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
   /** Gives a chip that acts as a button the selected appearance. */
   isHighlighted?: boolean;
   icon?: IconName;
@@ -22,6 +23,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  selectionRole = 'checkbox',
   isHighlighted = isSelected,
   icon,
   trailingIcon,
@@ -31,7 +33,7 @@ export function Chip({
 
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={ariaLabel}
       onPress={() => onPress()}

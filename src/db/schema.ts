@@ -272,6 +272,27 @@ export const favoriteChanges = sqliteTable('favorite_changes', {
   previousBoothLabel: text(),
 });
 
+/** When a candidate is busy, in milliseconds since the epoch, kept for offers made offline. */
+export const candidateSchedules = sqliteTable(
+  'candidate_schedules',
+  {
+    fairId: text().notNull(),
+    seekerCode: text().notNull(),
+    source: text().$type<'qrCode' | 'lookup'>().notNull(),
+    busyStarts: text({ mode: 'json' }).$type<number[]>().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.fairId, table.seekerCode, table.source] }),
+  ],
+);
+
+/** What the recruiter chose for their last offer. */
+export const offerDefaults = sqliteTable('offer_defaults', {
+  exhibitorId: text().primaryKey(),
+  location: text().notNull(),
+  sharesEmail: integer({ mode: 'boolean' }).notNull(),
+});
+
 /** For each kind of outbox entry, the column that its `entityId` refers to. */
 export const OUTBOX_KEY_COLUMNS = {
   assessment: assessments.id,

@@ -21,6 +21,9 @@ import { ExhibitorDetailScreen } from '../screens/exhibitors/ExhibitorDetailScre
 import { FairAssessmentsScreen } from '../screens/export/FairAssessmentsScreen';
 import { AboutFairScreen } from '../screens/fairs/AboutFairScreen';
 import { FairPickerScreen } from '../screens/fairs/FairPickerScreen';
+import { BoothInterviewBanner } from '../screens/interviews/booth/BoothInterviewBanner';
+import { BoothInterviewScreen } from '../screens/interviews/booth/BoothInterviewScreen';
+import { InterviewOfferScreen } from '../screens/interviews/booth/InterviewOfferScreen';
 import { InviteCodeScreen } from '../screens/invites/InviteCodeScreen';
 import { InviteRequestScreen } from '../screens/invites/InviteRequestScreen';
 import { FollowUpScreen } from '../screens/notes/FollowUpScreen';
@@ -94,6 +97,14 @@ export function SignedInNavigator({
             component={AssessmentEditorScreen}
           />
           <RootStack.Screen name="Candidate" component={CandidateScreen} />
+          <RootStack.Screen
+            name="BoothInterview"
+            component={BoothInterviewScreen}
+          />
+          <RootStack.Screen
+            name="InterviewOffer"
+            component={InterviewOfferScreen}
+          />
           <RootStack.Screen name="InviteCode" component={InviteCodeScreen} />
           <RootStack.Screen
             name="InviteRequest"
@@ -102,7 +113,11 @@ export function SignedInNavigator({
           <RootStack.Screen name="ContactUs" component={ContactUsScreen} />
         </RootStack.Group>
       </RootStack.Navigator>
-      {homeRouteName === 'Tabs' && <NotificationHost />}
+      {homeRouteName === 'Tabs' && (
+        <NotificationHost>
+          <BoothInterviewBanner />
+        </NotificationHost>
+      )}
     </>
   );
 }

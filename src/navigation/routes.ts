@@ -6,13 +6,19 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Interview } from '../api/types';
 import type { AssessLinkParams } from '../utils/profileCode';
 
 export type CodeEntryMethod = 'scan' | 'type';
 
+export type Interviewee = Pick<
+  Interview,
+  'seekerCode' | 'candidateName' | 'assessmentId'
+>;
+
 export type TabParamList = {
   Exhibitors: undefined;
-  Assessments: undefined;
+  Assessments: { showsAgenda?: boolean } | undefined;
   Export: undefined;
   FloorPlan: { boothId?: string } | undefined;
   Tips: undefined;
@@ -39,11 +45,15 @@ export type RootStackParamList = {
         isFairConfirmed?: boolean;
       })
     | undefined;
-  /** `entryMethod` and `busy` are set when New assessment opened the editor. */
-  AssessmentEditor: {
-    assessmentId: string;
-    entryMethod?: CodeEntryMethod;
-    busy?: string;
+  /** `entryMethod` is set when New assessment opened the editor. */
+  AssessmentEditor: { assessmentId: string; entryMethod?: CodeEntryMethod };
+  BoothInterview: { fairId: string; interviewId: string };
+  /** Creates the interview if the phone has none with `interviewId`. */
+  InterviewOffer: {
+    fairId: string;
+    interviewId: string;
+    interviewee: Interviewee;
+    slotIndex?: number;
   };
   /** The candidate whom any of `assessmentIds` is about. */
   Candidate: { fairId: string; assessmentIds: string[] };

@@ -11,7 +11,8 @@ import {
 import { renderWithSession } from '../../support/renderWithSession';
 
 function renderList(assessments = []) {
-  return renderWithSession(<AssessmentsScreen />, {
+  const props = { route: {}, navigation: { setParams: jest.fn() } };
+  return renderWithSession(<AssessmentsScreen {...props} />, {
     user: buildAuthor(),
     seed: transaction => storeAssessments(transaction, assessments),
   });

@@ -2,13 +2,14 @@ import { groupByCandidate } from '../../../src/screens/assessments/candidates';
 import { buildCandidateWorkbook } from '../../../src/screens/export/candidateWorkbook';
 import { readWorkbook } from '../../../dev/readWorkbook';
 import { buildAssessment, buildSeekerDetails } from '../../support/assessments';
+import { buildBoothEntry } from '../../support/boothInterviews';
 
 async function exportRecords(...overrides) {
   const candidates = groupByCandidate(
     overrides.map(item => buildAssessment(item)),
   );
   return readWorkbook(
-    await buildCandidateWorkbook(candidates, 'America/Chicago'),
+    await buildCandidateWorkbook(candidates, [], 'America/Chicago'),
   );
 }
 
@@ -64,3 +65,18 @@ test.each(['=1+1', '@SUM(A1)', '李明 <b> & "José"'])(
     ]);
   },
 );
+
+test("gives the candidate's interview in the fair's time zone", async () => {
+  const candidates = groupByCandidate([
+    buildAssessment({ seekerCode: 'K7MQ4X', seeker: buildSeekerDetails() }),
+  ]);
+  const entries = [buildBoothEntry({ status: 'accepted' })];
+
+  const records = await readWorkbook(
+    await buildCandidateWorkbook(candidates, entries, 'America/Chicago'),
+  );
+
+  expect(records).toMatchObject([
+    { Interview: '2030-04-13 09:00 · Accepted · Dana Whitfield · Table 4' },
+  ]);
+});

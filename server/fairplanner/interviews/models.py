@@ -63,6 +63,8 @@ class Interview(Entity, table=True):
     )
     seeker_code: str | None = None
     candidate_name: str = ""
+    assessment_id: UUID | None = None
+    """Identifies a walk-up. It has no foreign key, since the assessment may still be a draft."""
 
     interviewer_id: UUID | None = Field(
         default=None, foreign_key="user_account.id", ondelete="SET NULL", index=True

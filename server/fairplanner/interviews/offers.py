@@ -43,7 +43,9 @@ def _assign_seeker(interview: Interview, item: InterviewWrite, context: BatchCon
         raise error
     if seeker := context.seekers_by_code.get(item.seeker_code):
         return interview.copy_with(
-            seeker_id=seeker.id, candidate_name=seeker.display_name or interview.candidate_name
+            seeker_id=seeker.id,
+            candidate_name=seeker.display_name or interview.candidate_name,
+            assessment_id=None,
         )
     if not item.walk_up_name:
         raise SeekerNotFoundError
@@ -66,6 +68,7 @@ def _create_interview(
         exhibitor_id=booth.exhibitor.id,
         seeker_code=item.seeker_code,
         candidate_name=item.walk_up_name or "",
+        assessment_id=item.assessment_id,
         starts_at=item.starts_at,
         ends_at=get_slot_end(booth.fair, item.starts_at),
         location=item.location,

@@ -34,6 +34,9 @@ class InterviewWrite(ApiSchema):
         default=None,
         description="Beside a `seekerCode`, the fallback for an unknown code or a nameless seeker.",
     )
+    assessment_id: UUID | None = Field(
+        default=None, description="An assessment of the candidate. Stored only for a walk-up."
+    )
     interviewer_id: UUID | None = Field(
         default=None, description="Defaults to the stored interviewer, or else the caller."
     )
@@ -65,6 +68,7 @@ class InterviewPublic(ApiSchema):
     seeker_code: str | None
     is_walk_up: bool = Field(description="True if no account receives the offer.")
     candidate_name: str
+    assessment_id: UUID | None = Field(default=None, description="Identifies a walk-up.")
     interviewer_id: UUID | None
     interviewer_name: str
     interviewer_email: str | None = Field(description="Null unless the interviewer shares it.")

@@ -141,6 +141,20 @@ async def test_unknown_code_with_a_name_is_a_walk_up(calls, recruiter, exhibitor
     assert (await calls.get_interview(recruiter))["isWalkUp"] is True
 
 
+@pytest.mark.parametrize("is_walk_up", [True, False])
+async def test_assessment_id_is_stored_only_for_a_walk_up(
+    calls, recruiter, exhibitor, seeker, is_walk_up
+):
+    assessment_id = "00000000-0000-4000-8000-000000000001"
+
+    await calls.book_offer(
+        recruiter, exhibitor, None if is_walk_up else seeker, assessmentId=assessment_id
+    )
+
+    interview = await calls.get_interview(recruiter)
+    assert interview["assessmentId"] == (assessment_id if is_walk_up else None)
+
+
 async def test_guessing_codes_through_offers_is_limited(calls, recruiter, exhibitor, seeker):
     guesses = [
         calls.build_offer(exhibitor, seeker, seekerCode=f"ZZZZ{index:02}") for index in range(30)

@@ -12,6 +12,7 @@ import m0007 from './0007_merge_assessment_fields.sql';
 import m0008 from './0008_add_interviews.sql';
 import m0009 from './0009_add_tip_audience.sql';
 import m0010 from './0010_add_interview_and_favorite_changes.sql';
+import m0011 from './0011_add_candidate_schedules_and_offer_defaults.sql';
 
   export default {
     journal,
@@ -26,7 +27,8 @@ m0006,
 m0007,
 m0008,
 m0009,
-m0010
+m0010,
+m0011
     }
   }
   

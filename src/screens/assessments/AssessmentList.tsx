@@ -14,6 +14,10 @@ import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useTextSearch } from '../../hooks/useTextSearch';
 import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
+import { Agenda } from '../interviews/booth/Agenda';
+import { isBooked } from '../interviews/booth/boothEntries';
+import { RejectedOffersNotice } from '../interviews/booth/RejectedOffersNotice';
+import { useBooth } from '../interviews/booth/useBooth';
 import { OWNERSHIP_OPTIONS } from './assessmentLabels';
 import { BoothSummary } from './BoothSummary';
 import {
@@ -22,6 +26,7 @@ import {
   filterByOwnership,
   type Ownership,
 } from './candidateFilter';
+import { findCandidateInterview } from './candidateInterviews';
 import { CandidateRow } from './CandidateRow';
 import { type Candidate, groupByCandidate } from './candidates';
 import { getSearchFields } from './candidateSearch';
@@ -31,10 +36,17 @@ import { NoAssessmentsState } from './NoAssessmentsState';
 import { useDrafts } from './useAssessmentQueries';
 import type { RecruitingContext } from './useRecruitingContext';
 
+const VIEW_OPTIONS = [
+  ...OWNERSHIP_OPTIONS,
+  { value: 'agenda', label: 'Interviews' },
+] as const;
+
 interface AssessmentListProps {
   context: RecruitingContext;
   assessments: LocalAssessment[];
   initialOwnership: Ownership;
+  showsAgenda: boolean;
+  onShowsAgendaChange: (showsAgenda: boolean) => void;
   searchText: string;
   onClearSearch: () => void;
   extraBottomPadding?: number;
@@ -44,6 +56,8 @@ export function AssessmentList({
   context: { membership, scope, timeZone },
   assessments,
   initialOwnership,
+  showsAgenda,
+  onShowsAgendaChange,
   searchText,
   onClearSearch,
   extraBottomPadding,
@@ -52,6 +66,7 @@ export function AssessmentList({
   const { userId } = useSession();
   const { isRefreshing, refresh } = useSyncRefresh();
   const { data: drafts = [] } = useDrafts(scope.fairId);
+  const booth = useBooth(scope.fairId);
   const isShortWindow = useIsShortWindow();
   const [ownership, setOwnership] = useState(initialOwnership);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
@@ -64,6 +79,11 @@ export function AssessmentList({
   const results = useMemo(
     () => applyFilter(search.items, filter),
     [search.items, filter],
+  );
+  const entries = booth?.entries;
+  const bookedEntries = useMemo(
+    () => entries?.filter(isBooked) ?? [],
+    [entries],
   );
 
   const openCandidate = useCallback(
@@ -86,6 +106,13 @@ export function AssessmentList({
   function clearSearchAndFilter(): void {
     onClearSearch();
     setFilter(DEFAULT_FILTER);
+  }
+
+  function selectView(view: Ownership | 'agenda'): void {
+    onShowsAgendaChange(view === 'agenda');
+    if (view !== 'agenda') {
+      setOwnership(view);
+    }
   }
 
   function renderEmptyState(): ReactElement | null {
@@ -121,7 +148,7 @@ export function AssessmentList({
     );
   }
 
-  const listHeader = (
+  const commonHeader = (
     <View style={styles.header}>
       {searchText === '' && (
         <>
@@ -134,26 +161,49 @@ export function AssessmentList({
           {membership && !isShortWindow && (
             <BoothSummary membership={membership} candidates={candidates} />
           )}
-          <DraftList drafts={drafts} timeZone={timeZone} />
+          {!showsAgenda && <DraftList drafts={drafts} timeZone={timeZone} />}
         </>
       )}
       {membership && (
-        <View>
-          <SegmentedControl
-            label="Whose assessments"
-            options={OWNERSHIP_OPTIONS}
-            value={ownership}
-            onChange={setOwnership}
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={showsAgenda ? 'agenda' : ownership}
+          onChange={selectView}
+        />
+      )}
+    </View>
+  );
+
+  if (showsAgenda && booth) {
+    return (
+      <Agenda
+        booth={booth}
+        header={commonHeader}
+        searchText={searchText}
+        extraBottomPadding={extraBottomPadding}
+      />
+    );
+  }
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <View>
+        {commonHeader}
+        {membership && candidates.length > 0 && (
+          <FilterChips
+            candidates={candidates}
+            resultCount={results.length}
+            filter={filter}
+            onChange={setFilter}
           />
-          {candidates.length > 0 && (
-            <FilterChips
-              candidates={candidates}
-              resultCount={results.length}
-              filter={filter}
-              onChange={setFilter}
-            />
-          )}
-        </View>
+        )}
+      </View>
+      {booth && (
+        <RejectedOffersNotice
+          booth={booth}
+          onShowAgenda={() => onShowsAgendaChange(true)}
+        />
       )}
       {search.isApproximate && <NearSpellingNotice query={searchText} />}
     </View>
@@ -162,11 +212,13 @@ export function AssessmentList({
   return (
     <ScreenList
       data={results}
+      extraData={bookedEntries}
       scrollResetKey={searchText}
       keyExtractor={candidate => candidate.primaryAssessment.id}
       renderItem={({ item }) => (
         <CandidateRow
           candidate={item}
+          interviewEntry={findCandidateInterview(bookedEntries, item)}
           timeZone={timeZone}
           userId={userId}
           isTeamView={isTeamView}
@@ -189,6 +241,7 @@ function CompactSeparator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingBottom: spacing.xxs },
+  header: { gap: spacing.sm },
+  listHeader: { gap: spacing.sm, paddingBottom: spacing.xxs },
   separator: { height: 6 },
 });

@@ -21,6 +21,7 @@ import { useRecruitingContext } from './useRecruitingContext';
 
 export function AssessmentsScreen({
   navigation,
+  route,
 }: TabScreenProps<'Assessments'>): ReactElement {
   const fair = useRequiredActiveFair();
   const context = useRecruitingContext(fair.id);
@@ -63,6 +64,10 @@ export function AssessmentsScreen({
             context={context}
             assessments={assessments}
             initialOwnership="mine"
+            showsAgenda={route.params?.showsAgenda ?? false}
+            onShowsAgendaChange={showsAgenda =>
+              navigation.setParams({ showsAgenda })
+            }
             searchText={searchText ?? ''}
             onClearSearch={() => setSearchText(null)}
             extraBottomPadding={FLOATING_BUTTON_CLEARANCE}

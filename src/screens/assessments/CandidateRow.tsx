@@ -7,11 +7,14 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { MatchingPassage } from '../../components/MatchingPassage';
+import { Tag } from '../../components/Tag';
 import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { InterviewEntry } from '../../db/interviewRepository';
 import type { SyncState } from '../../db/outboxRepository';
 import { joinDetails } from '../../utils/joinDetails';
 import type { SearchTerm } from '../../utils/textSearch';
 import { type ColorName, colors, radii, spacing } from '../../utils/theme';
+import { getBoothStatusTag } from '../interviews/booth/boothLabels';
 import { FOLLOW_UP_LABELS, formatMeetingTime } from './assessmentLabels';
 import type { Candidate } from './candidates';
 import { findMatchingDetail } from './candidateSearch';
@@ -31,6 +34,8 @@ const SYNC_STATUSES: Record<SyncState['status'], Status> = {
 
 interface CandidateRowProps {
   candidate: Candidate;
+  /** The candidate's interview, if it holds a slot. */
+  interviewEntry: InterviewEntry | undefined;
   timeZone: string;
   userId: string;
   isTeamView: boolean;
@@ -42,6 +47,7 @@ export const CandidateRow = memo(CandidateRowContent);
 
 function CandidateRowContent({
   candidate,
+  interviewEntry,
   timeZone,
   userId,
   isTeamView,
@@ -59,6 +65,10 @@ function CandidateRowContent({
   const matchingDetail = findMatchingDetail(candidate, searchTerms);
   const rejectionMessage =
     syncState.status === 'rejected' ? syncState.message : null;
+  const interviewTag = interviewEntry && {
+    ...getBoothStatusTag(interviewEntry),
+    time: formatMeetingTime(interviewEntry.interview.startsAt, timeZone),
+  };
 
   return (
     <Card
@@ -66,6 +76,7 @@ function CandidateRowContent({
         name,
         `Overall ${averageRating} of 5`,
         followUp === 'none' ? null : FOLLOW_UP_LABELS[followUp],
+        interviewTag && `Interview ${interviewTag.time}, ${interviewTag.label}`,
         description,
         time,
         status.label,
@@ -111,7 +122,15 @@ function CandidateRowContent({
         </View>
         <View style={styles.result}>
           <RatingFigure rating={averageRating} />
-          <FollowUpTag followUp={followUp} />
+          {interviewTag ? (
+            <Tag
+              icon="calendar"
+              label={interviewTag.time}
+              tone={interviewTag.tone}
+            />
+          ) : (
+            <FollowUpTag followUp={followUp} />
+          )}
         </View>
       </View>
       {matchingDetail ? (

@@ -9,7 +9,9 @@ import { StackHeader } from '../../components/StackHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
+import { CandidateInterview } from '../interviews/booth/CandidateInterview';
 import { AssessmentDetails } from './AssessmentDetails';
+import { buildInterviewee } from './candidateInterviews';
 import { CandidateProfile } from './CandidateProfile';
 import { type Candidate, findCandidate } from './candidates';
 import { EditorSkeleton } from './EditorSkeleton';
@@ -62,11 +64,16 @@ function CandidateOverview({
   timeZone: string;
 }): ReactElement {
   const userId = useCurrentUser().id;
-  const { assessments, averageRating, followUp } = candidate;
+  const { assessments, primaryAssessment, averageRating, followUp } = candidate;
 
   return (
     <>
       <CandidateProfile candidate={candidate} />
+      <CandidateInterview
+        fairId={primaryAssessment.fairId}
+        interviewee={buildInterviewee(primaryAssessment)}
+        assessmentIds={assessments.map(({ id }) => id)}
+      />
       {assessments.length > 1 && (
         <SectionHeading
           title={`Average of ${assessments.length} ratings`}

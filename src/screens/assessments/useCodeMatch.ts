@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
-import type { ApiClient } from '../../api/apiClient';
 import { hasErrorCode } from '../../api/ApiError';
-import { fetchSeeker } from '../../api/assessmentsApi';
 import type { CodeMatch, LocalAssessment } from '../../db/assessmentRepository';
-import { useApiClient } from '../../hooks/useApiClient';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSession } from '../../hooks/useSession';
+import type { UserSession } from '../../session/UserSession';
 import { PROFILE_CODE_LENGTH } from '../../utils/profileCode';
+import { lookUpSeeker } from '../interviews/booth/lookUpSeeker';
 
 export const UNCHECKED_CODE: CodeMatch = { seeker: null, isCodeUnknown: false };
 
@@ -14,13 +14,13 @@ export const UNCHECKED_CODE: CodeMatch = { seeker: null, isCodeUnknown: false };
 const LOOKUP_STALE_TIME_MS = 5 * 60 * 1000;
 
 export function buildCodeMatchQuery(
-  client: ApiClient,
+  session: UserSession,
   fairId: string,
   profileCode: string,
 ): UseQueryOptions<CodeMatch> {
   return {
     queryKey: ['codeMatch', fairId, profileCode],
-    queryFn: () => fetchCodeMatch(client, fairId, profileCode),
+    queryFn: () => fetchCodeMatch(session, fairId, profileCode),
     staleTime: LOOKUP_STALE_TIME_MS,
   };
 }
@@ -43,11 +43,11 @@ export function useCodeMatch(
   assessment: LocalAssessment | null,
   boothAssessments: LocalAssessment[],
 ): CodeMatch {
-  const client = useApiClient();
+  const session = useSession();
   const isOffline = useIsOffline();
   const isSavedCode = assessment?.seekerCode === profileCode;
   const { data: codeMatch } = useQuery({
-    ...buildCodeMatchQuery(client, fairId, profileCode),
+    ...buildCodeMatchQuery(session, fairId, profileCode),
     enabled:
       !isOffline && !isSavedCode && profileCode.length === PROFILE_CODE_LENGTH,
   });
@@ -58,12 +58,12 @@ export function useCodeMatch(
 }
 
 async function fetchCodeMatch(
-  client: ApiClient,
+  session: UserSession,
   fairId: string,
   profileCode: string,
 ): Promise<CodeMatch> {
   try {
-    const seeker = await fetchSeeker(client, profileCode, fairId);
+    const seeker = await lookUpSeeker(session, fairId, profileCode);
     return { seeker, isCodeUnknown: false };
   } catch (error) {
     if (hasErrorCode(error, 'seeker_not_found')) {

@@ -27,6 +27,7 @@ export function FairAssessmentsScreen({
   const exportState = useAssessmentExport(context);
   const isFocused = useIsFocused();
   const [searchText, setSearchText] = useState<string | null>(null);
+  const [showsAgenda, setShowsAgenda] = useState(false);
   const [isExportVisible, setIsExportVisible] = useState(false);
 
   return (
@@ -58,6 +59,8 @@ export function FairAssessmentsScreen({
             context={context}
             assessments={assessments}
             initialOwnership="team"
+            showsAgenda={showsAgenda}
+            onShowsAgendaChange={setShowsAgenda}
             searchText={searchText ?? ''}
             onClearSearch={() => setSearchText(null)}
           />

@@ -4,17 +4,24 @@ import writeXlsxFile, {
 } from 'write-excel-file/universal-single-thread';
 
 import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { InterviewEntry } from '../../db/interviewRepository';
 import { formatSortableDateTime } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/joinDetails';
 import { FOLLOW_UP_LABELS } from '../assessments/assessmentLabels';
+import { findCandidateInterview } from '../assessments/candidateInterviews';
 import type { Candidate } from '../assessments/candidates';
 import {
   type ContactDetails,
   getContactDetails,
 } from '../assessments/contactDetails';
+import { getBoothStatusTag } from '../interviews/booth/boothLabels';
 
 type CandidateRecord = Candidate &
   ContactDetails &
-  Pick<LocalAssessment, 'seeker'> & { timeZone: string };
+  Pick<LocalAssessment, 'seeker'> & {
+    interviewEntry: InterviewEntry | undefined;
+    timeZone: string;
+  };
 
 interface Column {
   header: string;
@@ -53,7 +60,7 @@ const COLUMNS: Column[] = [
     width: 12,
     getValue: record => FOLLOW_UP_LABELS[record.followUp],
   },
-  { header: 'Interview', width: 24, getValue: () => null },
+  { header: 'Interview', width: 32, getValue: formatInterview },
   { header: 'Comments', width: 60, getValue: formatComments },
   {
     header: 'Met by',
@@ -83,6 +90,7 @@ const COLUMNS: Column[] = [
 /** Builds an XLSX file with one row per candidate, in order of name. */
 export async function buildCandidateWorkbook(
   candidates: Candidate[],
+  interviewEntries: InterviewEntry[],
   timeZone: string,
 ): Promise<Uint8Array> {
   const collator = new Intl.Collator('en-US');
@@ -91,6 +99,7 @@ export async function buildCandidateWorkbook(
       ...candidate,
       ...getContactDetails(candidate.assessments),
       seeker: candidate.primaryAssessment.seeker,
+      interviewEntry: findCandidateInterview(interviewEntries, candidate),
       timeZone,
     }))
     .sort((left, right) => collator.compare(left.name, right.name));
@@ -119,6 +128,23 @@ function buildCell(
   return value
     ? { value, type: String, format: '@', wrap: true, alignVertical: 'top' }
     : null;
+}
+
+/** "2027-04-13 13:30 · Accepted · Priya Nair · Table 4" */
+function formatInterview({
+  interviewEntry,
+  timeZone,
+}: CandidateRecord): string {
+  if (!interviewEntry) {
+    return '';
+  }
+  const { startsAt, interviewerName, location } = interviewEntry.interview;
+  return joinDetails(
+    formatSortableDateTime(startsAt, timeZone),
+    getBoothStatusTag(interviewEntry).label,
+    interviewerName,
+    location,
+  );
 }
 
 /** One line per comment, oldest first, with its author and their rating. */

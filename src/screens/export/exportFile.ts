@@ -1,5 +1,6 @@
 import type { FollowUpDecision } from '../../db/assessmentContent';
 import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { InterviewEntry } from '../../db/interviewRepository';
 import { type FileContent, encodeCsv } from '../../utils/csv';
 import { getCandidateName } from '../assessments/assessmentValues';
 import { groupByCandidate } from '../assessments/candidates';
@@ -40,6 +41,7 @@ export function listFileRows(
 
 export async function buildExportFile(
   assessments: LocalAssessment[],
+  interviewEntries: InterviewEntry[],
   options: ExportOptions,
   timeZone: string,
 ): Promise<FileContent> {
@@ -48,7 +50,7 @@ export async function buildExportFile(
   }
   const candidates = groupByCandidate(assessments);
   return {
-    bytes: await buildCandidateWorkbook(candidates, timeZone),
+    bytes: await buildCandidateWorkbook(candidates, interviewEntries, timeZone),
     mimeType: XLSX_MIME_TYPE,
   };
 }

@@ -7,6 +7,7 @@ import {
   listAssessments,
   type LocalAssessment,
 } from '../../db/assessmentRepository';
+import { listInterviews } from '../../db/interviewRepository';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useSession } from '../../hooks/useSession';
@@ -104,8 +105,17 @@ export function useAssessmentExport({
         ? former
         : selectAssessments(current, options, userId);
       if (selected.length > 0) {
+        const interviewEntries =
+          membership && !isFormer
+            ? await listInterviews(database.reader, membership.exhibitorId)
+            : [];
         await shareFile({
-          ...(await buildExportFile(selected, options, timeZone)),
+          ...(await buildExportFile(
+            selected,
+            interviewEntries,
+            options,
+            timeZone,
+          )),
           fileName: isFormer ? buildName('former organization') : fileName,
         });
       }
@@ -113,7 +123,12 @@ export function useAssessmentExport({
   });
 
   const sync = useMutation({
-    mutationFn: () => syncEngine.sync(['assessments']),
+    mutationFn: () =>
+      syncEngine.sync(
+        options.format === 'csv'
+          ? ['assessments']
+          : ['assessments', 'interviews'],
+      ),
   });
 
   return {

@@ -108,6 +108,7 @@ function convertToWrite({
     location,
     seekerCode: content.seekerCode,
     walkUpName: content.candidateName,
+    assessmentId: content.assessmentId,
     interviewerId: content.interviewerId,
     sharesInterviewerEmail: content.interviewerEmail !== null,
   };

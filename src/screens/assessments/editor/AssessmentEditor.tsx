@@ -21,6 +21,7 @@ import { FOLLOW_UP_OPTIONS, OPTIONAL_RATING_NAMES } from '../assessmentLabels';
 import { MAX_COMMENT_LENGTH } from '../assessmentSchema';
 import { getCandidateName } from '../assessmentValues';
 import { EditableCandidateCard } from './EditableCandidateCard';
+import { EditorInterview } from './EditorInterview';
 import { EditorNotices } from './EditorNotices';
 import { MoveToFairButton } from './MoveToFairButton';
 import { RatingField } from './RatingField';
@@ -148,6 +149,11 @@ export function AssessmentEditor({
             />
           </View>
         </Card>
+        <EditorInterview
+          assessmentKey={key}
+          codeMatch={editor.codeMatch}
+          boothAssessments={editor.otherAssessments}
+        />
         <FormTextField
           control={control}
           name="comment"

@@ -117,20 +117,24 @@ function useCodeCheck({
   fairId,
   exhibitorId,
 }: Membership): UseMutationResult<CodeMatch, Error, string> {
-  const { apiClient, database } = useSession();
+  const session = useSession();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
 
   return useMutation({
     mutationFn: async (seekerCode: string) => {
       const localMatch = findLocalMatch(
-        await listAssessmentsByCode(database.reader, exhibitorId, seekerCode),
+        await listAssessmentsByCode(
+          session.database.reader,
+          exhibitorId,
+          seekerCode,
+        ),
         seekerCode,
       );
       return localMatch.seeker || isOffline
         ? localMatch
         : queryClient.fetchQuery(
-            buildCodeMatchQuery(apiClient, fairId, seekerCode),
+            buildCodeMatchQuery(session, fairId, seekerCode),
           );
     },
   });

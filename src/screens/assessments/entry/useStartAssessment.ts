@@ -8,6 +8,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Membership } from '../../../api/types';
 import { listDrafts, saveDraft } from '../../../db/assessmentDraftRepository';
 import { listAssessmentsByCode } from '../../../db/assessmentRepository';
+import { saveCandidateSchedule } from '../../../db/offerRepository';
+import { useRequiredActiveFair } from '../../../hooks/useActiveFair';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useSession } from '../../../hooks/useSession';
 import type {
@@ -16,6 +18,8 @@ import type {
   RootStackParamList,
 } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
+import { parseAssessLinkParams } from '../../../utils/profileCode';
+import { decodeBusySlots } from '../../interviews/interviewSlots';
 import type { CandidateValues } from '../assessmentSchema';
 import { createDraftContent, isSameCandidate } from '../assessmentValues';
 import { UNCHECKED_CODE } from '../useCodeMatch';
@@ -38,6 +42,8 @@ export function useStartAssessment({
   const { database, userId } = useSession();
   const { params } = useRoute<RootScreenProps<'NewAssessment'>['route']>();
   const writeDraft = useDatabaseWrite(saveDraft);
+  const writeSchedule = useDatabaseWrite(saveCandidateSchedule);
+  const fair = useRequiredActiveFair();
   const openEditor = useOpenEditor();
 
   async function findExistingId({
@@ -65,13 +71,30 @@ export function useStartAssessment({
     return id;
   }
 
+  async function storeScannedSchedule({
+    seekerCode,
+  }: CandidateValues): Promise<void> {
+    const link = parseAssessLinkParams(params);
+    if (link.profileCode === seekerCode && link.fairId === fairId) {
+      const busySlots = decodeBusySlots(fair, link.busy ?? '');
+      await writeSchedule({
+        fairId,
+        seekerCode,
+        source: 'qrCode',
+        busyStarts: busySlots.map(slot => slot.startMs),
+      });
+    }
+  }
+
   return useMutation({
-    mutationFn: async (start: AssessmentStart) => ({
-      assessmentId:
-        (await findExistingId(start)) ?? (await createDraft(start.candidate)),
-      entryMethod: start.entryMethod,
-      busy: params?.busy,
-    }),
+    mutationFn: async (start: AssessmentStart) => {
+      await storeScannedSchedule(start.candidate);
+      return {
+        assessmentId:
+          (await findExistingId(start)) ?? (await createDraft(start.candidate)),
+        entryMethod: start.entryMethod,
+      };
+    },
     onSuccess: openEditor,
   });
 }

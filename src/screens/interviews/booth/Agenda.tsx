@@ -1,0 +1,167 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/ApiError';
+import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { NearSpellingNotice } from '../../../components/NearSpellingNotice';
+import { Notice } from '../../../components/Notice';
+import { ScreenList } from '../../../components/ScreenList';
+import { SkeletonList } from '../../../components/Skeleton';
+import type { InterviewEntry } from '../../../db/interviewRepository';
+import { useNow } from '../../../hooks/useNow';
+import { useResourceStatus } from '../../../hooks/useResourceStatus';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useTextSearch } from '../../../hooks/useTextSearch';
+import { interviewResource } from '../../../sync/resources/interviews';
+import type { SectionRow } from '../../../utils/sectionRows';
+import { spacing } from '../../../utils/theme';
+import { AgendaChips } from './AgendaChips';
+import { buildAgendaRows } from './agendaRows';
+import { getRejection } from './boothEntries';
+import { INTERVIEWS_OFF } from './BoothGate';
+import { InterviewRow } from './InterviewRow';
+import { RejectedOfferCard } from './RejectedOfferCard';
+import type { Booth } from './useBooth';
+
+interface AgendaProps {
+  booth: Booth;
+  header: ReactElement;
+  searchText: string;
+  extraBottomPadding?: number;
+}
+
+function getSearchFields({ interview }: InterviewEntry): string[] {
+  return [
+    interview.candidateName,
+    interview.interviewerName,
+    interview.location,
+  ];
+}
+
+/** The booth's interviews by time, for the whole team or one interviewer. */
+export function Agenda({
+  booth,
+  header,
+  searchText,
+  extraBottomPadding,
+}: AgendaProps): ReactElement {
+  const nowMs = useNow();
+  const { isRefreshing, refresh } = useSyncRefresh();
+  const { error: syncError } = useResourceStatus(interviewResource.name);
+  const [chosenInterviewerId, setChosenInterviewerId] = useState<string | null>(
+    null,
+  );
+  const interviewer = booth.interviewers.find(
+    ({ id }) => id === chosenInterviewerId,
+  );
+  const search = useTextSearch(booth.entries, getSearchFields, searchText);
+  const entries = search.items.filter(
+    ({ interview }) =>
+      !interviewer || interview.interviewerId === interviewer.id,
+  );
+
+  function renderRow(row: SectionRow<InterviewEntry>): ReactElement {
+    if (row.type === 'heading') {
+      return (
+        <AppText variant="overline" headingLevel={2} style={styles.heading}>
+          {row.title}
+        </AppText>
+      );
+    }
+    const rejection = getRejection(row.item);
+    return rejection ? (
+      <RejectedOfferCard booth={booth} entry={row.item} rejection={rejection} />
+    ) : (
+      <InterviewRow
+        booth={booth}
+        entry={row.item}
+        title={row.item.interview.candidateName}
+      />
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (booth.entries.length > 0) {
+      return (
+        <EmptyState
+          icon="search"
+          title="No interviews match."
+          message={
+            searchText
+              ? 'Check the spelling.'
+              : 'Choose Everyone to see your team’s.'
+          }
+        />
+      );
+    }
+    if (booth.fair?.hasInterviews === false) {
+      return <EmptyState {...INTERVIEWS_OFF} />;
+    }
+    if (booth.isDownloaded) {
+      return (
+        <EmptyState
+          icon="calendar"
+          title="No interviews yet."
+          message="Open a candidate and tap “Offer an interview”."
+        />
+      );
+    }
+    return (
+      <View style={styles.pending}>
+        {syncError ? (
+          <Notice
+            title="Not downloaded yet"
+            message={getErrorMessage(syncError)}
+            action={{ label: 'Retry', onPress: refresh }}
+          />
+        ) : (
+          <View style={styles.skeleton}>
+            <SkeletonList />
+          </View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={buildAgendaRows(entries, nowMs, booth.timeZone)}
+      scrollResetKey={searchText}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={CompactSeparator}
+      ListHeaderComponent={
+        <>
+          {header}
+          {booth.entries.length > 0 && (
+            <AgendaChips
+              booth={booth}
+              visibleEntries={entries}
+              interviewer={interviewer}
+              onSelectInterviewer={setChosenInterviewerId}
+            />
+          )}
+          {search.isApproximate && <NearSpellingNotice query={searchText} />}
+        </>
+      }
+      ListEmptyComponent={entries.length === 0 ? renderEmptyState() : null}
+      extraBottomPadding={extraBottomPadding}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+    />
+  );
+}
+
+function CompactSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xxs, paddingHorizontal: spacing.xs },
+  separator: { height: 6 },
+  pending: { paddingTop: spacing.sm },
+  // The list and the skeleton each apply the page margin.
+  skeleton: { marginHorizontal: -spacing.page },
+});
