@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ComponentType, useEffect } from 'react';
 
 import {
   type CameraFrame,
@@ -10,6 +10,18 @@ import type {
   QrCameraViewProps,
 } from '../../src/services/services';
 
+function createCameraView(
+  camera: FakeCamera,
+): ComponentType<QrCameraViewProps> {
+  return function QrCameraView(props) {
+    useEffect(() => {
+      camera.setViewProps(props);
+      return () => camera.setViewProps(null);
+    }, [props]);
+    return null;
+  };
+}
+
 /** Draws nothing, and reads the frames given to `showFrame` with the app's decoder. */
 export class FakeCamera implements CameraService {
   access: CameraState['access'] = 'granted';
@@ -20,16 +32,7 @@ export class FakeCamera implements CameraService {
   viewProps: QrCameraViewProps | null = null;
   private pendingFrame: CameraFrame | null = null;
 
-  readonly QrCameraView = (props: QrCameraViewProps): null => {
-    useEffect(() => {
-      this.viewProps = props;
-      this.scanPendingFrame();
-      return () => {
-        this.viewProps = null;
-      };
-    }, [props]);
-    return null;
-  };
+  readonly QrCameraView = createCameraView(this);
 
   async getState(): Promise<CameraState> {
     return { access: this.access, hasTorch: true };
@@ -46,6 +49,11 @@ export class FakeCamera implements CameraService {
   /** `frame` is scanned once, as soon as the camera runs. */
   showFrame(frame: CameraFrame): void {
     this.pendingFrame = frame;
+    this.scanPendingFrame();
+  }
+
+  setViewProps(props: QrCameraViewProps | null): void {
+    this.viewProps = props;
     this.scanPendingFrame();
   }
 
