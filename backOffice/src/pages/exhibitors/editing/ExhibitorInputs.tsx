@@ -8,7 +8,8 @@ import {
   TextInput,
   type TextInputProps,
 } from '@mantine/core';
-import type { JSX } from 'react';
+import { uniq } from 'es-toolkit/array';
+import { type JSX, useMemo } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 
 import { type Exhibitor, FIELD_LABELS, TYPE_LABELS } from '../exhibitorFields';
@@ -37,6 +38,15 @@ export function ExhibitorInputs({
   exhibitors,
 }: ExhibitorInputsProps): JSX.Element {
   const { control, register, formState } = form;
+  const suggestions = useMemo(() => {
+    const listValues = (name: ListField): string[] =>
+      uniq(exhibitors.flatMap(exhibitor => exhibitor[name]));
+    return {
+      subjects: listValues('subjects'),
+      regions: listValues('regions'),
+      incentives: listValues('incentives'),
+    };
+  }, [exhibitors]);
 
   const renderTextInput = (
     name: TextField,
@@ -64,7 +74,8 @@ export function ExhibitorInputs({
           placeholder="Type one and press Enter"
           error={fieldState.error?.message}
           splitChars={splitChars}
-          data={[...new Set(exhibitors.flatMap(exhibitor => exhibitor[name]))]}
+          data={suggestions[name]}
+          comboboxProps={{ keepMounted: false, radius: 'md', shadow: 'md' }}
           limit={MAX_SUGGESTION_COUNT}
         />
       )}

@@ -8,7 +8,7 @@ import {
   Text,
 } from '@mantine/core';
 import { countBy } from 'es-toolkit/array';
-import { type JSX, useMemo, useState } from 'react';
+import { type JSX, memo, useMemo, useState } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
@@ -33,17 +33,20 @@ interface View {
   pageNumber: number;
 }
 
+export interface RowDialog {
+  type: 'edit' | 'move';
+  exhibitorId: string;
+}
+
 interface ExhibitorBrowserProps {
   exhibitors: Exhibitor[];
-  onEdit: (exhibitor: Exhibitor) => void;
-  onMove: (exhibitor: Exhibitor) => void;
+  onOpenDialog: (dialog: RowDialog) => void;
 }
 
 /** The table with its search, filters and pages. */
-export function ExhibitorBrowser({
+export const ExhibitorBrowser = memo(function ExhibitorBrowserView({
   exhibitors,
-  onEdit,
-  onMove,
+  onOpenDialog,
 }: ExhibitorBrowserProps): JSX.Element {
   const [view, setView] = useState<View>({
     query: '',
@@ -105,8 +108,8 @@ export function ExhibitorBrowser({
             occupantCounts={occupantCounts}
             sortKey={view.sortKey}
             onSort={sortKey => changeView({ sortKey })}
-            onEdit={onEdit}
-            onMove={onMove}
+            onEdit={({ id }) => onOpenDialog({ type: 'edit', exhibitorId: id })}
+            onMove={({ id }) => onOpenDialog({ type: 'move', exhibitorId: id })}
           />
         ) : (
           <EmptyState
@@ -143,4 +146,4 @@ export function ExhibitorBrowser({
       )}
     </Stack>
   );
-}
+});

@@ -16,9 +16,9 @@ import { saveFile } from '../../../utils/saveFile';
 import { ExhibitorDialog } from '../editing/ExhibitorDialog';
 import { MoveDialog } from '../editing/MoveDialog';
 import { useExhibitorList } from '../exhibitorApi';
-import { ExhibitorBrowser } from './ExhibitorBrowser';
+import { ExhibitorBrowser, type RowDialog } from './ExhibitorBrowser';
 
-type Dialog = { type: 'add' } | { type: 'edit' | 'move'; exhibitorId: string };
+type Dialog = { type: 'add' } | RowDialog;
 
 interface ExhibitorListViewProps {
   onListFile: (file: File) => void;
@@ -121,11 +121,7 @@ export function ExhibitorListView({
       <QueryContent query={query}>
         {items =>
           items.length > 0 ? (
-            <ExhibitorBrowser
-              exhibitors={items}
-              onEdit={({ id }) => setDialog({ type: 'edit', exhibitorId: id })}
-              onMove={({ id }) => setDialog({ type: 'move', exhibitorId: id })}
-            />
+            <ExhibitorBrowser exhibitors={items} onOpenDialog={setDialog} />
           ) : (
             <Card>
               <Stack align="stretch">
