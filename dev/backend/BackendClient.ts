@@ -136,6 +136,13 @@ export class BackendClient {
     });
   }
 
+  async moveExhibitor(exhibitorId: string, boothLabel: string): Promise<void> {
+    await this.admin.PATCH('/admin/exhibitors/{exhibitor_id}', {
+      params: { path: { exhibitor_id: exhibitorId } },
+      body: { boothLabel },
+    });
+  }
+
   async uploadLogo(exhibitorId: string, png: Buffer): Promise<void> {
     await this.admin.PUT('/admin/exhibitors/{exhibitor_id}/logo', {
       params: { path: { exhibitor_id: exhibitorId } },
@@ -225,6 +232,22 @@ export class BackendClient {
   async revokeMembership({ user }: Account): Promise<void> {
     await this.admin.DELETE('/admin/memberships/{membership_id}', {
       params: { path: { membership_id: user.memberships[0]!.id } },
+    });
+  }
+
+  async addFavorites(
+    { token }: Account,
+    exhibitors: Exhibitor[],
+  ): Promise<void> {
+    const updatedAt = new Date().toISOString();
+    await this.createUserClient(token).PUT('/favorites', {
+      body: {
+        items: exhibitors.map(({ id }) => ({
+          exhibitorId: id,
+          isFavorite: true,
+          updatedAt,
+        })),
+      },
     });
   }
 

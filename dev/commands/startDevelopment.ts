@@ -11,6 +11,12 @@ import { startBackOfficeDevServer } from '../backOfficeDevServer';
 import { DEMO_LOGINS } from '../demo/demoLogins';
 import { seedDemoData } from '../demo/seedDemoData';
 import {
+  getRunningFairHours,
+  seedBoothDay,
+  seedEndedFair,
+  seedSeekerDay,
+} from '../demo/seedDemoDay';
+import {
   API_LOG_PATH,
   DATABASE_NAME,
   prepareDevelopmentState,
@@ -65,7 +71,11 @@ async function startSeededBackend(
   });
   if (isSeeding) {
     console.log('Adding the demo data…');
-    await seedDemoData(new BackendClient(backend.connection), DEMO_LOGINS);
+    const api = new BackendClient(backend.connection);
+    const demo = await seedDemoData(api, DEMO_LOGINS, getRunningFairHours());
+    await seedSeekerDay(api, demo);
+    await seedBoothDay(api, demo);
+    await seedEndedFair(api, demo);
     await saveSecrets(secrets);
     backend.clearInbox();
     isSeeding = false;

@@ -38,7 +38,7 @@ Bring photo ID to the desk in the lobby. The coat check is beside it.
 - Lunch is served in Hall C from noon.`;
 
 /** Returns 17:00 to 23:00 UTC, which is a school day in Pacific time. */
-function getFairHours(
+export function getFairHours(
   daysFromToday: number,
 ): Pick<Fair, 'startsAt' | 'endsAt'> {
   const day = new Date();
@@ -47,9 +47,11 @@ function getFairHours(
   return { startsAt: `${date}T17:00:00Z`, endsAt: `${date}T23:00:00Z` };
 }
 
+/** Creates the fairs and the two accounts, with no activity. */
 export async function seedDemoData(
   api: BackendClient,
   logins: typeof DEMO_LOGINS,
+  fairHours = getFairHours(10),
 ): Promise<DemoData> {
   const exhibitorRows = generateExhibitors();
 
@@ -59,7 +61,7 @@ export async function seedDemoData(
     city: 'Portland',
     timeZone: 'America/Los_Angeles',
     about: ABOUT_FAIR,
-    ...getFairHours(10),
+    ...fairHours,
   });
   const exhibitors = await api.importExhibitors(fair.id, exhibitorRows);
   await api.uploadFloorPlan(fair.id, HALL_BOOTHS, HALL_ENTRANCE, drawHall());

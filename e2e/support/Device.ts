@@ -100,7 +100,10 @@ export class Device {
   }
 
   async openTab(name: string) {
-    await this.page.getByRole('tab', { name, exact: true }).click();
+    // A badge adds its meaning to the tab's name, after a comma.
+    await this.page
+      .getByRole('tab', { name: new RegExp(`^${name}(,|$)`) })
+      .click();
   }
 
   async openDeepLink(url: string) {

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
 
 import type { CatalogEndpoint, CatalogItems } from '../api/fairsApi';
@@ -12,6 +12,7 @@ import {
   exhibitors,
   fairs,
   floorPlans,
+  interviews,
   logos,
   notes,
   tips,
@@ -142,6 +143,32 @@ async function findStoredSummary(
   return row?.exhibitor;
 }
 
+async function findInterviewSummary(
+  reader: Reader,
+  exhibitorId: string,
+): Promise<ExhibitorSummary | undefined> {
+  const row = await reader
+    .select({
+      name: sql<string>`json_extract(${interviews.content}, '$.exhibitorName')`,
+      fairId: fairs.id,
+      fairName: fairs.name,
+      fairStartsAt: fairs.startsAt,
+    })
+    .from(interviews)
+    .innerJoin(
+      fairs,
+      eq(fairs.id, sql`json_extract(${interviews.content}, '$.fairId')`),
+    )
+    .where(
+      eq(
+        sql`json_extract(${interviews.content}, '$.exhibitorId')`,
+        exhibitorId,
+      ),
+    )
+    .get();
+  return row && { ...row, id: exhibitorId, website: null, contactEmail: null };
+}
+
 /**
  * Returns what a note or visit keeps about its exhibitor. A pull can remove the
  * exhibitor while its screen is open; a first write must still succeed, so it
@@ -154,7 +181,8 @@ export async function getExhibitorSummary(
   return (
     (await listCatalogSummaries(reader, [exhibitorId]))[0] ??
     (await findStoredSummary(reader, notes, exhibitorId)) ??
-    (await findStoredSummary(reader, visits, exhibitorId)) ?? {
+    (await findStoredSummary(reader, visits, exhibitorId)) ??
+    (await findInterviewSummary(reader, exhibitorId)) ?? {
       id: exhibitorId,
       name: 'Withdrawn exhibitor',
       website: null,

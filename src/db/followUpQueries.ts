@@ -1,12 +1,13 @@
 import { keyBy } from 'es-toolkit/array';
 
-import type { ExhibitorSummary } from '../api/types';
-import { listCatalogSummaries } from './catalogRepository';
+import type { ExhibitorSummary, Interview } from '../api/types';
+import { getExhibitorSummary, listCatalogSummaries } from './catalogRepository';
 import type { Reader } from './database';
 import { listRestorableTexts } from './replacedTexts';
 import { notes, visits } from './schema';
+import { listSeekerInterviews } from './seekerInterviewQueries';
 
-/** An exhibitor that the user visited or wrote a note on. */
+/** An exhibitor that the user visited, wrote a note on or had an interview with. */
 export interface FollowUp {
   exhibitor: ExhibitorSummary;
   /** Empty when there is no note. */
@@ -15,6 +16,8 @@ export interface FollowUp {
   replacedTexts: string[];
   isVisited: boolean;
   isFollowedUp: boolean;
+  /** The latest accepted interview that has started. */
+  interview: Interview | null;
 }
 
 export function hasNote({ noteText, replacedTexts }: FollowUp): boolean {
@@ -35,7 +38,10 @@ function compareFollowUps(
 }
 
 /** Covers every fair: the latest fair first, and by exhibitor name within a fair. */
-export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
+export async function listFollowUps(
+  reader: Reader,
+  now = Date.now(),
+): Promise<FollowUp[]> {
   const followUpsById = new Map<string, FollowUp>();
   for (const visit of await reader.select().from(visits)) {
     followUpsById.set(visit.exhibitorId, {
@@ -44,6 +50,7 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
       replacedTexts: [],
       isVisited: visit.isVisited,
       isFollowedUp: visit.isFollowedUp,
+      interview: null,
     });
   }
   for (const note of await reader.select().from(notes)) {
@@ -54,7 +61,21 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
       replacedTexts: listRestorableTexts(note.text, note.replacedTexts),
       isVisited: visit?.isVisited ?? false,
       isFollowedUp: visit?.isFollowedUp ?? false,
+      interview: null,
     });
+  }
+  for (const { interview } of await listSeekerInterviews(reader)) {
+    const { exhibitorId, status, startsAt } = interview;
+    if (status === 'accepted' && Date.parse(startsAt) <= now) {
+      const followUp = followUpsById.get(exhibitorId) ?? {
+        exhibitor: await getExhibitorSummary(reader, exhibitorId),
+        noteText: '',
+        replacedTexts: [],
+        isVisited: false,
+        isFollowedUp: false,
+      };
+      followUpsById.set(exhibitorId, { ...followUp, interview });
+    }
   }
   // A row's own summary dates from its last write, so the catalog's takes precedence.
   const summaries = keyBy(
@@ -66,6 +87,9 @@ export async function listFollowUps(reader: Reader): Promise<FollowUp[]> {
       ...followUp,
       exhibitor: summaries[followUp.exhibitor.id] ?? followUp.exhibitor,
     }))
-    .filter(followUp => followUp.isVisited || hasNote(followUp))
+    .filter(
+      followUp =>
+        followUp.isVisited || followUp.interview !== null || hasNote(followUp),
+    )
     .sort(compareFollowUps);
 }

@@ -3,8 +3,9 @@ import { and, eq, inArray, notInArray, or } from 'drizzle-orm';
 import type { InterviewDelta } from '../api/interviewsApi';
 import type { Interview } from '../api/types';
 import { deleteRows, upsertRows } from './bulkWrites';
-import { deleteCursor } from './cursorRepository';
+import { deleteCursor, getCursor } from './cursorRepository';
 import type { Reader, Transaction } from './database';
+import { recordInterviewChanges } from './interviewChangeRepository';
 import { enqueueWrites, matchOutboxEntry } from './outboxRepository';
 import { interviewEdits, interviewers, interviews, outbox } from './schema';
 
@@ -12,7 +13,7 @@ import { interviewEdits, interviewers, interviews, outbox } from './schema';
 export const SEEKER_SCOPE_ID = '';
 
 /** After a restore, an answer can arrive before its offer. */
-const TEMPORARY_REJECTION_CODES = [
+export const TEMPORARY_REJECTION_CODES = [
   'interview_not_found',
   'rate_limit_exceeded',
 ];
@@ -49,11 +50,11 @@ export async function confirmInterviewEdits(
 ): Promise<void> {
   const ids = items.map(({ id }) => id);
   for (const { id, scopeId } of await listInterviewEdits(transaction, ids)) {
-    await storeInterviews(
-      transaction,
-      scopeId,
-      items.filter(item => item.id === id),
-    );
+    const editedItems = items.filter(item => item.id === id);
+    if (scopeId === SEEKER_SCOPE_ID) {
+      await recordInterviewChanges(transaction, editedItems, Date.now());
+    }
+    await storeInterviews(transaction, scopeId, editedItems);
   }
   await deleteRows(transaction, interviewEdits, interviewEdits.id, ids);
 }
@@ -64,6 +65,14 @@ export async function applyInterviewDelta(
   scopeId: string,
   delta: InterviewDelta,
 ): Promise<void> {
+  if (scopeId === SEEKER_SCOPE_ID) {
+    const cursor = await getCursor(
+      transaction,
+      buildInterviewCursorKey(scopeId),
+    );
+    const receivedAt = cursor === undefined ? null : Date.now();
+    await recordInterviewChanges(transaction, delta.items, receivedAt);
+  }
   if (delta.isSnapshot) {
     await transaction.delete(interviews).where(eq(interviews.scopeId, scopeId));
   }

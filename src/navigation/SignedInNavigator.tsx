@@ -26,6 +26,8 @@ import { BoothInterviewScreen } from '../screens/interviews/booth/BoothInterview
 import { InterviewOfferScreen } from '../screens/interviews/booth/InterviewOfferScreen';
 import { InviteCodeScreen } from '../screens/invites/InviteCodeScreen';
 import { InviteRequestScreen } from '../screens/invites/InviteRequestScreen';
+import { PaperInterviewScreen } from '../screens/myDay/paper/PaperInterviewScreen';
+import { SeekerBanners } from '../screens/myDay/SeekerBanners';
 import { FollowUpScreen } from '../screens/notes/FollowUpScreen';
 import { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
@@ -68,6 +70,10 @@ export function SignedInNavigator({
                 component={ExhibitorDetailScreen}
               />
               <RootStack.Screen name="AboutFair" component={AboutFairScreen} />
+              <RootStack.Screen
+                name="PaperInterview"
+                component={PaperInterviewScreen}
+              />
               <RootStack.Screen
                 name="TipArticle"
                 component={TipArticleScreen}
@@ -116,6 +122,7 @@ export function SignedInNavigator({
       {homeRouteName === 'Tabs' && (
         <NotificationHost>
           <BoothInterviewBanner />
+          <SeekerBanners />
         </NotificationHost>
       )}
     </>

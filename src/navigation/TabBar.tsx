@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -49,6 +49,8 @@ export function TabBar({
           const {
             title = route.name,
             tabBarIcon,
+            tabBarBadge,
+            tabBarAccessibilityLabel,
             tabBarItemStyle,
           } = descriptors[route.key]?.options ?? {};
           const isFocused = index === state.index;
@@ -69,6 +71,7 @@ export function TabBar({
             <Touchable
               key={route.key}
               role={TAB_ROLE}
+              aria-label={tabBarAccessibilityLabel}
               aria-selected={isFocused}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
@@ -92,10 +95,24 @@ export function TabBar({
               >
                 {title}
               </AppText>
+              {tabBarBadge !== undefined && (
+                <TabBadge text={String(tabBarBadge)} />
+              )}
             </Touchable>
           );
         })}
       </View>
+    </View>
+  );
+}
+
+/** An empty `text` makes a dot. */
+function TabBadge({ text }: { text: string }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.badge, text === '' && styles.dot]}>
+      <AppText variant="tab" color="onPrimary" allowFontScaling={false}>
+        {text}
+      </AppText>
     </View>
   );
 }
@@ -128,5 +145,20 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  badge: {
+    position: 'absolute',
+    top: 1,
+    left: '56%',
+    minWidth: 19,
+    height: 19,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
+  },
+  dot: { top: 4, minWidth: 13, height: 13 },
   focusedTab: { backgroundColor: colors.tint },
 });

@@ -13,6 +13,8 @@ import { AssessmentsScreen } from '../screens/assessments/AssessmentsScreen';
 import { ExhibitorsScreen } from '../screens/exhibitors/ExhibitorsScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { FloorPlanScreen } from '../screens/floorPlan/FloorPlanScreen';
+import { MyDayScreen } from '../screens/myDay/MyDayScreen';
+import { useMyDayTabOptions } from '../screens/myDay/useMyDayTabOptions';
 import { TipsScreen } from '../screens/tips/TipsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -37,8 +39,12 @@ function defineTab(
 }
 
 const TAB_OPTIONS: Record<keyof TabParamList, BottomTabNavigationOptions> = {
-  Exhibitors: defineTab('Exhibitors', 'school-outline', 'school'),
+  MyDay: defineTab('My Day', 'today-outline', 'today'),
   // The labels with a `minWidth` need more than a fifth of the bar on a small phone.
+  Exhibitors: {
+    ...defineTab('Exhibitors', 'school-outline', 'school'),
+    tabBarItemStyle: { minWidth: 68 },
+  },
   Assessments: {
     ...defineTab('Assessments', 'clipboard-outline', 'clipboard'),
     tabBarItemStyle: { minWidth: 82 },
@@ -59,6 +65,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   const { role } = useCurrentUser();
   const fair = useRequiredActiveFair();
+  const myDayOptions = useMyDayTabOptions();
 
   return (
     <Tab.Navigator
@@ -76,7 +83,14 @@ export function TabNavigator(): ReactElement {
             <Tab.Screen name="Export" component={ExportScreen} />
           </>
         ) : (
-          <Tab.Screen name="Exhibitors" component={ExhibitorsScreen} />
+          <>
+            <Tab.Screen name="Exhibitors" component={ExhibitorsScreen} />
+            <Tab.Screen
+              name="MyDay"
+              component={MyDayScreen}
+              options={myDayOptions}
+            />
+          </>
         )}
         <Tab.Screen name="FloorPlan" component={FloorPlanScreen} />
         <Tab.Screen name="Tips" component={TipsScreen} />

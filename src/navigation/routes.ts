@@ -19,6 +19,7 @@ export type Interviewee = Pick<
 export type TabParamList = {
   Exhibitors: undefined;
   Assessments: { showsAgenda?: boolean } | undefined;
+  MyDay: undefined;
   Export: undefined;
   FloorPlan: { boothId?: string } | undefined;
   Tips: undefined;
@@ -59,6 +60,8 @@ export type RootStackParamList = {
   Candidate: { fairId: string; assessmentIds: string[] };
   FairAssessments: { fairId: string };
   AboutFair: undefined;
+  /** With no params, it adds an interview. */
+  PaperInterview: { interviewId: string } | undefined;
   TipArticle: { tipId: string };
   Account: undefined;
   EditProfile: undefined;

@@ -6,6 +6,15 @@ export function isFairUpcoming(fair: Fair): boolean {
   return Date.parse(fair.endsAt) > Date.now();
 }
 
+export type FairPhase = 'before' | 'during' | 'after';
+
+export function getFairPhase(fair: Fair, now: number): FairPhase {
+  if (now < Date.parse(fair.startsAt)) {
+    return 'before';
+  }
+  return now < Date.parse(fair.endsAt) ? 'during' : 'after';
+}
+
 /** Sorts upcoming fairs soonest first and past fairs latest first. */
 export function groupFairs(fairs: Fair[]): { upcoming: Fair[]; past: Fair[] } {
   const sortedFairs = [...fairs].sort(

@@ -16,7 +16,7 @@ function DraftButton({ contactEmail }: { contactEmail: string | null }) {
     fairStartsAt: BASE_TIMESTAMP,
   };
   const { openDraft } = useFollowUpActions({ exhibitor, isVisited: true });
-  return <Button title="Send" onPress={openDraft} />;
+  return <Button title="Send" onPress={() => openDraft('Maya Ortiz')} />;
 }
 
 const expectedDraft = {

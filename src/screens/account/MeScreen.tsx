@@ -4,14 +4,11 @@ import type { ReactElement } from 'react';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { TabHeader } from '../../components/TabHeader';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
-import { AccountCard } from './AccountCard';
 import { AccountMenu } from './AccountMenu';
 import { AssessedFairsMenu } from './AssessedFairsMenu';
+import { IdentityCard } from './IdentityCard';
 import { MainMenu } from './MainMenu';
-import { NamePromptCard } from './NamePromptCard';
-import { ProfileCodeCard } from './ProfileCodeCard';
 import { ProfileSyncNotice } from './ProfileSyncNotice';
 import { RecruitingMenu } from './RecruitingMenu';
 
@@ -34,15 +31,4 @@ export function MeScreen(): ReactElement {
       <AccountMenu />
     </ScrollScreen>
   );
-}
-
-function IdentityCard(): ReactElement {
-  const { role, displayName, profile } = useCurrentUser();
-  if (role !== 'seeker' || profile === null) {
-    return <AccountCard />;
-  }
-  if (displayName === '') {
-    return <NamePromptCard />;
-  }
-  return <ProfileCodeCard displayName={displayName} profile={profile} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,10 +8,12 @@ import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Touchable } from '../../components/Touchable';
 import type { FollowUp } from '../../db/followUpQueries';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, spacing } from '../../utils/theme';
 import { getDraftKind } from './followUpDraft';
 import { NoteSummary } from './NoteSummary';
+import { SeekerNameDialog } from './SeekerNameDialog';
 import { useFollowUpActions } from './useFollowUpActions';
 
 interface FollowUpCardProps {
@@ -21,10 +23,13 @@ interface FollowUpCardProps {
 export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
+  const { displayName } = useCurrentUser();
+  const [isAskingName, setIsAskingName] = useState(false);
   const { openDraft, setFollowedUp } = useFollowUpActions(followUp);
   const { id: exhibitorId, name, website } = followUp.exhibitor;
-  const draftLabel =
-    getDraftKind(followUp) === 'thankYou' ? 'Thank-you' : 'Introduction';
+  const draftLabel = ['interview', 'thankYou'].includes(getDraftKind(followUp))
+    ? 'Thank-you'
+    : 'Introduction';
 
   return (
     <Card style={styles.card}>
@@ -40,7 +45,9 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
           icon="mail-outline"
           variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
           size="compact"
-          onPress={openDraft}
+          onPress={() =>
+            displayName === '' ? setIsAskingName(true) : openDraft(displayName)
+          }
         />
         {website !== null && (
           <Button
@@ -60,6 +67,15 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
           onChange={setFollowedUp}
         />
       </View>
+      {isAskingName && (
+        <SeekerNameDialog
+          onSaved={seekerName => {
+            setIsAskingName(false);
+            openDraft(seekerName);
+          }}
+          onCancel={() => setIsAskingName(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export function NoteSummary({
   followUp,
   terms = [],
 }: NoteSummaryProps): ReactElement {
-  const { exhibitor, noteText, replacedTexts } = followUp;
+  const { exhibitor, noteText, replacedTexts, interview } = followUp;
   const shownText = findShownText(followUp, terms);
   const versionsLabel =
     shownText === noteText
@@ -42,9 +42,21 @@ export function NoteSummary({
         <MatchingPassage
           variant="secondary"
           numberOfLines={3}
-          text={shownText || 'Visited. Add a note while you remember.'}
+          text={
+            shownText ||
+            `${interview ? 'Interviewed' : 'Visited'}. Add a note while you remember.`
+          }
           terms={terms}
         />
+        {interview?.interviewerName ? (
+          <TagList>
+            <Tag
+              label={`Interview with ${interview.interviewerName}`}
+              tone="match"
+              icon="person"
+            />
+          </TagList>
+        ) : null}
         {replacedTexts.length > 0 && (
           <TagList>
             <Tag label={versionsLabel} tone="warning" icon="time-outline" />

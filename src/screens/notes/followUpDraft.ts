@@ -1,10 +1,17 @@
 import type { FollowUp } from '../../db/followUpQueries';
 import type { SharedText } from '../../services/services';
 
-export type DraftKind = 'thankYou' | 'beforeFair' | 'notVisited';
+export type DraftKind = 'interview' | 'thankYou' | 'beforeFair' | 'notVisited';
 
-/** Only a visit at a fair that has started is thanked for. */
-export function getDraftKind({ exhibitor, isVisited }: FollowUp): DraftKind {
+/** Only an interview, or a visit at a fair that has started, is thanked for. */
+export function getDraftKind({
+  exhibitor,
+  isVisited,
+  interview,
+}: FollowUp): DraftKind {
+  if (interview) {
+    return 'interview';
+  }
   if (Date.parse(exhibitor.fairStartsAt) > Date.now()) {
     return 'beforeFair';
   }
@@ -16,6 +23,11 @@ const NEXT_STEP_REQUEST =
 
 function buildContent(kind: DraftKind, fairName: string): SharedText {
   switch (kind) {
+    case 'interview':
+      return {
+        subject: `Thank you for the interview at ${fairName}`,
+        message: `Thank you for interviewing me at ${fairName}. I enjoyed our conversation, and it made me even more interested in teaching with you.\n\n${NEXT_STEP_REQUEST}`,
+      };
     case 'thankYou':
       return {
         subject: `Thank you for your time at ${fairName}`,
@@ -40,8 +52,9 @@ export function buildFollowUpDraft(
 ): SharedText {
   const { name, fairName } = followUp.exhibitor;
   const { subject, message } = buildContent(getDraftKind(followUp), fairName);
+  const addressee = followUp.interview?.interviewerName || `${name} team`;
   const paragraphs = [
-    `Dear ${name} team,`,
+    `Dear ${addressee},`,
     message,
     `Kind regards,\n${seekerName}`,
   ];

@@ -6,6 +6,7 @@ import {
 } from '../../db/catalogRepository';
 import { getCursor, setCursor } from '../../db/cursorRepository';
 import type { Transaction } from '../../db/database';
+import { trackFavoriteChanges } from '../../db/favoriteChangeRepository';
 import { settleAll } from '../engine/settleAll';
 import type { SyncResource } from '../engine/syncResource';
 import type { SyncContext } from '../syncContext';
@@ -67,11 +68,13 @@ function declareFairContent(
           throw new Error(`Fair ${fairId} changed during its download.`);
         }
       }
-      await context.database.runInTransaction(async transaction => {
-        for (const delta of deltas) {
-          await delta.store(transaction);
-        }
-      });
+      await context.database.runInTransaction(transaction =>
+        trackFavoriteChanges(transaction, fairId, async () => {
+          for (const delta of deltas) {
+            await delta.store(transaction);
+          }
+        }),
+      );
     },
   };
 }

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { SeekerInterview } from '../../db/seekerInterviewQueries';
+import { useRequiredActiveFair } from '../../hooks/useActiveFair';
+import { useNow } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { NotificationBanner } from '../../notifications/NotificationBanner';
+import { formatCount } from '../../utils/formatCount';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatInterviewTime } from '../interviews/interviewTimes';
+import {
+  type ChangeDescription,
+  describeInterviewChange,
+  formatLocation,
+} from './myDayText';
+import { countMinutesUntil, findDueInterview } from './seekerSchedule';
+import { useSeekerInterviews } from './useMyDayQueries';
+
+interface Banner extends ChangeDescription {
+  /** One per event that the banner announces. */
+  eventKeys: string[];
+}
+
+function buildChangeKey({ change }: SeekerInterview): string {
+  return `change:${change?.interviewId}:${change?.receivedAt}`;
+}
+
+function buildChangeBanner(
+  entries: SeekerInterview[],
+  timeZone: string,
+): Banner {
+  const eventKeys = entries.map(buildChangeKey);
+  if (entries.length === 1) {
+    return { ...describeInterviewChange(entries[0]!, timeZone), eventKeys };
+  }
+  return {
+    icon: 'calendar',
+    title: `${entries.length} interview updates`,
+    message: joinDetails(
+      ...entries.map(({ interview }) => interview.exhibitorName),
+    ),
+    eventKeys,
+  };
+}
+
+function buildReminderBanner(
+  entry: SeekerInterview,
+  timeZone: string,
+  now: number,
+): Banner {
+  const { id, startsAt, exhibitorName } = entry.interview;
+  return {
+    icon: 'alarm',
+    title: `Interview in ${formatCount(countMinutesUntil(startsAt, now), 'minute')}`,
+    message: joinDetails(
+      exhibitorName,
+      formatInterviewTime(startsAt, timeZone),
+      formatLocation(entry),
+    ),
+    eventKeys: [`reminder:${id}:${startsAt}`],
+  };
+}
+
+/** Announces the interview changes that arrive after it mounted, and an interview that is due. */
+export function SeekerBanners(): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useSession();
+  const { id: fairId, timeZone } = useRequiredActiveFair();
+  const now = useNow();
+  const { data: entries = [] } = useSeekerInterviews(fairId);
+  const [mountTime] = useState(Date.now);
+  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+
+  function isNewChange({ change, interview }: SeekerInterview): boolean {
+    if (change === null) {
+      return false;
+    }
+    return change.receivedAt === null
+      ? Date.parse(interview.updatedAt) >= clock.convertDeviceTime(mountTime)
+      : change.receivedAt >= mountTime;
+  }
+
+  function dismissBanner({ eventKeys }: Banner): void {
+    setDismissedKeys(keys => [...keys, ...eventKeys]);
+  }
+
+  const changedEntries = entries.filter(
+    entry =>
+      isNewChange(entry) && !dismissedKeys.includes(buildChangeKey(entry)),
+  );
+  const dueEntry = findDueInterview(entries, now);
+  const banners = [
+    ...(changedEntries.length > 0
+      ? [buildChangeBanner(changedEntries, timeZone)]
+      : []),
+    ...(dueEntry ? [buildReminderBanner(dueEntry, timeZone, now)] : []),
+  ].filter(({ eventKeys }) => !dismissedKeys.includes(eventKeys[0]!));
+
+  return (
+    <>
+      {banners.map(banner => (
+        <NotificationBanner
+          key={banner.eventKeys.join()}
+          icon={banner.icon}
+          title={banner.title}
+          body={banner.message}
+          onDismiss={() => dismissBanner(banner)}
+          onPress={() => {
+            dismissBanner(banner);
+            navigation.navigate('Tabs', { screen: 'MyDay' }, { pop: true });
+          }}
+        />
+      ))}
+    </>
+  );
+}
