@@ -24,6 +24,11 @@ function setFairTime(page: Page, fair: Fair, minuteCount: number) {
   );
 }
 
+async function dismissBanner(page: Page) {
+  await pressButton(page, 'Dismiss notification');
+  await expect(page.getByLabel('Dismiss notification')).toBeHidden();
+}
+
 function scrollToText(page: Page, text: string) {
   return page
     .getByText(text, { exact: true })
@@ -129,7 +134,7 @@ test('offers and updates', async ({ api, device, page, captureScreen }) => {
     location: 'Table 4',
   });
   await device.setOffline(false);
-  await pressButton(page, 'Dismiss notification');
+  await dismissBanner(page);
   await scrollToText(page, 'Awaiting your answer');
   await expect(page.getByText('You accepted the old time')).toBeVisible();
   await captureScreen('my-day-offer-moved');
@@ -141,7 +146,7 @@ test('offers and updates', async ({ api, device, page, captureScreen }) => {
   await captureScreen('my-day-favorite-moved');
 
   await api.withdrawExhibitor(exhibitor.id);
-  await pressButton(page, 'Dismiss notification');
+  await dismissBanner(page);
   await expect(page.getByText('no longer at the fair')).toBeVisible();
   await captureScreen('my-day-withdrawn');
 });
@@ -156,7 +161,7 @@ test('an interview agreed on paper', async ({
   await seedSeekerDay(api, demo);
   await device.signIn(demo.seeker, demo.fair);
   await device.openTab('My Day');
-  await pressButton(page, 'Add an interview');
+  await page.getByRole('button', { name: 'Add an interview' }).click();
   await pressButton(page, 'Save');
   await expect(page.getByText('Choose the exhibitor.')).toBeVisible();
   await captureScreen('paper-interview-errors');
@@ -176,7 +181,7 @@ test('an interview agreed on paper', async ({
     startsAt: getSlotStart(demo.fair, 0),
   });
   await device.setOffline(false);
-  await pressButton(page, 'Dismiss notification');
+  await dismissBanner(page);
   await expect(page.getByText('Interview not saved')).toBeVisible();
   await scrollToText(page, 'Updates');
   await captureScreen('paper-interview-refused');

@@ -50,7 +50,8 @@ export function SignedInNavigator({
 }: {
   pendingLink: PendingLink;
 }): ReactElement {
-  const homeRouteName = getHomeRouteName(useCurrentUser(), useActiveFair());
+  const user = useCurrentUser();
+  const homeRouteName = getHomeRouteName(user, useActiveFair());
 
   return (
     <>
@@ -122,7 +123,7 @@ export function SignedInNavigator({
       {homeRouteName === 'Tabs' && (
         <NotificationHost>
           <BoothInterviewBanner />
-          <SeekerBanners />
+          {user.role === 'seeker' && <SeekerBanners />}
         </NotificationHost>
       )}
     </>

@@ -19,7 +19,8 @@ export type Interviewee = Pick<
 export type TabParamList = {
   Exhibitors: undefined;
   Assessments: { showsAgenda?: boolean } | undefined;
-  MyDay: undefined;
+  /** A new `scrollResetKey` returns the screen to its top. */
+  MyDay: { scrollResetKey: string } | undefined;
   Export: undefined;
   FloorPlan: { boothId?: string } | undefined;
   Tips: undefined;

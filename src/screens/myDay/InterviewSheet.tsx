@@ -130,15 +130,6 @@ export function InterviewSheet({
         )}
       </View>
       <View>
-        <MenuRow
-          icon="document-text-outline"
-          title={noteText ? 'My note' : 'Add a note'}
-          subtitle={noteText}
-          onPress={() => {
-            onClose();
-            navigation.navigate('NoteEditor', { exhibitorId });
-          }}
-        />
         {booth && (
           <MenuRow
             icon="map-outline"
@@ -149,6 +140,15 @@ export function InterviewSheet({
             }}
           />
         )}
+        <MenuRow
+          icon="document-text-outline"
+          title={noteText ? 'My note' : 'Add a note'}
+          subtitle={noteText}
+          onPress={() => {
+            onClose();
+            navigation.navigate('NoteEditor', { exhibitorId });
+          }}
+        />
       </View>
     </BottomSheet>
   );

@@ -18,6 +18,7 @@ import { TabHeader } from '../../components/TabHeader';
 import type { SeekerInterview } from '../../db/seekerInterviewQueries';
 import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { useNow } from '../../hooks/useNow';
+import type { TabScreenProps } from '../../navigation/routes';
 import { NotificationBell } from '../../notifications/NotificationBell';
 import { getFairPhase } from '../../utils/fairSchedule';
 import { joinDetails } from '../../utils/joinDetails';
@@ -37,7 +38,7 @@ import { UpdateList } from './UpdateList';
 import { useAnswerInterview } from './useAnswerInterview';
 import { useSeekerInterviews } from './useMyDayQueries';
 
-export function MyDayScreen(): ReactElement {
+export function MyDayScreen({ route }: TabScreenProps<'MyDay'>): ReactElement {
   const fair = useRequiredActiveFair();
   const query = useSeekerInterviews(fair.id);
 
@@ -47,7 +48,13 @@ export function MyDayScreen(): ReactElement {
     >
       <FairDataGate skeleton={<MyDaySkeleton />}>
         <QueryContent query={query} skeleton={<MyDaySkeleton />}>
-          {entries => <MyDayContent fair={fair} entries={entries} />}
+          {entries => (
+            <MyDayContent
+              key={route.params?.scrollResetKey}
+              fair={fair}
+              entries={entries}
+            />
+          )}
         </QueryContent>
       </FairDataGate>
     </Screen>

@@ -66,7 +66,7 @@ export function Schedule({
           <MenuRow
             icon="add"
             title="Add an interview"
-            subtitle="One you agreed on paper or in person"
+            subtitle="One you agreed on paper"
             onPress={() => navigation.navigate('PaperInterview')}
           />
         )}

@@ -53,11 +53,7 @@ function buildReminderBanner(
   return {
     icon: 'alarm',
     title: `Interview in ${formatCount(countMinutesUntil(startsAt, now), 'minute')}`,
-    message: joinDetails(
-      exhibitorName,
-      formatInterviewTime(startsAt, timeZone),
-      formatLocation(entry),
-    ),
+    message: `${exhibitorName}\n${joinDetails(formatInterviewTime(startsAt, timeZone), formatLocation(entry))}`,
     eventKeys: [`reminder:${id}:${startsAt}`],
   };
 }
@@ -108,7 +104,14 @@ export function SeekerBanners(): ReactElement {
           onDismiss={() => dismissBanner(banner)}
           onPress={() => {
             dismissBanner(banner);
-            navigation.navigate('Tabs', { screen: 'MyDay' }, { pop: true });
+            navigation.navigate(
+              'Tabs',
+              {
+                screen: 'MyDay',
+                params: { scrollResetKey: banner.eventKeys.join() },
+              },
+              { pop: true },
+            );
           }}
         />
       ))}

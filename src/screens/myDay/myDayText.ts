@@ -77,7 +77,7 @@ export function describeInterviewChange(
     return {
       icon: 'calendar',
       title: 'Interview offer',
-      message: joinDetails(exhibitorName, start, formatLocation(entry)),
+      message: `${exhibitorName}\n${joinDetails(start, formatLocation(entry))}`,
     };
   }
   const previousStart = formatInterviewStart(previous.startsAt, timeZone);

@@ -41,7 +41,7 @@ export function FollowUpScreen(): ReactElement {
               <EmptyState
                 icon="mail"
                 title="Nobody to follow up with yet."
-                message="Mark an exhibitor visited or write a note, and an e-mail draft is ready here."
+                message="Mark an exhibitor visited, write a note or have an interview, and an e-mail draft is ready here."
                 action={browseAction}
               />
             </RefreshableContent>

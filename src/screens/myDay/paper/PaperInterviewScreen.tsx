@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -32,6 +31,7 @@ const BUSY_CONFLICT = { label: 'Busy', isBlocking: false };
 
 /** Records an interview that the seeker agreed on outside the app. */
 export function PaperInterviewScreen({
+  navigation,
   route,
 }: RootScreenProps<'PaperInterview'>): ReactElement {
   const query = useSeekerInterviews(useRequiredActiveFair().id);
@@ -43,6 +43,7 @@ export function PaperInterviewScreen({
       title={title}
       entries={query.data}
       editedId={editedId}
+      onDone={navigation.goBack}
     />
   ) : (
     <Screen header={<StackHeader title={title} />}>
@@ -55,14 +56,15 @@ interface PaperInterviewFormProps {
   title: string;
   entries: SeekerInterview[];
   editedId: string | undefined;
+  onDone: () => void;
 }
 
 function PaperInterviewForm({
   title,
   entries,
   editedId,
+  onDone,
 }: PaperInterviewFormProps): ReactElement {
-  const navigation = useNavigation();
   const fair = useRequiredActiveFair();
   const showSnackbar = useSnackbar();
   const [isRemoving, setIsRemoving] = useState(false);
@@ -89,9 +91,9 @@ function PaperInterviewForm({
       showSnackbar({
         message: isRemoved ? 'Interview removed.' : 'Interview saved.',
       });
-      navigation.goBack();
+      onDone();
     }
-  }, [isDone, isRemoved, navigation, showSnackbar]);
+  }, [isDone, isRemoved, onDone, showSnackbar]);
 
   return (
     <ScrollScreen
