@@ -8,11 +8,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { MenuGroup } from '../../components/MenuGroup';
 import { SectionHeading } from '../../components/SectionHeading';
-import { dismissFavoriteChanges } from '../../db/favoriteChangeRepository';
-import { dismissInterviewChange } from '../../db/interviewChangeRepository';
-import { discardInterviewEdit } from '../../db/interviewRepository';
 import type { SeekerInterview } from '../../db/seekerInterviewQueries';
-import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 import { spacing, type Tone } from '../../utils/theme';
 import { useShowOnMap } from '../exhibitors/useShowOnMap';
 import {
@@ -23,6 +19,7 @@ import {
 } from './myDayText';
 import { hasInterviewUpdate, hasRejectedEdit } from './seekerSchedule';
 import { useFavoriteChanges } from './useMyDayQueries';
+import { useUpdateActions } from './useUpdateActions';
 
 interface UpdateListProps {
   entries: SeekerInterview[];
@@ -39,9 +36,8 @@ export function UpdateList({
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const favoriteChanges = useFavoriteChanges();
-  const discardEdit = useUnawaitedWrite(discardInterviewEdit);
-  const dismissInterview = useUnawaitedWrite(dismissInterviewChange);
-  const dismissFavorites = useUnawaitedWrite(dismissFavoriteChanges);
+  const { discardEdit, dismissInterview, dismissFavorites } =
+    useUpdateActions();
 
   const rejectionRows = entries.filter(hasRejectedEdit).map(entry => {
     const { id: interviewId, isPrivate } = entry.interview;

@@ -15,7 +15,6 @@ import { Screen } from '../../../components/Screen';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { useSnackbar } from '../../../components/Snackbar';
 import { StackHeader } from '../../../components/StackHeader';
-import { hasSameStart } from '../../../db/interviewChangeRepository';
 import type { SeekerInterview } from '../../../db/seekerInterviewQueries';
 import { useRequiredActiveFair } from '../../../hooks/useActiveFair';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -79,9 +78,7 @@ function PaperInterviewForm({
   const selectedTimes = slot.field.value;
   const selectedSlot =
     selectedTimes &&
-    slots.find(candidate =>
-      hasSameStart(getSlotTimes(candidate), selectedTimes),
-    );
+    slots.find(({ startMs }) => startMs === Date.parse(selectedTimes.startsAt));
   const isRemoved = removeMutation.isSuccess;
   const isDone = saveMutation.isSuccess || isRemoved;
 
