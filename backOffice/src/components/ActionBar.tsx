@@ -1,6 +1,7 @@
 import { Box, Card, Group, Stack } from '@mantine/core';
 import type { JSX, ReactNode } from 'react';
 
+import { colors } from '../theme/values';
 import { ErrorCallout } from './Callout';
 
 interface ActionBarProps {
@@ -22,7 +23,7 @@ export function ActionBar({
       bottom={16}
       padding="sm"
       shadow="md"
-      style={{ zIndex: 10 }}
+      style={{ zIndex: 10, borderColor: colors.accent }}
     >
       <Stack gap="xs">
         <ErrorCallout error={error} />

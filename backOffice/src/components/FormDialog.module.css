@@ -6,7 +6,9 @@
   position: sticky;
   bottom: 0;
   z-index: 5;
-  padding-block: var(--mantine-spacing-lg);
+  margin: var(--mantine-spacing-md) calc(-1 * var(--mantine-spacing-xl)) 0;
+  padding: var(--mantine-spacing-md) var(--mantine-spacing-xl);
+  border-top: 1px solid var(--color-skeleton);
   background: var(--color-surface);
 }
 

@@ -64,7 +64,7 @@ export function DetailsPage(): JSX.Element {
   const { form, isDirty, isSaving, error, save, loadRecord } = useRecordEditor(
     fairAdapter,
     fair,
-    () => showNotice('Details saved'),
+    () => showNotice('Details saved.'),
   );
   useUnsavedChanges(isDirty);
 

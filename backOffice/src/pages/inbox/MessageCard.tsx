@@ -25,7 +25,7 @@ export function MessageCard({ message }: { message: Message }): JSX.Element {
         body: { isHandled },
       }),
     onSuccess: (_, isHandled) =>
-      showNotice(isHandled ? 'Moved to Handled' : 'Moved to Open'),
+      showNotice(isHandled ? 'Moved to Handled.' : 'Moved to Open.'),
     onError: showErrorNotice,
   });
   return (

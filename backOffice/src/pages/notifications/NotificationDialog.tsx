@@ -45,7 +45,7 @@ export function NotificationDialog({
     createNotificationAdapter(fair),
     notification,
     ({ sentAt }) => {
-      showNotice(sentAt ? 'Notification sent' : 'Notification scheduled');
+      showNotice(sentAt ? 'Notification sent.' : 'Notification scheduled.');
       onClose();
     },
   );

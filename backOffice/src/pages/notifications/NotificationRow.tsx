@@ -36,7 +36,7 @@ export function NotificationRow({
       api.DELETE('/admin/notifications/{notification_id}', {
         params: { path: { notification_id: id } },
       }),
-    onSuccess: () => showNotice('Notification deleted'),
+    onSuccess: () => showNotice('Notification deleted.'),
     onError: showErrorNotice,
   });
 

@@ -61,8 +61,8 @@ export function PublishButton({
     onSuccess: ({ published }) =>
       showNotice(
         published
-          ? 'The fair is in the app'
-          : 'The fair is no longer in the app',
+          ? 'The fair is in the app.'
+          : 'The fair is no longer in the app.',
       ),
     onError: showErrorNotice,
   });

@@ -41,7 +41,7 @@ function TipPanel({
       api.DELETE('/admin/tips/{tip_id}', {
         params: { path: { tip_id: tipId } },
       }),
-    onSuccess: () => showNotice('Tip deleted'),
+    onSuccess: () => showNotice('Tip deleted.'),
     onError: showErrorNotice,
   });
 
@@ -99,7 +99,7 @@ export function TipsPage(): JSX.Element {
     setEditing(undefined);
     setSelectedId(tip.id);
     setReaders(tip.audience === 'all' ? readers : tip.audience);
-    showNotice('Tip saved');
+    showNotice('Tip saved.');
   }
 
   return (
