@@ -4,10 +4,11 @@ import re
 import unicodedata
 from difflib import SequenceMatcher
 
+_DISTRICT_ABBREVIATIONS = {"isd", "usd", "cisd", "sd"}
 # "Alder Schools" and "Alder Public School District" name one organization.
 _FILLER_WORDS = {
     *("the", "of", "and", "at", "for", "inc", "llc", "no", "school", "schools", "district"),
-    *("public", "unified", "independent", "isd", "usd", "cisd", "sd"),
+    *("public", "unified", "independent", *_DISTRICT_ABBREVIATIONS),
 }
 # These tell "Alder High" from "Alder Middle", but say nothing without a proper name.
 _GENERIC_WORDS = {
@@ -40,20 +41,25 @@ def get_numbers(name: str) -> list[str]:
 
 
 def get_acronym(name: str) -> str | None:
-    """Return "bca" for "Brightwater Charter Academy"."""
-    acronym = "".join(word[0] for word in split_words(name) if word not in ("the", "of", "and"))
+    """Return "bca" for "Brightwater Charter Academy", and "fwisd" for "Fort Worth ISD"."""
+    words = [word for word in split_words(name) if word not in ("the", "of", "and")]
+    acronym = "".join(word if word in _DISTRICT_ABBREVIATIONS else word[0] for word in words)
     return acronym if len(acronym) >= _MIN_ACRONYM_LENGTH else None
 
 
 def is_same_name(first: str, second: str) -> bool:
-    """Whether the names differ only in filler words, by a typo, or by words added to two others."""
+    """Whether the names differ only in filler words or by a typo.
+
+    An added word ("West Des Moines") or another initial ("Preston", "Creston") names another place.
+    """
     first_words, second_words = (set(get_significant_words(name)) for name in (first, second))
     if get_numbers(first) != get_numbers(second):
         return False
-    if first_words <= second_words or second_words <= first_words:
-        return first_words == second_words or len(first_words & second_words) >= 2
-    differences = [*(first_words - second_words), *(second_words - first_words)]
-    return len(differences) == 2 and _get_ratio(*differences) >= _MIN_TYPO_RATIO
+    if len(first_words - second_words) != 1 or len(second_words - first_words) != 1:
+        return first_words == second_words
+    first_word, second_word = (first_words - second_words).pop(), (second_words - first_words).pop()
+    has_same_initial = first_word[0] == second_word[0]
+    return has_same_initial and _get_ratio(first_word, second_word) >= _MIN_TYPO_RATIO
 
 
 def is_similar_name(first: str, second: str) -> bool:

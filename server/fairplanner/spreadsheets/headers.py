@@ -10,7 +10,9 @@ from fairplanner.spreadsheets.cells import normalize_keyword
 from fairplanner.spreadsheets.errors import quote_names
 
 # Exports put the name of a form or of a record type before a header: "Signup: Spring Fair: City".
-_PREFIXED_HEADER = re.compile(r"(.*)(?::|\s[-\u2013\u2014>|/]\s)\s*(\S.*)", re.DOTALL)
+_PREFIXED_HEADER = re.compile(
+    r"(.*)(?::|\]|\s[-\u2013\u2014>|/]\s|(?<=\w{4})\.(?=\w))\s*(\S.*)", re.DOTALL
+)
 # One word, as in "Item Name" and "Item Cost", is part of each header's meaning.
 _COMMON_PREFIX = re.compile(r".*\w\W+\w.*[\W_]|.*\w[.:]", re.DOTALL)
 _PERSON_PREFIX = re.compile(

@@ -31,6 +31,8 @@ async def get_candidate_ids(admin_client, fair, *lines, **form):
         pytest.param(REUSED_ID_LINES, id="reused id"),
         pytest.param(["Id,Name", "2,Birch Point Academy"], id="reused id, one word shared"),
         pytest.param(["Id,Name,State", "2,Birch Hollow Academy,MA"], id="reused id, other state"),
+        pytest.param(["Id,Name", "2,West Birch Hollow Academy"], id="reused id, word added"),
+        pytest.param(["Id,Name", "2,Birch Follow Academy"], id="reused id, other initial"),
         pytest.param(["Name,City", "Birch Hollow,Bend"], id="shortened"),
         pytest.param(["Name", "Birch Hollow Academy of the Arts"], id="extended"),
         pytest.param(["Name", "Brich Hollow Academy"], id="typo"),
@@ -40,6 +42,12 @@ async def get_candidate_ids(admin_client, fair, *lines, **form):
 )
 async def test_possible_rename_raises_a_question(admin_client, fair, birch, lines):
     assert await get_candidate_ids(admin_client, fair, *lines) == [birch["id"]]
+
+
+async def test_acronym_with_a_district_abbreviation_raises_a_question(admin_client, fair):
+    await import_exhibitors(admin_client, fair, "Name", "Fort Worth ISD")
+
+    assert len(await get_candidate_ids(admin_client, fair, "Name", "FWISD")) == 1
 
 
 async def test_new_name_at_a_removed_exhibitors_booth_raises_a_question(admin_client, fair, birch):

@@ -287,3 +287,27 @@ def test_division_keeps_its_name_when_the_other_cancels():
 
 def test_rows_with_one_id_are_one_exhibitor_whatever_their_department():
     assert get_names("Id,Employer,Department", "1,Metro,Personnel", "1,Metro,Talent") == ["Metro"]
+
+
+@pytest.mark.parametrize("header", ["Province", "State Code", "Mailing State", "County Name"])
+def test_same_name_in_two_jurisdictions_is_two_exhibitors(header):
+    entries = parse_lines(f"Name,{header}", "Alder,MO", "Alder,MA").entries
+
+    assert [entry.name for entry in entries] == ["Alder \N{EN DASH} MO", "Alder \N{EN DASH} MA"]
+
+
+def test_repeated_row_without_a_county_is_the_same_exhibitor():
+    assert len(parse_lines("Name,County", "Alder,Greene", "Alder,").entries) == 1
+
+
+def test_exhibitor_with_an_approved_and_a_canceled_row_is_reported():
+    [warning] = parse_lines("Name,Status", "Alder,Approved", "Alder,Canceled").warnings
+
+    assert warning.startswith('"Alder" is imported from row 2, but row 3 is skipped')
+
+
+@pytest.mark.parametrize("prefix", ["[Spring Fair] ", "registration."])
+def test_prefix_of_only_some_headers_is_ignored(prefix):
+    lines = [f"Id,{prefix}Employer,{prefix}Status", "1,Alder,approved", "2,Birch,pending"]
+
+    assert [entry.name for entry in parse_lines(*lines).entries] == ["Alder"]

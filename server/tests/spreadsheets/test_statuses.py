@@ -48,6 +48,24 @@ def get_included_names(*lines, **options):
         ("Payment Status", "Pending", "Canceled"),
         ("Notes", "Needs power", "CANCELLED"),
         ("Booth", "104", "canceled 3/4"),
+        ("Booth", "104", "CXL"),
+        ("Notes", "Canceled lunch", "Cancelled - flight"),
+        ("Notes", "declined lunch", "Declined"),
+        ("Opted Out", "no", "yes"),
+        ("Cancel Date", "", "2031-03-04"),
+        ("Employer Cancelled Date", "", "3/4/31"),
+        ("Cancelled (fee refunded)", "no", "yes"),
+        ("Unapproved", "no", "yes"),
+        ("Not Canceled", "yes", "no"),
+        ("Cancellation Status", "Not cancelled", "Cancelled"),
+        ("Approved", "3/4/2031", ""),
+        ("Approved", "3/4/2031", "3/5 cancelled"),
+        ("Will your district attend the spring fair this year?", "Yes", "No"),
+        ("Job Fair Status", "Approved", "Pending"),
+        ("Stage", "Confirmed", "Pending"),
+        ("Status", "Approved - paid in full", "Confirmed absent"),
+        ("Status", "Confirmed 3/4", "Accepted - on hold"),
+        ("RSVP", "Yes - we will attend", "Yes?"),
     ],
 )
 def test_row_is_excluded_by_its_status(header, included_text, excluded_text):
@@ -80,8 +98,22 @@ def test_mapped_column_counts_beside_the_recognized_ones():
     assert get_included_names(*lines, column_mapping={"status": "Stage"}) == ["Alder"]
 
 
-def test_cancellation_typed_into_the_name_excludes_the_row():
-    assert get_included_names("Name", "Alder", "Birch (CANCELED)") == ["Alder"]
+@pytest.mark.parametrize("name", ["Birch (CANCELED)", "Birch - declined", "Birch [dropped]"])
+def test_cancellation_typed_into_the_name_excludes_the_row(name):
+    assert get_included_names("Name", "Alder", name) == ["Alder"]
+
+
+@pytest.mark.parametrize("heading", ["CANCELLED", "Cancellations:", "Waitlisted districts"])
+def test_rows_under_a_negative_heading_are_excluded(heading):
+    lines = ["Name,Booth", "Alder,1", f"{heading},", "Birch,2", "Confirmed,", "Cedar,3"]
+
+    assert get_included_names(*lines) == ["Alder", "Cedar"]
+
+
+def test_accepted_heading_includes_its_rows_but_not_itself():
+    lines = ["Name,Booth", "Waitlist,", "Birch,2"]
+
+    assert get_included_names(*lines, accepted_statuses=["Waitlist"]) == ["Birch"]
 
 
 @pytest.mark.parametrize(
@@ -93,10 +125,21 @@ def test_cancellation_typed_into_the_name_excludes_the_row():
         ("Attending lunch", "No"),
         ("Approved By", "Dana"),
         ("Status Date", "3/4/2031"),
+        ("W-9 Status", "missing"),
+        ("Lunch", "Declined"),
+        ("Did you attend last year?", "No"),
+        ("Attending Saturday", "No"),
+        ("Attendee 2", "No"),
     ],
 )
 def test_lookalike_column_excludes_nothing(header, text):
     assert get_included_names(f"Name,{header}", f"Alder,{text}") == ["Alder"]
+
+
+def test_remarks_that_include_a_status_word_exclude_nothing():
+    lines = ["Name,Notes", "Alder,confirmed", "Birch,logo pending", "Cedar,needs power"]
+
+    assert get_included_names(*lines) == ["Alder", "Birch", "Cedar"]
 
 
 def test_accepted_status_does_not_override_another_column():

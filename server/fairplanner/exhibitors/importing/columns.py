@@ -7,6 +7,8 @@ _ORGANIZATION_WORDS = [
     *("District", "School", "School District", "School/District", "District/School"),
     *("School or District", "District or School", "District/Organization", "School/Organization"),
     *("School District/Organization", "Company/Organization", "Organization/School"),
+    *("School System", "District/Charter", "District or Organization", "Company/District"),
+    *("Hiring Organization", "Exhibiting Organization"),
 ]
 
 
@@ -32,7 +34,9 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
             *_ORGANIZATION_WORDS,
             *_qualify("Name"),
             "Employer: Organization Name",
+            "LEA",
             "LEA Name",
+            "Agency Name",
             "Account Name",
         ],
         "type": _qualify("Type"),

@@ -9,7 +9,7 @@ from fairplanner.exhibitors.importing.entries import ListEntry, parse_entry
 from fairplanner.exhibitors.importing.merging import (
     ParsedRow,
     append_divisions,
-    find_division_index,
+    find_division_column,
     merge_repeated_rows,
 )
 from fairplanner.exhibitors.importing.schemas import SkippedRow
@@ -49,10 +49,11 @@ def parse_exhibitor_list(
     _check_name_only_rows([record for record, _ in rows], warnings)
 
     used_headers = status_filter.headers
-    if (division_index := find_division_index(table)) is not None:
-        append_divisions(table, division_index, rows)
-        used_headers.append(table.headers[division_index])
+    if division_column := find_division_column(table):
+        append_divisions(division_column, rows)
+        used_headers.append(table.headers[division_column.index])
     entries = merge_repeated_rows(rows, warnings)
+    _check_contradictory_rows(entries, skipped_rows, warnings)
     first_status_column = {"status": status_filter.headers[0]} if status_filter.headers else {}
     return ExhibitorList(
         column_mapping=first_status_column | table.column_mapping,
@@ -128,3 +129,17 @@ def _check_name_only_rows(records: list[Record], warnings: WarningLog) -> None:
         message = "The row has only a name. If it is a heading or a remark, delete it."
         for record in sparse_records:
             warnings.add("rows with only a name", record.build_warning("name", message))
+
+
+def _check_contradictory_rows(
+    entries: list[ListEntry], skipped_rows: list[SkippedRow], warnings: WarningLog
+) -> None:
+    """A canceled row beside an approved one may cancel one registrant or the whole exhibitor."""
+    entries_by_name = {entry.identity.name: entry for entry in entries}
+    for row in skipped_rows:
+        if row.status and (entry := entries_by_name.get(normalize_keyword(row.name))):
+            warnings.add(
+                "possible cancellations",
+                f'"{entry.name}" is imported from row {entry.row_number}, but row {row.row} is '
+                f"skipped: {row.reason} Check that it still attends.",
+            )
