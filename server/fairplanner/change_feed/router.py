@@ -20,6 +20,8 @@ from fairplanner.sync.deltas import SinceQuery
 EVENT_STREAM_TYPE = "text/event-stream"
 # Closes the stream of a client that has stopped reading.
 SEND_TIMEOUT_SECONDS = 30
+# Below the 60 s after which most proxies close a silent connection.
+PING_INTERVAL_SECONDS = 45
 
 router = APIRouter(tags=[ApiTag.APP])
 
@@ -57,7 +59,9 @@ async def list_notifications(
         raise FairNotFoundError
     if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
         events = _generate_events(request.app.state.feed_broadcaster, user_id, fair_id, since)
-        return EventSourceResponse(events, send_timeout=SEND_TIMEOUT_SECONDS)
+        return EventSourceResponse(
+            events, ping=PING_INTERVAL_SECONDS, send_timeout=SEND_TIMEOUT_SECONDS
+        )
     database = await get_database(request)
     user_state = await database.load_batched(load_user_states, user_id)
     if user_state is None:
