@@ -39,18 +39,22 @@ async def look_up_seeker(
     return SeekerPublic(**dict(build_seeker_details(*row)), profile_code=profile_code)
 
 
+async def lock_profiles(session: AsyncSession, profile_codes: Collection[str]) -> None:
+    """Share-lock the seekers' profiles until the transaction ends.
+
+    The lock makes a concurrent profile edit or account deletion wait, so that it sees and revises
+    the rows that this transaction adds. Read the seekers in a later statement: this one would not
+    see a name that changed while it waited.
+    """
+    await session.exec(_LOCK_PROFILES, params={"codes": list(profile_codes)})
+
+
 async def lock_seekers(
     session: AsyncSession, profile_codes: Collection[str]
 ) -> dict[str, SeekerDetails]:
-    """Return the seekers by code, and share-lock their profiles until the transaction ends.
-
-    The lock makes a concurrent profile edit or account deletion wait, so that it sees and revises
-    the assessments that this transaction adds.
-    """
-    parameters = {"codes": list(profile_codes)}
-    await session.exec(_LOCK_PROFILES, params=parameters)
-    # A second statement, because the first would not see a name that changed while it waited.
-    result = await session.exec(_SELECT_PROFILES_AND_USERS, params=parameters)
+    """Return the seekers by code, with their profiles locked."""
+    await lock_profiles(session, profile_codes)
+    result = await session.exec(_SELECT_PROFILES_AND_USERS, params={"codes": list(profile_codes)})
     return {profile.profile_code: build_seeker_details(profile, user) for profile, user in result}
 
 

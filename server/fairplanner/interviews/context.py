@@ -4,22 +4,56 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from sqlalchemy import Uuid, any_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.assessments.code_resolver import CodeAttemptCounter
-from fairplanner.assessments.seekers import find_deletion_times, lock_seekers
+from fairplanner.assessments.seekers import find_deletion_times, lock_profiles
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.errors import ApiError, RateLimitError
 from fairplanner.http.rate_limits import RateLimiter
 from fairplanner.interviews.errors import CandidateDeletedError
 from fairplanner.interviews.models import Interview, InterviewStatus
-from fairplanner.interviews.queries import find_interviews
 from fairplanner.interviews.schemas import InterviewWrite
 from fairplanner.memberships.access_window import match_open_access_window
 from fairplanner.memberships.models import Membership
 from fairplanner.sync.revisions import increment_revisions
 from fairplanner.users.models import SeekerProfile, User
+
+_ids = any_(bindparam("ids", type_=ARRAY(Uuid)))
+_SELECT_INTERVIEWS = (
+    select(Interview).where(col(Interview.id) == _ids).execution_options(populate_existing=True)
+)
+_SELECT_SEEKERS = (
+    select(SeekerProfile.profile_code, User)
+    .join(User)
+    .where(col(SeekerProfile.profile_code) == any_(bindparam("codes")))
+)
+_LOCK_FAIRS = (
+    select(Fair.id)
+    .where(col(Fair.id).in_(select(Exhibitor.fair_id).where(col(Exhibitor.id) == _ids)))
+    .with_for_update(read=True)
+)
+_SELECT_CODE_AND_WINDOWS = (
+    select(
+        SeekerProfile.profile_code,
+        Membership.exhibitor_id,
+        match_open_access_window(col(Membership.exhibitor_id)),
+    )
+    .select_from(User)
+    .outerjoin(SeekerProfile, col(SeekerProfile.user_id) == User.id)
+    .outerjoin(Membership, col(Membership.user_id) == User.id)
+    .where(User.id == bindparam("user_id"))
+)
+_SELECT_EXHIBITORS_AND_MEMBERS = (
+    select(Exhibitor, Fair, match_open_access_window(col(Exhibitor.id)), User)
+    .join(Fair, col(Fair.id) == Exhibitor.fair_id)
+    .outerjoin(Membership, col(Membership.exhibitor_id) == Exhibitor.id)
+    .outerjoin(User, col(User.id) == Membership.user_id)
+    .where(col(Exhibitor.id) == _ids)
+)
 
 
 @dataclass(frozen=True)
@@ -54,19 +88,16 @@ def is_own_interview(interview: Interview, user: User, profile_code: str | None)
 async def _load_interviews(
     session: AsyncSession, items: Sequence[InterviewWrite]
 ) -> dict[UUID, Interview]:
-    interviews = await find_interviews(session, col(Interview.id).in_([item.id for item in items]))
-    return {interview.id: interview for interview in interviews}
+    result = await session.exec(_SELECT_INTERVIEWS, params={"ids": [item.id for item in items]})
+    return {interview.id: interview.copy_with() for interview in result}
 
 
-async def _find_windows(session: AsyncSession, user: User) -> dict[UUID, bool]:
-    """Return whether the access window is open, by the id of each exhibitor of `user`."""
-    exhibitor_id = col(Membership.exhibitor_id)
-    result = await session.exec(
-        select(exhibitor_id, match_open_access_window(exhibitor_id)).where(
-            Membership.user_id == user.id
-        )
-    )
-    return dict(result.all())
+async def _find_code_and_windows(
+    session: AsyncSession, user: User
+) -> tuple[str | None, dict[UUID, bool]]:
+    """Return the user's profile code, and by exhibitor id whether the access window is open."""
+    rows = (await session.exec(_SELECT_CODE_AND_WINDOWS, params={"user_id": user.id})).all()
+    return rows[0][0], {exhibitor_id: is_open for _, exhibitor_id, is_open in rows if exhibitor_id}
 
 
 async def _lock_seekers(
@@ -75,12 +106,8 @@ async def _lock_seekers(
     """Return the seekers of `codes`, and the error of each code that cannot be used."""
     if not codes:
         return {}, {}
-    await lock_seekers(session, codes)
-    result = await session.exec(
-        select(SeekerProfile.profile_code, User)
-        .join(User)
-        .where(col(SeekerProfile.profile_code).in_(codes))
-    )
+    await lock_profiles(session, codes)
+    result = await session.exec(_SELECT_SEEKERS, params={"codes": list(codes)})
     seekers_by_code = dict(result.all())
     unknown_codes = [code for code in codes if code not in seekers_by_code]
     retired_codes = await find_deletion_times(session, unknown_codes) if unknown_codes else {}
@@ -99,20 +126,13 @@ async def _lock_seekers(
 
 async def _lock_grids(session: AsyncSession, exhibitor_ids: Collection[UUID]) -> None:
     """Make a change of the exhibitors' fairs wait, so that it sees this batch's interviews."""
-    fair_ids = select(Exhibitor.fair_id).where(col(Exhibitor.id).in_(exhibitor_ids))
-    await session.exec(select(Fair.id).where(col(Fair.id).in_(fair_ids)).with_for_update(read=True))
+    await session.exec(_LOCK_FAIRS, params={"ids": list(exhibitor_ids)})
 
 
 async def _load_exhibitors(
     session: AsyncSession, exhibitor_ids: Collection[UUID]
 ) -> dict[UUID, ExhibitorContext]:
-    result = await session.exec(
-        select(Exhibitor, Fair, match_open_access_window(col(Exhibitor.id)), User)
-        .join(Fair, col(Fair.id) == Exhibitor.fair_id)
-        .outerjoin(Membership, col(Membership.exhibitor_id) == Exhibitor.id)
-        .outerjoin(User, col(User.id) == Membership.user_id)
-        .where(col(Exhibitor.id).in_(exhibitor_ids))
-    )
+    result = await session.exec(_SELECT_EXHIBITORS_AND_MEMBERS, params={"ids": list(exhibitor_ids)})
     contexts: dict[UUID, ExhibitorContext] = {}
     for exhibitor, fair, is_open, member in result:
         context = contexts.setdefault(exhibitor.id, ExhibitorContext(exhibitor, fair, is_open))
@@ -125,9 +145,7 @@ async def load_batch_context(
     session: AsyncSession, limiter: RateLimiter, user: User, items: Sequence[InterviewWrite]
 ) -> BatchContext:
     """Lock profiles, fairs, exhibitors' scopes and seekers' scopes, in that order."""
-    profile = await session.get(SeekerProfile, user.id)
-    profile_code = profile.profile_code if profile else None
-    windows = await _find_windows(session, user)
+    profile_code, windows = await _find_code_and_windows(session, user)
     interviews = await _load_interviews(session, items)
 
     offers = [item for item in items if item.is_offer and item.exhibitor_id in windows]
@@ -163,7 +181,7 @@ async def load_batch_context(
         for row in interviews.values()
         if row.seeker_id and row.exhibitor_id in exhibitor_scope_ids
     }
-    if profile:
+    if profile_code:
         seeker_scope_ids.add(user.id)
     revisions |= await increment_revisions(session, seeker_scope_ids)
     if any(row.is_private for row in own_interviews):

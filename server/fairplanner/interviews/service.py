@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.errors import ApiError
@@ -14,8 +13,9 @@ from fairplanner.interviews.models import Interview
 from fairplanner.interviews.offers import apply_offer
 from fairplanner.interviews.queries import (
     build_interview_public,
-    find_interviewers,
-    find_public_interviews,
+    find_exhibitor_changes,
+    find_seeker_changes,
+    read_booth_cursor_and_interviewers,
 )
 from fairplanner.interviews.schemas import InterviewDelta, InterviewPublic, InterviewWrite
 from fairplanner.interviews.seeker_writes import apply_answer, apply_private_entry
@@ -24,9 +24,8 @@ from fairplanner.interviews.storage import (
     SEEKER_CLASH_MESSAGES,
     save_interview,
 )
-from fairplanner.memberships.service import require_membership
 from fairplanner.sync.batches import BatchResult, InvalidItem, parse_items
-from fairplanner.sync.deltas import read_delta_range
+from fairplanner.sync.deltas import DeltaRange, read_delta_range
 from fairplanner.users.models import User, UserRole
 
 
@@ -87,16 +86,11 @@ async def write_interviews(
 
 
 async def _read_exhibitor_delta(
-    session: AsyncSession, exhibitor_id: UUID, since: str | None
+    session: AsyncSession, user_id: UUID, fair_id: UUID, since: str | None
 ) -> InterviewDelta:
-    delta_range = await read_delta_range(session, exhibitor_id, since)
-    interviews = await find_public_interviews(
-        session,
-        col(Interview.exhibitor_id) == exhibitor_id,
-        ~col(Interview.is_private),
-        delta_range.filter_revision(Interview.exhibitor_revision),
-    )
-    interviewers = await find_interviewers(session, exhibitor_id)
+    cursor, interviewers = await read_booth_cursor_and_interviewers(session, user_id, fair_id)
+    delta_range = DeltaRange(cursor, cursor.resolve_since(since))
+    interviews = await find_exhibitor_changes(session, delta_range)
     return InterviewDelta(**dict(delta_range.build_delta(interviews)), interviewers=interviewers)
 
 
@@ -104,13 +98,11 @@ async def _read_seeker_delta(
     session: AsyncSession, user_id: UUID, fair_id: UUID | None, since: str | None
 ) -> InterviewDelta:
     delta_range = await read_delta_range(session, user_id, since)
-    conditions = [
-        col(Interview.seeker_id) == user_id,
-        delta_range.filter_revision(Interview.seeker_revision),
+    interviews = [
+        interview
+        for interview in await find_seeker_changes(session, delta_range)
+        if fair_id in (None, interview.fair_id)
     ]
-    if fair_id is not None:
-        conditions.append(col(Interview.fair_id) == fair_id)
-    interviews = await find_public_interviews(session, *conditions)
     return InterviewDelta(**dict(delta_range.build_delta(interviews)), interviewers=[])
 
 
@@ -118,6 +110,5 @@ async def read_interview_delta(
     session: AsyncSession, user: User, fair_id: UUID | None, since: str | None
 ) -> InterviewDelta:
     if user.role == UserRole.RECRUITER and fair_id is not None:
-        membership = await require_membership(session, user.id, fair_id)
-        return await _read_exhibitor_delta(session, membership.exhibitor_id, since)
+        return await _read_exhibitor_delta(session, user.id, fair_id, since)
     return await _read_seeker_delta(session, user.id, fair_id, since)

@@ -4,8 +4,7 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, insert, update
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -34,26 +33,38 @@ SEEKER_CLASH_MESSAGES = {
     SEEKER_EXHIBITOR_INDEX: "You already have an interview with this exhibitor.",
 }
 
+_INSERT_INTERVIEW = insert(Interview)
+_REPLACE_PRIVATE_ENTRY = (
+    update(Interview)
+    .where(
+        col(Interview.is_private),
+        HOLDS_SLOT,
+        col(Interview.seeker_id) == bindparam("offer_seeker_id"),
+        col(Interview.exhibitor_id) == bindparam("offer_exhibitor_id"),
+        col(Interview.starts_at) == bindparam("offer_starts_at"),
+    )
+    .values(
+        status=InterviewStatus.CANCELED,
+        cancel_reason=CancelReason.REPLACED,
+        seeker_revision=bindparam("offer_revision"),
+    )
+)
+
 
 def _get_content(interview: Interview) -> dict[str, object]:
     return interview.model_dump(exclude={"edited_at", "exhibitor_revision", "seeker_revision"})
 
 
 async def _replace_private_entry(session: AsyncSession, offer: Interview) -> None:
-    await session.exec(
-        update(Interview)
-        .where(
-            col(Interview.is_private),
-            HOLDS_SLOT,
-            col(Interview.seeker_id) == offer.seeker_id,
-            col(Interview.exhibitor_id) == offer.exhibitor_id,
-            col(Interview.starts_at) == offer.starts_at,
-        )
-        .values(
-            status=InterviewStatus.CANCELED,
-            cancel_reason=CancelReason.REPLACED,
-            seeker_revision=offer.seeker_revision,
-        )
+    connection = await session.connection()
+    await connection.execute(
+        _REPLACE_PRIVATE_ENTRY,
+        {
+            "offer_seeker_id": offer.seeker_id,
+            "offer_exhibitor_id": offer.exhibitor_id,
+            "offer_starts_at": offer.starts_at,
+            "offer_revision": offer.seeker_revision,
+        },
     )
 
 
@@ -61,7 +72,8 @@ async def _write_row(session: AsyncSession, interview: Interview, is_new: bool) 
     if interview.seeker_id and not interview.is_private and interview.status.holds_slot:
         await _replace_private_entry(session, interview)
     if is_new:
-        await session.exec(insert(Interview), params=interview.model_dump())
+        connection = await session.connection()
+        await connection.execute(_INSERT_INTERVIEW, interview.model_dump())
     else:
         await session.exec(
             update(Interview)

@@ -13,7 +13,6 @@ import {
   useDatabaseWrite,
 } from '../../hooks/useDatabaseWrite';
 import { useSession } from '../../hooks/useSession';
-import { interviewResource } from '../../sync/resources/interviews';
 
 /** `scopeId` is `SEEKER_SCOPE_ID`, or the id of the recruiter's exhibitor. */
 export function useInterviews(
@@ -32,7 +31,7 @@ export function useSaveInterview(): DatabaseWrite<InterviewEdit> {
   return useCallback(
     async edit => {
       await writeInterview(edit);
-      void syncEngine.sync([interviewResource.name]);
+      syncEngine.pushResources();
     },
     [syncEngine, writeInterview],
   );

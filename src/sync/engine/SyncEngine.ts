@@ -129,6 +129,11 @@ export class SyncEngine {
     return this.pollTask.requestRun();
   }
 
+  /** Pushes the outbox without waiting for `MIN_PUSH_INTERVAL_MS`. */
+  pushResources(): void {
+    this.requestRuns(resource => resource.push !== undefined);
+  }
+
   /** Pulls the changes that the event stream has reported. */
   announce(announcement: Announcement): void {
     if (announcement.epoch === this.announcement?.epoch) {
@@ -181,10 +186,6 @@ export class SyncEngine {
     if (!this.isStopped) {
       this.listTasks(predicate).forEach(task => task.requestRun());
     }
-  }
-
-  private pushResources(): void {
-    this.requestRuns(resource => resource.push !== undefined);
   }
 
   private requestPush(): void {
