@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
-import { useSnackbar } from '../../../components/Snackbar';
-import { useIsOffline } from '../../../hooks/useIsOffline';
 import { spacing } from '../../../utils/theme';
 import { getSlotTimes, type Slot } from '../interviewSlots';
 import { formatInterviewStart } from '../interviewTimes';
@@ -37,22 +35,13 @@ export function OfferForm({
   const { fair, entries, timeZone } = booth;
   const { interviewId, interviewee } = params;
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-  const isOffline = useIsOffline();
-  const state = useOfferForm(booth, params, closeForm);
+  const state = useOfferForm(booth, params, () => navigation.goBack());
   const { initialEntry, slots, selectedSlot } = state;
   const isWalkUp =
     initialEntry?.interview.isWalkUp ?? interviewee.seekerCode === null;
 
   function formatSlot(slot: Slot): string {
     return formatInterviewStart(getSlotTimes(slot).startsAt, timeZone);
-  }
-
-  function closeForm(): void {
-    if (isOffline) {
-      showSnackbar({ message: 'Saved. It’s sent when you’re back online.' });
-    }
-    navigation.goBack();
   }
 
   function getSubmitLabel(): string {
@@ -107,6 +96,9 @@ export function OfferForm({
 
   const footer = (
     <>
+      {selectedSlot && state.getConflict(selectedSlot) && (
+        <Notice message="The candidate was busy at this time. Offer it only if they say it works." />
+      )}
       {state.saveError && (
         <Notice
           tone="danger"

@@ -25,19 +25,14 @@ export function RejectionNotice({
   );
 }
 
-/** Says what the grid alone cannot: that it is full, uncertain or overruled. */
+/** Says what the grid alone cannot: that it is full or uncertain. */
 export function ScheduleNotice({
-  state: { slots, selectedSlot, getConflict, scheduleState },
+  state: { slots, getConflict, scheduleState },
   hasColleagues,
 }: {
   state: OfferFormState;
   hasColleagues: boolean;
 }): ReactNode {
-  if (selectedSlot && getConflict(selectedSlot)) {
-    return (
-      <Notice message="The candidate was busy at this time. Offer it only if they say it works." />
-    );
-  }
   if (slots?.every(slot => getConflict(slot) !== null)) {
     return (
       <Notice
