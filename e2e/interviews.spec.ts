@@ -18,6 +18,89 @@ import {
 } from './support/boothInterviews';
 import { pressButton, selectOption } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { prepareInterviewOffer } from './support/liveChanges';
+import { waitUntilSettled } from './support/waitUntilSettled';
+
+test("an offer reaches the seeker's open app, and the answer reaches the booth", async ({
+  api,
+  device,
+  page,
+  createDevice,
+}) => {
+  const recruiterDevice = await createDevice();
+  const offer = await prepareInterviewOffer(api, device, recruiterDevice);
+
+  await offer.makeEdit();
+  await offer.waitUntilShown();
+  await page.getByRole('button', { name: /^Interview offer/ }).click();
+  await pressButton(page, 'Accept Alder Valley School District');
+
+  await expect(
+    recruiterDevice.page.getByText('Jordan Rivera accepted'),
+  ).toBeVisible();
+  await expect(
+    recruiterDevice.page.getByText('Accepted', { exact: true }),
+  ).toBeVisible();
+});
+
+test("an offline recruiter keeps the busy slots of the seeker's QR code", async ({
+  api,
+  device,
+  page,
+  createDevice,
+}) => {
+  const booth = await createInterviewBooth(api);
+  const seeker = await createCandidate(api);
+  await offerOnServer(api, await createRivalBooth(api, booth), seeker, 0);
+  await signInAtBooth(device, booth);
+  await device.setOffline(true);
+  const seekerDevice = await createDevice();
+  await seekerDevice.signIn(seeker, booth.fair);
+  await expect(
+    seekerDevice.page.getByRole('tab', { name: /1 offer/ }),
+  ).toBeVisible();
+  await seekerDevice.openTab('Me');
+  await seekerDevice.page
+    .getByRole('img', { name: /QR code/ })
+    .scrollIntoViewIfNeeded();
+  await waitUntilSettled(seekerDevice.page);
+
+  await pressButton(page, 'New assessment');
+  await device.showImageToCamera(await seekerDevice.page.screenshot());
+  await rateAndSave(page);
+  await device.restart();
+  await getAssessmentRows(page).click();
+  await pressButton(page, 'Offer an interview');
+
+  await expect(getSlot(page, '9:00 AM · Candidate busy')).toBeVisible();
+  await expect(getSlot(page, '9:30 AM')).toBeChecked();
+});
+
+test.describe('on a phone in another time zone', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test("an offer shows the fair's time and names its zone", async ({
+    api,
+    device,
+    page,
+  }) => {
+    const booth = await createInterviewBooth(api);
+    await signInAtBooth(device, booth);
+    await scanLink(
+      device,
+      buildCandidateLink(await createCandidate(api), booth.fair),
+    );
+
+    await offerSuggestedTime(page, '9:00 AM PDT');
+    await rateAndSave(page);
+    await selectOption(page, 'Interviews');
+
+    await expect(page.getByText('Fri, Apr 13 · fair time')).toBeVisible();
+    await expect(getAgendaRow(page, 'Jordan Rivera')).toHaveAccessibleName(
+      /9:00 AM PDT/,
+    );
+  });
+});
 
 test('of two offline offers for one slot, the second is rebooked in two taps', async ({
   api,

@@ -1,3 +1,4 @@
+import { putInterview } from '../../dev/backend/interviewWrites';
 import {
   buildCandidateLink,
   createCandidate,
@@ -14,7 +15,6 @@ import {
   getSlot,
   offerOnServer,
   offerSuggestedTime,
-  putInterview,
   scanLink,
   signInAtBooth,
 } from '../support/boothInterviews';
@@ -66,6 +66,7 @@ test("a booth's agenda", async ({ api, device, page, captureScreen }) => {
   await expect(page.getByText('Mei Larsen declined')).toBeVisible();
   await captureScreen('interview-answer-banner');
 
+  await pressButton(page, 'Dismiss notification');
   await getAgendaRow(page, 'Jordan Rivera').click();
   await captureScreen('interview-details');
 

@@ -1,7 +1,18 @@
 import { expect } from '@playwright/test';
 
 import type { BackendClient } from '../../dev/backend/BackendClient';
-import { createBooth, getAssessmentRows, startWalkUp } from './assessments';
+import {
+  buildCandidateLink,
+  createBooth,
+  createCandidate,
+  getAssessmentRows,
+  startWalkUp,
+} from './assessments';
+import {
+  createInterviewBooth,
+  scanLink,
+  signInAtBooth,
+} from './boothInterviews';
 import { pressButton, selectOption } from './controls';
 import type { Device } from './Device';
 import { getNoteInput, openExhibitorDetail, startSeeker } from './seekerSteps';
@@ -45,5 +56,25 @@ export async function prepareAssessmentChange(
     makeEdit: () => pressButton(writer.page, 'Save'),
     waitUntilShown: () =>
       expect(getAssessmentRows(reader.page, 'Sam Lee')).toBeVisible(),
+  };
+}
+
+export async function prepareInterviewOffer(
+  api: BackendClient,
+  reader: Device,
+  writer: Device,
+): Promise<LiveChange> {
+  const booth = await createInterviewBooth(api);
+  const seeker = await createCandidate(api);
+  await reader.signIn(seeker, booth.fair);
+  await signInAtBooth(writer, booth);
+  await scanLink(writer, buildCandidateLink(seeker, booth.fair));
+  await pressButton(writer.page, 'Offer an interview');
+  return {
+    makeEdit: () => pressButton(writer.page, 'Offer Fri, Apr 13, 9:00 AM'),
+    waitUntilShown: () =>
+      expect(
+        reader.page.getByRole('button', { name: /^Interview offer/ }),
+      ).toBeVisible(),
   };
 }
