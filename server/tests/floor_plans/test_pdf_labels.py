@@ -101,6 +101,21 @@ def test_number_in_a_legend_is_not_a_booth(document, text):
     assert read_numbers(document) == [11, 12, 13]
 
 
+def test_range_on_a_sign_leaves_the_booths_at_its_ends(document):
+    draw_booths(document, [1, 2, 150])
+    draw_booths(document, ["1 - 150"], y=400)
+
+    assert read_rows(document, "1", "150") == {ROW_Y}
+
+
+def test_page_with_a_table_of_sizes_is_left_out(document):
+    draw_booths(document, [1, 2, 3])
+    document.add_page()
+    draw_booths(document, ["3MTR", "6MTR", "10ft"])
+
+    assert read_plan_file(bytes(document.output())).page_numbers == [1]
+
+
 def test_scale_bar_is_not_a_row_of_booths(document):
     draw_booths(document, range(1, 7))
     document.set_font_size(7)

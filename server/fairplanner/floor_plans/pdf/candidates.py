@@ -14,6 +14,11 @@ _MAX_UNIT_GAP = 2
 _MAX_NAME_GAP = 25
 
 _LABEL_KEY = re.compile(r"[a-z]|[a-z]{0,8}\d[a-z\d./-]*")
+# A unit or an ordinal ending, as in "10ft", "6MTR", "9am" and "4th".
+_QUANTITY_KEY = re.compile(r"[\d.]+([a-z]{3,}|ft|[ap]m|st|nd|rd|th)")
+# "1 - 150" on a sign spans many booths, whereas "101 - 103" is one large booth.
+_NUMBER_RANGE = re.compile(r"(\d{1,5}) - (\d{1,5})")
+_MAX_BOOTH_RANGE = 6
 _NAME = re.compile(r"[^\W\d]{3}")
 # Wide letter spacing makes a word of each character, and "2 0 7" is not booth 7.
 _LETTER_SPACED_LABEL = re.compile(r"(\D )*(\d )+\d")
@@ -45,7 +50,7 @@ def get_text_key(text: str) -> str:
 
 
 def _is_label_key(key: str) -> bool:
-    return _LABEL_KEY.fullmatch(key) is not None
+    return _LABEL_KEY.fullmatch(key) is not None and not _QUANTITY_KEY.fullmatch(key)
 
 
 def find_candidates(line: Line) -> Iterator[Candidate]:
@@ -73,6 +78,9 @@ def _split_caption(phrase: Phrase) -> tuple[list[Word], Phrase]:
         return [join_words(phrase, "")], []
     if re.fullmatch(r"[A-Z]{1,3} - \d+", whole.text):
         return [whole], []
+    number_range = _NUMBER_RANGE.fullmatch(whole.text)
+    if number_range and int(number_range[2]) - int(number_range[1]) > _MAX_BOOTH_RANGE:
+        return [], phrase
     labels: list[Word] = []
     words = _join_row_letters(phrase)
     for index, word in enumerate(words):

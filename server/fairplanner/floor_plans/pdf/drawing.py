@@ -8,7 +8,7 @@ import pypdfium2.raw as pdfium_api
 
 from fairplanner.floor_plans.pdf.text import PHRASE_GAP, Vector, Word
 
-_RENDERED_SIDE_PX = 3000
+_RENDERED_SIDE_PX = 2400
 _MIN_EDGE_CONTRAST = 12
 # Distances are in line heights.
 _MIN_OUTLINE_SIZE = 0.7
@@ -35,10 +35,6 @@ class Drawing:
         self._pixels: bytes = image.tobytes()
         darkest, lightest = image.getextrema()
         self.is_blank: bool = darkest == lightest
-
-    def contains(self, word: Word) -> bool:
-        """Whether `word` is inside the page's crop box."""
-        return self._get_pixel_index(word.page_center) is not None
 
     def find_outline(self, word: Word) -> Outline | None:
         """Return the nearest edges around `word`, if there is one on each side."""

@@ -46,15 +46,13 @@ class _Style(NamedTuple):
 
 def read_page_labels(page: pdfium.PdfPage) -> PageLabels:
     lines = read_lines(page)
-    if not lines:
-        return PageLabels({}, {})
-    drawing = Drawing(page)
-    candidates = [
-        candidate
-        for line in lines
-        for candidate in find_candidates(line)
-        if drawing.contains(candidate.word)
-    ]
+    candidates = [candidate for line in lines for candidate in find_candidates(line)]
+    # Rendering a detailed drawing takes seconds, so a page with no candidates skips it.
+    booths = _find_booths(candidates, Drawing(page)) if candidates else {}
+    return PageLabels(booths, _find_other_texts(lines))
+
+
+def _find_booths(candidates: list[Candidate], drawing: Drawing) -> dict[str, list[Vector]]:
     outlined = _find_outlined(candidates, drawing)
     directory_entries = _find_directory_entries(candidates, outlined, drawing)
     candidates = [candidate for candidate in candidates if candidate not in directory_entries]
@@ -62,11 +60,10 @@ def read_page_labels(page: pdfium.PdfPage) -> PageLabels:
     labels_by_key: dict[str, list[Candidate]] = defaultdict(list)
     for label in _select_labels(candidates, outlined, drawing):
         labels_by_key[label.key].append(label)
-    booths = {
+    return {
         key: [label.word.page_center for label in _prefer_outlined(labels, outlined)]
         for key, labels in labels_by_key.items()
     }
-    return PageLabels(booths, _find_other_texts(lines, drawing))
 
 
 def _prefer_outlined(labels: list[Candidate], outlined: set[Candidate]) -> list[Candidate]:
@@ -175,10 +172,10 @@ def _has_neighbor(candidate: Candidate, labels: list[Candidate]) -> bool:
     return any(math.dist(center, label.word.page_center) < max_distance for label in labels)
 
 
-def _find_other_texts(lines: list[Line], drawing: Drawing) -> dict[str, list[Vector]]:
+def _find_other_texts(lines: list[Line]) -> dict[str, list[Vector]]:
     texts: dict[str, list[Vector]] = defaultdict(list)
     for phrase in (join_words(phrase) for line in lines for phrase in line):
         key = find_entrance_key(phrase.text) or get_text_key(phrase.text)
-        if _NAME_KEY.match(key) and len(key) <= MAX_LABEL_LENGTH and drawing.contains(phrase):
+        if _NAME_KEY.match(key) and len(key) <= MAX_LABEL_LENGTH:
             texts[key].append(phrase.page_center)
     return texts

@@ -4,7 +4,6 @@ import ctypes
 import math
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass, replace
 from typing import NamedTuple
 
 import pypdfium2 as pdfium
@@ -29,8 +28,7 @@ class Vector(NamedTuple):
         return Vector(self.x * cosine - self.y * sine, self.x * sine + self.y * cosine)
 
 
-@dataclass(frozen=True)
-class Word:
+class Word(NamedTuple):
     """Coordinates are in the text's own frame: the page rotated until the text is horizontal."""
 
     text: str
@@ -63,11 +61,17 @@ Line = list[Phrase]
 
 def join_words(words: list[Word], separator: str = " ") -> Word:
     text = separator.join(word.text for word in words)
-    return replace(words[0], text=text, end=words[-1].end)
+    return words[0]._replace(text=text, end=words[-1].end)
 
 
 def read_lines(page: pdfium.PdfPage) -> list[Line]:
-    words = _remove_duplicates([*_read_text_words(page), *_read_annotation_words(page)])
+    """Return the text inside the page's crop box."""
+    left, bottom, right, top = page.get_bbox()
+    words = [
+        word
+        for word in _remove_duplicates([*_read_text_words(page), *_read_annotation_words(page)])
+        if left <= word.page_center.x <= right and bottom <= word.page_center.y <= top
+    ]
     lines: list[list[Word]] = []
     for word in sorted(words, key=lambda word: (word.angle, word.middle)):
         if lines and lines[-1][-1].shares_line(word):
