@@ -7,16 +7,16 @@ import { Skeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../utils/theme';
 
-const BLOCK_COUNT = 12;
+const BLOCK_COUNT = 4;
 
-/** Blocks of booths with aisles between them. */
+/** Rows of booths with aisles between them. */
 export function MapSkeleton(): ReactElement {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <LoadingView style={[styles.container, { paddingBottom }]}>
       <Card style={styles.hall}>
         {Array.from({ length: BLOCK_COUNT }, (_, index) => (
-          <Skeleton key={index} width="20%" height="28%" />
+          <Skeleton key={index} width="20%" height="100%" />
         ))}
       </Card>
     </LoadingView>
@@ -32,9 +32,7 @@ const styles = StyleSheet.create({
   hall: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    alignContent: 'space-between',
     padding: spacing.xl,
   },
 });

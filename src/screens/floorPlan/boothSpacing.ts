@@ -1,6 +1,6 @@
 import type { Point } from './camera';
 
-const SAMPLE_COUNT = 25;
+const SAMPLE_COUNT = 15;
 /** In lengths of the plan's longer side. Pins that are farther apart have empty booths between them. */
 const MAX_SPACING = 0.06;
 const MIN_SPACING = 0.003;
@@ -15,12 +15,12 @@ export function measureBoothSpacing(
   const distances = positions
     .filter((_, index) => index % step === 0)
     .map(sample => {
-      let minSquare = Infinity;
-      for (const { x, y } of positions) {
-        const square =
-          (x - sample.x) ** 2 + ((y - sample.y) / planAspectRatio) ** 2;
-        minSquare = square > 0 ? Math.min(minSquare, square) : minSquare;
-      }
+      const minSquare = positions.reduce((min, { x, y }) => {
+        const deltaX = x - sample.x;
+        const deltaY = (y - sample.y) / planAspectRatio;
+        const square = deltaX * deltaX + deltaY * deltaY;
+        return square > 0 && square < min ? square : min;
+      }, Infinity);
       return Math.min(Math.sqrt(minSquare), MAX_SPACING * longerSide);
     })
     .sort((first, second) => first - second);
