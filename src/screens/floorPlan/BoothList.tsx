@@ -15,28 +15,29 @@ import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../utils/theme';
 import { BoothListRow } from './BoothListRow';
 import type { Viewer } from './boothPins';
-import type { BoothFilter } from './useFloorPlanView';
+import type { FloorPlanView } from './useFloorPlanView';
 import type { Hall } from './useHall';
 import { VisitProgress } from './VisitProgress';
 
 interface BoothListProps {
   hall: Hall;
-  boothFilter: BoothFilter;
+  view: FloorPlanView;
   viewer: Viewer;
-  /** The list scrolls to this booth. */
-  selectedBoothId: string | undefined;
   /** Explains why the list stands in for the map. */
   notice: ReactNode;
 }
 
 export function BoothList({
   hall,
-  boothFilter,
+  view: { boothFilter, selection, cameraRequest, requestCamera },
   viewer,
-  selectedBoothId,
   notice,
 }: BoothListProps): ReactElement {
   const { isRefreshing, refresh } = useSyncRefresh();
+  const selectedBoothId = selection?.id;
+  // "Show on map" scrolls the list as it would move the camera, until the user drags.
+  const followedBoothId =
+    cameraRequest.mode === 'selection' ? selectedBoothId : undefined;
   const isFavoritesOnly = boothFilter === 'favorites';
   const groups = isFavoritesOnly ? hall.stops : hall.boothGroups;
   const listRef = useRef<FlashListRef<BoothGroup>>(null);
@@ -49,7 +50,11 @@ export function BoothList({
   }
 
   const onSelectionChange = useEffectEvent(scrollToSelection);
-  useEffect(() => onSelectionChange(), [selectedBoothId]);
+  useEffect(() => {
+    if (followedBoothId) {
+      onSelectionChange();
+    }
+  }, [followedBoothId]);
 
   return (
     <ScreenList
@@ -58,6 +63,9 @@ export function BoothList({
       ref={listRef}
       // Rows have no layout until the list has loaded.
       onLoad={scrollToSelection}
+      onScrollEndDrag={() =>
+        followedBoothId && requestCamera({ mode: 'overview' })
+      }
       testID="booth-list"
       data={groups}
       keyExtractor={group => group.id}

@@ -112,9 +112,8 @@ export function FloorPlanScreen(): ReactElement {
     ) : (
       <BoothList
         hall={hall}
-        boothFilter={view.boothFilter}
+        view={view}
         viewer={viewer}
-        selectedBoothId={view.selection?.id}
         notice={renderNotice()}
       />
     );
