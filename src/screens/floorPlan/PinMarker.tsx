@@ -13,6 +13,8 @@ import type { Marker, PinLayout } from './pinLayout';
 interface PinMarkerProps {
   marker: Marker;
   layout: PinLayout;
+  /** The plan's layout size, before the zoom. */
+  planSize: { width: number; height: number };
   isSelected: boolean;
   inverseScaleStyle: AnimatedStyle<ViewStyle>;
   onSelect: (pinId: string) => void;
@@ -49,56 +51,58 @@ function positionStem({ x, y }: Box, clearance: number): ViewStyle {
 export function PinMarker({
   marker: { pin, badgeBox, hasStem, nameBox },
   layout: { boothSize, clearance },
+  planSize,
   isSelected,
   inverseScaleStyle,
   onSelect,
 }: PinMarkerProps): ReactElement {
-  const { x, y } = pin.position;
+  // `left` and `top` would be rounded to pixels, which the zoom magnifies.
+  const transform = [
+    { translateX: pin.position.x * planSize.width },
+    { translateY: pin.position.y * planSize.height },
+  ];
   const isLogo = pin.variant === 'default';
   const boothBox = { x: 0, y: 0, width: boothSize, height: boothSize };
   return (
-    <Animated.View
-      {...getPinAccessibilityProps(pin, onSelect)}
-      style={[
-        styles.anchor,
-        { left: `${x * 100}%`, top: `${y * 100}%` },
-        hasStem && styles.aboveLogos,
-        inverseScaleStyle,
-      ]}
-    >
-      {isSelected && (
-        <View style={[styles.boothHighlight, positionBox(boothBox)]} />
-      )}
-      {hasStem && (
-        <View style={[styles.stem, positionStem(badgeBox, clearance)]} />
-      )}
-      {nameBox && (
-        <View style={[styles.nameBox, positionBox(nameBox)]}>
-          <AppText
-            variant="tab"
-            color="heading"
-            align="center"
-            numberOfLines={2}
-            allowFontScaling={false}
-            style={styles.name}
-          >
-            {formatPinName(pin)}
-          </AppText>
-        </View>
-      )}
-      <View style={positionBox(badgeBox)}>
-        {(isSelected || (isLogo && hasStem)) && (
-          <View
-            style={[
-              styles.ring,
-              isLogo && styles.logoRing,
-              isSelected && styles.selectedRing,
-            ]}
-          />
+    <View style={[styles.anchor, hasStem && styles.aboveLogos, { transform }]}>
+      <Animated.View
+        {...getPinAccessibilityProps(pin, onSelect)}
+        style={[StyleSheet.absoluteFill, inverseScaleStyle]}
+      >
+        {isSelected && (
+          <View style={[styles.boothHighlight, positionBox(boothBox)]} />
         )}
-        <PinBadge pin={pin} size={badgeBox.height} />
-      </View>
-    </Animated.View>
+        {hasStem && (
+          <View style={[styles.stem, positionStem(badgeBox, clearance)]} />
+        )}
+        {nameBox && (
+          <View style={[styles.nameBox, positionBox(nameBox)]}>
+            <AppText
+              variant="tab"
+              color="heading"
+              align="center"
+              numberOfLines={2}
+              allowFontScaling={false}
+              style={styles.name}
+            >
+              {formatPinName(pin)}
+            </AppText>
+          </View>
+        )}
+        <View style={positionBox(badgeBox)}>
+          {(isSelected || (isLogo && hasStem)) && (
+            <View
+              style={[
+                styles.ring,
+                isLogo && styles.logoRing,
+                isSelected && styles.selectedRing,
+              ]}
+            />
+          )}
+          <PinBadge pin={pin} size={badgeBox.height} />
+        </View>
+      </Animated.View>
+    </View>
   );
 }
 

@@ -124,6 +124,7 @@ export function PlanCanvas({
               key={marker.pin.id}
               marker={marker}
               layout={layout}
+              planSize={planSize}
               isSelected={marker.pin.id === scene.selectedPinId}
               inverseScaleStyle={inverseScaleStyle}
               onSelect={onSelectPin}
