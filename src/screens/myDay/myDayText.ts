@@ -54,13 +54,13 @@ function describeCancellation(
 ): string {
   switch (cancelReason) {
     case 'exhibitor_withdrawn':
-      return `${exhibitorName} has withdrawn from the fair, so your interview at ${start} is off.`;
+      return `${exhibitorName} has withdrawn from the fair, so your interview (${start}) is off.`;
     case 'interviewer_removed':
-      return `Your interviewer from ${exhibitorName} is no longer available at ${start}. Ask at their booth for a new time.`;
+      return `Your interviewer from ${exhibitorName} is no longer available (${start}). Ask at their booth for a new time.`;
     case 'schedule_changed':
       return `The organizer changed the interview times, so ${start} with ${exhibitorName} is off. Ask at their booth for a new time.`;
     default:
-      return `${exhibitorName} canceled your interview at ${start}.`;
+      return `${exhibitorName} canceled your interview (${start}).`;
   }
 }
 

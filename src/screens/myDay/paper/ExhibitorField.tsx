@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg + spacing.xs,
   },
   value: { flex: 1 },
-  choices: { gap: spacing.md },
+  choices: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -129,7 +129,7 @@ function PaperInterviewForm({
         onRetry={submitForm}
       />
       <AppText variant="secondary">
-        Only you see this. Recruiters just see that you’re busy then.
+        Recruiters see only that you’re busy at this time.
       </AppText>
       <ExhibitorField
         value={exhibitor.field.value}
