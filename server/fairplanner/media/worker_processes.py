@@ -1,6 +1,7 @@
 import os
 import sys
 from collections.abc import Callable
+from contextlib import suppress
 from typing import TypeVar, TypeVarTuple
 
 from anyio import BrokenWorkerProcess, CapacityLimiter, fail_after, to_process
@@ -29,13 +30,10 @@ async def run_file_parser(
         # Acquiring the limiter here keeps the wait for a free process out of the timeout.
         async with to_process.current_default_process_limiter():
             with fail_after(PARSE_TIMEOUT_SECONDS):
-                return await to_process.run_sync(
-                    _call_with_memory_limit,
-                    parse,
-                    arguments,
-                    cancellable=True,
-                    limiter=CapacityLimiter(1),
-                )
+                # A process that died while idle or failed to start says nothing about the file.
+                with suppress(BrokenWorkerProcess):
+                    return await _run_in_process(parse, arguments)
+                return await _run_in_process(parse, arguments)
     except TimeoutError as error:
         raise InvalidInputError(
             "file_too_complex",
@@ -48,6 +46,14 @@ async def run_file_parser(
             "The file is damaged, or reading it takes more than the limit of "
             f"{PARSE_MEMORY_LIMIT_BYTES // 2**30} GiB of memory. Save a smaller or simpler copy.",
         ) from error
+
+
+async def _run_in_process(
+    parse: Callable[[*ArgumentsT], ResultT], arguments: tuple[*ArgumentsT]
+) -> ResultT:
+    return await to_process.run_sync(
+        _call_with_memory_limit, parse, arguments, cancellable=True, limiter=CapacityLimiter(1)
+    )
 
 
 def _call_with_memory_limit(

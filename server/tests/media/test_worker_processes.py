@@ -1,5 +1,6 @@
 import asyncio
 import os
+import signal
 import subprocess
 import sys
 import time
@@ -35,6 +36,12 @@ def assert_process_ended(process_id):
 async def get_idle_process_id():
     """Not a fixture: anyio ends its processes when the task that started the first one ends."""
     return await run_file_parser(os.getpid)
+
+
+async def test_process_that_died_while_idle_is_replaced():
+    os.kill(await get_idle_process_id(), signal.SIGKILL)
+
+    assert await run_file_parser(len, b"Name") == 4
 
 
 async def test_process_ends_at_the_timeout(monkeypatch):
