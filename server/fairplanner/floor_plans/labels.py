@@ -10,9 +10,10 @@ ENTRANCE_KEYS = ("mainentrance", "entrance")
 """In order of preference."""
 
 _ENTRANCE = re.compile(
-    r"((?P<main>main|front|attendee|candidate|student|public|job seeker) )?"
+    r"((?P<main>main|front|attendee|candidate|student|public|visitor|guest|job seeker) )?"
     r"((north|south|east|west|hall|gym|lobby|fair|event|ballroom)( \w)? )?"
-    r"(entrance|entry|entryway|enter|way in)( (here|only|doors?|(and )?exit))?"
+    r"(entrance|entry|entryway|enter|way in|(?<=main )doors?)"
+    r"( (here|only|doors?|(and )?exit|\w|(from )?(the )?(lobby|foyer|parking( lot)?)))?"
 )
 _LABEL_PREFIX = re.compile(r"^((booth|table|stand)s?(?![a-z]))?\s*(no\.)?[\s#:]*", re.I)
 # A remark after a label, as in "A12 (corner)".

@@ -3,6 +3,7 @@
 import pytest
 from PIL import Image, ImageDraw, ImageFont
 
+from fairplanner.floor_plans.labels import ENTRANCE_KEYS
 from fairplanner.floor_plans.plan_file import read_page_previews, read_plan_file
 from tests.support.files import PAGE_HEIGHT, PAGE_WIDTH, build_pdf_document
 
@@ -254,3 +255,68 @@ def test_page_previews_mark_the_default_pages(cover_and_two_rooms):
         (3, True),
         (3, True),
     ]
+
+
+@pytest.mark.parametrize("has_frame", [False, True])
+@pytest.mark.parametrize("text", ["8 chairs", "8. Check in first", "(8) tables", "8 - 10"])
+def test_legend_in_the_font_of_the_labels_is_no_booth(document, text, has_frame):
+    draw_booths(document, range(11, 17))
+    document.text(60, ROW_Y + 50, text)
+    if has_frame:
+        document.rect(50, ROW_Y + 35, 170, 24)
+
+    assert read_numbers(document) == list(range(11, 17))
+
+
+def test_widely_spaced_directory_is_no_row_of_booths(document):
+    draw_booths(document, range(11, 15))
+    for number in range(11, 16):
+        document.text(500, (number - 8) * 50, f"{number} Alder Valley")
+
+    assert read_numbers(document) == list(range(11, 15))
+
+
+def test_scale_bar_is_no_row_of_booths(document):
+    draw_booths(document, range(11, 17))
+    for index in range(4):
+        document.text(400 + index * 50, 500, str(index * 10))
+
+    assert read_numbers(document) == list(range(11, 17))
+
+
+def test_area_printed_in_a_booth_is_no_booth(document):
+    draw_booths(document, range(11, 17))
+    document.set_font_size(6)
+    document.text(62, ROW_Y + 7, "100")
+
+    assert read_numbers(document) == list(range(11, 17))
+
+
+@pytest.mark.parametrize("text", ["2", "2027"])
+def test_page_number_or_year_far_from_bare_labels_is_no_booth(document, text):
+    for number in range(11, 19):
+        document.text((number - 10) * 50, ROW_Y, str(number))
+    document.text(400, 570, text)
+
+    assert read_numbers(document) == list(range(11, 19))
+
+
+@pytest.mark.parametrize("heading", ["Room", "SHEET"])
+def test_number_below_a_heading_is_no_booth(document, heading):
+    draw_booths(document, range(11, 17))
+    document.rect(400, 400, 80, 60)
+    document.text(420, 425, heading)
+    document.text(430, 440, "2")
+
+    assert read_numbers(document) == list(range(11, 17))
+
+
+@pytest.mark.parametrize(
+    ("upper_text", "lower_text", "is_entrance"),
+    [("NO", "ENTRY", False), ("Staff", "Entrance", False), ("Visitor Entrance", "Doors A", True)],
+)
+def test_entrance_is_read_with_its_second_line(document, upper_text, lower_text, is_entrance):
+    document.text(300, 500, upper_text)
+    document.text(300, 514, lower_text)
+
+    assert any(key in ENTRANCE_KEYS for key in read_pins(document)) == is_entrance

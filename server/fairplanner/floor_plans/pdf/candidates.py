@@ -39,7 +39,7 @@ class Candidate:
     key: str
     word: Word
     has_caption: bool
-    """Whether text follows in the same phrase, as in "104 Alder Valley"."""
+    """Whether text follows in the same phrase, as in "104 Alder Valley" or "8 - 10"."""
     name: Word | None
     """The nearest text on the line that could be an exhibitor's name."""
 
@@ -64,8 +64,9 @@ def find_candidates(line: Line) -> Iterator[Candidate]:
         if not labels or (next_words and _is_quantity(labels[-1], next_words[0])):
             continue
         name = _find_name(join_words(labels), [caption, following, previous])
+        has_caption = bool(caption or _NUMBER_RANGE.fullmatch(join_words(phrase).text))
         for word in labels:
-            yield Candidate(get_text_key(word.text), word, bool(caption), name)
+            yield Candidate(get_text_key(word.text), word, has_caption, name)
 
 
 def _split_caption(phrase: Phrase) -> tuple[list[Word], Phrase]:
@@ -87,7 +88,8 @@ def _split_caption(phrase: Phrase) -> tuple[list[Word], Phrase]:
         key = get_text_key(word.text)
         if _is_label_key(key) and (len(words) == 1 or any(map(str.isdigit, key))):
             labels.append(word)
-        elif key:
+        # "Table" has an empty key, as it precedes a label. "8 tables" is a count.
+        elif key or (labels and word.text.casefold().endswith("s")):
             return labels, words[index:]
     return labels, []
 

@@ -15,14 +15,15 @@ import pypdfium2 as pdfium
 
 from fairplanner.floor_plans.labels import MAX_LABEL_LENGTH, find_entrance_key
 from fairplanner.floor_plans.pdf.candidates import Candidate, find_candidates, get_text_key
-from fairplanner.floor_plans.pdf.drawing import Drawing
+from fairplanner.floor_plans.pdf.drawing import Drawing, Outline
+from fairplanner.floor_plans.pdf.lookalikes import FONT_SIZE_TOLERANCE, find_lookalikes
+from fairplanner.floor_plans.pdf.stacked_text import StackedText
 from fairplanner.floor_plans.pdf.text import Line, Vector, Word, join_words, read_lines
 
 _MIN_SERIES_LENGTH = 3
 # A shorter series can be the digits of a date that were typed over a scan.
 _MIN_UNCHECKED_SERIES_LENGTH = 7
 _MAX_LABELS_PER_OUTLINE = 2
-_FONT_SIZE_TOLERANCE = 1.2
 # Distances are in line heights.
 _MAX_DIRECTORY_LINE_SPACING = 3
 _MAX_NEIGHBOR_DISTANCE = 8
@@ -46,16 +47,25 @@ class _Style(NamedTuple):
 
 def read_page_labels(page: pdfium.PdfPage) -> PageLabels:
     lines = read_lines(page)
-    candidates = [candidate for line in lines for candidate in find_candidates(line)]
+    stacked_text = StackedText(lines)
+    candidates = [
+        candidate
+        for line in lines
+        for candidate in find_candidates(line)
+        if not stacked_text.has_heading(candidate.word)
+    ]
     # Rendering a detailed drawing takes seconds, so a page with no candidates skips it.
     booths = _find_booths(candidates, Drawing(page)) if candidates else {}
-    return PageLabels(booths, _find_other_texts(lines))
+    return PageLabels(booths, _find_other_texts(lines, stacked_text))
 
 
 def _find_booths(candidates: list[Candidate], drawing: Drawing) -> dict[str, list[Vector]]:
-    outlined = _find_outlined(candidates, drawing)
+    outlines = _find_outlines(candidates, drawing)
+    outlined = set(outlines)
     directory_entries = _find_directory_entries(candidates, outlined, drawing)
     candidates = [candidate for candidate in candidates if candidate not in directory_entries]
+    lookalikes = find_lookalikes(candidates, outlines)
+    candidates = [candidate for candidate in candidates if candidate not in lookalikes]
 
     labels_by_key: dict[str, list[Candidate]] = defaultdict(list)
     for label in _select_labels(candidates, outlined, drawing):
@@ -70,12 +80,12 @@ def _prefer_outlined(labels: list[Candidate], outlined: set[Candidate]) -> list[
     return [label for label in labels if label in outlined] or labels
 
 
-def _find_outlined(candidates: list[Candidate], drawing: Drawing) -> set[Candidate]:
+def _find_outlines(candidates: list[Candidate], drawing: Drawing) -> dict[Candidate, Outline]:
     """An outline around many numbers is a room or the frame of a list, not a booth."""
     outlines = {candidate: drawing.find_outline(candidate.word) for candidate in candidates}
     label_counts = Counter(outlines.values())
     return {
-        candidate
+        candidate: outline
         for candidate, outline in outlines.items()
         if outline and label_counts[outline] <= _MAX_LABELS_PER_OUTLINE
     }
@@ -127,7 +137,7 @@ def _group_by_style(
     groups: dict[_Style, list[Candidate]] = defaultdict(list)
     font_size = 0.0
     for candidate in sorted(candidates, key=lambda candidate: candidate.word.height):
-        if candidate.word.height > font_size * _FONT_SIZE_TOLERANCE:
+        if candidate.word.height > font_size * FONT_SIZE_TOLERANCE:
             font_size = candidate.word.height
         groups[_Style(font_size, candidate.has_caption, candidate in outlined)].append(candidate)
     return groups
@@ -172,10 +182,13 @@ def _has_neighbor(candidate: Candidate, labels: list[Candidate]) -> bool:
     return any(math.dist(center, label.word.page_center) < max_distance for label in labels)
 
 
-def _find_other_texts(lines: list[Line]) -> dict[str, list[Vector]]:
+def _find_other_texts(lines: list[Line], stacked_text: StackedText) -> dict[str, list[Vector]]:
     texts: dict[str, list[Vector]] = defaultdict(list)
     for phrase in (join_words(phrase) for line in lines for phrase in line):
-        key = find_entrance_key(phrase.text) or get_text_key(phrase.text)
+        entrance_key = find_entrance_key(phrase.text)
+        if entrance_key and stacked_text.is_restricted(phrase):
+            continue
+        key = entrance_key or get_text_key(phrase.text)
         if _NAME_KEY.match(key) and len(key) <= MAX_LABEL_LENGTH:
             texts[key].append(phrase.page_center)
     return texts
