@@ -137,8 +137,8 @@ async def check_grid_change(
     if exhibitor_ids and not cancels_interviews:
         raise ConflictError(
             "interviews_exist",
-            f"Booked interviews: {len(exhibitor_ids)}. While there are any, interview hours can "
-            "only be extended at the end.",
+            f"Booked interviews: {len(exhibitor_ids)}. They would not fit the new times. To keep "
+            "them, leave the start and the slot length as they are, and only extend the end.",
         )
     interviews, revisions = await _lock_interviews(session, set(exhibitor_ids), *conditions)
     for interview in interviews:

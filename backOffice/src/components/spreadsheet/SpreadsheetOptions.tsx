@@ -66,7 +66,7 @@ export function SpreadsheetOptions({
       title="Columns"
       description={
         isComplete
-          ? `Imported: ${importedLabels.join(', ')}`
+          ? `To import: ${importedLabels.join(', ')}`
           : 'Tell us how to read this file.'
       }
       actions={

@@ -83,7 +83,7 @@ function RecruiterCells({ recruiter }: { recruiter: Recruiter }): JSX.Element {
         )}
         {status === 'bounced' && mailError && (
           <Text size="sm" c={colors.danger}>
-            {mailError}
+            {`Not delivered. Their mail server said: ${mailError}`}
           </Text>
         )}
       </Table.Td>
