@@ -113,4 +113,13 @@ async def enqueue_seeker_mail(
     }
     lines = "\n".join(f"{label}: {value}" for label, value in details.items() if value)
     calendar = _build_calendar(interview, exhibitor, fair, seeker)
-    enqueue_mail(session, seeker.email, subject, f"{paragraph}\n\n{lines}\n", calendar)
+    mail = enqueue_mail(session, seeker.email, subject, f"{paragraph}\n\n{lines}\n", calendar)
+    # After the organizer's cancellations, the interviewer may no longer have access to the booth.
+    if interview.interviewer_id and interview.cancel_reason not in CANCEL_EXPLANATIONS:
+        interviewer = await session.get_one(User, interview.interviewer_id)
+        mail.bounce_recipient = interviewer.email
+        mail.bounce_notice = (
+            f"Our e-mail to {seeker.display_name or 'your candidate'} about this interview could "
+            "not be delivered. They will see the news only when they open Fair Planner, so tell "
+            f"them yourself if you can.\n\n{lines}\n"
+        )

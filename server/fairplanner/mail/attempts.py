@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
 from fairplanner.mail.models import IS_QUEUED, MailOutage, MailStatus, QueuedMail
+from fairplanner.mail.queue import enqueue_mail
 
 
 @dataclass(frozen=True)
@@ -40,6 +41,8 @@ _FINISH_MAIL = _UPDATE_QUEUED_MAIL.where(col(QueuedMail.id) == any_(bindparam("m
     subject="",
     body="",
     attachment_content=None,
+    bounce_recipient=None,
+    bounce_notice=None,
 )
 
 
@@ -84,6 +87,12 @@ async def _schedule_retry(session: AsyncSession, mail: QueuedMail, error: str | 
     )
 
 
+def _enqueue_bounce_notice(session: AsyncSession, mail: QueuedMail) -> None:
+    if mail.bounce_recipient and mail.bounce_notice:
+        subject = f"Not delivered: {mail.subject}"
+        enqueue_mail(session, mail.bounce_recipient, subject, mail.bounce_notice)
+
+
 async def record_attempts(session: AsyncSession, attempts: Sequence[Attempt]) -> None:
     if sent_ids := [attempt.mail.id for attempt in attempts if attempt.status == MailStatus.SENT]:
         await finish_mail(session, sent_ids, MailStatus.SENT)
@@ -91,6 +100,7 @@ async def record_attempts(session: AsyncSession, attempts: Sequence[Attempt]) ->
         if attempt.status == MailStatus.QUEUED:
             await _schedule_retry(session, attempt.mail, attempt.error)
         elif attempt.status != MailStatus.SENT:
+            _enqueue_bounce_notice(session, attempt.mail)
             await finish_mail(session, [attempt.mail.id], attempt.status, attempt.error)
 
 

@@ -39,6 +39,9 @@ class QueuedMail(Entity, table=True):
     attachment_name: str | None = None
     attachment_type: str | None = None
     attachment_content: bytes | None = None
+    bounce_recipient: str | None = None
+    bounce_notice: str | None = None
+    """The text that is mailed to `bounce_recipient` if this message is not delivered."""
 
     status: MailStatus = Field(default=MailStatus.QUEUED, sa_type=build_enum_type(MailStatus))
     last_error: str | None = None

@@ -4,7 +4,8 @@ import pytest
 from icalendar import Calendar
 from sqlmodel import col, select
 
-from fairplanner.mail.models import QueuedMail
+from fairplanner.mail.attempts import Attempt, record_attempts
+from fairplanner.mail.models import MailStatus, QueuedMail
 
 
 @pytest.fixture
@@ -67,3 +68,16 @@ async def test_rejected_offer_sends_nothing(
     await calls.put_item(other_recruiter, calls.build_offer(other_exhibitor, seeker))
 
     assert len(await list_mail(session)) == 1
+
+
+async def test_interviewer_is_told_of_a_bounce_without_the_address(
+    session, recruiter, seeker, offer
+):
+    [offer_mail] = await list_mail(session)
+
+    await record_attempts(session, [Attempt(offer_mail, MailStatus.BOUNCED, "550 No such user")])
+
+    _, notice = await list_mail(session)
+    assert notice.recipient == recruiter.email
+    assert notice.subject == "Not delivered: Interview offer: Cedar Ridge ISD"
+    assert seeker.email not in notice.body
