@@ -31,7 +31,7 @@ test('opens the linked exhibitor, with its new booth, from a banner', async ({
   await page.getByRole('alert').getByText('Find them by the stage.').click();
 
   await expect(
-    page.getByRole('heading', { name: EXHIBITOR_NAME, level: 1 }),
+    page.getByRole('heading', { name: EXHIBITOR_NAME }),
   ).toBeVisible();
   await expect(page.getByText('415', { exact: true })).toBeVisible();
 });

@@ -24,7 +24,8 @@ test('groups the articles of a new fair by category', async ({
 
   await device.openTab('Tips');
 
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+  await expect(page.getByRole('heading')).toHaveText([
+    'Tips',
     'Attire',
     'Elevator pitch',
     'What to bring',
@@ -45,7 +46,8 @@ test('lists their own articles for recruiters', async ({
 
   await device.openTab('Tips');
 
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+  await expect(page.getByRole('heading')).toHaveText([
+    'Tips',
     'Screening',
     'Follow-up',
   ]);

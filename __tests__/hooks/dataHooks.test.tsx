@@ -6,9 +6,9 @@ import { saveNote } from '../../src/db/noteRepository';
 import { useCurrentUser } from '../../src/hooks/useCurrentUser';
 import { useFairDownload } from '../../src/hooks/useFairDownload';
 import { useIsOffline } from '../../src/hooks/useIsOffline';
-import { useMediaUri } from '../../src/hooks/useMediaUri';
-import { useNote } from '../../src/hooks/useNote';
 import { useSyncRefresh } from '../../src/hooks/useSyncRefresh';
+import { useMediaUri } from '../../src/screens/floorPlan/useMediaUri';
+import { useNote } from '../../src/screens/notes/useNote';
 import {
   buildExhibitor,
   buildFloorPlan,

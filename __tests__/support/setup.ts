@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
-import { cleanupAsync } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -14,6 +14,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A screen's first render opens and migrates SQLite, which takes over the default 1 s on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // The query cache's five-minute eviction timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({

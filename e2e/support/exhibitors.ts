@@ -32,5 +32,5 @@ export async function openExhibitor(page: Page, name: string): Promise<void> {
   await searchExhibitors(page, name);
   await expect(page.getByText(/^\d+ of .* exhibitors$/)).toBeVisible();
   await page.getByRole('button', { name }).click();
-  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
 }

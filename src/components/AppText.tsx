@@ -21,22 +21,15 @@ type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
-  headingLevel?: 1 | 2 | 3;
 };
 
 export function AppText({
   variant = 'body',
   color,
   align,
-  headingLevel,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const headingProps = headingLevel && {
-    role: 'heading' as const,
-    'aria-level': headingLevel,
-  };
-
   return (
     <Text
       maxFontSizeMultiplier={HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
@@ -46,7 +39,6 @@ export function AppText({
         align && { textAlign: align },
         style,
       ]}
-      {...headingProps}
       {...textProps}
     />
   );

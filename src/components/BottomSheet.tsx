@@ -53,7 +53,7 @@ export function BottomSheet({
               <View style={styles.header}>
                 <AppText
                   variant="figure"
-                  headingLevel={2}
+                  role="heading"
                   numberOfLines={2}
                   style={styles.title}
                 >

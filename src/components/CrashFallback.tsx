@@ -15,7 +15,7 @@ export function CrashFallback({
       <EmptyState
         icon="construct"
         tone="warning"
-        headingLevel={1}
+
         title="Something went wrong"
         message="Everything you saved is still on this phone."
         action={{ label: 'Restart the app', onPress: resetErrorBoundary }}

@@ -51,7 +51,7 @@ export function Dialog({
       >
         <View style={styles.summary}>
           {icon && <IconBadge icon={icon} size={56} tone={tone} />}
-          <AppText variant="figure" align="center" headingLevel={2}>
+          <AppText variant="figure" align="center" role="heading">
             {title}
           </AppText>
           {message ? (

@@ -21,8 +21,6 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: Action & { isLoading?: boolean };
   secondaryAction?: Action;
-  /** 1 when no header above supplies the screen's title. */
-  headingLevel?: 1 | 2;
 }
 
 export function EmptyState({
@@ -32,7 +30,6 @@ export function EmptyState({
   tone = 'primary',
   action,
   secondaryAction,
-  headingLevel = 2,
 }: EmptyStateProps): ReactElement {
   const { foreground, background } = tones[tone];
   const discSize = useIsShortWindow() ? 52 : 68;
@@ -50,7 +47,7 @@ export function EmptyState({
           <Icon name={icon} size={discSize / 2} color={foreground} />
         </View>
       </View>
-      <AppText variant="figure" align="center" headingLevel={headingLevel}>
+      <AppText variant="figure" align="center" role="heading">
         {title}
       </AppText>
       {message ? (

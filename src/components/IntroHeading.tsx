@@ -48,7 +48,7 @@ export function IntroHeading({
       <AppText
         variant={isCompact ? 'title' : 'display'}
         align="center"
-        headingLevel={1}
+        role="heading"
         style={styles.text}
       >
         {title}{' '}

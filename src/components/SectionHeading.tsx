@@ -15,7 +15,7 @@ export function SectionHeading({
 }: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="section" headingLevel={2} style={styles.title}>
+      <AppText variant="section" role="heading" style={styles.title}>
         {title}
       </AppText>
       {trailing}

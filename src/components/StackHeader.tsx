@@ -35,7 +35,7 @@ export function StackHeader({
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               variant="section"
               align="center"
-              headingLevel={1}
+              role="heading"
               numberOfLines={2}
             >
               {title}

@@ -24,7 +24,7 @@ export function TitleHeader({
       <View style={styles.row}>
         <View style={styles.titles}>
           {overline}
-          <AppText variant="title" headingLevel={1}>
+          <AppText variant="title" role="heading">
             {title}
           </AppText>
         </View>

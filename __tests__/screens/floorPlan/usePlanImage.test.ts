@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { usePlanImage } from '../../../src/screens/floorPlan/usePlanImage';
 
-jest.mock('../../../src/hooks/useMediaUri', () => ({
+jest.mock('../../../src/screens/floorPlan/useMediaUri', () => ({
   useMediaUri: url => `https://api.example.org${url}`,
 }));
 jest.useFakeTimers();

@@ -12,12 +12,10 @@ const HINT = 'Point at the candidate’s QR code';
 function renderScanner(cameraSettings = {}, previousProfileCode?: string) {
   const camera = Object.assign(new FakeCamera(), cameraSettings);
   const onScan = jest.fn();
-  const onTypeCode = jest.fn();
   render(
     <ServicesContext value={{ camera }}>
       <ProfileCodeScanner
         onScan={onScan}
-        onTypeCode={onTypeCode}
         previousProfileCode={previousProfileCode}
       />
     </ServicesContext>,
@@ -26,7 +24,7 @@ function renderScanner(cameraSettings = {}, previousProfileCode?: string) {
     await screen.findByText(HINT);
     act(() => camera.showFrame(buildQrCodeFrame(text)));
   }
-  return { camera, onScan, onTypeCode, showCode };
+  return { camera, onScan, showCode };
 }
 
 async function pressButton(name: string) {
@@ -86,16 +84,11 @@ test('leads to Settings after the user refuses', async () => {
   expect(camera.hasOpenedSettings).toBe(true);
 });
 
-test.each(['undetermined', 'denied', 'missing'])(
-  'offers typing when access is %s',
-  async access => {
-    const { onTypeCode } = renderScanner({ access });
+test('says when the device has no camera', async () => {
+  renderScanner({ access: 'missing' });
 
-    await pressButton('Type the code');
-
-    expect(onTypeCode).toHaveBeenCalled();
-  },
-);
+  expect(await screen.findByText('No camera found.')).toBeOnTheScreen();
+});
 
 test('turns the torch on', async () => {
   const { camera } = renderScanner();

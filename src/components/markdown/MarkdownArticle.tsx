@@ -36,29 +36,20 @@ const renderTableCell: RenderFunction = (node, children, parents) => (
   </ArticleTableCell>
 );
 
-/** The article's title is the level-1 heading, so its own headings start at level 2. */
-function createHeadingRule(level: 2 | 3): RenderFunction {
-  return (node, children) => (
-    <View
-      key={node.key}
-      accessible
-      role="heading"
-      aria-level={level}
-      style={styles.heading}
-    >
-      {children}
-    </View>
-  );
-}
+const renderHeading: RenderFunction = (node, children) => (
+  <View key={node.key} accessible role="heading" style={styles.heading}>
+    {children}
+  </View>
+);
 
 function createRules(openLink: (url: string) => void): RenderRules {
   return {
-    heading1: createHeadingRule(2),
-    heading2: createHeadingRule(2),
-    heading3: createHeadingRule(3),
-    heading4: createHeadingRule(3),
-    heading5: createHeadingRule(3),
-    heading6: createHeadingRule(3),
+    heading1: renderHeading,
+    heading2: renderHeading,
+    heading3: renderHeading,
+    heading4: renderHeading,
+    heading5: renderHeading,
+    heading6: renderHeading,
     link: (node, children) => (
       <Text
         key={node.key}

@@ -21,7 +21,7 @@ export function AccountCard(): ReactElement {
     <Card style={styles.card}>
       <Avatar name={name} size={64} shape="circle" />
       <View style={styles.text}>
-        <AppText variant="figure" headingLevel={2}>
+        <AppText variant="figure" role="heading">
           {name}
         </AppText>
         {membership && (

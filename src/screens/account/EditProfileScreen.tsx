@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { pickBy } from 'es-toolkit/object';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -27,7 +26,7 @@ export function EditProfileScreen({
   const user = useCurrentUser();
   const isSeeker = user.role === 'seeker';
   const showSnackbar = useSnackbar();
-  const updateProfile = useMutation({ mutationFn: useUpdateProfile() });
+  const updateProfile = useUpdateProfile();
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +17,7 @@ const nameSchema = profileSchema.pick({ displayName: true });
 
 /** Stands in for the profile code until the seeker has a name. */
 export function NamePromptCard(): ReactElement {
-  const updateProfile = useMutation({ mutationFn: useUpdateProfile() });
+  const updateProfile = useUpdateProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { displayName: '' },
@@ -29,7 +28,7 @@ export function NamePromptCard(): ReactElement {
     <Card style={styles.card}>
       <View style={styles.introduction}>
         <IconBadge icon="qr-code" size={56} />
-        <AppText variant="figure" align="center" headingLevel={2}>
+        <AppText variant="figure" align="center" role="heading">
           Get your profile code
         </AppText>
         <AppText color="secondary" align="center">

@@ -34,7 +34,7 @@ export function ProfileCodeCard({
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
-        <AppText variant="headline" align="center" headingLevel={2}>
+        <AppText variant="headline" align="center" role="heading">
           {displayName}
         </AppText>
         {summary !== '' && (

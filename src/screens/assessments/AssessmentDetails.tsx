@@ -32,7 +32,7 @@ export function AssessmentDetails({
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.author}>
-          <AppText variant="row" headingLevel={3} numberOfLines={2}>
+          <AppText variant="row" role="heading" numberOfLines={2}>
             {isOwn ? 'You' : recruiterName}
           </AppText>
           <AppText variant="secondary">

@@ -46,7 +46,7 @@ export function CandidateCard({
       <View style={styles.row}>
         <Avatar name={name} size={44} shape="circle" />
         <View style={styles.text}>
-          <AppText variant="section" headingLevel={2} numberOfLines={3}>
+          <AppText variant="section" role="heading" numberOfLines={3}>
             {name}
           </AppText>
           <AppText variant="secondary" selectable>

@@ -20,7 +20,7 @@ export function MembershipPrompt({ fair }: { fair: Fair }): ReactElement {
       <Card>
         <View style={styles.heading}>
           <IconBadge icon="key" />
-          <AppText variant="section" headingLevel={2} style={styles.title}>
+          <AppText variant="section" role="heading" style={styles.title}>
             Join your booth
           </AppText>
         </View>

@@ -23,7 +23,7 @@ interface TagSectionProps {
 
 function SectionTitle({ title }: { title: string }): ReactElement {
   return (
-    <AppText variant="overline" headingLevel={3}>
+    <AppText variant="overline" role="heading">
       {title}
     </AppText>
   );
@@ -80,7 +80,7 @@ export function AboutCard({
   );
   return (
     <Card>
-      <AppText variant="section" headingLevel={2}>
+      <AppText variant="section" role="heading">
         About
       </AppText>
       <AppText color={description ? 'body' : 'secondary'}>

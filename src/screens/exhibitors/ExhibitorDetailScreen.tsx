@@ -50,7 +50,7 @@ function WithdrawnState({
   return (
     <EmptyState
       icon="school"
-      headingLevel={1}
+
       title="Exhibitor no longer listed"
       message={
         hasNote

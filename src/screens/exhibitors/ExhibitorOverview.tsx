@@ -52,7 +52,7 @@ export function ExhibitorOverview({
       <View style={styles.identity}>
         <ExhibitorAvatar exhibitor={exhibitor} size={DETAIL_AVATAR_SIZE} />
         <View style={styles.text}>
-          <AppText variant="headline" headingLevel={1}>
+          <AppText variant="headline" role="heading">
             {exhibitor.name}
           </AppText>
           {subtitle !== '' && <AppText variant="secondary">{subtitle}</AppText>}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { union, xor } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,10 +32,7 @@ export function SubjectSheet({
 }: SubjectSheetProps): ReactElement {
   const [selectedSubjects, setSelectedSubjects] = useState<string[]>([]);
   const [isExpanded, setIsExpanded] = useState(false);
-  const updateProfile = useMutation({
-    mutationFn: useUpdateProfile(),
-    onSuccess: onSaved,
-  });
+  const updateProfile = useUpdateProfile(onSaved);
   const subjects = union(fairSubjects, SUBJECT_NAMES);
   const certArea = selectedSubjects.join(', ');
   const isTooLong = !shortTextSchema.safeParse(certArea).success;

@@ -27,7 +27,7 @@ export function ExportPreview({
 
   return (
     <Card style={styles.card}>
-      <AppText variant="overline" headingLevel={2}>
+      <AppText variant="overline" role="heading">
         In the file
       </AppText>
       {rows.slice(0, PREVIEW_ROW_COUNT).map(row => (

@@ -21,7 +21,7 @@ export function AboutFairScreen({
     <Screen header={<StackHeader title="About this fair" />}>
       <RefreshableContent>
         <Card>
-          <AppText variant="headline" headingLevel={2}>
+          <AppText variant="headline" role="heading">
             {fair.name}
           </AppText>
           <View style={styles.facts}>

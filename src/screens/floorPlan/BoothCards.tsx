@@ -96,7 +96,7 @@ export function BoothCard({
       header={
         <>
           <View style={styles.title}>
-            <AppText variant="section" headingLevel={2}>
+            <AppText variant="section" role="heading">
               {formatBooth(group.label)}
             </AppText>
             {isOwnBooth(group, viewer) && (

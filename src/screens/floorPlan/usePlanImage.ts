@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from './useMediaUri';
 
 const IMAGE_TIMEOUT_MS = 15_000;
 

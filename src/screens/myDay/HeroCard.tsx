@@ -52,7 +52,7 @@ export function HeroCard({
             {overline}
           </AppText>
         </View>
-        <AppText variant="display" color="onPrimary" headingLevel={2}>
+        <AppText variant="display" color="onPrimary" role="heading">
           {title}
         </AppText>
       </View>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -22,7 +21,7 @@ export function SeekerNameDialog({
   onSaved,
   onCancel,
 }: SeekerNameDialogProps): ReactElement {
-  const updateProfile = useMutation({ mutationFn: useUpdateProfile() });
+  const updateProfile = useUpdateProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { displayName: '' },

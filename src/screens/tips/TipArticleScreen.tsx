@@ -50,7 +50,7 @@ export function TipArticleScreen({
         {TIP_CATEGORIES[tip.category].title} ·{' '}
         {formatReadingTime(tip.bodyMarkdown)}
       </AppText>
-      <AppText variant="title" headingLevel={1}>
+      <AppText variant="title" role="heading">
         {tip.title}
       </AppText>
       <MarkdownArticle markdown={tip.bodyMarkdown} />

@@ -64,7 +64,7 @@ export function Agenda({
   function renderRow(row: SectionRow<InterviewEntry>): ReactElement {
     if (row.type === 'heading') {
       return (
-        <AppText variant="overline" headingLevel={2} style={styles.heading}>
+        <AppText variant="overline" role="heading" style={styles.heading}>
           {row.title}
         </AppText>
       );

@@ -77,7 +77,7 @@ export function InterviewDetails({
         <View style={styles.row}>
           <Avatar name={candidateName} size={52} shape="circle" />
           <View style={styles.identity}>
-            <AppText variant="figure" headingLevel={2}>
+            <AppText variant="figure" role="heading">
               {candidateName}
             </AppText>
             <Tag {...getBoothStatusTag(entry)} />

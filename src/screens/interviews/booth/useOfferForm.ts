@@ -131,7 +131,7 @@ export function useOfferForm(
     );
   }
 
-  const updateProfile = useUpdateProfile();
+  const { mutateAsync: updateProfile } = useUpdateProfile();
   const writeDefaults = useDatabaseWrite(saveOfferDefaults);
   const saveInterview = useSaveInterview();
   const save = useMutation({

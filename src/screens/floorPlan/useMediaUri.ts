@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { buildMediaQueryKey } from '../session/queryCache';
-import { useSession } from './useSession';
+import { useSession } from '../../hooks/useSession';
+import { buildMediaQueryKey } from '../../session/queryCache';
 
 /**
  * Resolves a server-relative media URL to the downloaded file, or else to the
