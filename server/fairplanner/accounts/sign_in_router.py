@@ -28,6 +28,7 @@ from fairplanner.http.rate_limits import ONE_DAY, ClientIp, RateLimit, RateLimit
 from fairplanner.invites.redemption import lock_invite_by_code, redeem_open_invites
 from fairplanner.mail.models import MailStatus
 from fairplanner.mail.outcomes import OutcomeWatcherDep
+from fairplanner.sync.revisions import notify_change
 
 # These are per e-mail address, because a whole venue shares one IP address.
 CODES_PER_HOUR = RateLimit("sign-in codes", 5)
@@ -118,3 +119,4 @@ async def sign_out(claims: PossiblyExpiredClaims, session: WriteSession) -> None
     """
     await reject_deleted_account(session, claims.user_id)
     await end_sign_in(session, claims.sign_in)
+    await notify_change(session, claims.sign_in.id)

@@ -1,6 +1,5 @@
 import secrets
 from typing import Annotated, NoReturn
-from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -56,11 +55,11 @@ TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 class SignedInUserBearer(HTTPBearer):
     """The scheme and the check as one dependency, because every cached request resolves it."""
 
-    async def __call__(self, request: Request) -> UUID:  # type: ignore[override]
+    async def __call__(self, request: Request) -> TokenClaims:  # type: ignore[override]
         claims = await get_token_claims(request, await super().__call__(request))
         if not await is_signed_in(await get_database(request), claims):
             await _reject_token(request, claims)
-        return claims.user_id
+        return claims
 
 
 signed_in_user_bearer = SignedInUserBearer(
@@ -94,7 +93,7 @@ async def require_admin(credentials: AdminCredentials, settings: SettingsDep) ->
 
 
 # For routes that answer from a cache. It holds no connection afterwards.
-CurrentUserId = Annotated[UUID, Depends(signed_in_user_bearer)]
+SignedInClaims = Annotated[TokenClaims, Depends(signed_in_user_bearer)]
 # CurrentUser belongs to the request's ReadSession, the other two to its WriteSession.
 CurrentUser = Annotated[User, Depends(get_current_user)]
 LockedUser = Annotated[User, Depends(lock_current_user)]

@@ -10,7 +10,7 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fairplanner.auth.dependencies import CurrentUserId
+from fairplanner.auth.dependencies import SignedInClaims
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.catalog.models import Fair
 from fairplanner.core.database import Database, get_database
@@ -76,7 +76,7 @@ async def _load_fair_cursors(database: Database, fair_ids: list[UUID]) -> dict[U
 
 
 async def get_fair_delta_reader(
-    request: Request, user_id: CurrentUserId, fair_id: UUID, since: SinceQuery = None
+    request: Request, _claims: SignedInClaims, fair_id: UUID, since: SinceQuery = None
 ) -> FairDeltaReader:
     database = await get_database(request)
     cursor = await database.load_batched(_load_fair_cursors, fair_id)

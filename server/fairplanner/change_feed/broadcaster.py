@@ -8,6 +8,7 @@ from uuid import UUID
 
 from pydantic import PostgresDsn
 
+from fairplanner.auth.tokens import TokenClaims
 from fairplanner.change_feed.fair_states import FairState, FairStateReader
 from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription, WakeQueue
 from fairplanner.change_feed.user_states import load_user_states
@@ -39,6 +40,7 @@ class FeedBroadcaster:
         self._subscriptions_by_fair_id: dict[UUID | None, set[Subscription]] = {}
         # Each list is in the order of opening.
         self._subscriptions_by_user_id: dict[UUID, list[Subscription]] = {}
+        self._sign_in_scopes: ScopeIndex[Subscription] = ScopeIndex()
         self._fair_scopes: ScopeIndex[UUID | None] = ScopeIndex()
         self._user_scopes: ScopeIndex[UUID] = ScopeIndex()
         # These subscriptions need a new state of their fair, and these users a new state.
@@ -47,19 +49,27 @@ class FeedBroadcaster:
         self._has_stale_states = asyncio.Event()
 
     @contextmanager
-    def subscribe(self, user_id: UUID, fair_id: UUID | None) -> Iterator[Subscription]:
+    def subscribe(self, claims: TokenClaims, fair_id: UUID | None) -> Iterator[Subscription]:
         """Yield a new subscription, and close the user's oldest beyond MAX_STREAMS_PER_USER."""
+        user_id = claims.user_id
         subscription = Subscription(user_id, fair_id)
         self._add_subscription(subscription)
+        self._sign_in_scopes.set_scope_ids(subscription, [claims.sign_in.id])
         for old_subscription in self._subscriptions_by_user_id[user_id][:-MAX_STREAMS_PER_USER]:
             old_subscription.close()
         try:
             yield subscription
         finally:
+            self._sign_in_scopes.remove_key(subscription)
             self._remove_subscription(subscription)
 
     def mark_stale(self, scope_id: UUID) -> None:
-        """Schedule a read for the subscriptions that depend on the scope."""
+        """Schedule a read for the subscriptions that depend on the scope.
+
+        A sign-in's scope changes only when it ends, so its subscriptions are closed.
+        """
+        for subscription in self._sign_in_scopes.get_keys(scope_id):
+            subscription.close()
         is_global = scope_id == GLOBAL_SCOPE_ID
         fair_ids = (
             self._subscriptions_by_fair_id if is_global else self._fair_scopes.get_keys(scope_id)

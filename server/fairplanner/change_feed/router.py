@@ -6,8 +6,9 @@ from fastapi import APIRouter, Query, Request, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from fairplanner.api_docs.tags import ApiTag
-from fairplanner.auth.dependencies import CurrentUserId
+from fairplanner.auth.dependencies import SignedInClaims
 from fairplanner.auth.sign_ins import AccountDeletedError
+from fairplanner.auth.tokens import TokenClaims
 from fairplanner.catalog.errors import FairNotFoundError
 from fairplanner.change_feed.broadcaster import FeedBroadcaster
 from fairplanner.change_feed.deltas import NotificationDelta, build_delta
@@ -27,11 +28,11 @@ router = APIRouter(tags=[ApiTag.APP])
 
 
 async def _generate_events(
-    broadcaster: FeedBroadcaster, user_id: UUID, fair_id: UUID | None, since: str | None
+    broadcaster: FeedBroadcaster, claims: TokenClaims, fair_id: UUID | None, since: str | None
 ) -> AsyncIterator[ServerSentEvent]:
     try:
-        with broadcaster.subscribe(user_id, fair_id) as subscription:
-            while states := await subscription.wait_for_states():
+        with broadcaster.subscribe(claims, fair_id) as subscription:
+            while (states := await subscription.wait_for_states()) and not claims.is_expired:
                 delta = build_delta(*states, since)
                 yield ServerSentEvent(delta.model_dump_json(), event="delta")
                 since = delta.cursor
@@ -43,7 +44,7 @@ async def _generate_events(
 @router.get("/notifications", response_model=NotificationDelta)
 async def list_notifications(
     request: Request,
-    user_id: CurrentUserId,
+    claims: SignedInClaims,
     fair_id: Annotated[UUID | None, Query(alias="fairId")] = None,
     since: SinceQuery = None,
 ) -> NotificationDelta | Response:
@@ -51,19 +52,19 @@ async def list_notifications(
 
     With `Accept: text/event-stream`, the same JSON is streamed as a `delta` event on connect and
     after every change. If the fair is unpublished, the stream ends with a `fair_not_found` event.
-    It also ends when the account is deleted, or when the user opens five newer streams.
+    It also ends with its token or its account, or when the user opens five newer streams.
     """
     reader: FairStateReader = request.app.state.fair_state_reader
     fair_state = await reader.load_state(fair_id)
     if fair_id and not fair_state.version.is_published:
         raise FairNotFoundError
     if EVENT_STREAM_TYPE in request.headers.get("Accept", ""):
-        events = _generate_events(request.app.state.feed_broadcaster, user_id, fair_id, since)
+        events = _generate_events(request.app.state.feed_broadcaster, claims, fair_id, since)
         return EventSourceResponse(
             events, ping=PING_INTERVAL_SECONDS, send_timeout=SEND_TIMEOUT_SECONDS
         )
     database = await get_database(request)
-    user_state = await database.load_batched(load_user_states, user_id)
+    user_state = await database.load_batched(load_user_states, claims.user_id)
     if user_state is None:
         raise AccountDeletedError
     return build_delta(fair_state, user_state, since)

@@ -80,7 +80,7 @@ class WakeQueue:
 
 
 class ScopeIndex(Generic[KeyT]):
-    """Finds the fairs or users whose state depends on a scope."""
+    """Finds the fairs, users or subscriptions that depend on a scope."""
 
     def __init__(self) -> None:
         self._scope_ids_by_key: dict[KeyT, set[UUID]] = {}

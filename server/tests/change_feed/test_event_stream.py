@@ -10,6 +10,7 @@ import uvicorn
 from httpx import AsyncClient
 from sqlalchemy import text
 
+from fairplanner.auth.tokens import TOKEN_LIFETIME
 from fairplanner.change_feed.broadcaster import MAX_STREAMS_PER_USER, run_broadcaster
 from fairplanner.change_feed.subscriptions import WAKE_INTERVAL_SECONDS, WAKES_PER_IDLE_SECOND
 from fairplanner.core.database import SESSION_POOL_SIZE
@@ -260,6 +261,22 @@ async def test_stream_reports_a_new_epoch(open_stream, session):
 
 async def test_stream_ends_when_the_account_is_deleted(client, seeker, stream):
     await client.delete("/me", headers=seeker.headers)
+
+    assert await stream.read_until_end() == []
+
+
+async def test_stream_ends_at_sign_out(client, seeker, stream):
+    await client.post("/auth/sign-out", headers=seeker.headers)
+
+    assert await stream.read_until_end() == []
+
+
+async def test_stream_sends_nothing_after_its_token_expires(
+    admin_client, advance_time, stream, fair
+):
+    advance_time(TOKEN_LIFETIME)
+
+    await post_notification(admin_client, fair)
 
     assert await stream.read_until_end() == []
 
