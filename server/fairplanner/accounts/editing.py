@@ -1,3 +1,4 @@
+from pydantic import HttpUrl
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.accounts.revisions import revise_account
@@ -7,9 +8,18 @@ from fairplanner.assessments.account_changes import (
     revise_user_assessments,
 )
 from fairplanner.core.clock import get_current_time
-from fairplanner.core.errors import ConflictError
+from fairplanner.core.errors import ConflictError, build_field_error
 from fairplanner.sync.field_merge import accept_newer_fields
 from fairplanner.users.models import SeekerProfile, User
+
+
+def _check_resume_url(resume_url: str | None, profile: SeekerProfile) -> None:
+    """Refuse an e-mail address, which is a valid URL once it has a scheme.
+
+    A stored link passes, because a phone sends it again with every edit of the profile.
+    """
+    if resume_url and resume_url != profile.resume_url and HttpUrl(resume_url).username:
+        raise build_field_error("profile.resumeUrl", "Enter a web link, not an e-mail address")
 
 
 async def _merge_fields(session: AsyncSession, user: User, changes: UserUpdate) -> bool:
@@ -25,6 +35,7 @@ async def _merge_fields(session: AsyncSession, user: User, changes: UserUpdate) 
     # `sqlmodel_update` ignores the keys that are not fields of its table.
     user.sqlmodel_update(newer_values)
     if profile is not None:
+        _check_resume_url(newer_values.get("resume_url"), profile)
         profile.sqlmodel_update(newer_values)
     return bool(newer_values)
 

@@ -102,7 +102,12 @@ async def test_null_resume_url_removes_the_link(client, factory):
 
 
 @pytest.mark.parametrize(
-    "profile", [{"resumeUrl": "javascript:alert(1)"}, {"gradePrefs": ["College"]}]
+    "profile",
+    [
+        {"resumeUrl": "javascript:alert(1)"},
+        {"resumeUrl": "https://jo@example.org"},
+        {"gradePrefs": ["College"]},
+    ],
 )
 async def test_invalid_profile_changes_nothing(client, seeker, profile):
     before = (await client.get("/me", headers=seeker.headers)).json()
@@ -111,6 +116,22 @@ async def test_invalid_profile_changes_nothing(client, seeker, profile):
 
     assert response.status_code == 422
     assert (await client.get("/me", headers=seeker.headers)).json() == before
+
+
+async def test_resume_url_may_have_an_at_sign_in_its_path(client, seeker):
+    response = await patch_me(client, seeker, profile={"resumeUrl": "https://example.org/@jo"})
+
+    assert response.json()["profile"]["resumeUrl"] == "https://example.org/@jo"
+
+
+async def test_stored_address_as_resume_url_blocks_no_other_edit(client, factory):
+    seeker = await factory.create_seeker(profile={"resume_url": "https://jo@example.org"})
+
+    response = await patch_me(
+        client, seeker, displayName="Jo", profile={"resumeUrl": "https://jo@example.org"}
+    )
+
+    assert response.json()["displayName"] == "Jo"
 
 
 async def test_user_without_a_profile_cannot_edit_one(client, recruiter):
