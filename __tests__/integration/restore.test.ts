@@ -1,5 +1,6 @@
 import type { Account } from '../../dev/backend/BackendClient';
 import { getAccount, updateProfile } from '../../src/db/accountRepository';
+import { discardReplacedTexts } from '../../src/db/replacedTexts';
 import { exhibitors } from '../../src/db/schema';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
 import { createFairWithExhibitors, type FairFixture } from './support/backend';
@@ -191,4 +192,37 @@ test('a device sends back the replaced texts that the backup lacks', async () =>
   expect(data!.items).toMatchObject([
     { text: 'Won', replacedTexts: ['Lost a conflict'] },
   ]);
+});
+
+describe('a note that is pushed before the first poll after a restore', () => {
+  let exhibitorId: string;
+
+  beforeEach(async () => {
+    exhibitorId = fixture.cedar.id;
+    await device.editNote(exhibitorId, 'Backed up');
+    await device.sync();
+    await createBackup();
+    await server.client.putNote(account, exhibitorId, 'Lost a conflict');
+    await device.editNote(exhibitorId, 'Won');
+    await device.sync();
+    await restoreBackup();
+  });
+
+  test('keeps its replaced texts', async () => {
+    await device.editNote(exhibitorId, 'Won, and edited');
+    await device.waitForEmptyOutbox();
+
+    const note = await device.getNote(exhibitorId);
+    expect(note!.replacedTexts).toContain('Lost a conflict');
+  });
+
+  test('keeps its text when the push only discards a replaced one', async () => {
+    await device.write(discardReplacedTexts, {
+      exhibitorId,
+      texts: ['Lost a conflict'],
+    });
+    await device.waitForEmptyOutbox();
+
+    expect(await device.getNote(exhibitorId)).toMatchObject({ text: 'Won' });
+  });
 });

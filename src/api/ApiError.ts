@@ -31,7 +31,8 @@ export class ApiError extends Error {
     return (
       this.status === null ||
       this.status >= 500 ||
-      RETRYABLE_CLIENT_STATUSES.includes(this.status)
+      RETRYABLE_CLIENT_STATUSES.includes(this.status) ||
+      this.errorCode === 'epoch_changed'
     );
   }
 }

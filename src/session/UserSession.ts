@@ -163,6 +163,8 @@ export class UserSession {
     } else if (isTokenRefused(error) || this.token.hasExpired()) {
       // Checked only here: without the API there is no way to sign in again.
       this.options.onTokenInvalid('expired');
+    } else if (hasErrorCode(error, 'epoch_changed')) {
+      this.syncEngine.reportNewEpoch();
     }
   }
 

@@ -32,6 +32,11 @@ class NoteWrite(ApiSchema):
     base_revision: Count | None = Field(
         default=None, description="The `revision` that the editor loaded, if it loaded a note."
     )
+    epoch: UUID | None = Field(
+        default=None,
+        description="The `epoch` of the last poll. After a restore the answer is 409 "
+        "`epoch_changed`, because `baseRevision` then names another text.",
+    )
     replaced_texts: list[NoteText] = Field(
         default=[],
         max_length=MAX_REPLACED_TEXT_COUNT,

@@ -6,7 +6,7 @@ from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.core.clock import clamp_to_current_time
 from fairplanner.notes.models import Note
 from fairplanner.notes.schemas import MAX_REPLACED_TEXT_COUNT, NotePublic, NoteWrite
-from fairplanner.sync.revisions import increment_revision
+from fairplanner.sync.revisions import increment_revision, require_epoch
 from fairplanner.user_records.service import load_exhibitor_summaries, serialize_record
 
 
@@ -46,6 +46,8 @@ def _merge_write(note: Note, write: NoteWrite, revision: int) -> None:
 async def save_note(
     session: AsyncSession, user_id: UUID, exhibitor_id: UUID, write: NoteWrite
 ) -> NotePublic:
+    if write.epoch:
+        await require_epoch(session, write.epoch)
     exhibitors = await load_exhibitor_summaries(session, [exhibitor_id])
     if exhibitor_id not in exhibitors:
         raise ExhibitorNotFoundError

@@ -23,6 +23,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fairplanner.core.errors import ConflictError
 from fairplanner.sync.models import DatabaseEpoch, RevisionCounter
 
 # The payload of a notification on this channel is the id of the scope that changed.
@@ -39,6 +40,8 @@ def select_scope_revision(scope_id: ColumnExpressionArgument[UUID]) -> ColumnEle
 _SELECT_EPOCH_AND_REVISION = select(
     DatabaseEpoch.epoch, select_scope_revision(bindparam("scope_id"))
 )
+
+_SELECT_EPOCH = select(DatabaseEpoch.epoch)
 
 _scope_ids = func.unnest(bindparam("scope_ids", type_=ARRAY(Uuid)))
 _INCREMENT_AND_NOTIFY = (
@@ -102,6 +105,12 @@ async def increment_revision(session: AsyncSession, scope_id: UUID) -> int:
 async def notify_change(session: AsyncSession, scope_id: UUID) -> None:
     """Wake the scope's streams at the commit, for a change that takes no revision."""
     await session.exec(select(func.pg_notify(CHANGE_CHANNEL, str(scope_id))))
+
+
+async def require_epoch(session: AsyncSession, epoch: UUID) -> None:
+    """Refuse a write that is based on revisions from before a restore."""
+    if (await session.exec(_SELECT_EPOCH)).one() != epoch:
+        raise ConflictError("epoch_changed", "Your data is being restored. Try again shortly.")
 
 
 async def rotate_epoch(session: AsyncSession) -> None:

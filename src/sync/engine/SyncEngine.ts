@@ -144,6 +144,13 @@ export class SyncEngine {
     }
   }
 
+  /** Polls at once, unless polls are failing: that would bypass their backoff. */
+  reportNewEpoch(): void {
+    if (!this.store.getState().lastPoll?.error) {
+      void this.poll();
+    }
+  }
+
   /** No timer runs in the background; a write made there is still pushed once. */
   setForeground(isForeground: boolean): void {
     if (isForeground === this.isForeground) {

@@ -1,7 +1,7 @@
 import { putNote } from '../../api/notesApi';
 import { fetchDelta } from '../../api/syncApi';
 import type { BatchResult, Note } from '../../api/types';
-import { getCursor } from '../../db/cursorRepository';
+import { getCursor, getEpoch } from '../../db/cursorRepository';
 import {
   clearBaseRevisions,
   getNote,
@@ -56,6 +56,8 @@ async function sendNote(
   exhibitorId: string,
 ): Promise<BatchResult<Note>> {
   const { apiClient, database } = context;
+  // Read first, so that it is never newer than the note's base revision.
+  const epoch = await getEpoch(database.reader);
   await resolveUnconfirmedPush(context, exhibitorId);
   const note = await getNote(database.reader, exhibitorId);
   const { text, updatedAt, baseRevision, discardedTexts } = note;
@@ -66,6 +68,7 @@ async function sendNote(
     text,
     updatedAt,
     baseRevision,
+    epoch,
     discardedTexts,
     // A restored server, which has no base revision, may lack these texts.
     isTextUnchanged: note.isTextUnchanged && baseRevision !== null,
