@@ -13,6 +13,19 @@ from fairplanner.mail.queue import enqueue_organizer_mail
 from fairplanner.users.models import User
 
 
+async def _find_open_duplicate(session: AsyncSession, feedback: Feedback) -> Feedback | None:
+    """The app restores a user's unconfirmed message after a restart, and sends it with a new id."""
+    result = await session.exec(
+        select(Feedback).where(
+            Feedback.user_id == feedback.user_id,
+            Feedback.message == feedback.message,
+            Feedback.reply_email == feedback.reply_email,
+            ~col(Feedback.is_handled),
+        )
+    )
+    return result.first()
+
+
 async def add_feedback(
     session: AsyncSession, settings: Settings, user: User | None, values: FeedbackCreate
 ) -> Feedback:
@@ -20,6 +33,8 @@ async def add_feedback(
     if user:
         feedback.user_id = user.id
         feedback.reply_email = values.reply_email or user.email
+        if duplicate := await _find_open_duplicate(session, feedback):
+            return duplicate
     if not await insert_if_absent(session, feedback):
         return feedback
     enqueue_organizer_mail(

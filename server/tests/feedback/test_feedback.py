@@ -88,3 +88,20 @@ async def test_repeated_id_stores_and_mails_one_message(client, admin_client, da
 
     assert response.json() == {"id": feedback_id}
     assert (len(await list_feedback(admin_client)), len(mail_sink.messages)) == (1, 1)
+
+
+async def test_users_open_message_is_not_stored_again(client, admin_client, seeker):
+    await post_feedback(client, seeker.headers)
+
+    await post_feedback(client, seeker.headers)
+
+    assert len(await list_feedback(admin_client)) == 1
+
+
+async def test_handled_message_can_be_sent_again(client, admin_client, seeker):
+    feedback_id = (await post_feedback(client, seeker.headers)).json()["id"]
+    await admin_client.patch(f"/admin/feedback/{feedback_id}", json={"isHandled": True})
+
+    await post_feedback(client, seeker.headers)
+
+    assert len(await list_feedback(admin_client)) == 2
