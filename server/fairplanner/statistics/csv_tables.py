@@ -5,18 +5,19 @@ from collections.abc import Sequence
 
 from fairplanner.core.schemas import SchemaT
 
-_FORMULA_PATTERN = re.compile(r"\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
+# A spreadsheet whose separator is not the comma ignores this file's quotes, and starts a new cell
+# after each semicolon, tab and line break.
+_FORMULA_START = re.compile(r'(^|[;\t\r\n])(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])')
 
 
 def _neutralize_formula(value: str | int) -> str | int:
-    return f"'{value}" if isinstance(value, str) and _FORMULA_PATTERN.match(value) else value
+    return _FORMULA_START.sub(r"\1'", value) if isinstance(value, str) else value
 
 
 def write_csv(schema: type[SchemaT], rows: Sequence[SchemaT]) -> bytes:
     """Return a table with one column for each field of `schema` that has a `title`."""
     headers = {name: field.title for name, field in schema.model_fields.items() if field.title}
     output = io.StringIO()
-    # Quoting all text keeps a semicolon from starting a cell where Excel splits at semicolons.
     writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(headers.values())
     writer.writerows([_neutralize_formula(getattr(row, name)) for name in headers] for row in rows)

@@ -189,3 +189,11 @@ async def test_csv_keeps_a_formula_as_text(
     [row] = await download_table(admin_client, fair, "certification-areas")
 
     assert row["Certification area"] == f"'{cert_area}"
+
+
+async def test_csv_keeps_a_formula_after_a_semicolon_as_text(admin_client, factory, fair):
+    await factory.create_exhibitor(fair, name="ok;=1+1")
+
+    [row] = await download_table(admin_client, fair, "exhibitors")
+
+    assert "ok;'=1+1" in row.values()
