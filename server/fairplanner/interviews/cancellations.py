@@ -17,6 +17,7 @@ from fairplanner.interviews.queries import Condition, find_interviews
 from fairplanner.interviews.storage import save_interview
 from fairplanner.memberships.models import Membership
 from fairplanner.sync.revisions import increment_revisions
+from fairplanner.users.models import SeekerProfile
 
 
 async def _lock_interviews(
@@ -90,11 +91,17 @@ async def find_interview_scope_ids(session: AsyncSession, user_id: UUID) -> set[
 
 
 def _match_party(user_id: UUID) -> ColumnElement[bool]:
-    return (col(Interview.seeker_id) == user_id) | (col(Interview.interviewer_id) == user_id)
+    """An offer has only the code if it was canceled before it was sent, or preceded a recovery."""
+    profile_code = select(SeekerProfile.profile_code).where(SeekerProfile.user_id == user_id)
+    return (
+        (col(Interview.seeker_id) == user_id)
+        | (col(Interview.seeker_code) == profile_code.scalar_subquery())
+        | (col(Interview.interviewer_id) == user_id)
+    )
 
 
 def _remove_party(interview: Interview, user_id: UUID) -> Interview:
-    if interview.seeker_id == user_id:
+    if interview.seeker_id == user_id or interview.interviewer_id != user_id:
         return _cancel_if_future(interview, CancelReason.SEEKER_DELETED).copy_with(
             seeker_id=None, seeker_code=None, candidate_name=DELETED_ACCOUNT_NAME
         )

@@ -68,6 +68,17 @@ async def test_deleting_the_seeker_tells_the_booth_and_erases_the_name(
     assert (interview["candidateName"], interview["seekerCode"]) == ("Deleted account", None)
 
 
+async def test_deleting_the_seeker_erases_an_offer_that_was_canceled_offline(
+    client, calls, recruiter, exhibitor, seeker
+):
+    await calls.book_offer(recruiter, exhibitor, seeker, status="canceled", walkUpName="Maya")
+
+    await client.delete("/me", headers=seeker.headers)
+
+    interview = await calls.get_interview(recruiter)
+    assert (interview["candidateName"], interview["seekerCode"]) == ("Deleted account", None)
+
+
 async def test_deleting_the_interviewer_tells_the_seeker_and_erases_the_email(
     client, calls, recruiter, exhibitor, seeker
 ):
