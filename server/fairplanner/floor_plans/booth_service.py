@@ -16,6 +16,12 @@ from fairplanner.floor_plans.reports import build_position_report
 from fairplanner.floor_plans.schemas import BoothCreate, BoothUpdate, PositionReport
 from fairplanner.media.worker_processes import run_file_parser
 from fairplanner.spreadsheets.forms import SpreadsheetUpload
+from fairplanner.sync.revisions import increment_revision
+
+
+class BoothNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("booth_not_found", "This booth does not exist.")
 
 
 async def import_coordinates(
@@ -69,17 +75,24 @@ async def edit_booth(session: AsyncSession, booth_id: UUID, changes: BoothUpdate
 
 
 async def remove_booth(session: AsyncSession, booth_id: UUID) -> None:
-    editor, booth = await _lock_booth(session, booth_id)
-    booth.is_deleted, booth.revision = True, editor.revision
+    """Removing a removed booth changes nothing."""
+    booth = await session.get(Booth, booth_id)
+    if booth is None:
+        raise BoothNotFoundError
+    revision = await increment_revision(session, booth.fair_id)
+    await session.refresh(booth)
+    if booth.is_deleted:
+        return
+    booth.is_deleted, booth.revision = True, revision
     await session.exec(
         update(Exhibitor)
         .where(col(Exhibitor.booth_id) == booth_id)
-        .values(booth_id=None, revision=editor.revision, updated_at=get_current_time())
+        .values(booth_id=None, revision=revision, updated_at=get_current_time())
     )
 
 
 async def _lock_booth(
-    session: AsyncSession, booth_id: UUID, new_label: str | None = None
+    session: AsyncSession, booth_id: UUID, new_label: str | None
 ) -> tuple[FloorPlanEditor, Booth]:
     if booth := await session.get(Booth, booth_id):
         editor = await lock_floor_plan(
@@ -87,7 +100,7 @@ async def _lock_booth(
         )
         if editor.find_booth(booth.label) is booth:
             return editor, booth
-    raise NotFoundError("booth_not_found", "This booth does not exist.")
+    raise BoothNotFoundError
 
 
 def _check_label_is_unused(editor: FloorPlanEditor, label: str, owner: Booth | None) -> None:

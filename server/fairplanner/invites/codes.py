@@ -168,8 +168,9 @@ async def revoke_code(session: AsyncSession, invite_code_id: UUID) -> None:
 async def end_membership(session: AsyncSession, membership_id: UUID) -> None:
     """Delete the membership and revoke every code with which its member could return."""
     membership = await session.get(Membership, membership_id)
+    # A membership leaves no tombstone, so a repeated request looks like this too.
     if membership is None:
-        raise NotFoundError("membership_not_found", "This membership does not exist.")
+        return
     if membership.invite_code_id:
         await revoke_code(session, membership.invite_code_id)
     else:

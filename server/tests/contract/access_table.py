@@ -27,6 +27,28 @@ class Route:
     file: bytes | None = None
     query: str = ""
 
+    @property
+    def name(self):
+        return f"{self.method} {self.path}"
+
+
+def fill_placeholders(value, resource_ids):
+    if isinstance(value, dict):
+        return {key: fill_placeholders(item, resource_ids) for key, item in value.items()}
+    if isinstance(value, list):
+        return [fill_placeholders(item, resource_ids) for item in value]
+    return value.format_map(resource_ids) if isinstance(value, str) else value
+
+
+def build_request(route, resource_ids):
+    """Return the arguments of httpx's `request`."""
+    return {
+        "method": route.method,
+        "url": fill_placeholders(route.path + route.query, resource_ids),
+        "json": fill_placeholders(route.json, resource_ids),
+        "files": route.file and {"file": route.file},
+    }
+
 
 def allow_anyone(status=200):
     return Statuses(status, status, status, status)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.contract.access_table import ROUTES, Statuses
+from tests.contract.access_table import ROUTES, Statuses, build_request
 
 
 @pytest.fixture
@@ -11,13 +11,6 @@ async def headers_by_caller(factory, seeker, admin_headers):
         "seeker": seeker.headers,
         "foreign_recruiter": (await factory.create_recruiter(foreign_exhibitor)).headers,
         "organizer": admin_headers,
-    }
-
-
-def fill_placeholders(body, resource_ids):
-    return {
-        key: value.format_map(resource_ids) if isinstance(value, str) else value
-        for key, value in body.items()
     }
 
 
@@ -32,16 +25,12 @@ def test_table_lists_every_route(shared_app):
 
 
 @pytest.mark.parametrize("caller", Statuses._fields)
-@pytest.mark.parametrize("route", ROUTES, ids=lambda route: f"{route.method} {route.path}")
+@pytest.mark.parametrize("route", ROUTES, ids=lambda route: route.name)
 async def test_route_gives_the_caller_the_listed_status(
     client, mail_sink, resource_ids, headers_by_caller, route, caller
 ):
     response = await client.request(
-        route.method,
-        (route.path + route.query).format_map(resource_ids),
-        headers=headers_by_caller[caller],
-        json=route.json and fill_placeholders(route.json, resource_ids),
-        files=route.file and {"file": route.file},
+        **build_request(route, resource_ids), headers=headers_by_caller[caller]
     )
 
     assert response.status_code == getattr(route.statuses, caller), response.text
