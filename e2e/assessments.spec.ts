@@ -219,6 +219,21 @@ test('saves once on a double tap', async ({ api, page }) => {
   expect(await syncOnServer(api, booth)).toHaveLength(1);
 });
 
+test('a double tap on Delete does not open the screen under it', async ({
+  page,
+}) => {
+  await startWalkUp(page, 'Sam Okafor');
+  await rateAndSave(page);
+  await getAssessmentRows(page).click();
+
+  await page
+    .getByRole('button', { name: 'Delete assessment' })
+    .dblclick({ delay: 200 });
+
+  await pressButton(page, 'Undo');
+  await expect(getAssessmentRows(page)).toBeVisible();
+});
+
 test('restores a deleted assessment with Undo after the deletion has synced', async ({
   api,
   page,

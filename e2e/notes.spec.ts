@@ -160,6 +160,17 @@ test.describe('with a stored note', () => {
     expect(url.searchParams.get('body')).not.toContain('Private');
   });
 
+  test('opens one draft on a double tap', async ({ device, page }) => {
+    await openFromMe(device, 'Follow-up');
+
+    await page
+      .getByRole('button', { name: 'Introduction draft' })
+      .dblclick({ delay: 60 });
+
+    await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+    await expect.poll(() => device.getOpenedUrls()).toHaveLength(1);
+  });
+
   test('keeps "Followed up" after an offline restart', async ({
     device,
     page,

@@ -2,7 +2,10 @@ import type { Account } from '../../dev/backend/BackendClient';
 import { waitUntil } from '../../dev/waitUntil';
 import { redeemInvite } from '../../src/api/usersApi';
 import { getAccount } from '../../src/db/accountRepository';
+import { saveDraft } from '../../src/db/assessmentDraftRepository';
 import { exhibitors } from '../../src/db/schema';
+import { buildContent } from '../support/assessments';
+import { assessCandidate } from './support/assessments';
 import {
   backend,
   createExpiredToken,
@@ -141,6 +144,30 @@ test('sign-out with an unsent note erases the synced ones from the file', async 
   const [file] = device.services.databaseStorage.files.values();
   expect(Buffer.from(file!).includes('Unsent')).toBe(true);
   expect(Buffer.from(file!).includes('Already on the server')).toBe(false);
+});
+
+test("sign-out with a draft erases colleagues' assessments from the file", async () => {
+  const { fair, cedar } = fixture;
+  const [colleagueDevice, recruiterDevice] = [
+    await TestDevice.signIn(await backend.createRecruiter(cedar), fair),
+    await TestDevice.signIn(await backend.createRecruiter(cedar), fair),
+  ];
+  await assessCandidate(colleagueDevice, cedar, { comment: 'By a colleague' });
+  await colleagueDevice.sync();
+  await recruiterDevice.sync();
+  await recruiterDevice.write(saveDraft, {
+    id: 'draft',
+    fairId: fair.id,
+    exhibitorId: cedar.id,
+    content: buildContent({ comment: 'Unfinished' }),
+    baseContent: null,
+  });
+
+  await recruiterDevice.manager.signOut(recruiterDevice.session);
+
+  const [file] = recruiterDevice.services.databaseStorage.files.values();
+  expect(Buffer.from(file!).includes('Unfinished')).toBe(true);
+  expect(Buffer.from(file!).includes('By a colleague')).toBe(false);
 });
 
 test('the rows that sign-out erased return at the next sign-in', async () => {

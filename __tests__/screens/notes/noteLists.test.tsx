@@ -1,9 +1,11 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { listFollowUps } from '../../../src/db/followUpQueries';
 import { storeNotes } from '../../../src/db/noteRepository';
@@ -52,6 +54,17 @@ test('My notes lists an empty note that has a replaced text', async () => {
   );
 
   expect(await screen.findByText('Demo lesson')).toBeOnTheScreen();
+});
+
+test('pull-to-refresh on an empty My notes fetches the notes', async () => {
+  const { api } = await renderWithSession(<NotesScreen />);
+  await screen.findByText('No notes yet.');
+  api.announce({ notes: 1 });
+  api.on('GET /notes', { body: buildSnapshot([buildNote()]) });
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Ask about mentoring')).toBeOnTheScreen();
 });
 
 test('a search shows the passage of a replaced text', async () => {
