@@ -172,8 +172,18 @@ async def load_batch_context(
     exhibitor_scope_ids = {offer.exhibitor_id for offer in offers if offer.exhibitor_id}
     exhibitor_scope_ids |= {row.exhibitor_id for row in own_interviews if not row.is_private}
     revisions = await increment_revisions(session, exhibitor_scope_ids)
-    # Only rows that are read under the exhibitors' locks are certain.
-    interviews = await _load_interviews(session, items)
+    # Only rows that are read under the exhibitors' locks are certain. One that has appeared in an
+    # unlocked scope since the first read counts as not yet stored.
+    known_ids = set(interviews)
+
+    async def reload_interviews() -> dict[UUID, Interview]:
+        return {
+            row.id: row
+            for row in (await _load_interviews(session, items)).values()
+            if row.id in known_ids or row.exhibitor_id in exhibitor_scope_ids
+        }
+
+    interviews = await reload_interviews()
 
     seeker_scope_ids = {seeker.id for seeker in seekers_by_code.values()}
     seeker_scope_ids |= {
@@ -185,7 +195,7 @@ async def load_batch_context(
         seeker_scope_ids.add(user.id)
     revisions |= await increment_revisions(session, seeker_scope_ids)
     if any(row.is_private for row in own_interviews):
-        interviews = await _load_interviews(session, items)
+        interviews = await reload_interviews()
 
     exhibitors = await _load_exhibitors(session, exhibitor_ids)
     return BatchContext(

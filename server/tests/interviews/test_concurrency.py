@@ -6,6 +6,8 @@ from collections import Counter
 
 import pytest
 
+from fairplanner.interviews import context
+
 SLOT_COUNT = 3
 ROUND_COUNT = 8
 HELD_STATUSES = ("offered", "accepted")
@@ -98,3 +100,20 @@ async def test_account_deletions_during_offers_do_not_deadlock(client, calls, fa
         row for recruiter, _ in booths[:3] for row in await calls.list_interviews(recruiter)
     ]
     assert count_bookings(interviews, "id") == {}
+
+
+async def test_answer_to_an_offer_that_commits_meanwhile_is_retried(
+    monkeypatch, calls, recruiter, exhibitor, seeker
+):
+    offer = calls.build_offer(exhibitor, seeker)
+
+    async def commit_offer(*_):
+        monkeypatch.undo()
+        await calls.put_item(recruiter, offer)
+
+    # `_lock_grids` runs between the answer's two reads of its interview.
+    monkeypatch.setattr(context, "_lock_grids", commit_offer)
+
+    result = await calls.put_item(seeker, calls.build_answer(offer, "accepted"))
+
+    assert result["errorCode"] == "interview_not_found"
