@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import {
+  discardInterviewEdit,
   type InterviewEdit,
   type InterviewEntry,
   listInterviews,
@@ -13,6 +14,7 @@ import {
   useDatabaseWrite,
 } from '../../hooks/useDatabaseWrite';
 import { useSession } from '../../hooks/useSession';
+import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 
 /** `scopeId` is `SEEKER_SCOPE_ID`, or the id of the recruiter's exhibitor. */
 export function useInterviews(
@@ -35,4 +37,8 @@ export function useSaveInterview(): DatabaseWrite<InterviewEdit> {
     },
     [syncEngine, writeInterview],
   );
+}
+
+export function useDiscardInterviewEdit(): (interviewId: string) => void {
+  return useUnawaitedWrite(discardInterviewEdit);
 }

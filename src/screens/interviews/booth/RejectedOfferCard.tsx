@@ -8,14 +8,11 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import {
-  discardInterviewEdit,
-  type InterviewEntry,
-} from '../../../db/interviewRepository';
-import { useUnawaitedWrite } from '../../../hooks/useUnawaitedWrite';
+import type { InterviewEntry } from '../../../db/interviewRepository';
 import { colors, spacing } from '../../../utils/theme';
 import { getSlotTimes } from '../interviewSlots';
 import { formatInterviewStart, formatSlotTime } from '../interviewTimes';
+import { useDiscardInterviewEdit } from '../useInterviews';
 import type { Rejection } from './boothEntries';
 import { formatRejectionReason, formatRejectionTitle } from './boothLabels';
 import { listNearestFreeSlots } from './slotAvailability';
@@ -38,7 +35,7 @@ export function RejectedOfferCard({
   rejection,
 }: RejectedOfferCardProps): ReactElement {
   const { attempt, isRebookable } = rejection;
-  const discardEdit = useUnawaitedWrite(discardInterviewEdit);
+  const discardEdit = useDiscardInterviewEdit();
   const { openOffer } = useOpenOffer(attempt.fairId);
 
   return (
