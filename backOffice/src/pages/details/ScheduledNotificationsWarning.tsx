@@ -6,7 +6,7 @@ import type { Fair } from '../../api/types';
 import { Callout } from '../../components/Callout';
 import { SwitchField } from '../../components/FormFields';
 import { formatCount, formatDateTime } from '../../utils/format';
-import { useNotifications } from '../notifications/useNotifications';
+import { useAdminNotifications } from '../notifications/useAdminNotifications';
 import type { FairValues } from './fairAdapter';
 
 interface ScheduledNotificationsWarningProps {
@@ -21,7 +21,7 @@ export function ScheduledNotificationsWarning({
 }: ScheduledNotificationsWarningProps): ReactNode {
   const { dirtyFields } = useFormState({ control });
   const scheduled =
-    useNotifications(fair.id).data?.filter(({ sentAt }) => !sentAt) ?? [];
+    useAdminNotifications(fair.id).data?.filter(({ sentAt }) => !sentAt) ?? [];
   const isMoved =
     dirtyFields.date || dirtyFields.startTime || dirtyFields.timeZone;
   if (!isMoved || scheduled.length === 0) {

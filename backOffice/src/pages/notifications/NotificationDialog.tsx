@@ -17,7 +17,7 @@ import { formatTimeZone } from '../../utils/localTime';
 import { BannerPreview } from './BannerPreview';
 import { createNotificationAdapter } from './notificationAdapter';
 import { NO_TARGET } from './targets';
-import type { Notification } from './useNotifications';
+import type { Notification } from './useAdminNotifications';
 
 const MAX_VISIBLE_TARGET_COUNT = 100;
 

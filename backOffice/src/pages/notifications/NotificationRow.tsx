@@ -13,7 +13,7 @@ import { colors } from '../../theme/values';
 import { AUDIENCE_LABELS } from '../../utils/audiences';
 import { formatDateTime } from '../../utils/format';
 import { encodeTarget } from './targets';
-import type { Notification } from './useNotifications';
+import type { Notification } from './useAdminNotifications';
 
 interface NotificationRowProps {
   notification: Notification;

@@ -13,11 +13,14 @@ import { formatTimeZone } from '../../utils/localTime';
 import { NotificationDialog } from './NotificationDialog';
 import { NotificationRow } from './NotificationRow';
 import { useTargetOptions } from './targets';
-import { type Notification, useNotifications } from './useNotifications';
+import {
+  type Notification,
+  useAdminNotifications,
+} from './useAdminNotifications';
 
 export function NotificationsPage(): JSX.Element {
   const fair = useFair();
-  const notificationsQuery = useNotifications(fair.id);
+  const notificationsQuery = useAdminNotifications(fair.id);
   const targetOptions = useTargetOptions(fair.id);
   const [editing, setEditing] = useState<{ notification?: Notification }>();
 

@@ -5,7 +5,7 @@ import type { Fair, Schemas } from '../../api/types';
 import type { RecordAdapter } from '../../hooks/useRecordEditor';
 import { convertToLocalTime } from '../../utils/localTime';
 import { decodeTarget, encodeTarget, NO_TARGET } from './targets';
-import type { Notification } from './useNotifications';
+import type { Notification } from './useAdminNotifications';
 
 export interface NotificationValues extends Pick<
   Notification,

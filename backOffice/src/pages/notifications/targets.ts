@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api, getData } from '../../api/client';
 import { useTips } from '../tips/tips';
-import type { Notification } from './useNotifications';
+import type { Notification } from './useAdminNotifications';
 
 type Target = Pick<Notification, 'targetType' | 'targetId'>;
 

@@ -6,7 +6,7 @@ import type { Fair } from '../../api/types';
 import { SectionCard } from '../../components/SectionCard';
 import { formatCount } from '../../utils/format';
 import { useMessages } from '../inbox/useMessages';
-import { useNotifications } from '../notifications/useNotifications';
+import { useAdminNotifications } from '../notifications/useAdminNotifications';
 import { LinkRow } from './LinkRow';
 
 export function Shortcuts({ fair }: { fair: Fair }): JSX.Element {
@@ -22,7 +22,7 @@ export function Shortcuts({ fair }: { fair: Fair }): JSX.Element {
   const messageCount = useMessages().data?.filter(
     ({ isHandled }) => !isHandled,
   ).length;
-  const scheduledCount = useNotifications(fair.id).data?.filter(
+  const scheduledCount = useAdminNotifications(fair.id).data?.filter(
     ({ sentAt }) => !sentAt,
   ).length;
   return (

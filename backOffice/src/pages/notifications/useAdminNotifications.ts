@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 30_000;
 
 export type Notification = Schemas['NotificationDetail'];
 
-export function useNotifications(
+export function useAdminNotifications(
   fairId: string,
 ): UseQueryResult<Notification[]> {
   return useQuery({
