@@ -42,3 +42,24 @@ test.each(['recruiter', 'seeker'])(
     expect(await seeker.findEntry(id)).toMatchObject(expected);
   },
 );
+
+test('an offer is marked as resent only after the server has confirmed it', async () => {
+  const { fair, cedar } = await createFairWithExhibitors(server.client);
+  const recruiter = await InterviewDevice.signInRecruiter(
+    fair,
+    cedar,
+    server.client,
+  );
+  const seeker = await InterviewDevice.signInSeeker(fair, server.client);
+  const put = jest.spyOn(recruiter.device.session.apiClient, 'put');
+  await recruiter.offerInterview(seeker, 2);
+  await syncInOrder(recruiter);
+
+  await server.rotateEpoch();
+  await syncInOrder(recruiter);
+
+  expect(put.mock.calls).toMatchObject([
+    ['/interviews', { items: [{ isResent: false }] }],
+    ['/interviews', { items: [{ isResent: true }] }],
+  ]);
+});

@@ -34,6 +34,18 @@ export function listInterviewEdits(
     .where(inArray(interviewEdits.id, ids));
 }
 
+/** Returns those of `ids` that the server has confirmed. */
+export async function listConfirmedIds(
+  reader: Reader,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await reader
+    .select({ id: interviews.id })
+    .from(interviews)
+    .where(inArray(interviews.id, ids));
+  return new Set(rows.map(({ id }) => id));
+}
+
 function storeInterviews(
   transaction: Transaction,
   scopeId: string,

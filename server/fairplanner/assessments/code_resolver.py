@@ -12,7 +12,7 @@ from fairplanner.assessments.schemas import AssessmentWrite, SeekerDetails
 from fairplanner.assessments.seekers import SeekerNotFoundError, find_deletion_times, lock_seekers
 from fairplanner.catalog.service import get_fair
 from fairplanner.core.errors import RateLimitError
-from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimiter
+from fairplanner.http.rate_limits import FAILED_CODE_ATTEMPTS, RateLimit, RateLimiter
 from fairplanner.memberships.access_window import (
     ACCESS_PERIOD,
     AccessWindowClosedError,
@@ -31,7 +31,10 @@ class CodeMatch:
 class CodeAttemptCounter:
     """Counts the unknown codes of one batch against the user's limit."""
 
-    def __init__(self, limiter: RateLimiter, email: str) -> None:
+    def __init__(
+        self, limiter: RateLimiter, email: str, limit: RateLimit = FAILED_CODE_ATTEMPTS
+    ) -> None:
+        self._limit = limit
         self._limiter = limiter
         self._email = email
         self._has_checked_limit = False
@@ -43,12 +46,10 @@ class CodeAttemptCounter:
             raise self._limit_error
         try:
             if not self._has_checked_limit:
-                await self._limiter.require_remaining_attempt(FAILED_CODE_ATTEMPTS, self._email)
+                await self._limiter.require_remaining_attempt(self._limit, self._email)
                 self._has_checked_limit = True
             if not is_known:
-                await self._limiter.count_distinct_attempt(
-                    FAILED_CODE_ATTEMPTS, self._email, profile_code
-                )
+                await self._limiter.count_distinct_attempt(self._limit, self._email, profile_code)
                 # That may have been the last attempt.
                 self._has_checked_limit = False
         except RateLimitError as error:

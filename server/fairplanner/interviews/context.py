@@ -13,7 +13,7 @@ from fairplanner.assessments.code_resolver import CodeAttemptCounter
 from fairplanner.assessments.seekers import find_deletion_times, lock_profiles
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.errors import ApiError, RateLimitError
-from fairplanner.http.rate_limits import RateLimiter
+from fairplanner.http.rate_limits import ONE_DAY, RateLimit, RateLimiter
 from fairplanner.interviews.errors import CandidateDeletedError
 from fairplanner.interviews.models import Interview, InterviewStatus
 from fairplanner.interviews.schemas import InterviewWrite
@@ -54,6 +54,9 @@ _SELECT_EXHIBITORS_AND_MEMBERS = (
     .outerjoin(User, col(User.id) == Membership.user_id)
     .where(col(Exhibitor.id) == _ids)
 )
+
+# After a restore, a whole booth's seekers can be missing. That must not block the user's lookups.
+RESENT_CODE_ATTEMPTS = RateLimit("unknown profile codes in resent interviews", 200, ONE_DAY)
 
 
 @dataclass(frozen=True)
@@ -101,7 +104,11 @@ async def _find_code_and_windows(
 
 
 async def _lock_seekers(
-    session: AsyncSession, limiter: RateLimiter, user: User, codes: Sequence[str]
+    session: AsyncSession,
+    limiter: RateLimiter,
+    user: User,
+    codes: Sequence[str],
+    resent_codes: Collection[str | None],
 ) -> tuple[dict[str, User], dict[str, ApiError]]:
     """Return the seekers of `codes`, and the error of each code that cannot be used."""
     if not codes:
@@ -111,9 +118,11 @@ async def _lock_seekers(
     seekers_by_code = dict(result.all())
     unknown_codes = [code for code in codes if code not in seekers_by_code]
     retired_codes = await find_deletion_times(session, unknown_codes) if unknown_codes else {}
-    attempts = CodeAttemptCounter(limiter, user.email)
+    new_attempts = CodeAttemptCounter(limiter, user.email)
+    resent_attempts = CodeAttemptCounter(limiter, user.email, RESENT_CODE_ATTEMPTS)
     errors_by_code: dict[str, ApiError] = {}
     for code in codes:
+        attempts = resent_attempts if code in resent_codes else new_attempts
         try:
             await attempts.count_attempt(code, is_known=code in seekers_by_code)
         except RateLimitError as error:
@@ -157,8 +166,9 @@ async def load_batch_context(
         and offer.exhibitor_id
         and windows[offer.exhibitor_id]
     ]
+    resent_codes = {offer.seeker_code for offer in offers if offer.is_resent}
     seekers_by_code, errors_by_code = await _lock_seekers(
-        session, limiter, user, list(dict.fromkeys(new_codes))
+        session, limiter, user, list(dict.fromkeys(new_codes)), resent_codes
     )
 
     own_interviews = [

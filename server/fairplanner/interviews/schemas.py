@@ -45,6 +45,11 @@ class InterviewWrite(ApiSchema):
     )
     interviewer_name: ShortText = Field(default="", description="Of a private entry.")
     location: ShortText = ""
+    is_resent: Boolean = Field(
+        default=False,
+        description="The server has confirmed this id before. If a restore has lost it, an "
+        "unknown `seekerCode` counts against a limit of its own.",
+    )
 
     @property
     def is_answer(self) -> bool:

@@ -190,3 +190,28 @@ async def test_delayed_offer_does_not_undo_its_cancellation(calls, recruiter, ex
     await calls.put_item(recruiter, item)
 
     assert await calls.list_interviews(seeker) == []
+
+
+async def resend_offers_with_unknown_codes(calls, recruiter, exhibitor, offer_count):
+    offers = [
+        calls.build_offer(exhibitor, None, seekerCode=f"AAA{index:03}", status="declined")
+        | {"isResent": True}
+        for index in range(offer_count)
+    ]
+    return await calls.put_items(recruiter, *offers)
+
+
+async def test_41_resent_offers_do_not_block_lookups(client, calls, recruiter, exhibitor, seeker):
+    results = await resend_offers_with_unknown_codes(calls, recruiter, exhibitor, 41)
+
+    lookup = await client.get(f"/seekers/{seeker.profile_code}", headers=recruiter.headers)
+
+    assert ({result["status"] for result in results}, lookup.status_code) == ({"accepted"}, 200)
+
+
+async def test_guessing_codes_through_resent_offers_is_limited(calls, recruiter, exhibitor, seeker):
+    await resend_offers_with_unknown_codes(calls, recruiter, exhibitor, 200)
+
+    result = await calls.put_item(recruiter, calls.build_offer(exhibitor, seeker, isResent=True))
+
+    assert result["errorCode"] == "rate_limit_exceeded"

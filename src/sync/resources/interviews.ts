@@ -9,6 +9,7 @@ import {
   confirmInterviewEdits,
   enqueueStoredInterviews,
   type InterviewEditRow,
+  listConfirmedIds,
   listInterviewEdits,
   purgeFormerBoothInterviews,
   requeueTemporaryInterviewRejections,
@@ -31,7 +32,12 @@ export const interviewResource: SyncResource = {
       resource: 'interview',
       async sendRows(ids) {
         const edits = await listInterviewEdits(database.reader, ids);
-        return putBatch(apiClient, '/interviews', edits.map(convertToWrite));
+        const confirmedIds = await listConfirmedIds(database.reader, ids);
+        const items = edits.map(edit => ({
+          ...convertToWrite(edit),
+          isResent: confirmedIds.has(edit.id),
+        }));
+        return putBatch(apiClient, '/interviews', items);
       },
       storeItems: confirmInterviewEdits,
     }),
