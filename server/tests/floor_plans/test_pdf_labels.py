@@ -284,6 +284,14 @@ def test_scale_bar_is_no_row_of_booths(document):
     assert read_numbers(document) == list(range(11, 17))
 
 
+def test_grid_numbers_are_no_row_of_booths(document):
+    draw_booths(document, range(11, 17))
+    for number in range(1, 5):
+        document.text(number * 60, ROW_Y - 50, str(number))
+
+    assert read_numbers(document) == list(range(11, 17))
+
+
 def test_area_printed_in_a_booth_is_no_booth(document):
     draw_booths(document, range(11, 17))
     document.set_font_size(6)

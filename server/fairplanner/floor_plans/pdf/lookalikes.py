@@ -24,6 +24,7 @@ def find_lookalikes(
         *_find_legend_entries(candidates, outlines),
         *_find_small_print(candidates, outlines),
         *_find_scale_marks(bare_candidates),
+        *(_find_grid_numbers(bare_candidates) if len(outlines) > len(bare_candidates) else []),
         *_find_remote_numbers(candidates, set(bare_candidates)),
     }
 
@@ -90,6 +91,20 @@ def _find_scale_marks(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
             for origin in origins
         )
     ]
+
+
+def _find_grid_numbers(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
+    """Beside outlined booths, a bare 1, 2, 3 in one row or column numbers the drawing's grid."""
+    grid_numbers = []
+    for origin in (candidate.word for candidate in bare_candidates if candidate.key == "1"):
+        row = [item for item in bare_candidates if origin.shares_line(item.word)]
+        column = [
+            item for item in bare_candidates if abs(item.word.start - origin.start) < origin.height
+        ]
+        for axis in (row, column):
+            if {"1", "2", "3"} <= {candidate.key for candidate in axis}:
+                grid_numbers += axis
+    return grid_numbers
 
 
 def _find_remote_numbers(
