@@ -17,18 +17,25 @@ from fairplanner.spreadsheets.table import Table
 
 # These match normalized keywords, which have no spaces or punctuation.
 _NEGATIVE_HEADER = re.compile(
-    rf".*{NEGATIVE_WORD}.*|(didyou)?(cancel|withdraw)(date|reason|request(ed)?)?"
-    r"|(is|date)?(dropped|removed|void(ed)?|optout)(date|on|at)?|pending(approval)?"
-    r"|refund(approved|issued|requested)"
+    rf".*{NEGATIVE_WORD}.*|(didyou|late)?(cancel|withdraw)(s|date|reason|request(ed)?)?"
+    r"|(is|date)?(dropped|removed|revoked|rescinded|void(ed)?|optout)(date|on|at)?"
+    r"|pending(approval)?|refund(approved|issued|requested)"
 )
+# Any other word changes the subject, as in "Alumni attending" or "Participating in a program".
 _POSITIVE_HEADER = re.compile(
-    r"approved.*|.*approv(ed|al)(yn|yesno)?|(is|has|registration|exhibitor|employer|booth|booking)*"
-    r"(confirmed|confirmation|accepted|active|enabled|registered|coming|going)(yn|yesno)?"
-    r"|.*(rsvp|attend(?!e)|participat(e(?!d)|ing|ion)).*"
+    r"approved.*|.*approv(ed|al)(yn|yesno)?"
+    r"|(is|has|are|will|do|does|your?|still|be|plan(ning)?to|district|school|organization|employer"
+    r"|exhibitor|registration|booth|booking|attendance)*"
+    r"(confirmed|confirmation|accepted|active|enabled|registered|registrationcomplete|coming|going"
+    r"|rsvp|attend(ing|ance)?|participat(e|ing|ion)|exhibiting)"
+    r"(in|at|the|this|our|year|spring|fall|job|career|teacher|hiring|fair|event|person|response"
+    r"|yn|yesno|\d)*"
 )
 _DOUBLE_NEGATIVE_HEADER = re.compile(r"(is)?not(cancell?ed|withdrawn)")
 _STATUS_HEADER = re.compile(r".*status(\d*|of.+|code|internal)")
-_REGISTRATION_HEADER = re.compile(r"^(cancell?ed|withdrawn)|(registration|fair)status")
+_REGISTRATION_HEADER = re.compile(
+    r"^(cancell?(ed|ationnumber)|withdrawn)|(registration|fair)status"
+)
 # An exhibitor attends whatever its "Payment Status" or its answer to "Cancellation Policy" is.
 _UNRELATED_HEADER = re.compile(
     r"policy|terms|agree|acknowledg|understand|deadline|fee|pay|invoice|billing|tax|w9|profit|visa"
@@ -36,6 +43,7 @@ _UNRELATED_HEADER = re.compile(
     r"|licen[cs]e|insurance|power|electric|hotel|parking|interview|breakfast|lunch|dinner|meal"
     r"|reception|session|workshop|panel|mixer|virtual|previous|before|last(year|fair)|firsttime"
     r"|future|nextyear|howmany|number|headcount|(mon|tues|wednes|thurs|fri|satur|sun)day|day\d"
+    r"|background|student"
 )
 _FAIR_QUESTION = re.compile(r"\b(attend(ing)?|participat(e|ing))\b.*\bfair\b|attend\W*$", re.I)
 _MAX_TITLE_WORD_COUNT = 6

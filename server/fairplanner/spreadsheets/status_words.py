@@ -15,8 +15,8 @@ _NO = re.compile(r"no|n|false|0|unchecked")
 _ADMISSION = r"approved|confirmed|accepted|registered|attending|willattend"
 # Any other addition, as in "Confirmed absent", may reverse the meaning.
 _APPROVED = re.compile(
-    rf"({_ADMISSION}|yes|ok|going|active|paid|checkedin|completed?)"
-    rf"({_ADMISSION}|(un)?paid|invoiced|infull|inperson|and|on|(we|i)(will|are|am)?|attend|\d)*"
+    rf"({_ADMISSION}|yes|ok|booked|exhibiting|going|active|paid|checkedin|completed?)"
+    rf"({_ADMISSION}|(un)?paid|invoiced|infull|inperson|and|on|(we|i)(will|are|am)?|attend|\d)*(by.+)?"
 )
 _EXCLUDED = re.compile(rf"{NEGATIVE_WORD}|pending|awaiting|cancel")
 _UNDECIDED = re.compile(r"tb[acd]|tobe\w+|unknown")
@@ -27,8 +27,8 @@ _APPROVED_HEADING = re.compile(rf"({_ADMISSION}){_SECTION_NOUN}")
 # These match the text as it is written.
 _CHECK_MARKS = ("✓", "✔", "☑", "✅")
 _CANCELLATION = re.compile(
-    r"\b(cancell?ed|cxl|withdrew|withdrawn|no[- ]?show|refunded|(dropped|backed|pulled) out"
-    r"|wait ?list(ed)?|(not|no longer) (attending|coming)"
+    r"\b(cancell?(ed|ing)|cxl|withdrew|withdraw(n|ing)|no[- ]?show|refunded|wait ?list(ed)?"
+    r"|(dropped|backed|pulled) out|(not|no longer) (attending|coming|participating|exhibiting)"
     r"|(will not|won.t|cannot|can.t|unable to) (attend|come))\b",
     re.I,
 )
@@ -67,7 +67,7 @@ def is_excluded(text: str) -> bool:
 def is_approved(text: str) -> bool:
     keyword = normalize_keyword(text)
     is_affirmative = text in _CHECK_MARKS or _YES.fullmatch(keyword) or _APPROVED.fullmatch(keyword)
-    return bool(is_affirmative) and "?" not in text
+    return bool(is_affirmative) and "?" not in text and not is_excluded(text)
 
 
 def is_admission(text: str) -> bool:

@@ -52,6 +52,10 @@ def get_included_names(*lines, **options):
         ("Notes", "Canceled lunch", "Cancelled - flight"),
         ("Notes", "declined lunch", "Declined"),
         ("Opted Out", "no", "yes"),
+        ("Cancellation Number", "", "C12"),
+        ("Still coming?", "yes", "no"),
+        ("Comments", "", "no longer participating"),
+        ("Status", "Approved by Dana", "Approved by Dana then canceled"),
         ("Cancel Date", "", "2031-03-04"),
         ("Employer Cancelled Date", "", "3/4/31"),
         ("Cancelled (fee refunded)", "no", "yes"),
@@ -130,6 +134,9 @@ def test_accepted_heading_includes_its_rows_but_not_itself():
         ("Did you attend last year?", "No"),
         ("Attending Saturday", "No"),
         ("Attendee 2", "No"),
+        ("Alumni attending", "No"),
+        ("Participating in Grow Your Own", "No"),
+        ("Student Waitlist Size", "40"),
     ],
 )
 def test_lookalike_column_excludes_nothing(header, text):
