@@ -34,11 +34,8 @@ export function FramePage({ apiUrl, inboxUrl }: FramePageProps): ReactElement {
             Recruiter: <code>{DEMO_LOGINS.recruiterEmail}</code>
           </p>
           <p className="hint">
-            Any other address creates an account. Organizers use the{' '}
-            <a href={`${apiUrl}/docs`} target="_blank" rel="noreferrer">
-              API page
-            </a>
-            .
+            Any other address creates an account. Organizers use the back
+            office, whose address and token are in the terminal.
           </p>
         </section>
         <section>

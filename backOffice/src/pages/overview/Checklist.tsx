@@ -20,7 +20,7 @@ const STEPS: Record<
     path: 'details',
   },
   exhibitors: {
-    title: 'Import the exhibitors',
+    title: 'List the exhibitors and their booths',
     icon: 'business-outline',
     path: 'exhibitors',
   },
