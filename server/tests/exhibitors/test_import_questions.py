@@ -31,6 +31,7 @@ async def get_candidate_ids(admin_client, fair, *lines, **form):
         pytest.param(REUSED_ID_LINES, id="reused id"),
         pytest.param(["Id,Name", "2,Birch Point Academy"], id="reused id, one word shared"),
         pytest.param(["Id,Name,State", "2,Birch Hollow Academy,MA"], id="reused id, other state"),
+        pytest.param(["Id,Name,City", "2,Birch Hollow Academy,Salem"], id="reused id, other city"),
         pytest.param(["Id,Name", "2,West Birch Hollow Academy"], id="reused id, word added"),
         pytest.param(["Id,Name", "2,Birch Follow Academy"], id="reused id, other initial"),
         pytest.param(["Name,City", "Birch Hollow,Bend"], id="shortened"),

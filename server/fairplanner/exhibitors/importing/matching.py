@@ -137,7 +137,10 @@ class _Matcher:
         if self._find_by_name(entry):
             return False
         if any(item.name == identity.name for item in id_owner.identities):
-            return any(map(identity.has_compatible_state, id_owner.identities))
+            return any(
+                identity.has_compatible_state(item) and is_same_name(identity.city, item.city)
+                for item in id_owner.identities
+            )
         return any(map(identity.has_compatible_location, id_owner.identities)) and any(
             is_same_name(entry.name, name) for name in id_owner.names
         )
