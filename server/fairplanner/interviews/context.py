@@ -75,6 +75,8 @@ class BatchContext:
     exhibitors: dict[UUID, ExhibitorContext]
     seekers_by_code: dict[str, User]
     errors_by_code: dict[str, ApiError]
+    canceled_retired_codes: Collection[str | None]
+    """The codes of canceled offers whose seekers have deleted their accounts."""
     interviews: dict[UUID, Interview]
     """The stored row of each item, updated as the batch is applied."""
     revisions: dict[UUID, int]
@@ -208,6 +210,19 @@ async def load_batch_context(
         interviews = await reload_interviews()
 
     exhibitors = await _load_exhibitors(session, exhibitor_ids)
+    canceled_codes = [
+        offer.seeker_code
+        for offer in offers
+        if offer.seeker_code and offer.status == InterviewStatus.CANCELED
+    ]
+    retired_codes = await find_deletion_times(session, canceled_codes) if canceled_codes else {}
     return BatchContext(
-        user, profile_code, exhibitors, seekers_by_code, errors_by_code, interviews, revisions
+        user,
+        profile_code,
+        exhibitors,
+        seekers_by_code,
+        errors_by_code,
+        retired_codes,
+        interviews,
+        revisions,
     )

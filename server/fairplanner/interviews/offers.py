@@ -1,5 +1,6 @@
 """How a recruiter's item changes an interview. These functions do no I/O."""
 
+from fairplanner.assessments.models import DELETED_ACCOUNT_NAME
 from fairplanner.assessments.seekers import SeekerNotFoundError
 from fairplanner.interviews.context import BatchContext, ExhibitorContext
 from fairplanner.interviews.errors import InterviewerNotFoundError, InterviewNotFoundError
@@ -76,6 +77,8 @@ def _create_interview(
         edited_at=item.updated_at,
     )
     if item.status == InterviewStatus.CANCELED:
+        if item.seeker_code in context.canceled_retired_codes:
+            interview = interview.copy_with(seeker_code=None, candidate_name=DELETED_ACCOUNT_NAME)
         # Canceled before it was ever sent. The row stops a delayed request from booking it.
         return _cancel_interview(interview, item)
     if not booth.is_access_window_open:

@@ -134,3 +134,14 @@ async def test_organizer_can_change_the_grid_by_canceling_its_interviews(
     await admin_client.patch(f"/admin/fairs/{fair.id}", json=changes)
 
     assert get_outcome(await calls.get_interview(seeker)) == ("canceled", "schedule_changed")
+
+
+async def test_canceled_offer_sent_after_the_deletion_keeps_no_name(
+    client, calls, recruiter, exhibitor, seeker
+):
+    await client.delete("/me", headers=seeker.headers)
+
+    await calls.book_offer(recruiter, exhibitor, seeker, walkUpName="Maya", status="canceled")
+
+    interview = await calls.get_interview(recruiter)
+    assert (interview["candidateName"], interview["seekerCode"]) == ("Deleted account", None)
