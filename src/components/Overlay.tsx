@@ -53,6 +53,7 @@ export function Overlay({
         <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
           <Pressable
             aria-hidden
+            // On Android, a hardware keyboard would otherwise focus the backdrop.
             tabIndex={-1}
             onPress={event => {
               if (acceptPress(event)) {
