@@ -32,7 +32,7 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { foreground, background } = tones[tone];
-  const discSize = useIsShortWindow() ? 52 : 68;
+  const circleSize = useIsShortWindow() ? 52 : 68;
   const ringColor = tone === 'primary' ? colors.tint : colors[background];
 
   return (
@@ -40,11 +40,13 @@ export function EmptyState({
       <View
         style={[
           styles.outerRing,
-          { padding: discSize / 4, backgroundColor: ringColor },
+          { padding: circleSize / 4, backgroundColor: ringColor },
         ]}
       >
-        <View style={[styles.disc, { width: discSize, height: discSize }]}>
-          <Icon name={icon} size={discSize / 2} color={foreground} />
+        <View
+          style={[styles.circle, { width: circleSize, height: circleSize }]}
+        >
+          <Icon name={icon} size={circleSize / 2} color={foreground} />
         </View>
       </View>
       <AppText variant="figure" align="center" role="heading">
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
   },
-  disc: {
+  circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

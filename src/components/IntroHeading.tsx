@@ -28,7 +28,7 @@ export function IntroHeading({
   const emblemSize = isCompact ? 56 : 80;
 
   return (
-    <View style={styles.hero}>
+    <View style={styles.container}>
       <LinearGradient
         colors={gradients.logo}
         start={{ x: 0, y: 0 }}
@@ -64,7 +64,11 @@ export function IntroHeading({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -15,7 +15,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { colors, spacing } from '../utils/theme';
 
 // Leaves room below the caret for the field's error and the button that follows it.
-const KEYBOARD_CLEARANCE = 96;
+const KEYBOARD_OFFSET = 96;
 
 export interface ScrollContentProps {
   children: ReactNode;
@@ -43,7 +43,7 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE + (footerHeight ?? 0)}
+      bottomOffset={KEYBOARD_OFFSET + (footerHeight ?? 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
       refreshControl={

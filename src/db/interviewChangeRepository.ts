@@ -78,9 +78,9 @@ export async function recordInterviewChanges(
         changesById[item.id]?.previous ??
         editsById[item.id]?.content ??
         confirmed;
-      const isDeclinedAnyway =
+      const wasAlreadyDeclined =
         previous.status === 'declined' && item.status === 'canceled';
-      await (isDeclinedAnyway
+      await (wasAlreadyDeclined
         ? dismissInterviewChange(transaction, item.id)
         : storeChange(item.id, previous));
     } else if (confirmed.status !== item.status) {

@@ -136,7 +136,7 @@ export class SessionManager {
       }
       // The iOS keychain survives a reinstallation; the database does not.
       await database.close();
-      await this.retireToken({ hasData: false });
+      await this.endSignIn({ hasData: false });
     }
     this.store.setState({ status: 'signedOut', cause: null }, true);
   }
@@ -181,13 +181,13 @@ export class SessionManager {
         hasData = await session.close(retention);
       } finally {
         // Last, because a sync in progress can still store a refreshed token.
-        await this.retireToken({ hasData });
+        await this.endSignIn({ hasData });
       }
       void this.endedSignIns.reportAll();
     });
   }
 
-  private async retireToken({ hasData }: { hasData: boolean }): Promise<void> {
+  private async endSignIn({ hasData }: { hasData: boolean }): Promise<void> {
     const token = await this.services.tokenStore.getToken();
     await this.services.tokenStore.clearToken();
     if (token !== null) {

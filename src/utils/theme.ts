@@ -35,7 +35,7 @@ export const gradients = {
   pageTopRight: ['rgba(13, 148, 136, 0.13)', 'rgba(13, 148, 136, 0)'],
   pageBottomLeft: ['rgba(132, 160, 40, 0.11)', 'rgba(132, 160, 40, 0)'],
   tabBarScrim: ['rgba(249, 251, 245, 0)', 'rgba(249, 251, 245, 1)'],
-  hero: ['#115e59', colors.inverseSurface],
+  featuredCard: ['#115e59', colors.inverseSurface],
   logo: ['#14b8a6', colors.primary],
 } as const;
 

@@ -33,7 +33,7 @@ export function isBoothVisited(group: BoothGroup): boolean {
 }
 
 /** Orders `groups` into a walk from `start`. Booths with no position come last. */
-function sortByWalk(
+function sortByRoute(
   groups: BoothGroup[],
   plan: HallPlan | null,
   start: Waypoint | null | undefined,
@@ -64,10 +64,10 @@ function sortByVisitOrder(
   plan: HallPlan | null,
 ): BoothGroup[] {
   const [topChoices, others] = partition(groups, hasTopChoice);
-  const firstLeg = sortByWalk(topChoices, plan, plan?.entrancePosition);
+  const firstLeg = sortByRoute(topChoices, plan, plan?.entrancePosition);
   const firstLegEnd = firstLeg.filter(({ position }) => position).pop();
   const secondStart = firstLegEnd?.position ?? plan?.entrancePosition;
-  return [...firstLeg, ...sortByWalk(others, plan, secondStart)];
+  return [...firstLeg, ...sortByRoute(others, plan, secondStart)];
 }
 
 /** Returns the numbers that visits have recorded. Of two stops with one number, the first keeps it. */

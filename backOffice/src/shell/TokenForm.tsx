@@ -7,7 +7,7 @@ import { getErrorMessage, hasErrorCode } from '../api/ApiError';
 import { api } from '../api/client';
 import { startSession } from '../api/session';
 
-const WRONG_TOKEN_MESSAGE = "That isn't this server's admin token.";
+const INVALID_TOKEN_MESSAGE = "That isn't this server's admin token.";
 /** An HTTP header cannot carry other characters. */
 const TOKEN_PATTERN = /^[\s!-~]+$/;
 
@@ -33,7 +33,7 @@ export function TokenForm(): JSX.Element {
     onError: error =>
       form.setError('adminToken', {
         message: hasErrorCode(error, 'admin_token_invalid')
-          ? WRONG_TOKEN_MESSAGE
+          ? INVALID_TOKEN_MESSAGE
           : getErrorMessage(error),
       }),
   });
@@ -48,7 +48,7 @@ export function TokenForm(): JSX.Element {
           error={form.formState.errors.adminToken?.message}
           {...form.register('adminToken', {
             required: 'Paste the admin token.',
-            pattern: { value: TOKEN_PATTERN, message: WRONG_TOKEN_MESSAGE },
+            pattern: { value: TOKEN_PATTERN, message: INVALID_TOKEN_MESSAGE },
           })}
         />
         <Checkbox

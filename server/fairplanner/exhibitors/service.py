@@ -162,7 +162,7 @@ async def _save_exhibitor(
         exhibitor.revision, exhibitor.updated_at = editor.revision, get_current_time()
     await session.flush()
     if previous_booth_id != exhibitor.booth_id:
-        await editor.delete_vacated_booths([previous_booth_id])
+        await editor.delete_unused_booths([previous_booth_id])
     [saved_exhibitor] = await find_exhibitors(session, col(Exhibitor.id) == exhibitor.id)
     return saved_exhibitor
 

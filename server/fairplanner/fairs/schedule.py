@@ -38,12 +38,14 @@ class FairMove:
     new: FairStart
 
     def shift_by_days(self, timestamp: datetime) -> datetime:
-        return self._shift(timestamp, self.new.local_time.date() - self.old.local_time.date())
+        return self._shift_timestamp(
+            timestamp, self.new.local_time.date() - self.old.local_time.date()
+        )
 
     def shift_with_start(self, timestamp: datetime) -> datetime:
-        return self._shift(timestamp, self.new.local_time - self.old.local_time)
+        return self._shift_timestamp(timestamp, self.new.local_time - self.old.local_time)
 
-    def _shift(self, timestamp: datetime, offset: timedelta) -> datetime:
+    def _shift_timestamp(self, timestamp: datetime, offset: timedelta) -> datetime:
         if self.new.starts_at == self.old.starts_at:
             return timestamp
         return shift_local_time(timestamp, offset, self.old.time_zone, self.new.time_zone)

@@ -55,7 +55,7 @@ def find_printed_position(label_positions: LabelPositions, label: str) -> Point 
 
 
 class FloorPlanEditor:
-    """Holds the fair's revision lock, and stamps every row that it changes with `revision`."""
+    """Holds the fair's revision lock, and sets `revision` on every row that it changes."""
 
     def __init__(
         self,
@@ -103,7 +103,7 @@ class FloorPlanEditor:
             plan.entrance_x, plan.entrance_y = position or (None, None)
             plan.revision = self.revision
 
-    async def delete_vacated_booths(self, booth_ids: Collection[UUID | None]) -> None:
+    async def delete_unused_booths(self, booth_ids: Collection[UUID | None]) -> None:
         """Delete those of `booth_ids` that have neither a position nor an exhibitor.
 
         Such a booth existed only because an exhibitor named it, usually by a typing error.

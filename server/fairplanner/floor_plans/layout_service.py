@@ -64,16 +64,21 @@ async def save_layout(session: AsyncSession, fair_id: UUID, changes: LayoutUpdat
 
     for move in changes.booths:
         if move.position or editor.find_booth(move.label):
-            editor.move_booth(editor.get_or_create_booth(move.label), _to_point(move.position))
+            editor.move_booth(
+                editor.get_or_create_booth(move.label), _convert_to_point(move.position)
+            )
     if changes.entrance:
-        editor.move_entrance(_to_point(changes.entrance.position))
+        editor.move_entrance(_convert_to_point(changes.entrance.position))
     return await read_layout(session, fair_id)
 
 
 def _is_stale(move: PinMove, stored_position: Point | None) -> bool:
     """A pin that is already at its target is a retry, not a conflict."""
-    return stored_position not in (_to_point(move.previous_position), _to_point(move.position))
+    return stored_position not in (
+        _convert_to_point(move.previous_position),
+        _convert_to_point(move.position),
+    )
 
 
-def _to_point(position: Position | None) -> Point | None:
+def _convert_to_point(position: Position | None) -> Point | None:
     return Point(position.x, position.y) if position else None

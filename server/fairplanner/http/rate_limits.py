@@ -80,7 +80,7 @@ _COUNT_ATTEMPTS = _new_windows.on_conflict_do_update(
     where=_is_new_window | (_attempt_count < _max_counts[func.array_position(_keys, _key)]),
 ).returning(_key)
 _LOCK_WINDOWS = select(_key).where(_key == any_(_keys)).order_by(_key).with_for_update()
-_UNCOUNT_ATTEMPTS = (
+_DECREMENT_ATTEMPTS = (
     update(RateLimitWindow)
     .where(_key.in_(_LOCK_WINDOWS), _attempt_count > 0)
     .values(attempt_count=_attempt_count - 1)
@@ -115,7 +115,7 @@ class RateLimiter:
         try:
             await self.count_attempt(limit, subject)
         except RateLimitError:
-            await self._uncount_attempts([value_limit.build_key(value_subject)])
+            await self._decrement_attempts([value_limit.build_key(value_subject)])
             raise
 
     async def require_remaining_attempt(self, limit: RateLimit, subject: str) -> None:
@@ -138,9 +138,9 @@ class RateLimiter:
             yield
         except Exception as error:
             if not _is_failed_attempt(error):
-                await self._uncount_attempts(keys)
+                await self._decrement_attempts(keys)
             raise
-        await self._uncount_attempts(keys)
+        await self._decrement_attempts(keys)
 
     @asynccontextmanager
     async def count_success(self, subjects: SubjectsByLimit) -> AsyncIterator[None]:
@@ -149,7 +149,7 @@ class RateLimiter:
         try:
             yield
         except Exception:
-            await self._uncount_attempts(keys)
+            await self._decrement_attempts(keys)
             raise
 
     async def _count_attempts(self, subjects: SubjectsByLimit) -> list[str]:
@@ -168,12 +168,12 @@ class RateLimiter:
         counted_keys = list(result.scalars())
         for key, limit in limits.items():
             if key not in counted_keys:
-                await self._uncount_attempts(counted_keys)
+                await self._decrement_attempts(counted_keys)
                 raise await self._build_error(limit, key)
         return keys
 
-    async def _uncount_attempts(self, keys: list[str]) -> None:
-        await self._database.execute_autocommit(_UNCOUNT_ATTEMPTS, {"window_keys": keys})
+    async def _decrement_attempts(self, keys: list[str]) -> None:
+        await self._database.execute_autocommit(_DECREMENT_ATTEMPTS, {"window_keys": keys})
 
     async def _build_error(self, limit: RateLimit, key: str) -> RateLimitError:
         result = await self._database.execute_autocommit(

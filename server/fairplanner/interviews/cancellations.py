@@ -83,14 +83,16 @@ async def cancel_member_interviews(
 
 async def find_interview_scope_ids(session: AsyncSession, user_id: UUID) -> set[UUID]:
     """Return the exhibitors whose scopes `anonymize_user_interviews` locks."""
-    interviews = await session.exec(select(Interview.exhibitor_id).where(_match_party(user_id)))
+    interviews = await session.exec(
+        select(Interview.exhibitor_id).where(_match_participant(user_id))
+    )
     memberships = await session.exec(
         select(Membership.exhibitor_id).where(Membership.user_id == user_id)
     )
     return {*interviews, *memberships}
 
 
-def _match_party(user_id: UUID) -> ColumnElement[bool]:
+def _match_participant(user_id: UUID) -> ColumnElement[bool]:
     """An offer has only the code if it was canceled before it was sent, or preceded a recovery."""
     profile_code = select(SeekerProfile.profile_code).where(SeekerProfile.user_id == user_id)
     return (
@@ -100,7 +102,7 @@ def _match_party(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def _remove_party(interview: Interview, user_id: UUID) -> Interview:
+def _remove_participant(interview: Interview, user_id: UUID) -> Interview:
     if interview.seeker_id == user_id or interview.interviewer_id != user_id:
         return _cancel_if_future(interview, CancelReason.SEEKER_DELETED).copy_with(
             seeker_id=None, seeker_code=None, candidate_name=DELETED_ACCOUNT_NAME
@@ -113,7 +115,9 @@ def _remove_party(interview: Interview, user_id: UUID) -> Interview:
 async def anonymize_user_interviews(session: AsyncSession, user_id: UUID) -> None:
     """Call this before deleting the user, in the same transaction."""
     exhibitor_ids = await find_interview_scope_ids(session, user_id)
-    interviews, revisions = await _lock_interviews(session, exhibitor_ids, _match_party(user_id))
+    interviews, revisions = await _lock_interviews(
+        session, exhibitor_ids, _match_participant(user_id)
+    )
     await session.exec(
         delete(Interview).where(col(Interview.is_private), col(Interview.seeker_id) == user_id)
     )
@@ -121,7 +125,7 @@ async def anonymize_user_interviews(session: AsyncSession, user_id: UUID) -> Non
         if not interview.is_private:
             await save_interview(
                 session,
-                _remove_party(interview, user_id),
+                _remove_participant(interview, user_id),
                 previous=interview,
                 revisions=revisions,
             )

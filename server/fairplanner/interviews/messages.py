@@ -79,7 +79,7 @@ def _compose_text(interview: Interview, previous: Interview | None, name: str) -
     return f"Interview updated: {name}", f"Your interview with {name} has new details."
 
 
-def is_news_for_seeker(interview: Interview, previous: Interview | None) -> bool:
+def should_notify_seeker(interview: Interview, previous: Interview | None) -> bool:
     if (
         interview.is_private
         or interview.seeker_id is None

@@ -20,8 +20,8 @@ from fairplanner.interviews.queries import (
 from fairplanner.interviews.schemas import InterviewDelta, InterviewPublic, InterviewWrite
 from fairplanner.interviews.seeker_writes import apply_answer, apply_private_entry
 from fairplanner.interviews.storage import (
-    RECRUITER_CLASH_MESSAGES,
-    SEEKER_CLASH_MESSAGES,
+    RECRUITER_CONFLICT_MESSAGES,
+    SEEKER_CONFLICT_MESSAGES,
     save_interview,
 )
 from fairplanner.sync.batches import BatchResult, InvalidItem, parse_items
@@ -47,7 +47,9 @@ async def _write_item(
             _apply_item(item, context),
             previous=context.interviews.get(item.id),
             revisions=context.revisions,
-            clash_messages=RECRUITER_CLASH_MESSAGES if item.is_offer else SEEKER_CLASH_MESSAGES,
+            conflict_messages=RECRUITER_CONFLICT_MESSAGES
+            if item.is_offer
+            else SEEKER_CONFLICT_MESSAGES,
         )
     except ApiError as error:
         return error

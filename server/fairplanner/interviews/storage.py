@@ -10,7 +10,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.interviews.errors import AlreadyBookedError, InterviewNotFoundError, SlotTakenError
-from fairplanner.interviews.messages import enqueue_seeker_mail, is_news_for_seeker
+from fairplanner.interviews.messages import enqueue_seeker_mail, should_notify_seeker
 from fairplanner.interviews.models import (
     HOLDS_SLOT,
     INTERVIEWER_SLOT_INDEX,
@@ -22,12 +22,12 @@ from fairplanner.interviews.models import (
 )
 
 # By index name. No message says with whom the seeker is busy.
-RECRUITER_CLASH_MESSAGES = {
+RECRUITER_CONFLICT_MESSAGES = {
     SEEKER_SLOT_INDEX: "The candidate is no longer free at that time.",
     INTERVIEWER_SLOT_INDEX: "The interviewer is no longer free at that time.",
     SEEKER_EXHIBITOR_INDEX: "Your team already has an interview with this candidate.",
 }
-SEEKER_CLASH_MESSAGES = {
+SEEKER_CONFLICT_MESSAGES = {
     SEEKER_SLOT_INDEX: "You have another interview at that time.",
     INTERVIEWER_SLOT_INDEX: "That time is no longer free. Ask at their booth.",
     SEEKER_EXHIBITOR_INDEX: "You already have an interview with this exhibitor.",
@@ -83,7 +83,7 @@ async def _write_row(session: AsyncSession, interview: Interview, is_new: bool) 
 
 
 async def _store_row(
-    session: AsyncSession, interview: Interview, is_new: bool, clash_messages: Mapping[str, str]
+    session: AsyncSession, interview: Interview, is_new: bool, conflict_messages: Mapping[str, str]
 ) -> None:
     """On a clash, raise its error and leave the transaction usable."""
     try:
@@ -93,11 +93,11 @@ async def _store_row(
         if not isinstance(error.orig, UniqueViolation):
             raise
         index_name = error.orig.diag.constraint_name or ""
-        if index_name not in clash_messages:
+        if index_name not in conflict_messages:
             # The primary key: another user has just taken the same id.
             raise InterviewNotFoundError from None
         error_class = AlreadyBookedError if index_name == SEEKER_EXHIBITOR_INDEX else SlotTakenError
-        raise error_class(clash_messages[index_name]) from None
+        raise error_class(conflict_messages[index_name]) from None
 
 
 async def save_interview(
@@ -106,7 +106,7 @@ async def save_interview(
     *,
     previous: Interview | None,
     revisions: Mapping[UUID, int],
-    clash_messages: Mapping[str, str] = RECRUITER_CLASH_MESSAGES,
+    conflict_messages: Mapping[str, str] = RECRUITER_CONFLICT_MESSAGES,
 ) -> Interview:
     """Store `interview` if it differs from `previous`, tell its seeker, and return the stored row.
 
@@ -114,13 +114,13 @@ async def save_interview(
     """
     if previous is not None and _get_content(interview) == _get_content(previous):
         return previous
-    is_news = is_news_for_seeker(interview, previous)
+    should_notify = should_notify_seeker(interview, previous)
     interview = interview.copy_with(
         exhibitor_revision=0 if interview.is_private else revisions[interview.exhibitor_id],
         seeker_revision=revisions[interview.seeker_id] if interview.seeker_id else 0,
-        calendar_sequence=interview.calendar_sequence + (1 if is_news and previous else 0),
+        calendar_sequence=interview.calendar_sequence + (1 if should_notify and previous else 0),
     )
-    await _store_row(session, interview, previous is None, clash_messages)
-    if is_news:
+    await _store_row(session, interview, previous is None, conflict_messages)
+    if should_notify:
         await enqueue_seeker_mail(session, interview, previous)
     return interview

@@ -91,10 +91,10 @@ async def find_outage_cause(database: Database) -> str | None:
 async def purge_finished_mail(session: AsyncSession) -> None:
     now = get_current_time()
     finished_at = col(QueuedMail.finished_at)
-    is_retained_briefly = col(QueuedMail.has_code) | (QueuedMail.status == MailStatus.SENT)
+    has_short_retention = col(QueuedMail.has_code) | (QueuedMail.status == MailStatus.SENT)
     await session.exec(
         delete(QueuedMail).where(
-            (is_retained_briefly & (finished_at < now - DEFAULT_RETENTION))
+            (has_short_retention & (finished_at < now - DEFAULT_RETENTION))
             | (finished_at < now - FAILED_MAIL_RETENTION)
         )
     )

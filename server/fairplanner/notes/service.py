@@ -10,9 +10,9 @@ from fairplanner.sync.revisions import increment_revision, require_epoch
 from fairplanner.user_records.service import load_exhibitor_summaries, serialize_record
 
 
-def _keep_losing_text(note: Note, losing_text: str, revision: int) -> None:
-    if losing_text not in note.text and losing_text not in note.replaced_texts:
-        note.replaced_texts = [*note.replaced_texts, losing_text][-MAX_REPLACED_TEXT_COUNT:]
+def _store_overwritten_text(note: Note, overwritten_text: str, revision: int) -> None:
+    if overwritten_text not in note.text and overwritten_text not in note.replaced_texts:
+        note.replaced_texts = [*note.replaced_texts, overwritten_text][-MAX_REPLACED_TEXT_COUNT:]
         note.revision = revision
 
 
@@ -27,7 +27,7 @@ def _discard_texts(note: Note, discarded_texts: list[str], revision: int) -> Non
 def _merge_write(note: Note, write: NoteWrite, revision: int) -> None:
     updated_at = clamp_to_current_time(write.updated_at)
     if updated_at <= note.updated_at:
-        _keep_losing_text(note, write.text, revision)
+        _store_overwritten_text(note, write.text, revision)
         return
 
     # A base revision above the stored one dates from before a restore.
@@ -40,7 +40,7 @@ def _merge_write(note: Note, write: NoteWrite, revision: int) -> None:
     note.updated_at = updated_at
     note.revision = note.text_revision = revision
     if not has_seen_stored_text:
-        _keep_losing_text(note, stored_text, revision)
+        _store_overwritten_text(note, stored_text, revision)
 
 
 async def save_note(
@@ -69,5 +69,5 @@ async def save_note(
         if not write.is_text_unchanged:
             _merge_write(note, write, revision)
     for replaced_text in write.replaced_texts:
-        _keep_losing_text(note, replaced_text, revision)
+        _store_overwritten_text(note, replaced_text, revision)
     return serialize_record(note, exhibitors[exhibitor_id], NotePublic)

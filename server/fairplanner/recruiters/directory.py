@@ -47,7 +47,7 @@ def has_website_domain(email: str, exhibitor: Exhibitor) -> bool:
     return email.rpartition("@")[2] == _get_website_domain(exhibitor)
 
 
-def _is_elsewhere(employer: Employer, exhibitor: Exhibitor) -> bool:
+def _has_other_location(employer: Employer, exhibitor: Exhibitor) -> bool:
     """Compare what both have. States compare only as codes: one list may spell them out."""
     cities = {_get_key(employer.city), _get_key(exhibitor.city)} - {""}
     states = {_get_key(employer.state), _get_key(exhibitor.state)}
@@ -77,7 +77,7 @@ class ExhibitorDirectory:
         named = self._find_by_name(employer)
         # An id alone proves nothing: in a list of people it may be the person's.
         matches = [item for item in named if item.external_id == employer.external_id] or [
-            item for item in named if not _is_elsewhere(employer, item)
+            item for item in named if not _has_other_location(employer, item)
         ]
         if len(matches) > 1:
             matches = [exhibitor for exhibitor in matches if not exhibitor.is_deleted]

@@ -56,13 +56,13 @@ class _ImportPlan:
         if live_exhibitors and (exhibitor is None or exhibitor.id in live_exhibitors):
             self.already_invited_emails.add(email)
         elif live_exhibitors:
-            self._skip(
+            self._skip_invitee(
                 invitee, f"The address is already invited to {min(live_exhibitors.values())}."
             )
         elif exhibitor := exhibitor or self._find_assigned_exhibitor(invitee):
             self._add_invite(invitee, exhibitor)
         else:
-            self._skip(invitee, f'No exhibitor is chosen for "{invitee.employer.label}".')
+            self._skip_invitee(invitee, f'No exhibitor is chosen for "{invitee.employer.label}".')
 
     def _find_assigned_exhibitor(self, invitee: Invitee) -> Exhibitor | None:
         self._unknown_invitees[invitee.employer.label].append(invitee)
@@ -73,19 +73,21 @@ class _ImportPlan:
         email = invitee.recipient.email
         earlier_recruiters = self._recruiters_by_email.get(email, [])
         if exhibitor.is_deleted:
-            self._skip(invitee, f"{exhibitor.name} has been withdrawn from the fair.")
+            self._skip_invitee(invitee, f"{exhibitor.name} has been withdrawn from the fair.")
         elif any(recruiter.exhibitor_id == exhibitor.id for recruiter in earlier_recruiters):
-            self._skip(invitee, "The address's invite was revoked. An import does not renew it.")
+            self._skip_invitee(
+                invitee, "The address's invite was revoked. An import does not renew it."
+            )
         elif email in self.invites_by_email:
             first_exhibitor, first_invitee = self.invites_by_email[email]
             reason = (
                 f"Row {first_invitee.row_number} invites the address to {first_exhibitor.name}."
             )
-            self._skip(invitee, reason)
+            self._skip_invitee(invitee, reason)
         else:
             self.invites_by_email[email] = (exhibitor, invitee)
 
-    def _skip(self, invitee: Invitee, reason: str) -> None:
+    def _skip_invitee(self, invitee: Invitee, reason: str) -> None:
         self.skipped_rows.append(
             SkippedRow(row=invitee.row_number, name=invitee.recipient.email, reason=reason)
         )

@@ -22,7 +22,7 @@ _PERSON_WORDS = [
 _EXHIBITOR_SPELLINGS = EXHIBITOR_TABLE_FORMAT.header_spellings
 
 
-def _qualify(*titles: str) -> list[str]:
+def _expand_titles(*titles: str) -> list[str]:
     """Return each title alone and as in "Registrant Email"."""
     return [f"{word} {title}" for title in titles for word in ("", *_PERSON_WORDS)]
 
@@ -31,11 +31,13 @@ RECRUITER_TABLE_FORMAT = TableFormat(
     required_fields=["email", "exhibitor"],
     link_fields=["email"],
     header_spellings={
-        "email": _qualify("Email", "Emails", "Email Address", "Email Addresses", "Work Email"),
+        "email": _expand_titles(
+            "Email", "Emails", "Email Address", "Email Addresses", "Work Email"
+        ),
         "exhibitor": [spelling for spelling in _EXHIBITOR_SPELLINGS["name"] if spelling != "Name"],
-        "name": [*_qualify("Name", "Full Name"), *_PERSON_WORDS],
-        "firstName": _qualify("First Name"),
-        "lastName": _qualify("Last Name"),
+        "name": [*_expand_titles("Name", "Full Name"), *_PERSON_WORDS],
+        "firstName": _expand_titles("First Name"),
+        "lastName": _expand_titles("Last Name"),
         # These four only tell exhibitors with one name apart.
         "id": _EXHIBITOR_SPELLINGS["id"],
         "division": ["Division", "Division Name", "Campus", "Branch"],

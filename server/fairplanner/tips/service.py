@@ -37,7 +37,7 @@ async def add_tip(session: AsyncSession, fair_id: UUID, values: TipCreate) -> Ti
 
 
 async def _revise_tip(session: AsyncSession, tip_id: UUID) -> TipArticle:
-    """Return the tip, deleted or not, stamped with its fair's next revision."""
+    """Return the tip, deleted or not, with its fair's next revision assigned."""
     tip = await session.get(TipArticle, tip_id)
     if tip is None:
         raise TipNotFoundError

@@ -99,7 +99,7 @@ async def test_earlier_code_stays_valid_after_a_resend(client, code):
     assert (await verify_code(client, EMAIL, code)).status_code == 200
 
 
-async def test_one_success_consumes_every_code(client, mail_sink, code):
+async def test_one_success_invalidates_every_code(client, mail_sink, code):
     await sign_in(client, mail_sink, EMAIL)
 
     assert (await verify_code(client, EMAIL, code)).status_code == 401
@@ -127,7 +127,7 @@ async def test_repeated_request_still_needs_the_code(client, code):
     assert (await verify_code(client, EMAIL, "wrong", id=request_id)).status_code == 401
 
 
-async def test_invalid_invite_code_does_not_consume_the_sign_in_code(client, code):
+async def test_invalid_invite_code_leaves_the_sign_in_code_valid(client, code):
     refusal = await verify_code(client, EMAIL, code, inviteCode="AAAA-BBBB-CCCC")
 
     retry = await verify_code(client, EMAIL, code)

@@ -11,7 +11,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { NotificationBell } from '../../notifications/NotificationBell';
 import { spacing } from '../../utils/theme';
-import { FLOATING_BUTTON_CLEARANCE } from './assessmentLayout';
+import { FLOATING_BUTTON_INSET } from './assessmentLayout';
 import { AssessmentList } from './AssessmentList';
 import { AssessmentSearchField, SearchToggle } from './AssessmentSearch';
 import { MembershipPrompt } from './MembershipPrompt';
@@ -70,7 +70,7 @@ export function AssessmentsScreen({
             }
             searchText={searchText ?? ''}
             onClearSearch={() => setSearchText(null)}
-            extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
+            extraBottomPadding={FLOATING_BUTTON_INSET}
           />
         )}
       </QueryContent>

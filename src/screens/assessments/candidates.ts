@@ -21,7 +21,7 @@ export interface Candidate {
   lastMetAt: string;
 }
 
-const FLAGS_BY_STRENGTH = ['interview', 'maybe'] as const;
+const FLAGS_BY_PRIORITY = ['interview', 'maybe'] as const;
 
 /** `assessments` must be newest first; so is the result. */
 export function groupByCandidate(assessments: LocalAssessment[]): Candidate[] {
@@ -97,7 +97,7 @@ function buildCandidate(assessments: LocalAssessment[]): Candidate {
     averageRating:
       Math.round(meanBy(assessments, item => item.overall) * 10) / 10,
     followUp:
-      FLAGS_BY_STRENGTH.find(flag =>
+      FLAGS_BY_PRIORITY.find(flag =>
         assessments.some(item => item.followUp === flag),
       ) ?? 'none',
     lastMetAt: newestAssessment.createdAt,

@@ -86,7 +86,7 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
       </ScrollContent>
     );
   }
-  const asksForSubjects =
+  const isSubjectPromptVisible =
     !hasCertArea &&
     isDismissed === false &&
     options.sorts.includes('bestMatch') &&
@@ -113,7 +113,7 @@ export function ExhibitorList({ search }: ExhibitorListProps): ReactElement {
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <>
-          {asksForSubjects && (
+          {isSubjectPromptVisible && (
             <SubjectPrompt
               fairSubjects={options.facetValues.subjects}
               onSaved={() => search.setSort('bestMatch')}

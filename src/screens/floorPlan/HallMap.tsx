@@ -105,7 +105,7 @@ function MapContent({
         />
       )}
       {image.status === 'loading' ? (
-        <View style={styles.loadingCover}>
+        <View style={styles.loadingOverlay}>
           <MapSkeleton />
         </View>
       ) : (
@@ -159,7 +159,7 @@ export function HallMap(props: HallMapProps): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: colors.neutralBackground },
-  loadingCover: {
+  loadingOverlay: {
     position: 'absolute',
     inset: 0,
     paddingTop: spacing.md,

@@ -116,7 +116,7 @@ function SlotButton({
         variant="label"
         color={color}
         align="center"
-        style={appearance === 'blocked' && styles.struck}
+        style={appearance === 'blocked' && styles.strikethrough}
       >
         {time}
       </AppText>
@@ -151,5 +151,5 @@ const styles = StyleSheet.create({
     borderColor: colors.neutralBackground,
     backgroundColor: colors.neutralBackground,
   },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

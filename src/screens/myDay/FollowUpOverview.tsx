@@ -10,7 +10,7 @@ import { useRequiredActiveFair } from '../../hooks/useActiveFair';
 import { formatCount } from '../../utils/formatCount';
 import { FollowUpCard } from '../notes/FollowUpCard';
 import { useFollowUps } from '../notes/useFollowUps';
-import { HeroCard } from './HeroCard';
+import { FeaturedCard } from './FeaturedCard';
 
 const MAX_CARD_COUNT = 3;
 
@@ -47,7 +47,7 @@ function describeProgress(followUps: FollowUp[]): {
   };
 }
 
-export function FollowUpHero(): ReactNode {
+export function FollowUpProgressCard(): ReactNode {
   const navigation = useNavigation();
   const followUps = useFairFollowUps();
   if (!followUps) {
@@ -66,10 +66,10 @@ export function FollowUpHero(): ReactNode {
         };
 
   return (
-    <HeroCard icon="flag" overline="The fair has ended" title={title}>
+    <FeaturedCard icon="flag" overline="The fair has ended" title={title}>
       <AppText color="inverseSecondary">{message}</AppText>
       <Button {...action} variant="secondary" size="compact" />
-    </HeroCard>
+    </FeaturedCard>
   );
 }
 

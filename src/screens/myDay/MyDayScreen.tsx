@@ -24,16 +24,16 @@ import { getFairPhase } from '../../utils/fairSchedule';
 import { joinDetails } from '../../utils/joinDetails';
 import { radii, spacing } from '../../utils/theme';
 import { IdentityCard } from '../account/IdentityCard';
-import { CountdownHero, OpenFairHero } from './FairHero';
-import { FollowUpHero, OpenFollowUps } from './FollowUpOverview';
+import { CountdownCard, OpenFairCard } from './FairStatusCards';
+import { FollowUpProgressCard, OpenFollowUps } from './FollowUpOverview';
 import { InterviewSheet } from './InterviewSheet';
 import { InterviewSyncNotice, OtherFairNotices } from './MyDayNotices';
 import { NextBooth } from './NextBooth';
-import { NextInterviewHero } from './NextInterviewHero';
+import { NextInterviewCard } from './NextInterviewCard';
 import { OfferCard } from './OfferCard';
 import { PreparationList } from './PreparationList';
 import { Schedule } from './Schedule';
-import { findClash, findNextInterview, isOpenOffer } from './seekerSchedule';
+import { findConflict, findNextInterview, isOpenOffer } from './seekerSchedule';
 import { UpdateList } from './UpdateList';
 import { useAnswerInterview } from './useAnswerInterview';
 import { useSeekerInterviews } from './useMyDayQueries';
@@ -92,15 +92,15 @@ function MyDayContent({ fair, entries }: MyDayContentProps): ReactElement {
     ({ interview }) => interview.id === selectedId,
   );
 
-  function renderHero(): ReactElement {
+  function renderFeaturedCard(): ReactElement {
     if (phase === 'before') {
-      return <CountdownHero fair={fair} now={now} />;
+      return <CountdownCard fair={fair} now={now} />;
     }
     // Interviews may go on after the hall has closed.
     const nextEntry = findNextInterview(entries, now);
     if (nextEntry) {
       return (
-        <NextInterviewHero
+        <NextInterviewCard
           entry={nextEntry}
           timeZone={timeZone}
           now={now}
@@ -110,9 +110,9 @@ function MyDayContent({ fair, entries }: MyDayContentProps): ReactElement {
       );
     }
     return phase === 'during' ? (
-      <OpenFairHero fair={fair} onShowCode={() => setIsCodeVisible(true)} />
+      <OpenFairCard fair={fair} onShowCode={() => setIsCodeVisible(true)} />
     ) : (
-      <FollowUpHero />
+      <FollowUpProgressCard />
     );
   }
 
@@ -120,7 +120,7 @@ function MyDayContent({ fair, entries }: MyDayContentProps): ReactElement {
     <>
       <RefreshableContent>
         <InterviewSyncNotice />
-        {renderHero()}
+        {renderFeaturedCard()}
         {offers.length > 0 && <SectionHeading title="Awaiting your answer" />}
         {offers.map(entry => (
           <OfferCard
@@ -163,7 +163,7 @@ function MyDayContent({ fair, entries }: MyDayContentProps): ReactElement {
       {selectedEntry && (
         <InterviewSheet
           entry={selectedEntry}
-          clash={findClash(entries, selectedEntry.interview)}
+          clash={findConflict(entries, selectedEntry.interview)}
           timeZone={timeZone}
           now={now}
           onAnswer={answer => answerInterview(selectedEntry.interview, answer)}

@@ -102,7 +102,7 @@ function ScheduleRow({
           variant="label"
           color={color}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={!isBooked(entry) && styles.struck}
+          style={!isBooked(entry) && styles.strikethrough}
         >
           {formatInterviewTime(startsAt, timeZone)}
         </AppText>
@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   bar: {
     alignSelf: 'stretch',
     width: 3,

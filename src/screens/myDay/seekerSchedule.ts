@@ -58,7 +58,7 @@ export function findDueInterview(
 }
 
 /** Returns another interview that holds the slot of `interview`. */
-export function findClash(
+export function findConflict(
   entries: SeekerInterview[],
   interview: Pick<Interview, 'id' | 'startsAt'>,
 ): SeekerInterview | undefined {

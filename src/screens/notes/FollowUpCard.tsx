@@ -24,7 +24,7 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const { displayName } = useCurrentUser();
-  const [isAskingName, setIsAskingName] = useState(false);
+  const [isNameDialogVisible, setIsNameDialogVisible] = useState(false);
   const { openDraft, setFollowedUp } = useFollowUpActions(followUp);
   const { id: exhibitorId, name, website } = followUp.exhibitor;
   const draftLabel = ['interview', 'thankYou'].includes(getDraftKind(followUp))
@@ -46,7 +46,9 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
           variant={followUp.isFollowedUp ? 'secondary' : 'primary'}
           size="compact"
           onPress={() =>
-            displayName === '' ? setIsAskingName(true) : openDraft(displayName)
+            displayName === ''
+              ? setIsNameDialogVisible(true)
+              : openDraft(displayName)
           }
         />
         {website !== null && (
@@ -67,13 +69,13 @@ export function FollowUpCard({ followUp }: FollowUpCardProps): ReactElement {
           onChange={setFollowedUp}
         />
       </View>
-      {isAskingName && (
+      {isNameDialogVisible && (
         <SeekerNameDialog
           onSaved={seekerName => {
-            setIsAskingName(false);
+            setIsNameDialogVisible(false);
             openDraft(seekerName);
           }}
-          onCancel={() => setIsAskingName(false)}
+          onCancel={() => setIsNameDialogVisible(false)}
         />
       )}
     </Card>

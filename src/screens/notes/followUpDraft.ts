@@ -52,9 +52,9 @@ export function buildFollowUpDraft(
 ): SharedText {
   const { name, fairName } = followUp.exhibitor;
   const { subject, message } = buildContent(getDraftKind(followUp), fairName);
-  const addressee = followUp.interview?.interviewerName || `${name} team`;
+  const recipientName = followUp.interview?.interviewerName || `${name} team`;
   const paragraphs = [
-    `Dear ${addressee},`,
+    `Dear ${recipientName},`,
     message,
     `Kind regards,\n${seekerName}`,
   ];

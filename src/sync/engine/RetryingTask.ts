@@ -7,11 +7,11 @@ export interface TaskOutcome {
 
 /** Jitter spreads the retries of devices that lost the same network together. */
 function getRetryDelayMs(previousFailureCount: number): number {
-  const ceilingMs = Math.min(
+  const maxDelayMs = Math.min(
     INITIAL_RETRY_DELAY_MS * 2 ** previousFailureCount,
     MAX_RETRY_DELAY_MS,
   );
-  return ceilingMs * (0.5 + Math.random() / 2);
+  return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
 /** Runs a task one at a time, and again with exponential backoff if it throws. */

@@ -8,12 +8,12 @@ import { type Recruiter, resendInvite, revokeAccess } from './recruiterApi';
 
 interface RecruiterActionsProps {
   recruiter: Recruiter;
-  onInviteAgain: (recruiter: Recruiter) => void;
+  onReinvite: (recruiter: Recruiter) => void;
 }
 
 export function RecruiterActions({
   recruiter,
-  onInviteAgain,
+  onReinvite,
 }: RecruiterActionsProps): JSX.Element {
   const { email, exhibitorName, status, isExhibitorWithdrawn } = recruiter;
   const name = recruiter.name || email;
@@ -66,7 +66,7 @@ export function RecruiterActions({
             {...getButtonProps(
               status === 'bounced' ? 'Correct' : 'Invite again',
             )}
-            onClick={() => onInviteAgain(recruiter)}
+            onClick={() => onReinvite(recruiter)}
           />
         )}
       {status !== 'revoked' && (

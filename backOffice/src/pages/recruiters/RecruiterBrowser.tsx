@@ -32,13 +32,13 @@ function applyFilter(recruiters: Recruiter[], filter: Filter): Recruiter[] {
 
 interface RecruiterBrowserProps {
   recruiters: Recruiter[];
-  onInviteAgain: (recruiter: Recruiter) => void;
+  onReinvite: (recruiter: Recruiter) => void;
 }
 
 /** The table with its search and filters. */
 export function RecruiterBrowser({
   recruiters,
-  onInviteAgain,
+  onReinvite,
 }: RecruiterBrowserProps): JSX.Element {
   const [view, setView] = useState(DEFAULT_VIEW);
   const searchTexts = useMemo(
@@ -79,7 +79,7 @@ export function RecruiterBrowser({
         {matches.length > 0 ? (
           <RecruiterTable
             recruiters={matches.slice(0, view.rowCount)}
-            onInviteAgain={onInviteAgain}
+            onReinvite={onReinvite}
           />
         ) : (
           <EmptyState

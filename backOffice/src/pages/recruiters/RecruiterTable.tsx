@@ -20,12 +20,12 @@ const STATUS_BADGES: Record<
 
 interface RecruiterTableProps {
   recruiters: Recruiter[];
-  onInviteAgain: (recruiter: Recruiter) => void;
+  onReinvite: (recruiter: Recruiter) => void;
 }
 
 export function RecruiterTable({
   recruiters,
-  onInviteAgain,
+  onReinvite,
 }: RecruiterTableProps): JSX.Element {
   return (
     <Table
@@ -48,10 +48,7 @@ export function RecruiterTable({
           <Table.Tr key={recruiter.inviteCodeId ?? recruiter.membershipId}>
             <RecruiterCells recruiter={recruiter} />
             <Table.Td pl={0} pr="xs">
-              <RecruiterActions
-                recruiter={recruiter}
-                onInviteAgain={onInviteAgain}
-              />
+              <RecruiterActions recruiter={recruiter} onReinvite={onReinvite} />
             </Table.Td>
           </Table.Tr>
         ))}

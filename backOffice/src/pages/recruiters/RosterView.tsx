@@ -64,7 +64,7 @@ export function RosterView({
             {hasRecruiters ? (
               <RecruiterBrowser
                 recruiters={roster.recruiters}
-                onInviteAgain={previous => setDialog({ previous })}
+                onReinvite={previous => setDialog({ previous })}
               />
             ) : (
               <Card>

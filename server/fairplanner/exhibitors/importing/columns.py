@@ -12,7 +12,7 @@ _ORGANIZATION_WORDS = [
 ]
 
 
-def _qualify(*titles: str) -> list[str]:
+def _expand_titles(*titles: str) -> list[str]:
     """Return each title alone and as in "Employer City" and "City of Employer"."""
     return [
         spelling
@@ -32,16 +32,16 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
         "id": ["Id", "Exhibitor Id", "Employer Id", "Organization Id", "Org Id", "Registration Id"],
         "name": [
             *_ORGANIZATION_WORDS,
-            *_qualify("Name"),
+            *_expand_titles("Name"),
             "Employer: Organization Name",
             "LEA",
             "LEA Name",
             "Agency Name",
             "Account Name",
         ],
-        "type": _qualify("Type"),
-        "city": [*_qualify("City", "Town"), "City/Town", "Work City"],
-        "state": [*_qualify("State"), "State/Province", "ST", "Work State"],
+        "type": _expand_titles("Type"),
+        "city": [*_expand_titles("City", "Town"), "City/Town", "Work City"],
+        "state": [*_expand_titles("State"), "State/Province", "ST", "Work State"],
         "booth": [
             "Booth",
             "Booths",
@@ -114,7 +114,7 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
         ],
         "incentives": ["Incentives", "Hiring Incentives"],
         "website": [
-            *_qualify("Website", "Website URL", "Web Address", "Web Page Address", "URL"),
+            *_expand_titles("Website", "Website URL", "Web Address", "Web Page Address", "URL"),
             "Home Page",
         ],
         "applicationUrl": [
@@ -126,7 +126,7 @@ EXHIBITOR_TABLE_FORMAT = TableFormat(
             "Careers URL",
         ],
         "contactEmail": ["Public Contact Email", "Public Email", "Recruiting Email", "HR Email"],
-        "description": [*_qualify("Description", "Overview"), "Profile", "About", "About Us"],
+        "description": [*_expand_titles("Description", "Overview"), "Profile", "About", "About Us"],
         # StatusFilter recognizes the status columns, of which a list can have several.
         "status": [],
     },

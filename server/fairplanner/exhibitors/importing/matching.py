@@ -35,8 +35,8 @@ def match_entries(
     entries = matcher.match_by_identity(entries)
     entries = matcher.match_by_name(entries)
     for entry, id_owner in id_conflicts:
-        matcher.ask_about_id(entry, id_owner)
-    matcher.ask_about_renames(entries, is_complete_list)
+        matcher.request_id_confirmation(entry, id_owner)
+    matcher.request_rename_confirmations(entries, is_complete_list)
     matcher.result.questions.sort(key=lambda question: question.row)
     return matcher.result
 
@@ -77,7 +77,7 @@ class _Matcher:
             if id_owner is None or id_owner not in self._unmatched:
                 undecided_entries.append(entry)
             elif self._is_id_plausible(entry, id_owner):
-                self._assign(entry, id_owner)
+                self._assign_entry(entry, id_owner)
             else:
                 conflicts.append((entry, id_owner))
         return undecided_entries, conflicts
@@ -88,7 +88,7 @@ class _Matcher:
             identity = entry.identity
             matches = [item for item in self._find_by_name(entry) if identity in item.identities]
             if len(matches := _prefer_listed(matches)) == 1:
-                self._assign(entry, matches[0])
+                self._assign_entry(entry, matches[0])
             else:
                 undecided_entries.append(entry)
         return undecided_entries
@@ -102,19 +102,23 @@ class _Matcher:
         for entry in entries:
             candidates = candidates_by_row[entry.row_number]
             if len(candidates) == 1 and row_counts[candidates[0]] == 1:
-                self._assign(entry, candidates[0])
+                self._assign_entry(entry, candidates[0])
             elif candidates:
                 problem = "Several exhibitors have this name, in the file or in the fair."
-                self._ask(entry, candidates, self._describe_cell(entry, "name", problem))
+                self._request_confirmation(
+                    entry, candidates, self._describe_cell(entry, "name", problem)
+                )
         return [entry for entry in entries if not candidates_by_row[entry.row_number]]
 
-    def ask_about_id(self, entry: ListEntry, id_owner: StoredExhibitor) -> None:
+    def request_id_confirmation(self, entry: ListEntry, id_owner: StoredExhibitor) -> None:
         candidates = [*self._find_by_name(entry), *({id_owner} & self._unmatched)]
         if candidates:
             problem = f'This id belongs to "{id_owner.name}", but the row says "{entry.name}".'
-            self._ask(entry, candidates, self._describe_cell(entry, "id", problem))
+            self._request_confirmation(entry, candidates, self._describe_cell(entry, "id", problem))
 
-    def ask_about_renames(self, entries: Sequence[ListEntry], is_complete_list: bool) -> None:
+    def request_rename_confirmations(
+        self, entries: Sequence[ListEntry], is_complete_list: bool
+    ) -> None:
         skipped_names = {normalize_keyword(row.name) for row in self._list.skipped_rows}
         missing_exhibitors = (
             exhibitor
@@ -128,7 +132,9 @@ class _Matcher:
             if candidates := index.find_candidates(entry):
                 names = quote_names(candidate.name for candidate in candidates)
                 problem = f"The file no longer has {names}. This row may be its new name or city."
-                self._ask(entry, candidates, self._describe_cell(entry, "name", problem))
+                self._request_confirmation(
+                    entry, candidates, self._describe_cell(entry, "name", problem)
+                )
 
     def _is_id_plausible(self, entry: ListEntry, id_owner: StoredExhibitor) -> bool:
         identity = entry.identity
@@ -154,15 +160,17 @@ class _Matcher:
             if exhibitor in self._unmatched and exhibitor.is_compatible(identity)
         ]
 
-    def _assign(self, entry: ListEntry, exhibitor: StoredExhibitor) -> None:
+    def _assign_entry(self, entry: ListEntry, exhibitor: StoredExhibitor) -> None:
         self.result.exhibitors_by_row[entry.row_number] = exhibitor
         self._unmatched.remove(exhibitor)
 
-    def _ask(self, entry: ListEntry, candidates: list[StoredExhibitor], message: str) -> None:
+    def _request_confirmation(
+        self, entry: ListEntry, candidates: list[StoredExhibitor], message: str
+    ) -> None:
         answer = self._answers.get(entry.row_number)
         chosen = next((item for item in candidates if item.id == answer), None)
         if chosen and chosen in self._unmatched:
-            self._assign(entry, chosen)
+            self._assign_entry(entry, chosen)
         elif answer != "new":
             answer = None
         self.result.questions.append(

@@ -176,7 +176,7 @@ async def _write_plan(
         ]
         await _upsert_rows(session, ImportedRow, "exhibitor_id", removed_rows)
     previous_booths = filter(None, map(editor.find_booth, plan.previous_booth_labels))
-    await editor.delete_vacated_booths([booth.id for booth in previous_booths])
+    await editor.delete_unused_booths([booth.id for booth in previous_booths])
     return list(booths.values())
 
 

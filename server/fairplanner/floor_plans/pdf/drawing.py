@@ -44,12 +44,12 @@ class Drawing:
         y, x = divmod(index, self._width)
         row = self._pixels[index - x : index - x + self._width]
         line_height = word.height * self._scale
-        reach = math.ceil(line_height * _MAX_OUTLINE_DISTANCE)
+        search_radius = math.ceil(line_height * _MAX_OUTLINE_DISTANCE)
         rays = [
-            row[x::-1][:reach],
-            self._pixels[index : max(index - reach * self._width, 0) : -self._width],
-            row[x : x + reach],
-            self._pixels[index : index + reach * self._width : self._width],
+            row[x::-1][:search_radius],
+            self._pixels[index : max(index - search_radius * self._width, 0) : -self._width],
+            row[x : x + search_radius],
+            self._pixels[index : index + search_radius * self._width : self._width],
         ]
         edge_table = _build_edge_table(self._pixels[index])
         left, top, right, bottom = distances = [ray.translate(edge_table).find(1) for ray in rays]

@@ -16,7 +16,7 @@ import pypdfium2 as pdfium
 from fairplanner.floor_plans.labels import MAX_LABEL_LENGTH, find_entrance_key
 from fairplanner.floor_plans.pdf.candidates import Candidate, find_candidates, get_text_key
 from fairplanner.floor_plans.pdf.drawing import Drawing, Outline
-from fairplanner.floor_plans.pdf.lookalikes import FONT_SIZE_TOLERANCE, find_lookalikes
+from fairplanner.floor_plans.pdf.false_positives import FONT_SIZE_TOLERANCE, find_false_positives
 from fairplanner.floor_plans.pdf.stacked_text import StackedText
 from fairplanner.floor_plans.pdf.text import Line, Vector, Word, join_words, read_lines
 
@@ -64,8 +64,8 @@ def _find_booths(candidates: list[Candidate], drawing: Drawing) -> dict[str, lis
     outlined = set(outlines)
     directory_entries = _find_directory_entries(candidates, outlined, drawing)
     candidates = [candidate for candidate in candidates if candidate not in directory_entries]
-    lookalikes = find_lookalikes(candidates, outlines)
-    candidates = [candidate for candidate in candidates if candidate not in lookalikes]
+    false_positives = find_false_positives(candidates, outlines)
+    candidates = [candidate for candidate in candidates if candidate not in false_positives]
 
     labels_by_key: dict[str, list[Candidate]] = defaultdict(list)
     for label in _select_labels(candidates, outlined, drawing):

@@ -21,7 +21,7 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useServices } from '../../../services/ServicesContext';
-import { FLOATING_BUTTON_CLEARANCE } from '../assessmentLayout';
+import { FLOATING_BUTTON_INSET } from '../assessmentLayout';
 import { assessmentSchema } from '../assessmentSchema';
 import { getCandidateName, isSameCandidate } from '../assessmentValues';
 import { type StoredAssessment, useAssessments } from '../useAssessmentQueries';
@@ -165,7 +165,7 @@ export function useAssessmentEditor(
       showSnackbar({
         message: 'Assessment deleted.',
         action: { label: 'Undo', onPress: undoDeletion },
-        extraBottomOffset: FLOATING_BUTTON_CLEARANCE,
+        extraBottomOffset: FLOATING_BUTTON_INSET,
       });
       closeEditor();
     });

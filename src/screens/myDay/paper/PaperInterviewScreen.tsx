@@ -21,7 +21,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../utils/theme';
 import { getSlotTimes, listSlots } from '../../interviews/interviewSlots';
 import { SlotGrid } from '../../interviews/SlotGrid';
-import { findClash } from '../seekerSchedule';
+import { findConflict } from '../seekerSchedule';
 import { useSeekerInterviews } from '../useMyDayQueries';
 import { ExhibitorField } from './ExhibitorField';
 import { usePaperInterviewForm } from './usePaperInterviewForm';
@@ -141,7 +141,7 @@ function PaperInterviewForm({
         timeZone={fair.timeZone}
         selectedIndex={selectedSlot?.index ?? null}
         getConflict={candidate =>
-          findClash(entries, { id: interviewId, ...getSlotTimes(candidate) })
+          findConflict(entries, { id: interviewId, ...getSlotTimes(candidate) })
             ? BUSY_CONFLICT
             : null
         }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { SeekerInterview } from '../../../db/seekerInterviewQueries';
 import { shortTextSchema } from '../../../utils/textSchemas';
-import { findClash, isBooked } from '../seekerSchedule';
+import { findConflict, isBooked } from '../seekerSchedule';
 
 const fieldsSchema = z.object({
   exhibitor: z.object({ id: z.string(), name: z.string() }).nullable(),
@@ -38,7 +38,7 @@ export function buildPaperInterviewSchema(
         'You already added an interview with them. Edit that one instead.',
       );
     }
-    const clash = slot && findClash(entries, { id: interviewId, ...slot });
+    const clash = slot && findConflict(entries, { id: interviewId, ...slot });
     if (slot === null) {
       addIssue('slot', 'Choose a time.');
     } else if (clash) {

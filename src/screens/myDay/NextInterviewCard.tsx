@@ -10,11 +10,11 @@ import { joinDetails } from '../../utils/joinDetails';
 import { spacing } from '../../utils/theme';
 import { formatInterviewTime } from '../interviews/interviewTimes';
 import { useNote } from '../notes/useNote';
-import { HeroCard, HeroFacts } from './HeroCard';
+import { FeaturedCard, FeaturedFacts } from './FeaturedCard';
 import { formatDuration, formatLocation } from './myDayText';
 import { countMinutesUntil } from './seekerSchedule';
 
-interface NextInterviewHeroProps {
+interface NextInterviewCardProps {
   entry: SeekerInterview;
   timeZone: string;
   now: number;
@@ -36,19 +36,19 @@ function formatOverline(
     : `Next interview · ${formatWeekdayDate(startsAt, timeZone)}`;
 }
 
-export function NextInterviewHero({
+export function NextInterviewCard({
   entry,
   timeZone,
   now,
   onShowCode,
   onShowDetails,
-}: NextInterviewHeroProps): ReactElement {
+}: NextInterviewCardProps): ReactElement {
   const { startsAt, exhibitorId, exhibitorName, interviewerName } =
     entry.interview;
   const { data: note } = useNote(exhibitorId);
 
   return (
-    <HeroCard
+    <FeaturedCard
       icon="alarm"
       overline={formatOverline(startsAt, timeZone, now)}
       title={formatInterviewTime(startsAt, timeZone)}
@@ -57,7 +57,7 @@ export function NextInterviewHero({
         <AppText variant="section" color="onPrimary" numberOfLines={2}>
           {exhibitorName}
         </AppText>
-        <HeroFacts
+        <FeaturedFacts
           facts={[
             {
               icon: 'location-outline',
@@ -81,7 +81,7 @@ export function NextInterviewHero({
         />
         <Button label="Details" size="compact" onPress={onShowDetails} />
       </ButtonRow>
-    </HeroCard>
+    </FeaturedCard>
   );
 }
 

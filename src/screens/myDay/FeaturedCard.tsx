@@ -8,7 +8,7 @@ import { colors, gradients, radii, shadows, spacing } from '../../utils/theme';
 
 const RING_SIZES = [132, 220];
 
-interface HeroCardProps {
+interface FeaturedCardProps {
   icon: IconName;
   overline: string;
   title: string;
@@ -16,16 +16,16 @@ interface HeroCardProps {
 }
 
 /** The dark card at the top of My Day. */
-export function HeroCard({
+export function FeaturedCard({
   icon,
   overline,
   title,
   children,
-}: HeroCardProps): ReactElement {
+}: FeaturedCardProps): ReactElement {
   return (
     <View style={styles.card}>
       <LinearGradient
-        colors={gradients.hero}
+        colors={gradients.featuredCard}
         start={{ x: 1, y: 0 }}
         end={{ x: 0, y: 1 }}
         style={styles.background}
@@ -61,13 +61,17 @@ export function HeroCard({
   );
 }
 
-export interface HeroFact {
+export interface FeaturedFact {
   icon: IconName;
   text: string;
 }
 
 /** Omits the facts whose `text` is empty. */
-export function HeroFacts({ facts }: { facts: HeroFact[] }): ReactElement {
+export function FeaturedFacts({
+  facts,
+}: {
+  facts: FeaturedFact[];
+}): ReactElement {
   return (
     <View style={styles.facts}>
       {facts

@@ -7,20 +7,20 @@ import { countDaysFromToday, formatDateRange } from '../../utils/dateFormat';
 import { formatCountdown } from '../../utils/fairSchedule';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatInterviewStart } from '../interviews/interviewTimes';
-import { HeroCard, type HeroFact, HeroFacts } from './HeroCard';
+import { FeaturedCard, type FeaturedFact, FeaturedFacts } from './FeaturedCard';
 import { formatDuration } from './myDayText';
 import { countMinutesUntil } from './seekerSchedule';
 
-function buildVenueFact({ venue, city }: Fair): HeroFact {
+function buildVenueFact({ venue, city }: Fair): FeaturedFact {
   return { icon: 'location-outline', text: joinDetails(venue, city) };
 }
 
-interface CountdownHeroProps {
+interface CountdownCardProps {
   fair: Fair;
   now: number;
 }
 
-export function CountdownHero({ fair, now }: CountdownHeroProps): ReactElement {
+export function CountdownCard({ fair, now }: CountdownCardProps): ReactElement {
   const navigation = useNavigation();
   const { startsAt, endsAt, timeZone } = fair;
   const title =
@@ -29,8 +29,8 @@ export function CountdownHero({ fair, now }: CountdownHeroProps): ReactElement {
       : formatCountdown(fair);
 
   return (
-    <HeroCard icon="hourglass" overline="Doors open" title={title}>
-      <HeroFacts
+    <FeaturedCard icon="hourglass" overline="Doors open" title={title}>
+      <FeaturedFacts
         facts={[
           {
             icon: 'time-outline',
@@ -46,28 +46,28 @@ export function CountdownHero({ fair, now }: CountdownHeroProps): ReactElement {
         size="compact"
         onPress={() => navigation.navigate('AboutFair')}
       />
-    </HeroCard>
+    </FeaturedCard>
   );
 }
 
-interface OpenFairHeroProps {
+interface OpenFairCardProps {
   fair: Fair;
   onShowCode: () => void;
 }
 
-export function OpenFairHero({
+export function OpenFairCard({
   fair,
   onShowCode,
-}: OpenFairHeroProps): ReactElement {
+}: OpenFairCardProps): ReactElement {
   const end = formatInterviewStart(fair.endsAt, fair.timeZone);
 
   return (
-    <HeroCard
+    <FeaturedCard
       icon="radio-button-on"
       overline="Happening now"
       title="The fair is on"
     >
-      <HeroFacts
+      <FeaturedFacts
         facts={[
           { icon: 'time-outline', text: `Open until ${end}` },
           buildVenueFact(fair),
@@ -80,6 +80,6 @@ export function OpenFairHero({
         size="compact"
         onPress={onShowCode}
       />
-    </HeroCard>
+    </FeaturedCard>
   );
 }

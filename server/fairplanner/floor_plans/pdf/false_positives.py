@@ -16,16 +16,20 @@ _SPACING_SAMPLE_SIZE = 20
 _PAGE_NUMBER_OR_YEAR = re.compile(r"\d|(19|20)\d\d")
 
 
-def find_lookalikes(
+def find_false_positives(
     candidates: Sequence[Candidate], outlines: Mapping[Candidate, Outline]
 ) -> set[Candidate]:
-    bare_candidates = [candidate for candidate in candidates if candidate not in outlines]
+    unoutlined_candidates = [candidate for candidate in candidates if candidate not in outlines]
     return {
         *_find_legend_entries(candidates, outlines),
         *_find_small_print(candidates, outlines),
-        *_find_scale_marks(bare_candidates),
-        *(_find_grid_numbers(bare_candidates) if len(outlines) > len(bare_candidates) else []),
-        *_find_remote_numbers(candidates, set(bare_candidates)),
+        *_find_scale_marks(unoutlined_candidates),
+        *(
+            _find_grid_numbers(unoutlined_candidates)
+            if len(outlines) > len(unoutlined_candidates)
+            else []
+        ),
+        *_find_remote_numbers(candidates, set(unoutlined_candidates)),
     }
 
 
@@ -80,12 +84,12 @@ def _find_small_print(
     ]
 
 
-def _find_scale_marks(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
+def _find_scale_marks(unoutlined_candidates: Sequence[Candidate]) -> list[Candidate]:
     """A scale bar starts at 0, which no row of booths does."""
-    origins = [candidate.word for candidate in bare_candidates if candidate.key == "0"]
+    origins = [candidate.word for candidate in unoutlined_candidates if candidate.key == "0"]
     return [
         candidate
-        for candidate in bare_candidates
+        for candidate in unoutlined_candidates
         if any(
             origin.shares_line(candidate.word) and origin.start <= candidate.word.start
             for origin in origins
@@ -93,13 +97,15 @@ def _find_scale_marks(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
     ]
 
 
-def _find_grid_numbers(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
+def _find_grid_numbers(unoutlined_candidates: Sequence[Candidate]) -> list[Candidate]:
     """Beside outlined booths, a bare 1, 2, 3 in one row or column numbers the drawing's grid."""
     grid_numbers = []
-    for origin in (candidate.word for candidate in bare_candidates if candidate.key == "1"):
-        row = [item for item in bare_candidates if origin.shares_line(item.word)]
+    for origin in (candidate.word for candidate in unoutlined_candidates if candidate.key == "1"):
+        row = [item for item in unoutlined_candidates if origin.shares_line(item.word)]
         column = [
-            item for item in bare_candidates if abs(item.word.start - origin.start) < origin.height
+            item
+            for item in unoutlined_candidates
+            if abs(item.word.start - origin.start) < origin.height
         ]
         for axis in (row, column):
             if {"1", "2", "3"} <= {candidate.key for candidate in axis}:
@@ -108,11 +114,13 @@ def _find_grid_numbers(bare_candidates: Sequence[Candidate]) -> list[Candidate]:
 
 
 def _find_remote_numbers(
-    candidates: Sequence[Candidate], bare_candidates: Set[Candidate]
+    candidates: Sequence[Candidate], unoutlined_candidates: Set[Candidate]
 ) -> list[Candidate]:
     """A page number or a year is much farther from the booths than they are from each other."""
-    suspects = [item for item in bare_candidates if _PAGE_NUMBER_OR_YEAR.fullmatch(item.key)]
-    if not suspects or len(candidates) < 3:
+    page_number_candidates = [
+        item for item in unoutlined_candidates if _PAGE_NUMBER_OR_YEAR.fullmatch(item.key)
+    ]
+    if not page_number_candidates or len(candidates) < 3:
         return []
     centers = {candidate: candidate.word.page_center for candidate in candidates}
 
@@ -122,4 +130,4 @@ def _find_remote_numbers(
 
     sample = candidates[:: math.ceil(len(candidates) / _SPACING_SAMPLE_SIZE)]
     max_spacing = median(map(measure_spacing, sample)) * _MAX_SPACING_RATIO
-    return [suspect for suspect in suspects if measure_spacing(suspect) > max_spacing]
+    return [item for item in page_number_candidates if measure_spacing(item) > max_spacing]
