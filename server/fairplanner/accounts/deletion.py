@@ -8,7 +8,7 @@ from fairplanner.assessments.account_changes import (
 )
 from fairplanner.auth.sign_ins import lock_signed_in_user
 from fairplanner.auth.tokens import TokenClaims
-from fairplanner.feedback.models import Feedback
+from fairplanner.inbox.models import Feedback
 from fairplanner.interviews.cancellations import anonymize_user_interviews, find_interview_scope_ids
 from fairplanner.invites.requests import delete_user_invites
 from fairplanner.mail.queue import delete_code_mail, delete_queued_mail

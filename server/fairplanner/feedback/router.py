@@ -40,7 +40,7 @@ async def create_feedback(
 
 @admin_router.get("/feedback")
 async def list_feedback(session: ReadSession) -> list[FeedbackPublic]:
-    """Read what people sent through Contact Us, newest first."""
+    """Read the Contact Us messages and the bounce notices, newest first."""
     return [FeedbackPublic.model_validate(feedback) for feedback in await find_feedback(session)]
 
 

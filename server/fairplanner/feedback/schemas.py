@@ -27,6 +27,9 @@ class FeedbackPublic(FeedbackReceipt):
     user_id: UUID | None
     message: str
     reply_email: str | None
+    is_bounce_notice: bool = Field(
+        description="The server wrote it, about an organizer's e-mail that was not delivered."
+    )
     is_handled: bool
     created_at: datetime
 

@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fairplanner.core.errors import NotFoundError
 from fairplanner.core.safe_writes import insert_if_absent
 from fairplanner.core.settings import Settings
-from fairplanner.feedback.models import Feedback
 from fairplanner.feedback.schemas import FeedbackCreate
+from fairplanner.inbox.models import Feedback
 from fairplanner.mail.queue import enqueue_organizer_mail
 from fairplanner.users.models import User
 

@@ -3,7 +3,7 @@
 from datetime import UTC
 from zoneinfo import ZoneInfo
 
-from icalendar import Calendar, Event, vCalAddress
+from icalendar import Calendar, Event, vCalAddress, vText
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor, Fair
@@ -20,6 +20,13 @@ CANCEL_EXPLANATIONS = {
 }
 
 
+class _CalendarText(vText):
+    """Escapes every backslash. `vText` turns a backslash before "N" into a line break."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(vText(part).to_ical() for part in self.split("\\"))
+
+
 def _format_start(interview: Interview, fair: Fair) -> str:
     """Such as "Tuesday, April 13, 1:30 PM CDT"."""
     start = interview.starts_at.astimezone(ZoneInfo(fair.time_zone))
@@ -31,7 +38,7 @@ def _format_location(interview: Interview, fair: Fair) -> str:
 
 
 def _build_calendar(
-    interview: Interview, exhibitor: Exhibitor, fair: Fair, seeker: User
+    interview: Interview, exhibitor: Exhibitor, fair: Fair, seeker: User, description: str
 ) -> Attachment:
     """Calendars update or remove the entry that has the same UID and a lower sequence."""
     is_canceled = interview.status == InterviewStatus.CANCELED
@@ -42,10 +49,13 @@ def _build_calendar(
     event.add("dtstamp", get_current_time())
     event.add("dtstart", interview.starts_at.astimezone(UTC))
     event.add("dtend", interview.ends_at.astimezone(UTC))
-    event.add("summary", f"Interview with {exhibitor.name}")
-    event.add("location", _format_location(interview, fair))
+    event.add("summary", _CalendarText(f"Interview with {exhibitor.name}"))
+    event.add("location", _CalendarText(_format_location(interview, fair)))
+    event.add("description", _CalendarText(description))
     event.add("status", "CANCELLED" if is_canceled else "CONFIRMED")
-    event.add("organizer", vCalAddress(f"mailto:{SENDER_PLACEHOLDER}"))
+    event.add(
+        "organizer", vCalAddress(f"mailto:{SENDER_PLACEHOLDER}"), parameters={"CN": "Fair Planner"}
+    )
     # The answer is given in the app: no one reads a calendar's reply.
     event.add("attendee", vCalAddress(f"mailto:{seeker.email}"), parameters={"RSVP": "FALSE"})
     calendar = Calendar()
@@ -112,10 +122,18 @@ async def enqueue_seeker_mail(
         "Fair": fair.name,
     }
     lines = "\n".join(f"{label}: {value}" for label, value in details.items() if value)
-    calendar = _build_calendar(interview, exhibitor, fair, seeker)
-    mail = enqueue_mail(session, seeker.email, subject, f"{paragraph}\n\n{lines}\n", calendar)
-    # After the organizer's cancellations, the interviewer may no longer have access to the booth.
-    if interview.interviewer_id and interview.cancel_reason not in CANCEL_EXPLANATIONS:
+    body = f"{paragraph}\n\n{lines}\n"
+    calendar = _build_calendar(interview, exhibitor, fair, seeker, description=body)
+    mail = enqueue_mail(session, seeker.email, subject, body, calendar)
+    if interview.cancel_reason in CANCEL_EXPLANATIONS:
+        # The booth did not cancel it. The organizer must not learn who interviews whom.
+        mail.bounce_notice = (
+            f"An interview with {exhibitor.name} at {fair.name} was canceled, and the e-mail to "
+            "the job seeker could not be delivered. Unless they open the app, they may still "
+            "come, so leave word at the location.\n\n"
+            f"When: {details['When']}\nWhere: {details['Where']}"
+        )
+    elif interview.interviewer_id:
         interviewer = await session.get_one(User, interview.interviewer_id)
         mail.bounce_recipient = interviewer.email
         mail.bounce_notice = (

@@ -52,7 +52,7 @@ def enqueue_invite_mail(
 
 
 def enqueue_decline_mail(session: AsyncSession, request: InviteRequest, fair: Fair) -> None:
-    enqueue_mail(
+    mail = enqueue_mail(
         session,
         request.email,
         f"Your Skip The Line request for {fair.name}",
@@ -61,4 +61,8 @@ def enqueue_decline_mail(session: AsyncSession, request: InviteRequest, fair: Fa
         f"{fair.name}.\n\n"
         "If you think this is a mistake, write to the organizer through Contact Us in Teacher "
         "Fair Planner.\n",
+    )
+    mail.bounce_notice = (
+        f"You declined a request to recruit for {request.organization} at {fair.name}. The e-mail "
+        "that says so could not be delivered, so they may still be waiting for an answer."
     )

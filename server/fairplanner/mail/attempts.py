@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.core.clock import get_current_time
+from fairplanner.inbox.models import Feedback
 from fairplanner.mail.models import IS_QUEUED, MailOutage, MailStatus, QueuedMail
 from fairplanner.mail.queue import enqueue_mail
 
@@ -87,10 +88,12 @@ async def _schedule_retry(session: AsyncSession, mail: QueuedMail, error: str | 
     )
 
 
-def _enqueue_bounce_notice(session: AsyncSession, mail: QueuedMail) -> None:
+def _report_bounce(session: AsyncSession, mail: QueuedMail) -> None:
     if mail.bounce_recipient and mail.bounce_notice:
         subject = f"Not delivered: {mail.subject}"
         enqueue_mail(session, mail.bounce_recipient, subject, mail.bounce_notice)
+    elif mail.bounce_notice:
+        session.add(Feedback(message=mail.bounce_notice, is_bounce_notice=True))
 
 
 async def record_attempts(session: AsyncSession, attempts: Sequence[Attempt]) -> None:
@@ -100,7 +103,7 @@ async def record_attempts(session: AsyncSession, attempts: Sequence[Attempt]) ->
         if attempt.status == MailStatus.QUEUED:
             await _schedule_retry(session, attempt.mail, attempt.error)
         elif attempt.status != MailStatus.SENT:
-            _enqueue_bounce_notice(session, attempt.mail)
+            _report_bounce(session, attempt.mail)
             await finish_mail(session, [attempt.mail.id], attempt.status, attempt.error)
 
 

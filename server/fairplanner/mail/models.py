@@ -41,7 +41,7 @@ class QueuedMail(Entity, table=True):
     attachment_content: bytes | None = None
     bounce_recipient: str | None = None
     bounce_notice: str | None = None
-    """The text that is mailed to `bounce_recipient` if this message is not delivered."""
+    """Reports a failed delivery to `bounce_recipient`, or with none to the organizer's inbox."""
 
     status: MailStatus = Field(default=MailStatus.QUEUED, sa_type=build_enum_type(MailStatus))
     last_error: str | None = None

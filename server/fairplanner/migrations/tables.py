@@ -5,9 +5,9 @@ import fairplanner.auth.models
 import fairplanner.catalog.models
 import fairplanner.exhibitors.models
 import fairplanner.favorites.models
-import fairplanner.feedback.models
 import fairplanner.floor_plans.models
 import fairplanner.http.models
+import fairplanner.inbox.models
 import fairplanner.interviews.models
 import fairplanner.invites.models
 import fairplanner.mail.models

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlmodel import SQLModel
 
-from fairplanner.feedback.models import Feedback
+from fairplanner.inbox.models import Feedback
 from fairplanner.users.models import DeletedAccount
 from tests.support.api_calls import (
     build_favorite,

@@ -3,8 +3,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from fairplanner.feedback.models import Feedback
 from fairplanner.floor_plans.models import Booth, FloorPlan
+from fairplanner.inbox.models import Feedback
 from fairplanner.invites.models import InviteCode, InviteRequest
 from fairplanner.mail.models import QueuedMail
 from fairplanner.media.storage import MEDIA_URL_PREFIX

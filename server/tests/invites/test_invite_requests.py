@@ -131,6 +131,16 @@ async def test_decline_is_mailed(admin_client, database, settings, mail_sink, re
     assert "declined" in message.get_content()
 
 
+async def test_bounced_decline_is_in_the_inbox(admin_client, database, mail_sink, request_id):
+    mail_sink.behavior.recipient_replies["dana@example.org"] = ["550 No such user"]
+
+    await decline_request(admin_client, request_id)
+    await wait_for_empty_queue(database)
+
+    [notice] = (await admin_client.get("/admin/feedback")).json()
+    assert notice["message"].startswith("You declined a request to recruit for")
+
+
 async def test_approval_rejects_exhibitor_of_another_fair(admin_client, factory, request_id):
     exhibitor = await factory.create_exhibitor(await factory.create_fair())
 

@@ -64,7 +64,7 @@ export function InboxPage(): JSX.Element {
     <>
       <PageHeader
         title="Inbox"
-        description="Contact Us messages, for all your fairs."
+        description="Contact Us messages and undelivered e-mails, for all your fairs."
       />
       <QueryContent query={messagesQuery}>
         {messages => <MessageList messages={messages} />}

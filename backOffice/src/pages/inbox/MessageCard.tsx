@@ -17,6 +17,17 @@ function buildReplyLink(replyEmail: string): string {
   return `mailto:${address}?subject=${encodeURIComponent(REPLY_SUBJECT)}`;
 }
 
+function MessageIcon({ message }: { message: Message }): JSX.Element {
+  if (message.isHandled) {
+    return <IconTile name="checkmark" tone="match" />;
+  }
+  return message.isBounceNotice ? (
+    <IconTile name="alert-circle-outline" tone="warning" />
+  ) : (
+    <IconTile name="mail-outline" tone="primary" />
+  );
+}
+
 export function MessageCard({ message }: { message: Message }): JSX.Element {
   const { mutate, isPending } = useMutation({
     mutationFn: (isHandled: boolean) =>
@@ -31,13 +42,12 @@ export function MessageCard({ message }: { message: Message }): JSX.Element {
   return (
     <Card component="article">
       <Group gap="sm">
-        <IconTile
-          name={message.isHandled ? 'checkmark' : 'mail-outline'}
-          tone={message.isHandled ? 'match' : 'primary'}
-        />
+        <MessageIcon message={message} />
         <Box flex="1 1 12rem" miw={0}>
           <Text fw={600} c={colors.heading}>
-            {message.replyEmail ?? 'No address given'}
+            {message.isBounceNotice
+              ? 'E-mail not delivered'
+              : (message.replyEmail ?? 'No address given')}
           </Text>
           <Text size="sm" c="dimmed">
             {formatDateTime(message.createdAt)}
