@@ -1,28 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormTextField } from '../../components/FormTextField';
 import { IconBadge } from '../../components/IconBadge';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import { useUpdateProfile } from '../../hooks/useUpdateProfile';
 import { spacing } from '../../utils/theme';
-import { profileSchema } from './profileSchema';
-
-const nameSchema = profileSchema.pick({ displayName: true });
+import { NameField } from './NameField';
+import { useNameForm } from './useNameForm';
 
 /** Stands in for the profile code until the seeker has a name. */
 export function NamePromptCard(): ReactElement {
-  const updateProfile = useUpdateProfile();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameSchema),
-    defaultValues: { displayName: '' },
-  });
-  const submitName = handleSubmit(values => updateProfile.mutate(values));
+  const form = useNameForm();
 
   return (
     <Card style={styles.card}>
@@ -36,17 +25,8 @@ export function NamePromptCard(): ReactElement {
           out.
         </AppText>
       </View>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Full name"
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={submitName}
-      />
-      <RequestErrorNotice error={updateProfile.error} onRetry={submitName} />
-      <Button label="Show my code" onPress={submitName} />
+      <NameField form={form} />
+      <Button label="Show my code" onPress={form.submitName} />
     </Card>
   );
 }

@@ -1,15 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Dialog } from '../../components/Dialog';
-import { FormTextField } from '../../components/FormTextField';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import { useUpdateProfile } from '../../hooks/useUpdateProfile';
-import { fullNameSchema } from '../../utils/textSchemas';
-
-const nameSchema = z.object({ displayName: fullNameSchema });
+import { NameField } from '../account/NameField';
+import { useNameForm } from '../account/useNameForm';
 
 interface SeekerNameDialogProps {
   onSaved: (displayName: string) => void;
@@ -21,16 +14,7 @@ export function SeekerNameDialog({
   onSaved,
   onCancel,
 }: SeekerNameDialogProps): ReactElement {
-  const updateProfile = useUpdateProfile();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameSchema),
-    defaultValues: { displayName: '' },
-  });
-  const submitName = handleSubmit(values =>
-    updateProfile.mutate(values, {
-      onSuccess: () => onSaved(values.displayName),
-    }),
-  );
+  const form = useNameForm(onSaved);
 
   return (
     <Dialog
@@ -38,20 +22,11 @@ export function SeekerNameDialog({
       title="What’s your name?"
       message="It signs your e-mail, and is saved to your profile."
       confirmLabel="Open draft"
-      isLoading={updateProfile.isPending}
-      onConfirm={submitName}
+      isLoading={form.isSaving}
+      onConfirm={form.submitName}
       onCancel={onCancel}
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Full name"
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={submitName}
-      />
-      <RequestErrorNotice error={updateProfile.error} onRetry={submitName} />
+      <NameField form={form} />
     </Dialog>
   );
 }

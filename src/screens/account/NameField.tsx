@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { FormTextField } from '../../components/FormTextField';
+import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import type { NameForm } from './useNameForm';
+
+export function NameField({ form }: { form: NameForm }): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={form.submitName}
+      />
+      <RequestErrorNotice error={form.saveError} onRetry={form.submitName} />
+    </>
+  );
+}
