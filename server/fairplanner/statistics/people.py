@@ -13,6 +13,7 @@ from fairplanner.assessments.models import Assessment
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.exhibitors.spellings import SpellingIndex
 from fairplanner.favorites.models import Favorite
+from fairplanner.interviews.models import HOLDS_SLOT, Interview
 from fairplanner.notes.models import Note
 from fairplanner.statistics.schemas import CertificationAreaStatistics
 from fairplanner.users.models import SeekerProfile
@@ -69,7 +70,8 @@ async def find_seeker_areas(
         *(
             select(table.user_id).join(Exhibitor).where(Exhibitor.fair_id == fair_id)
             for table in (Favorite, Note, Visit)
-        )
+        ),
+        select(Interview.seeker_id).where(Interview.fair_id == fair_id, HOLDS_SLOT),
     )
     fair_codes = select(Assessment.seeker_code).where(
         Assessment.fair_id == fair_id, ~col(Assessment.deleted), ~col(Assessment.is_code_unknown)

@@ -27,7 +27,7 @@ class CertificationAreaStatistics(ApiSchema):
 class FairStatistics(ApiSchema):
     seeker_count: Annotated[
         int,
-        Field(description="Account holders who starred, visited, wrote a note or were assessed."),
+        Field(description="Users who starred, visited, wrote a note, were assessed or booked."),
     ]
     walk_up_count: Annotated[int, Field(description="People assessed without a profile code.")]
     exhibitor_count: int

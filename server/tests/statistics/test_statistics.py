@@ -149,6 +149,14 @@ async def test_only_an_exhibitors_live_interviews_are_counted(
     assert (statistics["interviewCount"], statistics["exhibitors"][0]["interviewCount"]) == (1, 1)
 
 
+async def test_seeker_with_only_an_interview_is_counted(
+    admin_client, client, fair, exhibitor, seeker, recruiter
+):
+    await InterviewCalls(client, fair).book_offer(recruiter, exhibitor, seeker)
+
+    assert (await get_statistics(admin_client, fair))["seekerCount"] == 1
+
+
 async def test_seeker_counts_in_each_certification_area(
     admin_client, client, factory, fair, exhibitor
 ):

@@ -125,10 +125,10 @@ export function Report({
         <ExhibitorTable exhibitors={exhibitors} />
       </SectionCard>
       <Text size="sm" c="dimmed">
-        Job seekers are app users who starred, visited, wrote a note or were
-        assessed. Candidates met counts each person once, and includes{' '}
-        {formatCount(statistics.walkUpCount, 'walk-up')} without the app. Notes
-        and ratings are never shown to organizers.
+        Job seekers are app users who starred, visited, wrote a note, were
+        assessed or have an interview. Candidates met counts each person once,
+        and includes {formatCount(statistics.walkUpCount, 'walk-up')} without
+        the app. Notes and ratings are never shown to organizers.
       </Text>
     </Stack>
   );
