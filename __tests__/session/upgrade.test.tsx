@@ -139,10 +139,13 @@ describe('the first session after the upgrade', () => {
     ).toMatchObject(expectedBody);
   });
 
-  test('does not send an empty profile field, which another phone may have filled', async () => {
+  test("dates an empty profile field to just after the account's creation", async () => {
     const requests = await recordFirstSync('seeker');
 
     const { body } = requests.find(({ route }) => route === 'PATCH /me')!;
-    expect(body.profile).not.toHaveProperty('resumeUrl');
+    expect(body).toMatchObject({
+      profile: { resumeUrl: null },
+      fieldUpdatedAt: { resumeUrl: '2027-01-11T03:12:45.689Z' },
+    });
   });
 });

@@ -1,5 +1,3 @@
-// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_cover_exhibitor_search.sql';
@@ -13,6 +11,7 @@ import m0008 from './0008_add_interviews.sql';
 import m0009 from './0009_add_tip_audience.sql';
 import m0010 from './0010_add_interview_and_favorite_changes.sql';
 import m0011 from './0011_add_candidate_schedules_and_offer_defaults.sql';
+import m0012 from './0012_send_emptied_profile_fields.sql';
 
   export default {
     journal,
@@ -28,7 +27,8 @@ m0007,
 m0008,
 m0009,
 m0010,
-m0011
+m0011,
+m0012
     }
   }
   
