@@ -92,8 +92,9 @@ async function pushEntries(
   { fairId, exhibitorId }: Pick<AssessmentRow, 'fairId' | 'exhibitorId'>,
   entries: OutboxEntry[],
 ): Promise<void> {
-  // The response also carries a delta, which the cursor keeps small.
-  const since = await getCursor(
+  // Each response also carries a delta, which only a pull stores. Advancing
+  // `since` keeps the earlier batches out of it.
+  let since = await getCursor(
     database.reader,
     buildAssessmentCursorKey(exhibitorId),
   );
@@ -108,6 +109,7 @@ async function pushEntries(
         since,
         items,
       });
+      since = response.cursor;
       return response.results;
     },
     storeItems: storeAssessments,
