@@ -1,8 +1,6 @@
 import type { Account } from '../../dev/backend/BackendClient';
-import {
-  deleteAssessment,
-  listUnsentFairIds,
-} from '../../src/db/assessmentRepository';
+import { listUnsentFairIds } from '../../src/db/assessmentQueries';
+import { deleteAssessment } from '../../src/db/assessmentRepository';
 import { assessments } from '../../src/db/schema';
 import {
   assessCandidate,

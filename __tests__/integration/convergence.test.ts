@@ -1,6 +1,6 @@
 import { getAccount, updateProfile } from '../../src/db/accountRepository';
 import { convertToContent } from '../../src/db/assessmentContent';
-import { findAssessment } from '../../src/db/assessmentRepository';
+import { findAssessment } from '../../src/db/assessmentQueries';
 import { saveNote } from '../../src/db/noteRepository';
 import { assessments, favorites, notes, visits } from '../../src/db/schema';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';

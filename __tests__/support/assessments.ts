@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LocalAssessment } from '../../src/db/assessmentRepository';
+import type { LocalAssessment } from '../../src/db/assessmentQueries';
 import type { AssessmentContent } from '../../src/db/assessmentContent';
 import {
   BASE_TIMESTAMP,

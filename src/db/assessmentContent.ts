@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 
 import type { Assessment } from '../api/types';
-import type { AssessmentRow } from './assessmentRepository';
+import type { AssessmentRow } from './assessmentQueries';
 
 export type FollowUpDecision = Assessment['followUp'];
 

@@ -2,10 +2,7 @@ import { and, eq, inArray, notInArray } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
 import type { Assessment, Delta } from '../api/types';
-import {
-  type AssessmentRow,
-  OUTBOX_JOIN_CONDITION,
-} from './assessmentRepository';
+import { type AssessmentRow, OUTBOX_JOIN_CONDITION } from './assessmentQueries';
 import { deleteRows, ROWS_PER_STATEMENT, upsertRows } from './bulkWrites';
 import { deleteCursor } from './cursorRepository';
 import type { Reader, Transaction } from './database';

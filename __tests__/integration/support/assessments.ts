@@ -3,10 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '../../../dev/backend/BackendClient';
 import type { Exhibitor } from '../../../src/api/types';
 import { getAccount } from '../../../src/db/accountRepository';
-import {
-  listAssessments,
-  saveAssessment,
-} from '../../../src/db/assessmentRepository';
+import { listAssessments } from '../../../src/db/assessmentQueries';
+import { saveAssessment } from '../../../src/db/assessmentRepository';
 import type { AssessmentContent } from '../../../src/db/assessmentContent';
 import { findMembership } from '../../../src/utils/findMembership';
 import { buildContent } from '../../support/assessments';

@@ -10,7 +10,7 @@ import { findDraft } from '../../../src/db/assessmentDraftRepository';
 import {
   findAssessment,
   listAssessments,
-} from '../../../src/db/assessmentRepository';
+} from '../../../src/db/assessmentQueries';
 import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
 import { countUnsentItems } from '../../../src/db/outboxRepository';
 import { AssessmentEditorScreen } from '../../../src/screens/assessments/editor/AssessmentEditorScreen';

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import { formatDateTime } from '../../utils/dateFormat';
 import { spacing } from '../../utils/theme';
 import { OPTIONAL_RATING_NAMES, RATING_LABELS } from './assessmentLabels';

@@ -7,7 +7,7 @@ import { NearSpellingNotice } from '../../components/NearSpellingNotice';
 import { Notice } from '../../components/Notice';
 import { ScreenList } from '../../components/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSession } from '../../hooks/useSession';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';

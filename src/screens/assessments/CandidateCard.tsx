@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Tag } from '../../components/Tag';
-import type { AssessmentRow } from '../../db/assessmentRepository';
+import type { AssessmentRow } from '../../db/assessmentQueries';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildMailtoUrl } from '../../utils/mailtoUrl';

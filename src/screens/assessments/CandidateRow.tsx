@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { MatchingPassage } from '../../components/MatchingPassage';
 import { Tag } from '../../components/Tag';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import type { InterviewEntry } from '../../db/interviewRepository';
 import type { SyncState } from '../../db/outboxRepository';
 import { joinDetails } from '../../utils/joinDetails';

@@ -1,5 +1,5 @@
 import type { AssessmentDraftContent } from '../../db/assessmentContent';
-import type { AssessmentRow } from '../../db/assessmentRepository';
+import type { AssessmentRow } from '../../db/assessmentQueries';
 import { normalizeSearchText } from '../../utils/searchText';
 import type { CandidateValues } from './assessmentSchema';
 

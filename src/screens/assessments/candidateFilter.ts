@@ -1,5 +1,5 @@
 import type { FollowUpDecision } from '../../db/assessmentContent';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import { normalizeSearchText } from '../../utils/searchText';
 import type { Candidate } from './candidates';
 

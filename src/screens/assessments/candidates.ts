@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
 
 import type { FollowUpDecision } from '../../db/assessmentContent';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import { normalizeSearchText } from '../../utils/searchText';
 import { type CandidateIdentity, getCandidateName } from './assessmentValues';
 import { parseContact } from './contactDetails';

@@ -1,4 +1,4 @@
-import type { AssessmentRow } from '../../db/assessmentRepository';
+import type { AssessmentRow } from '../../db/assessmentQueries';
 import { isPhoneNumber } from '../../utils/phoneNumber';
 
 /** A missing value is an empty string. */

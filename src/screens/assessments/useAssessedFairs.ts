@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   countAssessments,
   listUnsentFairIds,
-} from '../../db/assessmentRepository';
+} from '../../db/assessmentQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFairs } from '../../hooks/useFairs';

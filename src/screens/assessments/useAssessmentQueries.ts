@@ -11,12 +11,12 @@ import {
   listDrafts,
 } from '../../db/assessmentDraftRepository';
 import {
-  type AssessmentKey,
   type AssessmentScope,
   findAssessment,
   listAssessments,
   type LocalAssessment,
-} from '../../db/assessmentRepository';
+} from '../../db/assessmentQueries';
+import type { AssessmentKey } from '../../db/assessmentRepository';
 import { buildAssessmentCursorKey } from '../../db/assessmentSyncRepository';
 import { getCursor } from '../../db/cursorRepository';
 import type { Reader } from '../../db/database';

@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { hasErrorCode } from '../../api/ApiError';
-import type { CodeMatch, LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
+import type { CodeMatch } from '../../db/assessmentRepository';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import type { UserSession } from '../../session/UserSession';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Fair, Membership } from '../../api/types';
-import type { AssessmentScope } from '../../db/assessmentRepository';
+import type { AssessmentScope } from '../../db/assessmentQueries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFairs } from '../../hooks/useFairs';
 import { findMembership } from '../../utils/findMembership';

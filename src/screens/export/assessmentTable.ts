@@ -1,4 +1,4 @@
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import type { CsvCell, CsvTable } from '../../utils/csv';
 import { formatSortableDateTime } from '../../utils/dateFormat';
 import {

@@ -3,7 +3,7 @@ import writeXlsxFile, {
   type CellObject,
 } from 'write-excel-file/universal-single-thread';
 
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import type { InterviewEntry } from '../../db/interviewRepository';
 import { formatSortableDateTime } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/joinDetails';

@@ -1,5 +1,5 @@
 import type { FollowUpDecision } from '../../db/assessmentContent';
-import type { LocalAssessment } from '../../db/assessmentRepository';
+import type { LocalAssessment } from '../../db/assessmentQueries';
 import type { InterviewEntry } from '../../db/interviewRepository';
 import { type FileContent, encodeCsv } from '../../utils/csv';
 import { getCandidateName } from '../assessments/assessmentValues';

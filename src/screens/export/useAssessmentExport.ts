@@ -6,7 +6,7 @@ import type { AssessmentDraft } from '../../db/assessmentDraftRepository';
 import {
   listAssessments,
   type LocalAssessment,
-} from '../../db/assessmentRepository';
+} from '../../db/assessmentQueries';
 import { listInterviews } from '../../db/interviewRepository';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useResourceStatus } from '../../hooks/useResourceStatus';

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { syncAssessments } from '../../api/assessmentsApi';
 import type { Assessment, AssessmentInput } from '../../api/types';
 import { getAccount } from '../../db/accountRepository';
-import type { AssessmentRow } from '../../db/assessmentRepository';
+import type { AssessmentRow } from '../../db/assessmentQueries';
 import {
   applyAssessmentDelta,
   buildAssessmentCursorKey,

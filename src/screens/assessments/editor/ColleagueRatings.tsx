@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import type {
-  CodeMatch,
-  LocalAssessment,
-} from '../../../db/assessmentRepository';
+import type { LocalAssessment } from '../../../db/assessmentQueries';
+import type { CodeMatch } from '../../../db/assessmentRepository';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, spacing } from '../../../utils/theme';
 import type { CandidateValues } from '../assessmentSchema';

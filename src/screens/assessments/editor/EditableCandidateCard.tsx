@@ -10,10 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CodeInput } from '../../../components/CodeInput';
 import { IconButton } from '../../../components/IconButton';
-import type {
-  CodeMatch,
-  LocalAssessment,
-} from '../../../db/assessmentRepository';
+import type { LocalAssessment } from '../../../db/assessmentQueries';
+import type { CodeMatch } from '../../../db/assessmentRepository';
 import { spacing } from '../../../utils/theme';
 import type { CandidateValues } from '../assessmentSchema';
 import { CandidateCard } from '../CandidateCard';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { AssessmentDraftContent } from '../../../db/assessmentContent';
+import type { LocalAssessment } from '../../../db/assessmentQueries';
 import type {
   AssessmentKey,
   CodeMatch,
-  LocalAssessment,
 } from '../../../db/assessmentRepository';
 import { CandidateInterview } from '../../interviews/booth/CandidateInterview';
 import { buildInterviewee } from '../candidateInterviews';

@@ -10,10 +10,10 @@ import {
   listChangedFields,
 } from '../../../db/assessmentContent';
 import { deleteDraft, saveDraft } from '../../../db/assessmentDraftRepository';
+import type { LocalAssessment } from '../../../db/assessmentQueries';
 import {
   type CodeMatch,
   deleteAssessment,
-  type LocalAssessment,
   moveAssessment,
   restoreAssessment,
   saveAssessment,

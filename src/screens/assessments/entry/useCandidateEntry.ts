@@ -9,10 +9,8 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { hasErrorCode } from '../../../api/ApiError';
 import type { Membership } from '../../../api/types';
-import {
-  type CodeMatch,
-  listAssessmentsByCode,
-} from '../../../db/assessmentRepository';
+import { listAssessmentsByCode } from '../../../db/assessmentQueries';
+import type { CodeMatch } from '../../../db/assessmentRepository';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSession } from '../../../hooks/useSession';
 import type { CodeEntryMethod } from '../../../navigation/routes';

@@ -7,7 +7,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Membership } from '../../../api/types';
 import { listDrafts, saveDraft } from '../../../db/assessmentDraftRepository';
-import { listAssessmentsByCode } from '../../../db/assessmentRepository';
+import { listAssessmentsByCode } from '../../../db/assessmentQueries';
 import { saveCandidateSchedule } from '../../../db/offerRepository';
 import { useRequiredActiveFair } from '../../../hooks/useActiveFair';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
