@@ -55,7 +55,7 @@ beforeEach(async () => {
 afterEach(() => database.close());
 
 async function runSearch(filters, { sort = 'name', certArea = '' } = {}) {
-  const { facetValues, words } = await getCatalogOverview(
+  const { facetValues, fairText } = await getCatalogOverview(
     database.reader,
     FAIR_ID,
   );
@@ -71,7 +71,7 @@ async function runSearch(filters, { sort = 'name', certArea = '' } = {}) {
       }),
       rowLimit: 10,
     },
-    words,
+    fairText,
   );
   return { names: rows.map(row => row.name), rows, isApproximate };
 }

@@ -62,7 +62,7 @@ beforeEach(async () => {
 afterEach(() => database.close());
 
 async function runSearch({ filters = {}, ...options } = {}) {
-  const { words } = await getCatalogOverview(database.reader, FAIR_ID);
+  const { fairText } = await getCatalogOverview(database.reader, FAIR_ID);
   return searchExhibitors(
     database.reader,
     {
@@ -73,7 +73,7 @@ async function runSearch({ filters = {}, ...options } = {}) {
       rowLimit: 10,
       ...options,
     },
-    words,
+    fairText,
   );
 }
 

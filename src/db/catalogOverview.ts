@@ -1,4 +1,4 @@
-import { count, countDistinct, eq, sql } from 'drizzle-orm';
+import { count, countDistinct, eq, type SQL, sql } from 'drizzle-orm';
 
 import { listWords } from '../utils/textSearch';
 import type { Reader } from './database';
@@ -8,7 +8,8 @@ import {
   type Facet,
   FACET_VALUES_BY_WORD,
 } from './exhibitorSearchCriteria';
-import { exhibitors } from './schema';
+import { booths, exhibitors } from './schema';
+import type { FairText } from './termLookup';
 
 /** What a fair's exhibitors have in common, whatever the search. */
 export interface CatalogOverview {
@@ -17,8 +18,13 @@ export interface CatalogOverview {
   facetValues: Record<Facet, string[]>;
   /** The number of distinct stated values. */
   valueCounts: Record<'openPositions' | 'startingSalary' | 'booth', number>;
-  /** The words that a misspelled query is compared with. */
-  words: string[];
+  fairText: FairText;
+}
+
+function joinSearchTexts(
+  table: typeof booths | typeof exhibitors,
+): SQL<string> {
+  return sql`coalesce(group_concat(${table.searchText}), '')`;
 }
 
 export async function getCatalogOverview(
@@ -34,14 +40,18 @@ export async function getCatalogOverview(
   const [totals] = await reader
     .select({
       exhibitorCount: count(),
-      searchText: sql<string>`coalesce(group_concat(${exhibitors.searchText}), '')`,
+      exhibitorText: joinSearchTexts(exhibitors),
       openPositions: countDistinct(exhibitors.openPositions),
       startingSalary: countDistinct(exhibitors.startingSalary),
       booth: countDistinct(exhibitors.boothId),
     })
     .from(exhibitors)
     .where(eq(exhibitors.fairId, fairId));
-  const { exhibitorCount, searchText, ...valueCounts } = totals!;
+  const [boothTotals] = await reader
+    .select({ text: joinSearchTexts(booths) })
+    .from(booths)
+    .where(eq(booths.fairId, fairId));
+  const { exhibitorCount, exhibitorText, ...valueCounts } = totals!;
   return {
     exhibitorCount,
     facetValues: {
@@ -51,6 +61,10 @@ export async function getCatalogOverview(
       regions: await listValues('regions'),
     },
     valueCounts,
-    words: [...listWords([searchText]), ...FACET_VALUES_BY_WORD.keys()],
+    fairText: {
+      exhibitorText,
+      boothText: boothTotals!.text,
+      words: [...listWords([exhibitorText]), ...FACET_VALUES_BY_WORD.keys()],
+    },
   };
 }

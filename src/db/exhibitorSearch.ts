@@ -19,6 +19,7 @@ import {
   parseExhibitorQuery,
 } from './exhibitorSearchCriteria';
 import { booths, exhibitors } from './schema';
+import { buildTermLookups, type FairText, type TermLookup } from './termLookup';
 
 export type ExhibitorSort =
   'name' | 'bestMatch' | 'openPositions' | 'startingSalary' | 'booth';
@@ -46,6 +47,7 @@ interface ExhibitorPage {
 export interface ExhibitorSearchResult extends ExhibitorPage {
   query: string;
   terms: SearchTerm[];
+  lookups: TermLookup[];
   /** Whether nothing matched as typed, so that `rows` match near spellings. */
   isApproximate: boolean;
 }
@@ -79,10 +81,10 @@ function buildOrderTerms({ sort, matchCriteria }: ExhibitorSearch): SQL[] {
 async function readPage(
   reader: Reader,
   search: ExhibitorSearch,
-  terms: SearchTerm[],
+  lookups: TermLookup[],
 ): Promise<ExhibitorPage> {
   const { fairId, filters, matchCriteria, rowLimit } = search;
-  const condition = buildFilterCondition(fairId, filters, terms);
+  const condition = buildFilterCondition(fairId, filters, lookups);
   const orderTerms = [...buildOrderTerms(search), asc(exhibitors.sortName)];
   // Choosing the page first spares every other match the joins and the columns.
   const pageIds = reader
@@ -110,22 +112,26 @@ async function readPage(
   return { rows, resultCount };
 }
 
-/** Returns `terms` with near spellings from `fairWords`, or null if they match as typed or have none. */
+/** Returns `terms` with near spellings from `fairText`, or null if they match as typed or have none. */
 async function findCorrectedTerms(
   reader: Reader,
   { fairId, filters }: ExhibitorSearch,
   terms: SearchTerm[],
-  fairWords: string[],
+  fairText: FairText,
 ): Promise<SearchTerm[] | null> {
-  const correctedTerms = correctTerms(terms, fairWords);
+  const correctedTerms = correctTerms(terms, fairText.words);
   if (correctedTerms === null) {
     return null;
   }
-  // A word that `fairWords` lacks can still match, as a booth label does.
+  // A word that `fairText.words` lacks can still match, as a booth label does.
   const unknownTerms = terms.filter(
     (term, index) => term.length < correctedTerms[index]!.length,
   );
-  const condition = buildFilterCondition(fairId, filters, unknownTerms);
+  const condition = buildFilterCondition(
+    fairId,
+    filters,
+    buildTermLookups(unknownTerms, fairText),
+  );
   return (await reader.$count(exhibitors, condition)) === 0
     ? correctedTerms
     : null;
@@ -134,7 +140,7 @@ async function findCorrectedTerms(
 export async function searchExhibitors(
   reader: Reader,
   search: ExhibitorSearch,
-  fairWords: string[],
+  fairText: FairText,
 ): Promise<ExhibitorSearchResult> {
   const { query } = search.filters;
   const typedTerms = parseExhibitorQuery(query);
@@ -142,26 +148,28 @@ export async function searchExhibitors(
     reader,
     search,
     typedTerms,
-    fairWords,
+    fairText,
   );
   const terms = correctedTerms ?? typedTerms;
-  const page = await readPage(reader, search, terms);
+  const lookups = buildTermLookups(terms, fairText);
+  const page = await readPage(reader, search, lookups);
   return {
     ...page,
     query,
     terms,
+    lookups,
     isApproximate: correctedTerms !== null && page.resultCount > 0,
   };
 }
 
 /**
- * Counts the exhibitors that each value of `facet` leaves under `terms` and the
+ * Counts the exhibitors that each value of `facet` leaves under `lookups` and the
  * other `filters`, the commonest value first. Values that leave none are absent.
  */
 export function countFacetValues(
   reader: Reader,
   { fairId, filters }: Pick<ExhibitorSearch, 'fairId' | 'filters'>,
-  terms: SearchTerm[],
+  lookups: TermLookup[],
   facet: Facet,
 ): Promise<FacetValueCount[]> {
   const jsonArray =
@@ -173,7 +181,7 @@ export function countFacetValues(
     .select({ value, exhibitorCount: count() })
     .from(exhibitors)
     .crossJoin(sql`json_each(${jsonArray}) as facet`)
-    .where(buildFilterCondition(fairId, { ...filters, [facet]: [] }, terms))
+    .where(buildFilterCondition(fairId, { ...filters, [facet]: [] }, lookups))
     .groupBy(value)
     .orderBy(desc(count()), sql`${value} collate nocase`);
 }

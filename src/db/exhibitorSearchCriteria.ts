@@ -6,6 +6,7 @@ import { listFittingSubjects, type MatchCriteria } from '../utils/profileMatch';
 import { normalizeSearchText } from '../utils/searchText';
 import { parseQuery, type SearchTerm } from '../utils/textSearch';
 import { booths, exhibitors, favorites } from './schema';
+import type { TermLookup } from './termLookup';
 
 export type Facet = 'type' | 'gradeLevels' | 'subjects' | 'regions';
 
@@ -82,35 +83,40 @@ function buildFacetCondition(facet: Facet, values: string[]): SQL | undefined {
     : containsAnyValue(LIST_FACET_COLUMNS[facet], values);
 }
 
-function buildTermCondition(fairId: string, term: SearchTerm): SQL | undefined {
+function buildTermCondition(
+  fairId: string,
+  { term, exhibitorSubstrings, boothSubstrings }: TermLookup,
+): SQL {
   const facetConditions = term.map(word => {
     const facetValue = FACET_VALUES_BY_WORD.get(word);
     return facetValue && buildFacetCondition(facetValue[0], [facetValue[1]]);
   });
   const isBoothMatching = and(
     eq(booths.fairId, fairId),
-    containsAnySubstring(booths.searchText, term),
+    containsAnySubstring(booths.searchText, boothSubstrings),
   );
   return or(
-    containsAnySubstring(exhibitors.searchText, term),
     ...facetConditions,
-    sql`${exhibitors.boothId} in (select ${booths.id} from ${booths} where ${isBoothMatching})`,
-  );
+    containsAnySubstring(exhibitors.searchText, exhibitorSubstrings),
+    boothSubstrings.length > 0
+      ? sql`${exhibitors.boothId} in (select ${booths.id} from ${booths} where ${isBoothMatching})`
+      : undefined,
+  )!;
 }
 
-/** `terms` stand for `filters.query`. Terms and filters combine with AND, and the values of one filter with OR. */
+/** `lookups` stand for `filters.query`. Terms and filters combine with AND, and the values of one filter with OR. */
 export function buildFilterCondition(
   fairId: string,
   filters: ExhibitorFilters,
-  terms: SearchTerm[],
+  lookups: TermLookup[],
 ): SQL | undefined {
   const favoriteIds = sql`(select ${favorites.exhibitorId} from ${favorites} where ${favorites.isFavorite})`;
   return and(
     eq(exhibitors.fairId, fairId),
     filters.isFavoritesOnly ? inArray(exhibitors.id, favoriteIds) : undefined,
     // The longest word usually rejects the most rows.
-    ...sortBy(terms, [term => -term[0]!.length]).map(term =>
-      buildTermCondition(fairId, term),
+    ...sortBy(lookups, [({ term }) => -term[0]!.length]).map(lookup =>
+      buildTermCondition(fairId, lookup),
     ),
     ...FACETS.map(facet => buildFacetCondition(facet, filters[facet])),
   );

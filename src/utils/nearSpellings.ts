@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+import { escapeRegExp } from 'es-toolkit/string';
 import { distance } from 'fastest-levenshtein';
 
 const MIN_WORD_LENGTH = 3;
@@ -10,6 +12,17 @@ function listTranspositions(word: string): string[] {
   return [...word.slice(1)].map(
     (letter, index) =>
       word.slice(0, index) + letter + word[index] + word.slice(index + 2),
+  );
+}
+
+/** Cuts `word` into `partCount` parts of about the same length. */
+function splitEvenly(word: string, partCount: number): string[] {
+  const partLength = word.length / partCount;
+  return range(partCount).map(index =>
+    word.slice(
+      Math.round(index * partLength),
+      Math.round((index + 1) * partLength),
+    ),
   );
 }
 
@@ -52,7 +65,13 @@ export function findNearSpellings(
     );
   }
 
-  const editCounts = candidates.map(countEditsToStart);
+  // With more parts than edits, a near spelling keeps one part or is a transposition.
+  const fragments = [...splitEvenly(word, maxEditCount + 1), ...transpositions];
+  const fragmentPattern = new RegExp(fragments.map(escapeRegExp).join('|'));
+  const similarWords = candidates.filter(candidate =>
+    fragmentPattern.test(candidate),
+  );
+  const editCounts = similarWords.map(countEditsToStart);
   const minEditCount = editCounts.includes(1) ? 1 : maxEditCount;
-  return candidates.filter((_, index) => editCounts[index] === minEditCount);
+  return similarWords.filter((_, index) => editCounts[index] === minEditCount);
 }

@@ -1,3 +1,5 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_cover_exhibitor_search.sql';
@@ -12,6 +14,7 @@ import m0009 from './0009_add_tip_audience.sql';
 import m0010 from './0010_add_interview_and_favorite_changes.sql';
 import m0011 from './0011_add_candidate_schedules_and_offer_defaults.sql';
 import m0012 from './0012_send_emptied_profile_fields.sql';
+import m0013 from './0013_cover_best_match_search.sql';
 
   export default {
     journal,
@@ -28,7 +31,8 @@ m0008,
 m0009,
 m0010,
 m0011,
-m0012
+m0012,
+m0013
     }
   }
   

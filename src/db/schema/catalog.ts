@@ -60,12 +60,17 @@ export const exhibitors = sqliteTable(
     vocabularyVersion: integer().notNull().default(0),
   },
   table => [
-    // Covers the text search, so a keystroke reads no row that it rejects.
+    // Covers a query's words and the best match, so a keystroke reads only the rows of its page.
     index('exhibitors_search').on(
       table.fairId,
       table.sortName,
       table.searchText,
       table.boothId,
+      table.type,
+      table.gradeLevels,
+      table.subjectNames,
+      table.openPositions,
+      table.id,
     ),
     index('exhibitors_booth').on(table.boothId),
   ],

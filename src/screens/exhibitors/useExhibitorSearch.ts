@@ -67,9 +67,9 @@ export function useExhibitorSearch(fairId: string): ExhibitorSearchController {
 
   const search = { ...state, fairId, matchCriteria };
   const resultQuery = useDatabaseQuery({
-    // `dataUpdatedAt` stands for the overview's words, which are too many to hash.
+    // `dataUpdatedAt` stands for the overview's text, which is too long to hash.
     queryKey: ['exhibitorSearch', search, overviewQuery.dataUpdatedAt],
-    queryFn: reader => searchExhibitors(reader, search, overview!.words),
+    queryFn: reader => searchExhibitors(reader, search, overview!.fairText),
     enabled: overview !== undefined,
     placeholderData: keepPreviousData,
   });

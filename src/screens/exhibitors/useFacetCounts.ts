@@ -13,11 +13,11 @@ export function useFacetCounts(
   { fairId, filters, result }: ExhibitorSearchController,
   facet: Facet,
 ): UseQueryResult<FacetValueCount[]> {
-  const terms = result?.terms ?? [];
+  const lookups = result?.lookups ?? [];
   return useDatabaseQuery({
-    queryKey: ['facetCounts', fairId, filters, terms, facet],
+    queryKey: ['facetCounts', fairId, filters, lookups, facet],
     queryFn: reader =>
-      countFacetValues(reader, { fairId, filters }, terms, facet),
+      countFacetValues(reader, { fairId, filters }, lookups, facet),
     placeholderData: keepPreviousData,
   });
 }

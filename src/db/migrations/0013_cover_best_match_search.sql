@@ -1,0 +1,2 @@
+DROP INDEX `exhibitors_search`;--> statement-breakpoint
+CREATE INDEX `exhibitors_search` ON `exhibitors` (`fair_id`,`sort_name`,`search_text`,`booth_id`,`type`,`grade_levels`,`subject_names`,`open_positions`,`id`);
