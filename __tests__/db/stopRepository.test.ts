@@ -1,6 +1,10 @@
 import { ServerClock } from '../../src/api/ServerClock';
-import { setFavorite } from '../../src/db/favoriteRepository';
-import { listStops, setVisited } from '../../src/db/stopRepository';
+import {
+  listStops,
+  setRouteFavorite,
+  setRouteTopChoice,
+  setVisited,
+} from '../../src/db/stopRepository';
 import { updateVisit } from '../../src/db/visitRepository';
 import {
   buildBooth,
@@ -36,7 +40,7 @@ function runWrite(write, { id }, fields) {
 
 async function starExhibitors(...exhibitors) {
   for (const exhibitor of exhibitors) {
-    await runWrite(setFavorite, exhibitor, { isFavorite: true });
+    await runWrite(setRouteFavorite, exhibitor, { isFavorite: true });
   }
 }
 
@@ -53,6 +57,25 @@ test('a visited stop stays first when an earlier booth is starred', async () => 
   expect(await listLabels()).toEqual(['A2', 'A1', 'A3']);
 });
 
+describe('a visit that stored no number', () => {
+  beforeEach(async () => {
+    await starExhibitors(SECOND, THIRD);
+    await runWrite(updateVisit, SECOND, { isVisited: true });
+  });
+
+  test('stays first when an earlier booth is starred', async () => {
+    await starExhibitors(FIRST);
+
+    expect(await listLabels()).toEqual(['A2', 'A1', 'A3']);
+  });
+
+  test('stays first when another stop becomes a top choice', async () => {
+    await runWrite(setRouteTopChoice, THIRD, { isTopChoice: true });
+
+    expect(await listLabels()).toEqual(['A2', 'A3']);
+  });
+});
+
 test('undoing a visit releases its number', async () => {
   await starExhibitors(SECOND);
   await runWrite(setVisited, SECOND, { isVisited: true });
@@ -66,7 +89,7 @@ test('undoing a visit releases its number', async () => {
 test('a top choice is the first stop', async () => {
   await starExhibitors(FIRST, THIRD);
 
-  await runWrite(updateVisit, THIRD, { isTopChoice: true });
+  await runWrite(setRouteTopChoice, THIRD, { isTopChoice: true });
 
   expect(await listLabels()).toEqual(['A3', 'A1']);
 });

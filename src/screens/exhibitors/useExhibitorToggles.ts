@@ -1,8 +1,10 @@
 import { useSnackbar } from '../../components/Snackbar';
 import type { ExhibitorListing } from '../../db/exhibitorListing';
-import { setFavorite } from '../../db/favoriteRepository';
-import { setVisited } from '../../db/stopRepository';
-import { updateVisit } from '../../db/visitRepository';
+import {
+  setRouteFavorite,
+  setRouteTopChoice,
+  setVisited,
+} from '../../db/stopRepository';
 import { useUnawaitedWrite } from '../../hooks/useUnawaitedWrite';
 
 interface ExhibitorToggles {
@@ -20,9 +22,9 @@ export function useExhibitorToggles(
   { id: exhibitorId, name, isFavorite, isVisited }: ExhibitorListing,
   { offersUndo = false, undoOffset = 0 } = {},
 ): ExhibitorToggles {
-  const writeFavorite = useUnawaitedWrite(setFavorite);
+  const writeFavorite = useUnawaitedWrite(setRouteFavorite);
   const writeVisit = useUnawaitedWrite(setVisited);
-  const writeTopChoice = useUnawaitedWrite(updateVisit);
+  const writeTopChoice = useUnawaitedWrite(setRouteTopChoice);
   const showSnackbar = useSnackbar();
 
   function showUndo(message: string, undo: () => void): void {
