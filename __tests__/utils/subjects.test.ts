@@ -10,7 +10,7 @@ import {
   SUBJECT_NAMES,
 } from '../../src/utils/subjects';
 
-// The names are those that five states publish for their certificates. The
+// The names are those of twelve states' certificates. The
 // expected subjects are model-labelled.
 const CERTIFICATIONS = Papa.parse(
   fs.readFileSync(
@@ -44,6 +44,19 @@ test('the name of each subject gives that subject alone', () => {
   expect(SUBJECT_NAMES.map(findSubjects)).toEqual(
     SUBJECT_NAMES.map(name => [name]),
   );
+});
+
+test.each([
+  ['Art, Elementary', ['Art']],
+  ['Art, Elementary education', ['Art', 'Elementary education']],
+  ['Elementary, Art', ['Elementary education', 'Art']],
+  ['Science/Biology', ['Biology']],
+  ['Biology and General Science', ['Biology', 'Science']],
+  ['Middle Childhood Education, Mathematics', ['Math']],
+  ['English as an Additional Language', ['ESL']],
+  ['Orthopedic Impairments', ['Special education']],
+])('%j gives %j', (text, expected) => {
+  expect(findSubjects(text)).toEqual(expected);
 });
 
 test('an unknown subject stays as typed', () => {

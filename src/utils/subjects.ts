@@ -34,6 +34,12 @@ const CONJUNCTION = /[/&+]|\band\b/i;
 /** "PreK-12" is a range of grades, and not the subject Early childhood. */
 const GRADE_RANGE =
   /\b(pre-? ?)?(k|kindergarten) ?(-|\u2013|to|through) ?(grade )?\d+/gi;
+/** "Core Subjects (Grades EC-6)" is the phrase "core subjects ec 6". */
+const GRADE_WORD = /\bgrades?\b/gi;
+/** Grades 5 to 9, and not "childhood education", which is Elementary education. */
+const MIDDLE_GRADES = /\bmiddle childhood education\b/gi;
+/** "Art, Elementary" is one title with its level, and not a list of two. */
+const COMMA_BEFORE_LEVEL = /^([^,;]+),(\s*(?:elementary|primary)\s*)$/i;
 /** While a query is typed, fewer letters are the start of too many other words. */
 const MIN_PREFIX_LENGTH = 6;
 
@@ -104,34 +110,52 @@ function listSubjectPhrases(
   return phrases;
 }
 
-/** The parts of `title` that a conjunction joins to a subject, as in "Elementary/Special Education". */
-function listJoinedParts(title: string): string[] {
+/** The conjunctions of `title` that a subject follows. */
+function listConjunctions(
+  title: string,
+): { textBefore: string; subjectAfter: Subject }[] {
   const parts = title.split(CONJUNCTION).map(splitWords);
-  return parts
-    .filter((_, index) =>
-      findLongestPhrase(parts[index + 1] ?? [], 0, SUBJECTS_BY_PHRASE),
-    )
-    .map(words => words.join(' '));
+  return parts.flatMap((words, index) => {
+    const phrase = findLongestPhrase(
+      parts[index + 1] ?? [],
+      0,
+      SUBJECTS_BY_PHRASE,
+    );
+    return phrase
+      ? { textBefore: words.join(' '), subjectAfter: phrase.subject }
+      : [];
+  });
 }
 
 function findSubjectsInTitle(title: string): string[] {
   const phrases = listSubjectPhrases(splitWords(title), SUBJECTS_BY_PHRASE);
+  const conjunctions = listConjunctions(title);
+  // In "Elementary/Special Education", the qualifier is a subject of its own.
   const mainPhrases = phrases.filter(
     ({ phrase }) =>
-      !QUALIFIERS.has(phrase) || listJoinedParts(title).includes(phrase),
+      !QUALIFIERS.has(phrase) ||
+      conjunctions.some(({ textBefore }) => textBefore.endsWith(phrase)),
   );
   const subjects = (mainPhrases.length > 0 ? mainPhrases : phrases).map(
     ({ subject }) => subject,
   );
-  // In "World Language - Spanish", the parent is only a heading.
+  // The parent is only a heading in "World Language - Spanish", but not in "History and Social Studies".
+  const isHeading = (subject: Subject): boolean =>
+    subjects.some(({ parent }) => parent === subject.name) &&
+    !conjunctions.some(({ subjectAfter }) => subjectAfter === subject);
   return subjects
-    .map(({ name }) => name)
-    .filter(name => !subjects.some(({ parent }) => parent === name));
+    .filter(subject => !isHeading(subject))
+    .map(({ name }) => name);
 }
 
 /** Returns the vocabulary's subjects that `text`, a title or a list of titles, names. */
 export function findSubjects(text: string): string[] {
-  const titles = text.replace(GRADE_RANGE, '').split(LIST_SEPARATOR);
+  const titles = text
+    .replace(GRADE_RANGE, '')
+    .replace(GRADE_WORD, '')
+    .replace(MIDDLE_GRADES, '')
+    .replace(COMMA_BEFORE_LEVEL, '$1 $2')
+    .split(LIST_SEPARATOR);
   return uniq(titles.flatMap(findSubjectsInTitle));
 }
 
