@@ -140,6 +140,10 @@ for (const [name, islandCount, rowCount] of [
 
     await page.getByRole('radio', { name: 'Favorites only' }).click();
     await captureScreen(`floor-plan-${name}-stops`);
+
+    await pressButton(page, 'Mark visited');
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+    await captureScreen(`floor-plan-${name}-undo`);
   });
 }
 

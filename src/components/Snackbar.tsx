@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +25,7 @@ const BOTTOM_OFFSET = 88;
 interface SnackbarContent {
   message: string;
   action?: Action;
-  /** Room for a floating button above the tab bar. */
+  /** Raises the snackbar by this many points, clear of what it must not cover. */
   extraBottomOffset?: number;
 }
 type ShowSnackbar = (content: SnackbarContent) => void;
@@ -84,9 +84,14 @@ function Snackbar({
       ]}
     >
       <SlideIn role="status" offset={spacing.xl} style={styles.snackbar}>
-        <View style={styles.message}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          style={styles.message}
+          onPress={onDismiss}
+        >
           <AppText color="onPrimary">{message}</AppText>
-        </View>
+        </Pressable>
         {action && (
           <Touchable
             style={styles.action}

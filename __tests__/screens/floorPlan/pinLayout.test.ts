@@ -5,7 +5,10 @@ import {
 import { buildPins } from '../../../src/screens/floorPlan/boothPins';
 import { measureBoothSpacing } from '../../../src/screens/floorPlan/boothSpacing';
 import { projectPosition } from '../../../src/screens/floorPlan/camera';
-import { getOverviewCamera } from '../../../src/screens/floorPlan/cameraRequest';
+import {
+  getOverviewCamera,
+  getOverviewCameraWithEntrance,
+} from '../../../src/screens/floorPlan/cameraRequest';
 import {
   findTappedPin,
   layOutPins,
@@ -36,7 +39,8 @@ function buildGrid(getFields = () => ({})) {
 }
 
 function layOut(pins, camera, selectedPinId = null) {
-  return layOutPins({ pins, selectedPinId }, camera, VIEWPORT);
+  const boothPositions = pins.map(pin => pin.position);
+  return layOutPins({ pins, boothPositions, selectedPinId }, camera, VIEWPORT);
 }
 
 function getBadgeBox({ pin, badgeBox }, camera) {
@@ -102,6 +106,63 @@ test('badges that make room at the edge stay in view', () => {
   expect(Math.min(...centers)).toBeGreaterThan(12);
 });
 
+describe('in blocks of two columns between aisles', () => {
+  const booths = buildGrid().filter(
+    (_, index) => (index % COLUMN_COUNT) % 3 < 2,
+  );
+  const boothPositions = booths.map(pin => pin.position);
+
+  function listCoveredBooths(boxes, camera) {
+    const boothSize = camera.zoom * VIEWPORT.width * VIEWPORT.boothSpacing;
+    return booths.filter(({ position }) => {
+      const numberBox = {
+        ...projectPosition(position, camera, VIEWPORT),
+        width: boothSize * 0.45,
+        height: boothSize * 0.3,
+      };
+      return boxes.some(box => doBoxesOverlap(box, numberBox));
+    });
+  }
+
+  test.each([0.8, 1, 1.5, 2, 3])(
+    'no stop covers a printed number at zoom %d',
+    zoom => {
+      const camera = { ...OVERVIEW, zoom };
+      const pins = booths
+        .filter(({ id }) =>
+          ['169', '189', '190', '209', '210', '232'].includes(id),
+        )
+        .map((pin, index) => ({ ...pin, stopNumber: index + 1 }));
+
+      const { markers } = layOutPins(
+        { pins, boothPositions },
+        camera,
+        VIEWPORT,
+      );
+
+      const boxes = markers.map(marker => getBadgeBox(marker, camera));
+      expect(boxes).toHaveLength(6);
+      expect(listCoveredBooths(boxes, camera)).toEqual([]);
+    },
+  );
+
+  test('the entrance label moves off the last row', () => {
+    const entrancePosition = { x: 0.5, y: 1 };
+
+    const { entranceBox } = layOutPins(
+      { pins: [], boothPositions, entrancePosition },
+      OVERVIEW,
+      VIEWPORT,
+    );
+
+    const box = translateBox(
+      entranceBox,
+      projectPosition(entrancePosition, OVERVIEW, VIEWPORT),
+    );
+    expect(listCoveredBooths([box], OVERVIEW)).toEqual([]);
+  });
+});
+
 describe('findTappedPin', () => {
   test.each([
     ['selected', 'default', '210'],
@@ -146,6 +207,18 @@ describe('the overview', () => {
     const camera = getOverviewCamera(positions, VIEWPORT);
 
     expect(projectPosition(positions[0], camera, VIEWPORT).x).toBeLessThan(40);
+  });
+
+  test('shows the whole label of an entrance at its edge', () => {
+    const entrance = { x: 0.1, y: 0.6 };
+
+    const camera = getOverviewCameraWithEntrance(
+      [{ x: 0.9, y: 0.6 }],
+      entrance,
+      VIEWPORT,
+    );
+
+    expect(projectPosition(entrance, camera, VIEWPORT).x).toBeGreaterThan(37);
   });
 
   test.each([0.3, 1, 4])(

@@ -131,7 +131,7 @@ export function BoothCard({
 interface StopCardProps {
   stop: Stop;
   stops: Stop[];
-  /** Raises the Undo snackbar above the card's buttons. */
+  /** Raises the Undo snackbar above the map, so that it covers no pin. */
   undoOffset: number;
   onSelect: (selection: BoothSelection) => void;
 }

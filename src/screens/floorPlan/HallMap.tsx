@@ -50,19 +50,31 @@ function MapContent({
   const selectedPinId = selectedGroup?.id ?? null;
 
   const pins = useMemo(() => buildPins(groups, viewer), [groups, viewer]);
+  const boothPositions = useMemo(
+    () => boothGroups.flatMap(({ position }) => position ?? []),
+    [boothGroups],
+  );
   const scene = useMemo(
     () => ({
       pins,
+      boothPositions,
       selectedPinId,
       highlightsAll: matchingGroups !== null,
       entrancePosition: plan.entrancePosition,
     }),
-    [matchingGroups, pins, plan.entrancePosition, selectedPinId],
+    [
+      boothPositions,
+      matchingGroups,
+      pins,
+      plan.entrancePosition,
+      selectedPinId,
+    ],
   );
+  // Puts the snackbar on the header's filter, just above the map.
+  const undoOffset = size.height - bottomInset - spacing.lg;
   const coveredHeight = bottomInset + (selectedGroup ? cardHeight : 0);
   const { camera, viewport } = useMapCamera({
     plan,
-    boothGroups,
     scene,
     request: cameraRequest,
     width: size.width,
@@ -127,7 +139,7 @@ function MapContent({
             <StopCard
               stop={currentStop}
               stops={stops}
-              undoOffset={cardHeight}
+              undoOffset={undoOffset}
               onSelect={selectBooth}
             />
           ) : (

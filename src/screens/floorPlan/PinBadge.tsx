@@ -13,7 +13,7 @@ const VARIANT_ICONS = {
   topChoice: 'flag',
   visited: 'checkmark',
 } as const;
-const CORNER_SIZE = 13;
+const CORNER_SIZE = 12;
 
 function BadgeText({ children }: { children: string | number }): ReactElement {
   return (
@@ -76,8 +76,8 @@ const styles = StyleSheet.create({
   },
   corner: {
     position: 'absolute',
-    top: -4,
-    right: -5,
+    top: -7,
+    right: -7,
     width: CORNER_SIZE,
     height: CORNER_SIZE,
     borderWidth: 1,

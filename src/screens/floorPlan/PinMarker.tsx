@@ -4,7 +4,7 @@ import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { colors, radii, spacing } from '../../utils/theme';
-import type { Box } from './badgeLayout';
+import { type Box, getEdgeDistance, type Size } from './badgeLayout';
 import { formatPinName } from './boothPins';
 import { ANCHOR_SIZE, getPinAccessibilityProps } from './pinAppearance';
 import { PinBadge } from './PinBadge';
@@ -20,7 +20,7 @@ interface PinMarkerProps {
   onSelect: (pinId: string) => void;
 }
 
-const STEM_WIDTH = 2;
+const STEM_WIDTH = 1.5;
 const RING_WIDTH = 2;
 
 function positionBox({ x, y, width, height }: Box): ViewStyle {
@@ -34,7 +34,8 @@ function positionBox({ x, y, width, height }: Box): ViewStyle {
 }
 
 /** The stem runs from the badge's center to the edge of the printed number. */
-function positionStem({ x, y }: Box, clearance: number): ViewStyle {
+function positionStem({ x, y }: Box, numberSize: Size): ViewStyle {
+  const clearance = getEdgeDistance(numberSize, { x, y });
   const distance = Math.hypot(x, y);
   const fraction = (distance + clearance) / 2 / distance;
   return {
@@ -50,7 +51,7 @@ function positionStem({ x, y }: Box, clearance: number): ViewStyle {
 
 export function PinMarker({
   marker: { pin, badgeBox, hasStem, nameBox },
-  layout: { boothSize, clearance },
+  layout: { boothSize, numberSize },
   planSize,
   isSelected,
   inverseScaleStyle,
@@ -69,11 +70,17 @@ export function PinMarker({
         {...getPinAccessibilityProps(pin, onSelect)}
         style={[StyleSheet.absoluteFill, inverseScaleStyle]}
       >
-        {isSelected && (
-          <View style={[styles.boothHighlight, positionBox(boothBox)]} />
+        {hasStem && (
+          <View
+            style={[
+              styles.boothHighlight,
+              isSelected && styles.selectedBoothHighlight,
+              positionBox(boothBox),
+            ]}
+          />
         )}
         {hasStem && (
-          <View style={[styles.stem, positionStem(badgeBox, clearance)]} />
+          <View style={[styles.stem, positionStem(badgeBox, numberSize)]} />
         )}
         {nameBox && (
           <View style={[styles.nameBox, positionBox(nameBox)]}>
@@ -117,8 +124,9 @@ const styles = StyleSheet.create({
   boothHighlight: {
     borderRadius: '20%',
     backgroundColor: colors.accent,
-    opacity: 0.22,
+    opacity: 0.16,
   },
+  selectedBoothHighlight: { opacity: 0.32 },
   stem: { borderRadius: radii.pill, backgroundColor: colors.heading },
   ring: {
     position: 'absolute',

@@ -116,6 +116,7 @@ export function PlanCanvas({
           {scene.entrancePosition && (
             <EntranceMarker
               position={scene.entrancePosition}
+              labelOffset={layout.entranceBox.y}
               inverseScaleStyle={inverseScaleStyle}
             />
           )}

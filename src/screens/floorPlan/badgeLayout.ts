@@ -1,16 +1,39 @@
-import { range } from 'es-toolkit/math';
-
 import type { Point } from './camera';
 
-/** A rectangle by its center, in points. */
-export interface Box extends Point {
+/** In points. */
+export interface Size {
   width: number;
   height: number;
 }
 
+/** A rectangle by its center. */
+export interface Box extends Point, Size {}
+
+/** Every position is relative to the booth of the badge. */
+export interface BadgeRequest {
+  size: Size;
+  /** The size of the booth's own printed number. */
+  numberSize: Size;
+  minStemLength: number;
+  maxStemLength: number;
+  /** The badge never overlaps these. */
+  obstacles: Box[];
+  /** The printed numbers of other booths, which the badge avoids where there is room. */
+  numberBoxes: Box[];
+  isAllowed: (box: Box) => boolean;
+}
+
 const BADGE_GAP = 1;
-/** In degrees from straight up, in order of preference. */
-const DIRECTIONS = [0, -45, 45, -90, 90, -135, 135, 180];
+const STEM_LENGTH_STEP = 3;
+/** The points of stem length that are worth adding to keep a badge off one number. */
+const COVERING_COST = 60;
+/** The same for a stem over a number or a badge. */
+const CROSSING_COST = 18;
+/** Unit vectors in order of preference, from their degrees clockwise of straight up. */
+const DIRECTIONS = [0, -90, 90, 180, -45, 45, -135, 135].map(degrees => {
+  const radians = (degrees * Math.PI) / 180;
+  return { x: Math.sin(radians), y: -Math.cos(radians) };
+});
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
@@ -23,38 +46,83 @@ export function translateBox(box: Box, offset: Point): Box {
   return { ...box, x: box.x + offset.x, y: box.y + offset.y };
 }
 
-/**
- * Returns `preferredBox`, which is above `anchor` and relative to it, or else the nearest box
- * around `anchor` that overlaps no obstacle and whose center `isAllowed`.
- * Each of `ringCount` rings is one badge farther out.
- */
-export function findFreeBox(
-  preferredBox: Box,
-  anchor: Point,
-  obstacles: Box[],
-  ringCount: number,
-  isAllowed: (center: Point) => boolean,
-): Box | undefined {
-  const { width, height } = preferredBox;
-  const candidates = range(ringCount).flatMap(ringIndex =>
-    DIRECTIONS.map(degrees => {
-      const radians = (degrees * Math.PI) / 180;
-      const distance = -preferredBox.y + ringIndex * height * 0.7;
-      return {
-        ...preferredBox,
-        x: Math.sin(radians) * (distance + (width - height) / 2),
-        y: -Math.cos(radians) * distance,
-      };
-    }),
+/** Returns the distance from a box's center to its edge in the direction of `target`. */
+export function getEdgeDistance(
+  { width, height }: Size,
+  target: Point,
+): number {
+  const { x, y } = target;
+  const fraction = Math.min(width / Math.abs(x), height / Math.abs(y)) / 2;
+  return fraction * Math.hypot(x, y);
+}
+
+/** Whether the line from the origin to `end` passes over `box`. */
+function doesStemCross(end: Point, box: Box): boolean {
+  const fraction = (box.x * end.x + box.y * end.y) / (end.x ** 2 + end.y ** 2);
+  return (
+    fraction > 0 &&
+    fraction < 1 &&
+    Math.abs(end.x * fraction - box.x) < box.width / 2 &&
+    Math.abs(end.y * fraction - box.y) < box.height / 2
   );
-  return candidates.find((candidate, index) => {
-    const box = translateBox(
-      { ...candidate, width: width + BADGE_GAP, height: height + BADGE_GAP },
-      anchor,
-    );
-    return (
-      (index === 0 || isAllowed(box)) &&
-      !obstacles.some(obstacle => doBoxesOverlap(box, obstacle))
-    );
+}
+
+export function countOverlaps(box: Box, others: Box[]): number {
+  return others.filter(other => doBoxesOverlap(box, other)).length;
+}
+
+/** One box in each of `DIRECTIONS`, with `stemLength` points between it and the booth's number. */
+function listBoxesAround(
+  { size, numberSize }: BadgeRequest,
+  stemLength: number,
+): Box[] {
+  const touchingSize = {
+    width: size.width + numberSize.width,
+    height: size.height + numberSize.height,
+  };
+  return DIRECTIONS.map(direction => {
+    const distance = getEdgeDistance(touchingSize, direction) + stemLength;
+    return { ...size, x: direction.x * distance, y: direction.y * distance };
   });
+}
+
+function isFree(box: Box, { obstacles, isAllowed }: BadgeRequest): boolean {
+  const width = box.width + BADGE_GAP;
+  const height = box.height + BADGE_GAP;
+  return (
+    isAllowed(box) && countOverlaps({ ...box, width, height }, obstacles) === 0
+  );
+}
+
+function getHidingCost(box: Box, request: BadgeRequest): number {
+  const { numberBoxes, obstacles } = request;
+  const crossedBoxes = [...numberBoxes, ...obstacles].filter(other =>
+    doesStemCross(box, other),
+  );
+  return (
+    countOverlaps(box, numberBoxes) * COVERING_COST +
+    crossedBoxes.length * CROSSING_COST
+  );
+}
+
+/** Returns the free box that best combines a short stem with hiding no number, if any is free. */
+export function findBadgeBox(request: BadgeRequest): Box | undefined {
+  let bestBox: Box | undefined;
+  let bestCost = Infinity;
+  for (
+    let stemLength = request.minStemLength;
+    stemLength <= request.maxStemLength && stemLength < bestCost;
+    stemLength += STEM_LENGTH_STEP
+  ) {
+    for (const box of listBoxesAround(request, stemLength)) {
+      const cost = isFree(box, request)
+        ? stemLength + getHidingCost(box, request)
+        : Infinity;
+      if (cost < bestCost) {
+        bestBox = box;
+        bestCost = cost;
+      }
+    }
+  }
+  return bestBox;
 }

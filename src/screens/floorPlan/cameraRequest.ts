@@ -22,11 +22,12 @@ export type CameraRequest =
       pinId: string | null;
     };
 
+export const ENTRANCE_SIZE = { width: 74, height: 22 };
 /** Booth sizes, in points. */
 const MAX_OVERVIEW_BOOTH_SIZE = 72;
 const SELECTED_BOOTH_SIZE = 84;
-/** Leaves room for the badges above the booths. */
-const OVERVIEW_PADDING = { top: 42, bottom: 18, side: 28 };
+/** Leaves room for the badges above and beside the booths. */
+const OVERVIEW_PADDING = { top: 42, bottom: 18, side: 36 };
 const CONTROL_SIZE = sizes.touchTarget + spacing.sm;
 /** The column of three zoom buttons in the top right corner. */
 const CONTROLS = { width: CONTROL_SIZE, height: 3 * CONTROL_SIZE };
@@ -83,6 +84,24 @@ export function getOverviewCamera(
   return isAnyCovered
     ? fitPositions(positions, viewport, CONTROLS.width - spacing.sm)
     : camera;
+}
+
+/** Like `getOverviewCamera`, with the whole of the entrance's label in view too. */
+export function getOverviewCameraWithEntrance(
+  positions: Point[],
+  entrance: Point,
+  viewport: Viewport,
+): Camera {
+  const { zoom } = getOverviewCamera([...positions, entrance], viewport);
+  // The padding holds most of the label. The rest is measured at that zoom, in plan widths.
+  const overhang =
+    (ENTRANCE_SIZE.width / 2 + spacing.sm - OVERVIEW_PADDING.side) /
+    getPlanSize(zoom, viewport).width;
+  const labelEnds = [-overhang, overhang].map(offset => ({
+    ...entrance,
+    x: entrance.x + offset,
+  }));
+  return getOverviewCamera([...positions, ...labelEnds], viewport);
 }
 
 export function resolveCamera(

@@ -1,14 +1,16 @@
 // Decides what each pin looks like for one camera. A plan prints each booth's number at the
-// pin's position, so everything is drawn above or below that point.
+// pin's position, so everything is drawn beside that point.
 
-import { sortBy } from 'es-toolkit/array';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 
 import { sizes } from '../../utils/theme';
 import {
   type Box,
+  countOverlaps,
   doBoxesOverlap,
-  findFreeBox,
+  findBadgeBox,
+  type Size,
   translateBox,
 } from './badgeLayout';
 import type { Pin } from './boothPins';
@@ -18,7 +20,7 @@ import {
   projectPosition,
   type Viewport,
 } from './camera';
-import { isNearControls } from './cameraRequest';
+import { ENTRANCE_SIZE, isNearControls } from './cameraRequest';
 
 /** An animated view that keeps its size during a pinch. Boxes are relative to the pin's position. */
 export interface Marker {
@@ -37,12 +39,16 @@ export interface PinLayout {
   dotBox: Box;
   /** In points. */
   boothSize: number;
-  /** The distance from a pin's position that its printed number may take up. */
-  clearance: number;
+  /** The room that a booth's printed number may take up. */
+  numberSize: Size;
+  /** Relative to the entrance's position. */
+  entranceBox: Box;
 }
 
 export interface PinScene {
   pins: Pin[];
+  /** Of all booths of the hall, whether or not they are among `pins`. */
+  boothPositions: Point[];
   selectedPinId: string | null;
   /** Gives every pin a badge while there is room, as for search results. */
   highlightsAll: boolean;
@@ -51,17 +57,23 @@ export interface PinScene {
 
 /** Reanimated's guide advises no more animated views on a cheap Android phone. */
 export const MAX_MARKER_COUNT = 96;
-export const ENTRANCE_SIZE = { width: 74, height: 22 };
 /** Pins are laid out this many viewport sizes around the center, so that a pan finds them ready. */
 export const OVERSCAN_FACTOR = 1.4;
 
 const MIN_LOGO_BOOTH_SIZE = 42;
 const MIN_NAME_BOOTH_SIZE = 68;
 const NAME_HEIGHT = 26;
-const STEM_LENGTH = 3;
+/** On a smaller booth the printed number is too small to read, so a badge need not avoid it. */
+const MIN_READABLE_BOOTH_SIZE = 9;
+/** A required badge may move far for room. Any other stays at its booth or becomes a dot. */
+const REQUIRED_STEM = { minStemLength: 3, maxStemLength: 60 };
+const OPTIONAL_STEM = { minStemLength: 0, maxStemLength: 9 };
 const OWN_BADGE_SIZE = { width: 84, height: 24 };
-const LARGE_BADGE_SIZE = 24;
-const REQUIRED_BADGE_RING_COUNT = 5;
+const LARGE_BADGE = { minSize: 18, maxSize: 30, boothFraction: 0.6 };
+/** Fits between a booth's printed number and the one above it. */
+const SMALL_BADGE = { minSize: 14, maxSize: 24, boothFraction: 0.65 };
+/** In label heights below the entrance's position, in order of preference. */
+const ENTRANCE_OFFSETS = [0, 0.5, -0.5];
 const TAP_RADIUS = sizes.touchTarget * 0.6;
 
 export function isInOverscan(point: Point, viewport: Viewport): boolean {
@@ -76,7 +88,7 @@ function isInView(point: Point, viewport: Viewport): boolean {
   const { x, y } = point;
   const edgeDistance = Math.min(x, y, viewport.width - x, viewport.height - y);
   return (
-    edgeDistance > LARGE_BADGE_SIZE / 2 && !isNearControls(point, viewport)
+    edgeDistance > SMALL_BADGE.maxSize / 2 && !isNearControls(point, viewport)
   );
 }
 
@@ -84,13 +96,46 @@ function buildBoxAbove(clearance: number, width: number, height = width): Box {
   return { x: 0, y: -clearance - height / 2, width, height };
 }
 
+/** Returns boxes of `size`, relative to `anchor`, at the other `points` within `reach` of it. */
+function listBoxesNear(
+  anchor: Point,
+  reach: number,
+  points: Point[],
+  size: Size,
+): Box[] {
+  return points
+    .filter(
+      ({ x, y }) =>
+        Math.abs(x - anchor.x) < reach && Math.abs(y - anchor.y) < reach,
+    )
+    .map(({ x, y }) => ({ ...size, x: x - anchor.x, y: y - anchor.y }))
+    .filter(({ x, y }) => x !== 0 || y !== 0);
+}
+
+/** The entrance's label moves down or up if it then covers fewer of `numberBoxes`. */
+function findEntranceBox(numberBoxes: Box[]): Box {
+  const boxes = ENTRANCE_OFFSETS.map(offset => ({
+    ...ENTRANCE_SIZE,
+    x: 0,
+    y: offset * ENTRANCE_SIZE.height,
+  }));
+  return minBy(boxes, box => countOverlaps(box, numberBoxes))!;
+}
+
 export function layOutPins(
-  { pins, selectedPinId, highlightsAll, entrancePosition }: PinScene,
+  {
+    pins,
+    boothPositions,
+    selectedPinId,
+    highlightsAll,
+    entrancePosition,
+  }: PinScene,
   camera: Camera,
   viewport: Viewport,
 ): PinLayout {
   const boothSize = viewport.boothSpacing * viewport.width * camera.zoom;
   const clearance = Math.max(boothSize * 0.16, 1);
+  const numberSize = { width: boothSize * 0.5, height: clearance * 2 };
   const hasLogos = boothSize >= MIN_LOGO_BOOTH_SIZE;
   const logoSize = hasLogos ? clamp(boothSize * 0.3, 16, 48) : 0;
   const nameBox =
@@ -118,19 +163,14 @@ export function layOutPins(
       : Math.hypot(point.x - viewport.width / 2, point.y - viewport.height / 2);
   }
 
-  function getPreferredBox(pin: Pin): Box {
-    const bottom = clearance + STEM_LENGTH;
+  function getBadgeSize(pin: Pin): Size {
     if (pin.variant === 'own') {
-      return buildBoxAbove(bottom, OWN_BADGE_SIZE.width, OWN_BADGE_SIZE.height);
+      return OWN_BADGE_SIZE;
     }
-    if (isRequired(pin) || highlightsAll) {
-      return buildBoxAbove(bottom, clamp(logoSize, LARGE_BADGE_SIZE, 32));
-    }
-    // Fits between this booth's printed number and the one above it.
-    return buildBoxAbove(
-      clearance,
-      clamp(boothSize * 0.65, 15, LARGE_BADGE_SIZE),
-    );
+    const { minSize, maxSize, boothFraction } =
+      isRequired(pin) || highlightsAll ? LARGE_BADGE : SMALL_BADGE;
+    const size = clamp(boothSize * boothFraction, minSize, maxSize);
+    return { width: size, height: size };
   }
 
   const candidates = pins.filter(
@@ -141,16 +181,44 @@ export function layOutPins(
   const markerPins = new Set(
     sortBy(candidates, [getRank]).slice(0, MAX_MARKER_COUNT),
   );
-  const obstacles: Box[] = [...markerPins].filter(isRequired).map(pin => ({
-    ...project(pin.position),
-    width: clearance * 2,
-    height: clearance * 2,
-  }));
-  if (entrancePosition) {
-    obstacles.push({ ...project(entrancePosition), ...ENTRANCE_SIZE });
+  const numberPoints = boothPositions.map(project);
+  const obstacles: Box[] = [...markerPins]
+    .filter(isRequired)
+    .map(pin => ({ ...project(pin.position), ...numberSize }));
+  const entrance = entrancePosition && project(entrancePosition);
+  const entranceBox = findEntranceBox(
+    entrance
+      ? listBoxesNear(entrance, ENTRANCE_SIZE.width, numberPoints, numberSize)
+      : [],
+  );
+  if (entrance) {
+    obstacles.push(translateBox(entranceBox, entrance));
   }
 
-  // The order is independent of the camera, so that a pan moves no badge.
+  function positionBadge(pin: Pin): Box | undefined {
+    const anchor = project(pin.position);
+    const size = getBadgeSize(pin);
+    const stem = isRequired(pin) ? REQUIRED_STEM : OPTIONAL_STEM;
+    const reach = stem.maxStemLength + size.width + boothSize;
+    return findBadgeBox({
+      ...stem,
+      size,
+      numberSize,
+      obstacles: obstacles.map(box =>
+        translateBox(box, { x: -anchor.x, y: -anchor.y }),
+      ),
+      numberBoxes:
+        boothSize < MIN_READABLE_BOOTH_SIZE
+          ? []
+          : listBoxesNear(anchor, reach, numberPoints, numberSize),
+      // A badge must not leave the view of its booth.
+      isAllowed: box =>
+        isInView(translateBox(box, anchor), viewport) ||
+        !isInView(anchor, viewport),
+    });
+  }
+
+  // The order is independent of the camera, so that a pan moves only the badges at an edge.
   const markers = sortBy(
     candidates.filter(pin => markerPins.has(pin)),
     [pin => (isRequired(pin) ? 0 : 1)],
@@ -163,20 +231,12 @@ export function layOutPins(
         nameBox,
       };
     }
-    const anchor = project(pin.position);
-    const badgeBox = findFreeBox(
-      getPreferredBox(pin),
-      anchor,
-      obstacles,
-      isRequired(pin) ? REQUIRED_BADGE_RING_COUNT : 1,
-      // A badge that has to move must not leave the view of its booth.
-      center => isInView(center, viewport) || !isInView(anchor, viewport),
-    );
+    const badgeBox = positionBadge(pin);
     if (!badgeBox) {
       markerPins.delete(pin);
       return [];
     }
-    obstacles.push(translateBox(badgeBox, anchor));
+    obstacles.push(translateBox(badgeBox, project(pin.position)));
     return { pin, badgeBox, hasStem: true, nameBox };
   });
 
@@ -185,7 +245,8 @@ export function layOutPins(
     dots: pins.filter(pin => !markerPins.has(pin)),
     dotBox: buildBoxAbove(clearance * 1.25, clamp(boothSize * 0.22, 3, 10)),
     boothSize,
-    clearance,
+    numberSize,
+    entranceBox,
   };
 }
 

@@ -5,15 +5,14 @@ import type { Camera, Viewport } from './camera';
 import {
   type CameraRequest,
   getOverviewCamera,
+  getOverviewCameraWithEntrance,
   resolveCamera,
 } from './cameraRequest';
 import type { PinScene } from './pinLayout';
-import type { HallPlan, BoothGroup } from '../../db/floorPlanQueries';
+import type { HallPlan } from '../../db/floorPlanQueries';
 
 interface MapCameraOptions {
   plan: HallPlan;
-  /** All booths of the hall, whatever `scene` shows. */
-  boothGroups: BoothGroup[];
   scene: PinScene;
   request: CameraRequest;
   /** The uncovered part of the map, in points. */
@@ -24,20 +23,15 @@ interface MapCameraOptions {
 /** Returns the camera that satisfies `request`. */
 export function useMapCamera({
   plan,
-  boothGroups,
-  scene: { pins, selectedPinId, entrancePosition },
+  scene: { pins, boothPositions, selectedPinId, entrancePosition },
   request,
   width,
   height,
 }: MapCameraOptions): { camera: Camera; viewport: Viewport } {
   const planAspectRatio = plan.widthPx / plan.heightPx;
   const boothSpacing = useMemo(
-    () =>
-      measureBoothSpacing(
-        boothGroups.flatMap(({ position }) => position ?? []),
-        planAspectRatio,
-      ),
-    [boothGroups, planAspectRatio],
+    () => measureBoothSpacing(boothPositions, planAspectRatio),
+    [boothPositions, planAspectRatio],
   );
   const viewport = useMemo(
     () => ({ width, height, planAspectRatio, boothSpacing }),
@@ -45,10 +39,9 @@ export function useMapCamera({
   );
   const overview = useMemo(() => {
     const positions = pins.map(({ position }) => position);
-    if (entrancePosition && positions.length > 0) {
-      positions.push(entrancePosition);
-    }
-    return getOverviewCamera(positions, viewport);
+    return entrancePosition && positions.length > 0
+      ? getOverviewCameraWithEntrance(positions, entrancePosition, viewport)
+      : getOverviewCamera(positions, viewport);
   }, [entrancePosition, pins, viewport]);
   const camera = useMemo(() => {
     const selectedPin = pins.find(({ id }) => id === selectedPinId);
