@@ -80,6 +80,31 @@ test('more than 200 queued assessments are all accepted', async () => {
   expect(await fetchServerAssessments(account, fair.id)).toHaveLength(201);
 });
 
+test('a push is not followed by a pull of its own change', async () => {
+  await device.sync();
+  device.proxy.routes.length = 0;
+
+  await assessCandidate(device, cedar);
+  await device.sync();
+  await device.sync();
+
+  expect(
+    device.proxy.routes.filter(route => route === 'POST /assessments/sync'),
+  ).toHaveLength(1);
+});
+
+test("a push stores a colleague's earlier assessment", async () => {
+  const colleagueDevice = await signInColleague();
+  await assessCandidate(colleagueDevice, cedar);
+  await colleagueDevice.sync();
+  await device.session.syncEngine.stop();
+  await assessCandidate(device, cedar);
+
+  await assessmentResource.push(device.session);
+
+  expect(await listVisibleAssessments(device, fair.id)).toHaveLength(2);
+});
+
 test('a corrected assessment is accepted', async () => {
   const id = await assessCandidate(device, cedar, { overall: 6 });
   await device.sync();

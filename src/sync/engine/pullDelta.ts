@@ -1,6 +1,7 @@
 import type { Delta } from '../../api/types';
 import { getCursor, getEpoch, setCursor } from '../../db/cursorRepository';
 import type { Database, Transaction } from '../../db/database';
+import { parseCursor } from './parseCursor';
 
 interface DeltaSource<TDelta> {
   cursorKey: string;
@@ -19,7 +20,7 @@ export async function pullDelta<TDelta extends Delta<unknown>>(
     // A restored server's rows must not replace newer ones before `adoptEpoch`
     // has queued those.
     const epoch = await getEpoch(transaction);
-    if (!delta.cursor.startsWith(`${epoch}.`)) {
+    if (parseCursor(delta.cursor).epoch !== epoch) {
       throw new Error(`Cursor ${delta.cursor} is not of epoch ${epoch}.`);
     }
     await source.applyDelta(transaction, delta);

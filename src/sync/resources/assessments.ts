@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { syncAssessments } from '../../api/assessmentsApi';
-import type { Assessment, AssessmentInput } from '../../api/types';
+import type { Assessment, AssessmentInput, Delta } from '../../api/types';
 import { getAccount } from '../../db/accountRepository';
 import type { AssessmentRow } from '../../db/assessmentQueries';
 import {
@@ -13,13 +13,15 @@ import {
   resolveRejectedDeletions,
   storeAssessments,
 } from '../../db/assessmentSyncRepository';
-import { getCursor } from '../../db/cursorRepository';
+import { getCursor, getEpoch, setCursor } from '../../db/cursorRepository';
+import type { Reader, Transaction } from '../../db/database';
 import { enqueueTable, type OutboxEntry } from '../../db/outboxRepository';
 import { assessments } from '../../db/schema';
+import { parseCursor } from '../engine/parseCursor';
 import { pullDelta } from '../engine/pullDelta';
 import { pushOutbox } from '../engine/pushOutbox';
 import { settleAll } from '../engine/settleAll';
-import type { SyncResource } from '../engine/syncResource';
+import type { Announcement, SyncResource } from '../engine/syncResource';
 import type { SyncContext } from '../syncContext';
 import { accountResource } from './account';
 
@@ -53,7 +55,10 @@ export const assessmentResource: SyncResource = {
     await database.runInTransaction(resolveRejectedDeletions);
   },
 
-  async pull({ apiClient, database }, { scopeId: exhibitorId }) {
+  async pull({ apiClient, database }, { scopeId: exhibitorId, announcement }) {
+    if (await isRevisionStored(database.reader, exhibitorId, announcement)) {
+      return;
+    }
     const { id: userId, memberships } = await getAccount(database.reader);
     const fairId = memberships.find(
       membership => membership.exhibitorId === exhibitorId,
@@ -92,28 +97,67 @@ async function pushEntries(
   { fairId, exhibitorId }: Pick<AssessmentRow, 'fairId' | 'exhibitorId'>,
   entries: OutboxEntry[],
 ): Promise<void> {
-  // Each response also carries a delta, which only a pull stores. Advancing
-  // `since` keeps the earlier batches out of it.
-  let since = await getCursor(
-    database.reader,
-    buildAssessmentCursorKey(exhibitorId),
-  );
   await pushOutbox<Assessment>(database, {
     resource: 'assessment',
     entries,
     sendRows: async ids => {
       const rows = await listAssessmentRows(database.reader, ids);
       const items = rows.map(convertToInput);
+      const since = await getCursor(
+        database.reader,
+        buildAssessmentCursorKey(exhibitorId),
+      );
       const response = await syncAssessments(apiClient, {
         fairId,
         since,
         items,
       });
-      since = response.cursor;
+      await database.runInTransaction(transaction =>
+        storePushDelta(transaction, exhibitorId, response),
+      );
       return response.results;
     },
     storeItems: storeAssessments,
   });
+}
+
+/** Stores the delta that comes with the results of a push, which saves a pull. */
+async function storePushDelta(
+  transaction: Transaction,
+  exhibitorId: string,
+  delta: Delta<Assessment>,
+): Promise<void> {
+  const { epoch, scope } = parseCursor(delta.cursor);
+  // The server may have been restored, or the membership replaced, since the last poll.
+  if (
+    epoch !== (await getEpoch(transaction)) ||
+    scope !== exhibitorId.replaceAll('-', '')
+  ) {
+    return;
+  }
+  const { id: userId } = await getAccount(transaction);
+  await applyAssessmentDelta(transaction, delta, { userId, exhibitorId });
+  await setCursor(
+    transaction,
+    buildAssessmentCursorKey(exhibitorId),
+    delta.cursor,
+  );
+}
+
+/** Whether a stored delta already has the announced revision. */
+async function isRevisionStored(
+  reader: Reader,
+  exhibitorId: string,
+  announcement: Announcement,
+): Promise<boolean> {
+  const cursor = await getCursor(reader, buildAssessmentCursorKey(exhibitorId));
+  const announcedRevision =
+    announcement.revisions[`assessments:${exhibitorId}`];
+  if (cursor === undefined || announcedRevision === undefined) {
+    return false;
+  }
+  const { epoch, revision } = parseCursor(cursor);
+  return epoch === announcement.epoch && revision >= announcedRevision;
 }
 
 function convertToInput(row: AssessmentRow): AssessmentInput {
