@@ -10,6 +10,7 @@ from fairplanner.mail.sender import run_mail_delivery
 from fairplanner.main import create_app
 from fairplanner.migrations.runner import apply_migrations
 from fairplanner.sync.models import DatabaseEpoch
+from fairplanner.sync.response_cache import ResponseCache
 from tests.support.databases import create_temporary_database
 from tests.support.factories import Factory, build_headers
 from tests.support.mail_sink import MailSink
@@ -60,6 +61,8 @@ async def app(shared_app, shared_settings, shared_mail_sink):
     # DELETE is much faster than TRUNCATE on small tables.
     statements = ";".join(f'DELETE FROM "{table.name}"' for table in reversed(tables))
     await shared_app.state.database.execute_autocommit(text(f"DO $$ BEGIN {statements}; END $$"))
+    # Emptying the tables resets the revisions under which responses are cached.
+    shared_app.state.response_cache = ResponseCache()
     shared_mail_sink.reset()
     shared_app.state.settings = shared_settings.model_copy()
     return shared_app

@@ -17,6 +17,7 @@ from fairplanner.auth.dependencies import CurrentUser, PossiblyExpiredClaims, To
 from fairplanner.auth.sign_in_codes import (
     AddressRefusedError,
     get_code_status,
+    lock_sign_in_codes,
     redeem_sign_in_code,
     send_sign_in_code,
 )
@@ -82,8 +83,9 @@ async def verify_code(
 
     Unless the account is a job seeker's, the address's invites are redeemed with no code.
     """
+    codes = await lock_sign_in_codes(session, body.email)
     async with limiter.count_failure({FAILURES_PER_DAY: body.email, FAILURES_PER_HOUR: body.email}):
-        code_id = await redeem_sign_in_code(session, settings, body.email, body.code, body.id)
+        code_id = await redeem_sign_in_code(session, settings, codes, body.code, body.id)
     user = await get_or_create_user(session, body.email)
     typed_invite = None
     if body.invite_code:
@@ -119,4 +121,4 @@ async def sign_out(claims: PossiblyExpiredClaims, session: WriteSession) -> None
     """
     await reject_deleted_account(session, claims.user_id)
     await end_sign_in(session, claims.sign_in)
-    await notify_change(session, claims.sign_in.id)
+    await notify_change(session, claims.user_id)

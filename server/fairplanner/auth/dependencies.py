@@ -5,8 +5,8 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from fairplanner.auth.sign_ins import (
+    filter_signed_in,
     get_signed_in_user,
-    is_signed_in,
     lock_signed_in_user,
     raise_token_error,
 )
@@ -57,7 +57,7 @@ class SignedInUserBearer(HTTPBearer):
 
     async def __call__(self, request: Request) -> TokenClaims:  # type: ignore[override]
         claims = await get_token_claims(request, await super().__call__(request))
-        if not await is_signed_in(await get_database(request), claims):
+        if not await filter_signed_in(await get_database(request), [claims]):
             await _reject_token(request, claims)
         return claims
 

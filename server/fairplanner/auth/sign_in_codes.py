@@ -1,6 +1,7 @@
 """A sign-in code exists as long as its mail's row, from whose id it is derived."""
 
 import hmac
+from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
 
@@ -96,26 +97,34 @@ async def get_code_status(session: AsyncSession, mail_id: UUID) -> MailStatus:
     raise NotFoundError("code_request_not_found", "This code is no longer valid.")
 
 
-async def redeem_sign_in_code(
-    session: AsyncSession, settings: Settings, email: str, code: str, request_id: UUID
-) -> UUID:
-    """Use up every code of `email` if `code` is one of them, and return the id of `code`.
-
-    Only a call with the same `request_id` can redeem `code` again.
-    """
+async def lock_sign_in_codes(session: AsyncSession, email: str) -> dict[UUID, str]:
+    """Return the mail status of each valid code of `email`, by the code's id."""
     sent_after = get_current_time() - timedelta(minutes=CODE_LIFETIME_MINUTES)
     result = await session.exec(
         _LOCK_VALID_CODES, params={"email": email, "sent_after": sent_after}
     )
-    statuses = dict(result.all())
+    return dict(result.all())
+
+
+async def redeem_sign_in_code(
+    session: AsyncSession,
+    settings: Settings,
+    statuses: Mapping[UUID, str],
+    code: str,
+    request_id: UUID,
+) -> UUID:
+    """Use up the locked codes of `statuses` if `code` is one of them, and return its id.
+
+    Only a call with the same `request_id` can redeem `code` again.
+    """
     code_id = _find_matching_id(settings, list(statuses), code)
     parameters = {"code_id": code_id, "user_request_id": request_id}
     if (await session.exec(_MARK_CODE_USED, params=parameters)).first() is None:
         raise InvalidCodeError
-    if statuses.pop(code_id) == MailStatus.QUEUED:
+    if statuses[code_id] == MailStatus.QUEUED:
         await finish_mail(session, [code_id], MailStatus.SENT)
-    if statuses:
-        await session.exec(delete(QueuedMail).where(col(QueuedMail.id).in_(statuses)))
+    if other_ids := statuses.keys() - {code_id}:
+        await session.exec(delete(QueuedMail).where(col(QueuedMail.id).in_(other_ids)))
     return code_id
 
 

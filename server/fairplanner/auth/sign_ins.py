@@ -1,5 +1,6 @@
 """Looks up a token's user and checks that its sign-in has not ended, in one statement."""
 
+from collections.abc import Iterable
 from typing import NoReturn
 from uuid import UUID
 
@@ -73,9 +74,13 @@ async def _load_valid_sign_ins(
     return dict.fromkeys(map(tuple, result), True)
 
 
-async def is_signed_in(database: Database, claims: TokenClaims) -> bool:
-    id_pair = (claims.user_id, claims.sign_in.id)
-    return bool(await database.load_batched(_load_valid_sign_ins, id_pair))
+async def filter_signed_in(
+    database: Database, claims_list: Iterable[TokenClaims]
+) -> set[TokenClaims]:
+    """Return those of `claims_list` whose user exists and whose sign-in has not ended."""
+    id_pairs = {claims: (claims.user_id, claims.sign_in.id) for claims in claims_list}
+    valid_id_pairs = await database.load_batched(_load_valid_sign_ins, id_pairs.values())
+    return {claims for claims, id_pair in id_pairs.items() if id_pair in valid_id_pairs}
 
 
 async def get_signed_in_user(session: AsyncSession, claims: TokenClaims) -> User:

@@ -6,23 +6,18 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request, Response
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.auth.dependencies import SignedInClaims
 from fairplanner.catalog.errors import FairNotFoundError
-from fairplanner.catalog.models import Fair
+from fairplanner.catalog.versions import load_fair_version
 from fairplanner.core.database import Database, get_database
 from fairplanner.core.schemas import ApiSchema
 from fairplanner.sync.deltas import DeltaRange, SinceQuery, read_delta_range
-from fairplanner.sync.models import DatabaseEpoch, FairContent
+from fairplanner.sync.models import FairContent
 from fairplanner.sync.response_cache import ResponseCache
-from fairplanner.sync.revisions import Cursor, select_scope_revision
-
-_SELECT_PUBLISHED_FAIR_CURSORS = select(
-    select(DatabaseEpoch.epoch).scalar_subquery(), Fair.id, select_scope_revision(col(Fair.id))
-).where(col(Fair.id) == any_(bindparam("fair_ids", type_=ARRAY(Uuid))), Fair.published)
+from fairplanner.sync.revisions import Cursor
 
 DeltaLoader = Callable[[AsyncSession, DeltaRange], Awaitable[ApiSchema]]
 
@@ -68,20 +63,14 @@ class FairDeltaReader:
         return await cache.get_response(self.request, key, load_body)
 
 
-async def _load_fair_cursors(database: Database, fair_ids: list[UUID]) -> dict[UUID, Cursor]:
-    result = await database.execute_autocommit(
-        _SELECT_PUBLISHED_FAIR_CURSORS, {"fair_ids": fair_ids}
-    )
-    return {fair_id: Cursor(epoch, fair_id, revision) for epoch, fair_id, revision in result}
-
-
 async def get_fair_delta_reader(
     request: Request, _claims: SignedInClaims, fair_id: UUID, since: SinceQuery = None
 ) -> FairDeltaReader:
     database = await get_database(request)
-    cursor = await database.load_batched(_load_fair_cursors, fair_id)
-    if cursor is None:
+    version = await load_fair_version(database, fair_id)
+    if not version.is_published:
         raise FairNotFoundError
+    cursor = Cursor(version.epoch, fair_id, version.content_revision)
     return FairDeltaReader(request, database, cursor, since)
 
 

@@ -8,13 +8,13 @@ from uuid import UUID
 
 from pydantic import PostgresDsn
 
+from fairplanner.auth.sign_ins import filter_signed_in
 from fairplanner.auth.tokens import TokenClaims
+from fairplanner.catalog.versions import get_notification_scope_id
 from fairplanner.change_feed.fair_states import FairState, FairStateReader
 from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription, WakeQueue
 from fairplanner.change_feed.user_states import load_user_states
-from fairplanner.core.batch_loader import BATCH_INTERVAL_SECONDS
 from fairplanner.core.database import Database
-from fairplanner.notifications.models import get_notification_scope_id
 from fairplanner.sync.listener import RETRY_SECONDS, listen_for_changes
 from fairplanner.sync.revisions import GLOBAL_SCOPE_ID
 
@@ -40,7 +40,6 @@ class FeedBroadcaster:
         self._subscriptions_by_fair_id: dict[UUID | None, set[Subscription]] = {}
         # Each list is in the order of opening.
         self._subscriptions_by_user_id: dict[UUID, list[Subscription]] = {}
-        self._sign_in_scopes: ScopeIndex[Subscription] = ScopeIndex()
         self._fair_scopes: ScopeIndex[UUID | None] = ScopeIndex()
         self._user_scopes: ScopeIndex[UUID] = ScopeIndex()
         # These subscriptions need a new state of their fair, and these users a new state.
@@ -52,24 +51,17 @@ class FeedBroadcaster:
     def subscribe(self, claims: TokenClaims, fair_id: UUID | None) -> Iterator[Subscription]:
         """Yield a new subscription, and close the user's oldest beyond MAX_STREAMS_PER_USER."""
         user_id = claims.user_id
-        subscription = Subscription(user_id, fair_id)
+        subscription = Subscription(claims, fair_id)
         self._add_subscription(subscription)
-        self._sign_in_scopes.set_scope_ids(subscription, [claims.sign_in.id])
         for old_subscription in self._subscriptions_by_user_id[user_id][:-MAX_STREAMS_PER_USER]:
             old_subscription.close()
         try:
             yield subscription
         finally:
-            self._sign_in_scopes.remove_key(subscription)
             self._remove_subscription(subscription)
 
     def mark_stale(self, scope_id: UUID) -> None:
-        """Schedule a read for the subscriptions that depend on the scope.
-
-        A sign-in's scope changes only when it ends, so its subscriptions are closed.
-        """
-        for subscription in self._sign_in_scopes.get_keys(scope_id):
-            subscription.close()
+        """Schedule a read for the subscriptions that depend on the scope."""
         is_global = scope_id == GLOBAL_SCOPE_ID
         fair_ids = (
             self._subscriptions_by_fair_id if is_global else self._fair_scopes.get_keys(scope_id)
@@ -90,7 +82,6 @@ class FeedBroadcaster:
             try:
                 await self._refresh_fair_states()
                 await self._refresh_user_states()
-                await asyncio.sleep(BATCH_INTERVAL_SECONDS)
             except Exception:
                 logger.exception("Reading the feed failed; retrying in %d s", RETRY_SECONDS)
                 await asyncio.sleep(RETRY_SECONDS)
@@ -134,8 +125,6 @@ class FeedBroadcaster:
 
     async def _refresh_user_states(self) -> None:
         user_ids, self._stale_user_ids = self._stale_user_ids, set()
-        if not user_ids:
-            return
         # A stream that opens during the read waits for the next one, because this one can be
         # older than what its client has polled.
         subscriptions = [
@@ -143,10 +132,15 @@ class FeedBroadcaster:
             for user_id in user_ids
             for subscription in self._subscriptions_by_user_id.get(user_id, ())
         ]
-        states = await load_user_states(self._database, user_ids)
+        if not subscriptions:
+            return
+        states, signed_in_claims = await asyncio.gather(
+            load_user_states(self._database, user_ids),
+            filter_signed_in(self._database, [item.claims for item in subscriptions]),
+        )
         for subscription in subscriptions:
             state = states.get(subscription.user_id)
-            if state is None:
+            if state is None or subscription.claims not in signed_in_claims:
                 subscription.close()
                 continue
             if state != subscription.user_state:

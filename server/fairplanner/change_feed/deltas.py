@@ -5,9 +5,9 @@ from pydantic import Field
 
 from fairplanner.catalog.audience import AUDIENCES_BY_ROLE
 from fairplanner.catalog.errors import FairNotFoundError
+from fairplanner.catalog.versions import get_notification_scope_id
 from fairplanner.change_feed.fair_states import FairState
 from fairplanner.change_feed.user_states import UserState
-from fairplanner.notifications.models import get_notification_scope_id
 from fairplanner.notifications.schemas import NotificationPublic
 from fairplanner.sync.deltas import Delta
 from fairplanner.sync.revisions import Cursor

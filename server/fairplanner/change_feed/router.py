@@ -63,8 +63,7 @@ async def list_notifications(
         return EventSourceResponse(
             events, ping=PING_INTERVAL_SECONDS, send_timeout=SEND_TIMEOUT_SECONDS
         )
-    database = await get_database(request)
-    user_state = await database.load_batched(load_user_states, claims.user_id)
-    if user_state is None:
+    user_states = await load_user_states(await get_database(request), [claims.user_id])
+    if claims.user_id not in user_states:
         raise AccountDeletedError
-    return build_delta(fair_state, user_state, since)
+    return build_delta(fair_state, user_states[claims.user_id], since)

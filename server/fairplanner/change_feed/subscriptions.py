@@ -4,6 +4,7 @@ from collections.abc import Collection
 from typing import Generic, TypeVar
 from uuid import UUID
 
+from fairplanner.auth.tokens import TokenClaims
 from fairplanner.change_feed.fair_states import FairState
 from fairplanner.change_feed.user_states import UserState
 
@@ -17,8 +18,9 @@ WAKES_PER_IDLE_SECOND = 1000
 class Subscription:
     """One event stream. It holds only the latest states, so a slow client skips some."""
 
-    def __init__(self, user_id: UUID, fair_id: UUID | None) -> None:
-        self.user_id = user_id
+    def __init__(self, claims: TokenClaims, fair_id: UUID | None) -> None:
+        self.claims = claims
+        self.user_id = claims.user_id
         self.fair_id = fair_id
         self.fair_state: FairState | None = None
         self.user_state: UserState | None = None
@@ -80,7 +82,7 @@ class WakeQueue:
 
 
 class ScopeIndex(Generic[KeyT]):
-    """Finds the fairs, users or subscriptions that depend on a scope."""
+    """Finds the fairs or users that depend on a scope."""
 
     def __init__(self) -> None:
         self._scope_ids_by_key: dict[KeyT, set[UUID]] = {}

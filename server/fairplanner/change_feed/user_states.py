@@ -1,7 +1,7 @@
 """The part of the feed that belongs to one user: their own scope and their exhibitors'."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -77,10 +77,16 @@ def _build_user_state(rows: Sequence[RowMapping]) -> UserState:
     return UserState(user_row["role"], revisions, frozenset(scope_ids))
 
 
-async def load_user_states(database: Database, user_ids: Collection[UUID]) -> dict[UUID, UserState]:
-    """Read the states of `user_ids` in one statement. A user who is not stored is omitted."""
-    result = await database.execute_autocommit(_SELECT_USER_STATES, {"user_ids": list(user_ids)})
+async def _read_user_states(database: Database, user_ids: list[UUID]) -> dict[UUID, UserState]:
+    result = await database.execute_autocommit(_SELECT_USER_STATES, {"user_ids": user_ids})
     rows_by_user_id = defaultdict(list)
     for row in result.mappings():
         rows_by_user_id[row["user_id"]].append(row)
     return {user_id: _build_user_state(rows) for user_id, rows in rows_by_user_id.items()}
+
+
+async def load_user_states(
+    database: Database, user_ids: Iterable[UUID]
+) -> Mapping[UUID, UserState]:
+    """Return the states of at least those `user_ids` that are stored."""
+    return await database.load_batched(_read_user_states, user_ids)

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Awaitable, Callable, Mapping
+from collections.abc import Awaitable, Callable, Iterable, Mapping
 from typing import Generic, TypeVar
 
 from sqlalchemy import ARRAY, TableValuedAlias, Uuid, bindparam, func
@@ -25,12 +25,12 @@ class BatchLoader(Generic[KeyT, ValueT]):
         self._next_batch: asyncio.Task[Mapping[KeyT, ValueT]] | None = None
         self._next_start_time = 0.0
 
-    async def load_value(self, key: KeyT) -> ValueT | None:
-        """Return None if `load_values` omits `key`."""
-        self._next_keys.append(key)
+    async def load_keys(self, keys: Iterable[KeyT]) -> Mapping[KeyT, ValueT]:
+        """Return the values of the whole batch that `keys` are added to."""
+        self._next_keys.extend(keys)
         self._next_batch = self._next_batch or asyncio.create_task(self._load_batch())
         # Cancelling one request must not cancel the batch of the others.
-        return (await asyncio.shield(self._next_batch)).get(key)
+        return await asyncio.shield(self._next_batch)
 
     async def _load_batch(self) -> Mapping[KeyT, ValueT]:
         loop = asyncio.get_running_loop()

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping
 from functools import partial
 from typing import Annotated, Any, Self
 
@@ -120,12 +120,12 @@ class Database:
     async def load_batched(
         self,
         load_values: Callable[[Self, list[KeyT]], Awaitable[Mapping[KeyT, ValueT]]],
-        key: KeyT,
-    ) -> ValueT | None:
-        """Look up `key` together with those of other requests. See BatchLoader."""
+        keys: Iterable[KeyT],
+    ) -> Mapping[KeyT, ValueT]:
+        """Look up `keys` together with those of other requests. See BatchLoader."""
         if load_values not in self._batch_loaders:
             self._batch_loaders[load_values] = BatchLoader(partial(load_values, self))
-        return await self._batch_loaders[load_values].load_value(key)
+        return await self._batch_loaders[load_values].load_keys(keys)
 
     async def close(self) -> None:
         await self._session_engine.dispose()

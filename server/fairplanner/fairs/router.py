@@ -1,16 +1,25 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request, Response
 
 from fairplanner.api_docs.tags import ApiTag
 from fairplanner.auth.dependencies import require_admin
 from fairplanner.catalog.dependencies import FairDep
-from fairplanner.core.database import ReadSession, WriteSession
+from fairplanner.catalog.versions import load_fair_version
+from fairplanner.core.database import DatabaseDep, ReadSession, WriteSession
 from fairplanner.core.settings import SettingsDep
 from fairplanner.fairs.editing import add_fair, edit_fair
-from fairplanner.fairs.schemas import FairCreate, FairPublic, FairUpdate, FairUpdateResult, Poster
+from fairplanner.fairs.schemas import (
+    FairCreate,
+    FairList,
+    FairPublic,
+    FairUpdate,
+    FairUpdateResult,
+    Poster,
+)
 from fairplanner.fairs.service import find_fairs, find_published_fairs
+from fairplanner.sync.response_cache import ResponseCache
 
 router = APIRouter(tags=[ApiTag.APP])
 admin_router = APIRouter(
@@ -18,10 +27,17 @@ admin_router = APIRouter(
 )
 
 
-@router.get("/fairs")
-async def list_fairs(session: ReadSession) -> list[FairPublic]:
+@router.get("/fairs", response_model=list[FairPublic])
+async def list_fairs(request: Request, database: DatabaseDep) -> Response:
     """List the published fairs by start time, past ones included."""
-    return await find_published_fairs(session)
+
+    async def load_body() -> FairList:
+        async with database.create_read_session() as session:
+            return FairList(await find_published_fairs(session))
+
+    version = await load_fair_version(database, None)
+    cache: ResponseCache = request.app.state.response_cache
+    return await cache.get_response(request, (FairList, version), load_body)
 
 
 @admin_router.post("", status_code=HTTPStatus.CREATED)

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import ConfigDict, Field, HttpUrl
+from pydantic import ConfigDict, Field, HttpUrl, RootModel
 
 from fairplanner.catalog.models import DEFAULT_INTERVIEW_SLOT_MINUTES
 from fairplanner.core.fields import Boolean, Integer, LocalTimestamp, Name, Text, TimeZoneName
@@ -31,6 +31,9 @@ class FairPublic(ApiSchema):
     interviews_start_at: datetime
     interviews_end_at: datetime
     interview_slot_minutes: int
+
+
+FairList = RootModel[list[FairPublic]]
 
 
 class FairUpdateResult(FairPublic):

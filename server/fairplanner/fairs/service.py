@@ -13,7 +13,6 @@ _SELECT_FAIRS = (
     .outerjoin(FloorPlan, (col(FloorPlan.fair_id) == Fair.id) & ~col(FloorPlan.is_deleted))
     .order_by(col(Fair.starts_at), col(Fair.name))
 )
-_SELECT_PUBLISHED_FAIRS = _SELECT_FAIRS.where(Fair.published)
 
 
 def _build_fair_public(fair: Fair, floor_plan_id: UUID | None) -> FairPublic:
@@ -31,4 +30,4 @@ async def find_fairs(session: AsyncSession, *conditions: ColumnElement[bool]) ->
 
 
 async def find_published_fairs(session: AsyncSession) -> list[FairPublic]:
-    return [_build_fair_public(*row) for row in await session.exec(_SELECT_PUBLISHED_FAIRS)]
+    return await find_fairs(session, col(Fair.published).is_(True))

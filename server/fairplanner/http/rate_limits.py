@@ -6,7 +6,6 @@ from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, replace
 from datetime import timedelta
-from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -85,10 +84,8 @@ _DECREMENT_ATTEMPTS = (
     .where(_key.in_(_LOCK_WINDOWS), _attempt_count > 0)
     .values(attempt_count=_attempt_count - 1)
 )
-_SELECT_FULL_WINDOW = select(_key).where(
-    _key == bindparam("window_key"),
-    _attempt_count >= bindparam("max_count"),
-    _expires_at > bindparam("now"),
+_SELECT_OPEN_WINDOWS = select(_key, _attempt_count).where(
+    _key == any_(_keys), _expires_at > bindparam("now")
 )
 
 SubjectsByLimit = Mapping[RateLimit, str]
@@ -120,27 +117,20 @@ class RateLimiter:
 
     async def require_remaining_attempt(self, limit: RateLimit, subject: str) -> None:
         """Raise RateLimitError if `subject` has reached `limit`. Nothing is counted."""
-        key = limit.build_key(subject)
-        parameters = {"window_key": key, "max_count": limit.max_count, "now": get_current_time()}
-        result = await self._database.execute_autocommit(_SELECT_FULL_WINDOW, parameters)
-        if result.first() is not None:
-            raise await self._build_error(limit, key)
+        await self._require_remaining_attempts({limit: subject})
 
     @asynccontextmanager
     async def count_failure(self, subjects: SubjectsByLimit) -> AsyncIterator[None]:
-        """Count the block only if it raises a 4xx ApiError other than RateLimitError.
+        """Run the block if no limit is reached, and count it if it raises an ApiError.
 
-        The attempt is counted first and subtracted afterwards, so that concurrent guesses cannot
-        exceed a limit.
+        The caller must hold a lock on what is guessed, or concurrent guesses could exceed a limit.
         """
-        keys = await self._count_attempts(subjects)
+        await self._require_remaining_attempts(subjects)
         try:
             yield
-        except Exception as error:
-            if not _is_failed_attempt(error):
-                await self._decrement_attempts(keys)
+        except ApiError:
+            await self._count_attempts(subjects)
             raise
-        await self._decrement_attempts(keys)
 
     @asynccontextmanager
     async def count_success(self, subjects: SubjectsByLimit) -> AsyncIterator[None]:
@@ -152,10 +142,19 @@ class RateLimiter:
             await self._decrement_attempts(keys)
             raise
 
+    async def _require_remaining_attempts(self, subjects: SubjectsByLimit) -> None:
+        limits = _index_limits_by_key(subjects)
+        parameters = {"window_keys": list(limits), "now": get_current_time()}
+        result = await self._database.execute_autocommit(_SELECT_OPEN_WINDOWS, parameters)
+        attempt_counts = {row.key: row.attempt_count for row in result}
+        for key, limit in limits.items():
+            if attempt_counts.get(key, 0) >= limit.max_count:
+                raise await self._build_error(limit, key)
+
     async def _count_attempts(self, subjects: SubjectsByLimit) -> list[str]:
         """Count against every limit and return their keys, or against none and raise."""
         now = get_current_time()
-        limits = {limit.build_key(subject): limit for limit, subject in subjects.items()}
+        limits = _index_limits_by_key(subjects)
         # Every statement locks windows in the order of their keys, which prevents a deadlock.
         keys = sorted(limits)
         parameters = {
@@ -188,12 +187,8 @@ class RateLimiter:
         )
 
 
-def _is_failed_attempt(error: Exception) -> bool:
-    return (
-        isinstance(error, ApiError)
-        and error.status_code < HTTPStatus.INTERNAL_SERVER_ERROR
-        and not isinstance(error, RateLimitError)
-    )
+def _index_limits_by_key(subjects: SubjectsByLimit) -> dict[str, RateLimit]:
+    return {limit.build_key(subject): limit for limit, subject in subjects.items()}
 
 
 async def purge_expired_rate_limits(session: AsyncSession) -> None:

@@ -35,6 +35,7 @@ _SELECT_OPEN_INVITES = _SELECT_LIVE_INVITES.where(
     .exists(),
 ).order_by(col(Fair.starts_at), col(InviteCode.created_at).desc())
 _LOCK_OPEN_INVITES = _SELECT_OPEN_INVITES.with_for_update(of=InviteCode)
+_SELECT_INVITE_IDS = select(InviteCode.id).where(InviteCode.email == bindparam("email"))
 
 
 class Invite(NamedTuple):
@@ -53,6 +54,9 @@ async def find_open_invites(
     session: AsyncSession, user: User, should_lock: bool = False
 ) -> Sequence[Invite]:
     """Return the unused invites of `user`'s address to fairs that have not ended, next first."""
+    # Every sign-in asks and few addresses have an invite, which one column shows at half the cost.
+    if (await session.exec(_SELECT_INVITE_IDS, params={"email": user.email})).first() is None:
+        return []
     result = await session.exec(
         _LOCK_OPEN_INVITES if should_lock else _SELECT_OPEN_INVITES,
         params={"email": user.email, "user_id": user.id, "now": get_current_time()},

@@ -1,7 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from functools import lru_cache
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlmodel import Field
 
@@ -24,9 +23,3 @@ class Notification(FairContent, table=True):
     target_id: UUID | None = None
     send_at: datetime
     sent_at: datetime | None = None
-
-
-@lru_cache
-def get_notification_scope_id(fair_id: UUID) -> UUID:
-    """Notifications have their own scope, so that one leaves the cursor of the fair's content."""
-    return uuid5(fair_id, "notifications")

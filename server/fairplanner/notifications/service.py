@@ -9,11 +9,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.catalog.service import get_fair
+from fairplanner.catalog.versions import get_notification_scope_id
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError, NotFoundError, build_field_error
 from fairplanner.core.local_time import resolve_local_time
 from fairplanner.core.safe_writes import check_previous_values, insert_if_absent
-from fairplanner.notifications.models import Notification, TargetType, get_notification_scope_id
+from fairplanner.notifications.models import Notification, TargetType
 from fairplanner.notifications.schemas import (
     NotificationCreate,
     NotificationDetail,

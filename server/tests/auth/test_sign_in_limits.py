@@ -1,7 +1,9 @@
 import asyncio
+from unittest.mock import patch
 
 import pytest
 
+from fairplanner.auth import sign_in_codes
 from tests.support.api_calls import request_code, sign_in, verify_code
 from tests.support.factories import ONE_HOUR
 
@@ -80,6 +82,15 @@ async def test_concurrent_guesses_cannot_exceed_the_limit(client):
     responses = await asyncio.gather(*(verify_code(client, EMAIL, "wrong") for _ in range(25)))
 
     assert [response.status_code for response in responses].count(401) == 10
+
+
+async def test_concurrent_guesses_past_the_limit_are_not_compared(client):
+    await request_code(client, EMAIL)
+
+    with patch.object(sign_in_codes, "derive_code", wraps=sign_in_codes.derive_code) as spy:
+        await asyncio.gather(*(verify_code(client, EMAIL, "wrong") for _ in range(25)))
+
+    assert spy.call_count == 10
 
 
 async def test_bounced_code_counts_against_the_limit(client, mail_sink):

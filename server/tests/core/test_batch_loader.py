@@ -35,27 +35,27 @@ def loader(table):
 async def test_concurrent_lookups_share_one_read(table, loader):
     table.can_finish.set()
 
-    values = await asyncio.gather(*map(loader.load_value, ["a", "b", "a", "missing"]))
+    results = await asyncio.gather(*map(loader.load_keys, [["a"], ["b", "a"], ["missing"]]))
 
-    assert (values, table.read_count) == ([1, 2, 1, None], 1)
+    assert (results, table.read_count) == ([{"a": 1, "b": 2}] * 3, 1)
 
 
 async def test_lookup_does_not_join_a_read_that_started_before_it(table, loader):
-    first_lookup = asyncio.create_task(loader.load_value("a"))
+    first_lookup = asyncio.create_task(loader.load_keys(["a"]))
     await table.has_started.wait()
     table.values["a"] = 3
 
-    second_lookup = asyncio.create_task(loader.load_value("a"))
+    second_lookup = asyncio.create_task(loader.load_keys(["a"]))
     table.can_finish.set()
 
-    assert (await first_lookup, await second_lookup) == (1, 3)
+    assert (await first_lookup, await second_lookup) == ({"a": 1}, {"a": 3})
 
 
 async def test_cancelled_lookup_leaves_the_others(table, loader):
-    cancelled_lookup, other_lookup = (asyncio.create_task(loader.load_value(key)) for key in "ab")
+    cancelled_lookup, other_lookup = (asyncio.create_task(loader.load_keys([key])) for key in "ab")
     await table.has_started.wait()
 
     cancelled_lookup.cancel()
     table.can_finish.set()
 
-    assert await other_lookup == 2
+    assert (await other_lookup)["b"] == 2

@@ -63,6 +63,14 @@ async def test_publishing_lists_the_fair(client, admin_client, factory):
     assert await list_fair_names(client) == [fair.name]
 
 
+async def test_edit_replaces_the_cached_fair_list(client, admin_client, fair):
+    await client.get("/fairs")
+
+    await admin_client.patch(f"/admin/fairs/{fair.id}", json={"venue": "Hall C"})
+
+    assert [item["venue"] for item in (await client.get("/fairs")).json()] == ["Hall C"]
+
+
 async def test_fairs_are_listed_by_start_time_past_ones_included(client, factory):
     await factory.create_fair(name="Upcoming")
     await factory.create_fair(

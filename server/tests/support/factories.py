@@ -58,7 +58,7 @@ class Factory:
             "published": True,
         }
         fair = Fair(**defaults | overrides)
-        await self.save(fair)
+        await self.save_fair_content(fair, fair)
         return fair
 
     async def create_exhibitor(self, fair, **overrides):
