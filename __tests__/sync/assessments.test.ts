@@ -4,10 +4,16 @@ import { storeAssessments } from '../../src/db/assessmentSyncRepository';
 import { enqueueTable } from '../../src/db/outboxRepository';
 import { SessionManager } from '../../src/session/SessionManager';
 import { MAX_BATCH_SIZE } from '../../src/sync/engine/pushOutbox';
-import { buildAssessment, buildAuthor } from '../support/assessments';
+import {
+  buildAssessment,
+  buildAuthor,
+  EXHIBITOR_ID,
+} from '../support/assessments';
+import { buildSnapshot, EPOCH } from '../support/factories';
 import { createSignedInServices } from '../support/testServices';
 
 const ROUTE = 'POST /assessments/sync';
+const CURSOR = `${EPOCH}.${EXHIBITOR_ID.replaceAll('-', '')}.1`;
 
 let manager: SessionManager;
 
@@ -19,7 +25,8 @@ test("a push asks only for the changes since its previous batch's response", asy
   api.announce({});
   api.on(ROUTE, ({ body }) => ({
     body: {
-      cursor: 'first batch',
+      ...buildSnapshot([]),
+      cursor: CURSOR,
       results: body.items.map(({ id }) => ({
         id,
         status: 'accepted',
@@ -42,8 +49,5 @@ test("a push asks only for the changes since its previous batch's response", asy
   const pushes = api.requests.filter(
     ({ route, body }) => route === ROUTE && body.items.length > 0,
   );
-  expect(pushes.map(({ body }) => body.since)).toEqual([
-    undefined,
-    'first batch',
-  ]);
+  expect(pushes.map(({ body }) => body.since)).toEqual([undefined, CURSOR]);
 });
