@@ -1,6 +1,7 @@
 import asyncio
 import json
 import sys
+from contextlib import suppress
 from typing import Annotated, TypeVar
 
 import typer
@@ -11,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from fairplanner.core.database import Database
 from fairplanner.core.settings import DatabaseSettings, Settings
 from fairplanner.http.request_log import LOG_CONFIG
+from fairplanner.migrations.runner import apply_migrations, is_schema_current
 from fairplanner.sync.revisions import rotate_epoch
 
 GRACEFUL_SHUTDOWN_SECONDS = 15
@@ -37,9 +39,6 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
 @app.command("migrate")
 def migrate_database() -> None:
     """Apply the pending migrations."""
-    # Imported here to keep Alembic out of the workers' memory.
-    from fairplanner.migrations.runner import apply_migrations
-
     apply_migrations(load_settings(DatabaseSettings).database_url)
 
 
@@ -48,7 +47,11 @@ def serve_api(
     host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
 ) -> None:
     """Serve the HTTP API."""
-    load_settings(Settings)
+    settings = load_settings(Settings)
+    # A server that starts before its database answers 503 until the database is up.
+    with suppress(OperationalError):
+        if not is_schema_current(settings.database_url):
+            sys.exit("The database is not at this version's schema. Run `fairplanner migrate`.")
     uvicorn.run(
         "fairplanner.main:create_app",
         factory=True,

@@ -1,5 +1,6 @@
 import json
 import os
+from unittest.mock import Mock
 
 import pytest
 from httpx import ASGITransport, AsyncClient
@@ -8,6 +9,9 @@ from typer.testing import CliRunner
 from fairplanner import commands
 from fairplanner.core.settings import Settings
 from fairplanner.main import create_app
+from fairplanner.migrations.runner import apply_migrations
+from tests.support.databases import create_temporary_database
+from tests.support.mail_sink import find_free_port
 from tests.support.server_process import build_environment
 
 
@@ -32,6 +36,30 @@ def test_missing_variable_is_named(environment):
 
     with pytest.raises(SystemExit, match="SMTP_HOST: Field required"):
         commands.load_settings(Settings)
+
+
+@pytest.fixture
+def run_uvicorn(monkeypatch):
+    monkeypatch.setattr(commands.uvicorn, "run", Mock())
+    return commands.uvicorn.run
+
+
+@pytest.mark.usefixtures("run_uvicorn")
+def test_pending_migration_stops_the_server(environment):
+    with create_temporary_database() as url:
+        apply_migrations(url, "0001")
+        environment["DATABASE_URL"] = str(url)
+
+        with pytest.raises(SystemExit, match="fairplanner migrate"):
+            commands.serve_api()
+
+
+def test_server_starts_before_its_database(environment, run_uvicorn):
+    environment["DATABASE_URL"] = f"postgresql://postgres@127.0.0.1:{find_free_port()}/postgres"
+
+    commands.serve_api()
+
+    run_uvicorn.assert_called_once()
 
 
 def test_openapi_command_needs_no_settings():
