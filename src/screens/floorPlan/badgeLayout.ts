@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import type { Point } from './camera';
 
 /** In points. */
@@ -25,6 +27,8 @@ export interface BadgeRequest {
 
 const BADGE_GAP = 1;
 const STEM_LENGTH_STEP = 3;
+/** A stem grows longer than this only to avoid an obstacle, not a number. */
+export const MAX_DETOUR_LENGTH = 30;
 /** The points of stem length that are worth adding to keep a badge off one number. */
 const COVERING_COST = 60;
 /** The same for a stem over a number or a badge. */
@@ -43,7 +47,8 @@ export function doBoxesOverlap(first: Box, second: Box): boolean {
 }
 
 export function translateBox(box: Box, offset: Point): Box {
-  return { ...box, x: box.x + offset.x, y: box.y + offset.y };
+  const { x, y, width, height } = box;
+  return { x: x + offset.x, y: y + offset.y, width, height };
 }
 
 /** Returns the distance from a box's center to its edge in the direction of `target`. */
@@ -94,33 +99,34 @@ function isFree(box: Box, { obstacles, isAllowed }: BadgeRequest): boolean {
   );
 }
 
-function getHidingCost(box: Box, request: BadgeRequest): number {
-  const { numberBoxes, obstacles } = request;
-  const crossedBoxes = [...numberBoxes, ...obstacles].filter(other =>
-    doesStemCross(box, other),
-  );
-  return (
-    countOverlaps(box, numberBoxes) * COVERING_COST +
-    crossedBoxes.length * CROSSING_COST
-  );
+function countCrossings(end: Point, boxes: Box[]): number {
+  return boxes.filter(box => doesStemCross(end, box)).length;
 }
 
 /** Returns the free box that best combines a short stem with hiding no number, if any is free. */
 export function findBadgeBox(request: BadgeRequest): Box | undefined {
+  const { minStemLength, maxStemLength, numberBoxes, obstacles } = request;
   let bestBox: Box | undefined;
   let bestCost = Infinity;
-  for (
-    let stemLength = request.minStemLength;
-    stemLength <= request.maxStemLength && stemLength < bestCost;
-    stemLength += STEM_LENGTH_STEP
-  ) {
+  for (const stemLength of range(
+    minStemLength,
+    maxStemLength + 1,
+    STEM_LENGTH_STEP,
+  )) {
+    if (bestBox && stemLength > Math.min(bestCost, MAX_DETOUR_LENGTH)) {
+      break;
+    }
     for (const box of listBoxesAround(request, stemLength)) {
-      const cost = isFree(box, request)
-        ? stemLength + getHidingCost(box, request)
-        : Infinity;
-      if (cost < bestCost) {
-        bestBox = box;
-        bestCost = cost;
+      const coveringCost =
+        stemLength + countOverlaps(box, numberBoxes) * COVERING_COST;
+      if (coveringCost < bestCost && isFree(box, request)) {
+        const crossingCount =
+          countCrossings(box, numberBoxes) + countCrossings(box, obstacles);
+        const cost = coveringCost + crossingCount * CROSSING_COST;
+        if (cost < bestCost) {
+          bestBox = box;
+          bestCost = cost;
+        }
       }
     }
   }

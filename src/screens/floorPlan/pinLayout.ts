@@ -10,6 +10,7 @@ import {
   countOverlaps,
   doBoxesOverlap,
   findBadgeBox,
+  MAX_DETOUR_LENGTH,
   type Size,
   translateBox,
 } from './badgeLayout';
@@ -64,7 +65,7 @@ const MIN_LOGO_BOOTH_SIZE = 42;
 const MIN_NAME_BOOTH_SIZE = 68;
 const NAME_HEIGHT = 26;
 /** On a smaller booth the printed number is too small to read, so a badge need not avoid it. */
-const MIN_READABLE_BOOTH_SIZE = 9;
+const MIN_READABLE_BOOTH_SIZE = 12;
 /** A required badge may move far for room. Any other stays at its booth or becomes a dot. */
 const REQUIRED_STEM = { minStemLength: 3, maxStemLength: 60 };
 const OPTIONAL_STEM = { minStemLength: 0, maxStemLength: 9 };
@@ -96,19 +97,19 @@ function buildBoxAbove(clearance: number, width: number, height = width): Box {
   return { x: 0, y: -clearance - height / 2, width, height };
 }
 
-/** Returns boxes of `size`, relative to `anchor`, at the other `points` within `reach` of it. */
+/** Returns boxes of the given size, relative to `anchor`, at the other `points` within `reach` of it. */
 function listBoxesNear(
   anchor: Point,
   reach: number,
   points: Point[],
-  size: Size,
+  { width, height }: Size,
 ): Box[] {
   return points
     .filter(
       ({ x, y }) =>
         Math.abs(x - anchor.x) < reach && Math.abs(y - anchor.y) < reach,
     )
-    .map(({ x, y }) => ({ ...size, x: x - anchor.x, y: y - anchor.y }))
+    .map(({ x, y }) => ({ x: x - anchor.x, y: y - anchor.y, width, height }))
     .filter(({ x, y }) => x !== 0 || y !== 0);
 }
 
@@ -199,7 +200,8 @@ export function layOutPins(
     const anchor = project(pin.position);
     const size = getBadgeSize(pin);
     const stem = isRequired(pin) ? REQUIRED_STEM : OPTIONAL_STEM;
-    const reach = stem.maxStemLength + size.width + boothSize;
+    const reach =
+      Math.min(stem.maxStemLength, MAX_DETOUR_LENGTH) + size.width + boothSize;
     return findBadgeBox({
       ...stem,
       size,
