@@ -1,4 +1,7 @@
-import { listBoothGroups } from '../../src/db/floorPlanQueries';
+import {
+  listBoothGroups,
+  listVacantBoothPositions,
+} from '../../src/db/floorPlanQueries';
 import {
   buildBooth,
   buildExhibitor,
@@ -49,4 +52,16 @@ test('groups are in natural label order, with unassigned exhibitors last', async
 
 test('an empty booth has no group', async () => {
   expect(await listGroups([buildBooth()], [])).toEqual([]);
+});
+
+test('vacant positions are those of the pinned booths with no exhibitor', async () => {
+  const booths = [0.1, 0.2, null].map(x => buildBooth({ x, y: x }));
+  const exhibitors = [buildExhibitor({ boothId: booths[0].id })];
+  const database = await openTestDatabase();
+  await storeCatalog(database, buildFair(), { booths, exhibitors });
+
+  const positions = await listVacantBoothPositions(database.reader, FAIR_ID);
+  await database.close();
+
+  expect(positions).toEqual([{ x: 0.2, y: 0.2 }]);
 });

@@ -1,4 +1,13 @@
-import { and, asc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  eq,
+  inArray,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { FloorPlan } from '../api/types';
 import type { Reader } from './database';
@@ -79,6 +88,22 @@ export async function listBoothGroups(
     groups.set(groupId, group);
   }
   return [...groups.values()];
+}
+
+/** Lists the positions of the booths that have no exhibitor. */
+export async function listVacantBoothPositions(
+  reader: Reader,
+  fairId: string,
+): Promise<{ x: number; y: number }[]> {
+  const occupants = reader
+    .select({ boothId: exhibitors.boothId })
+    .from(exhibitors)
+    .where(eq(exhibitors.boothId, booths.id));
+  const rows = await reader
+    .select({ x: booths.x, y: booths.y })
+    .from(booths)
+    .where(and(eq(booths.fairId, fairId), notExists(occupants)));
+  return rows.flatMap(({ x, y }) => (x === null || y === null ? [] : { x, y }));
 }
 
 /** Lists the booths that have a favorite, with all their exhibitors. */

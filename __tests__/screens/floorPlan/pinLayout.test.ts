@@ -106,6 +106,14 @@ test('badges that make room at the edge stay in view', () => {
   expect(Math.min(...centers)).toBeGreaterThan(12);
 });
 
+test('"Your booth" stays whole at the edge of the view', () => {
+  const pins = buildGrid(index => (index === 201 ? { variant: 'own' } : {}));
+
+  const box = getBadgeBox(layOut(pins, OVERVIEW).markers[0], OVERVIEW);
+
+  expect(box.x - box.width / 2).toBeGreaterThan(0);
+});
+
 describe('in blocks of two columns between aisles', () => {
   const booths = buildGrid().filter(
     (_, index) => (index % COLUMN_COUNT) % 3 < 2,

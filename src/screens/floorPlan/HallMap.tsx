@@ -31,7 +31,7 @@ interface HallMapProps {
 const MIN_VIEWPORT_HEIGHT = 120;
 
 function MapContent({
-  hall: { boothGroups, stops },
+  hall: { boothGroups, boothPositions, stops },
   plan,
   image,
   matchingGroups,
@@ -50,10 +50,6 @@ function MapContent({
   const selectedPinId = selectedGroup?.id ?? null;
 
   const pins = useMemo(() => buildPins(groups, viewer), [groups, viewer]);
-  const boothPositions = useMemo(
-    () => boothGroups.flatMap(({ position }) => position ?? []),
-    [boothGroups],
-  );
   const scene = useMemo(
     () => ({
       pins,

@@ -69,6 +69,9 @@ const MIN_READABLE_BOOTH_SIZE = 12;
 /** A required badge may move far for room. Any other stays at its booth or becomes a dot. */
 const REQUIRED_STEM = { minStemLength: 3, maxStemLength: 60 };
 const OPTIONAL_STEM = { minStemLength: 0, maxStemLength: 9 };
+/** Leaves room for the ring around a search result's logo. */
+const SEARCH_RESULT_STEM = { minStemLength: 3, maxStemLength: 9 };
+const EDGE_MARGIN = 3;
 const OWN_BADGE_SIZE = { width: 84, height: 24 };
 const LARGE_BADGE = { minSize: 18, maxSize: 30, boothFraction: 0.6 };
 /** Fits between a booth's printed number and the one above it. */
@@ -85,11 +88,12 @@ export function isInOverscan(point: Point, viewport: Viewport): boolean {
   );
 }
 
-function isInView(point: Point, viewport: Viewport): boolean {
-  const { x, y } = point;
-  const edgeDistance = Math.min(x, y, viewport.width - x, viewport.height - y);
+function isInView(box: Box, viewport: Viewport): boolean {
+  const { x, y } = box;
   return (
-    edgeDistance > SMALL_BADGE.maxSize / 2 && !isNearControls(point, viewport)
+    Math.min(x, viewport.width - x) > box.width / 2 + EDGE_MARGIN &&
+    Math.min(y, viewport.height - y) > box.height / 2 + EDGE_MARGIN &&
+    !isNearControls(box, viewport)
   );
 }
 
@@ -199,7 +203,8 @@ export function layOutPins(
   function positionBadge(pin: Pin): Box | undefined {
     const anchor = project(pin.position);
     const size = getBadgeSize(pin);
-    const stem = isRequired(pin) ? REQUIRED_STEM : OPTIONAL_STEM;
+    const optionalStem = highlightsAll ? SEARCH_RESULT_STEM : OPTIONAL_STEM;
+    const stem = isRequired(pin) ? REQUIRED_STEM : optionalStem;
     const reach =
       Math.min(stem.maxStemLength, MAX_DETOUR_LENGTH) + size.width + boothSize;
     return findBadgeBox({
@@ -216,7 +221,7 @@ export function layOutPins(
       // A badge must not leave the view of its booth.
       isAllowed: box =>
         isInView(translateBox(box, anchor), viewport) ||
-        !isInView(anchor, viewport),
+        !isInView({ ...anchor, ...numberSize }, viewport),
     });
   }
 
