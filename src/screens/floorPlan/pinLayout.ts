@@ -61,6 +61,7 @@ export const MAX_MARKER_COUNT = 96;
 /** Pins are laid out this many viewport sizes around the center, so that a pan finds them ready. */
 export const OVERSCAN_FACTOR = 1.4;
 
+const SMALL_BOOTH_SIZE = 20;
 const MIN_LOGO_BOOTH_SIZE = 42;
 const MIN_NAME_BOOTH_SIZE = 68;
 const NAME_HEIGHT = 26;
@@ -140,7 +141,9 @@ export function layOutPins(
 ): PinLayout {
   const boothSize = viewport.boothSpacing * viewport.width * camera.zoom;
   const clearance = Math.max(boothSize * 0.16, 1);
-  const numberSize = { width: boothSize * 0.5, height: clearance * 2 };
+  // Plans print numbers up to 0.65 booths wide. Small booths assume less, so that a badge fits an aisle.
+  const numberWidth = boothSize * (boothSize < SMALL_BOOTH_SIZE ? 0.5 : 0.65);
+  const numberSize = { width: numberWidth, height: clearance * 2 };
   const hasLogos = boothSize >= MIN_LOGO_BOOTH_SIZE;
   const logoSize = hasLogos ? clamp(boothSize * 0.3, 16, 48) : 0;
   const nameBox =
