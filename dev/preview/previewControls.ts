@@ -33,6 +33,8 @@ export interface LaunchOptions {
   /** Simulates a cold start from this link. */
   deepLink?: string;
   isOffline?: boolean;
+  /** The system's text size; 2 is 200%. */
+  fontScale?: number;
 }
 
 export function formatPreviewPath(options: LaunchOptions): string {

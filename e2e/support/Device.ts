@@ -25,6 +25,8 @@ function abortRequest(route: Route) {
 export class Device {
   /** Uncaught exceptions and console errors. */
   readonly errors: string[] = [];
+  /** The system's text size, which applies from the next launch. */
+  fontScale: number | undefined;
   private readonly apiRoutes: { glob: string; handler: RouteHandler }[] = [];
   private readonly stalledRoutes: Route[] = [];
   private isOffline = false;
@@ -58,7 +60,12 @@ export class Device {
     const [bundleResponse] = await Promise.all([
       this.page.waitForResponse(BUNDLE_PATTERN, { timeout: 0 }),
       this.page.goto(
-        formatPreviewPath({ apiUrl, deepLink, isOffline: this.isOffline }),
+        formatPreviewPath({
+          apiUrl,
+          deepLink,
+          isOffline: this.isOffline,
+          fontScale: this.fontScale,
+        }),
       ),
     ]);
     if (bundleResponse.status() >= 400) {
@@ -168,6 +175,15 @@ export class Device {
     for (const { glob, handler } of this.apiRoutes.splice(0)) {
       await this.page.unroute(glob, handler);
     }
+  }
+
+  /** Makes every database write fail until the next launch. */
+  async fillStorage() {
+    await this.page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('The disk is full.', 'QuotaExceededError');
+      };
+    });
   }
 
   async getSharedFiles() {
