@@ -7,7 +7,14 @@ import { Icon, type IconName } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colors, durations, radii, shadows, spacing } from '../utils/theme';
+import {
+  colors,
+  durations,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+} from '../utils/theme';
 
 const BANNER_DURATION_MS = 8_000;
 
@@ -47,13 +54,19 @@ export function NotificationBanner({
           <Icon name={icon} size={18} color="onPrimary" />
         </View>
         <View style={styles.text}>
-          <AppText variant="row" color="onPrimary" numberOfLines={2}>
+          <AppText
+            variant="row"
+            color="onPrimary"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
           <AppText
             variant="secondary"
             color="inverseSecondary"
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {body}
           </AppText>

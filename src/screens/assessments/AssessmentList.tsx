@@ -181,6 +181,7 @@ export function AssessmentList({
         booth={booth}
         header={commonHeader}
         searchText={searchText}
+        onClearSearch={onClearSearch}
         extraBottomPadding={extraBottomPadding}
       />
     );

@@ -38,6 +38,6 @@ export function FairFacts({ fair }: { fair: Fair }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  text: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, minWidth: 0 },
 });

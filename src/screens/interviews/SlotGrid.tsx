@@ -1,16 +1,15 @@
 import { groupBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinDetails } from '../../utils/joinDetails';
 import { type ColorName, colors, radii, spacing } from '../../utils/theme';
 import { getSlotTimes, type Slot } from './interviewSlots';
 import { formatInterviewDay, formatSlotTime } from './interviewTimes';
 
-/** The font scale above which three times no longer fit in a row. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const CELL_PADDING = 3;
 
 export interface SlotConflict {
@@ -24,6 +23,8 @@ interface SlotGridProps {
   slots: Slot[];
   timeZone: string;
   selectedIndex: number | null;
+  /** The slot that a move starts from. */
+  currentIndex?: number;
   getConflict: (slot: Slot) => SlotConflict | null;
   onSelect: (slot: Slot) => void;
 }
@@ -33,11 +34,11 @@ export function SlotGrid({
   slots,
   timeZone,
   selectedIndex,
+  currentIndex,
   getConflict,
   onSelect,
 }: SlotGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.33%';
+  const width = useIsLargeText() ? '50%' : '33.33%';
   const slotsByDay = groupBy(slots, slot =>
     formatInterviewDay(getSlotTimes(slot).startsAt, timeZone),
   );
@@ -53,6 +54,7 @@ export function SlotGrid({
                 <SlotButton
                   time={formatSlotTime(getSlotTimes(slot).startsAt, timeZone)}
                   conflict={getConflict(slot)}
+                  isCurrent={slot.index === currentIndex}
                   isSelected={slot.index === selectedIndex}
                   onPress={() => onSelect(slot)}
                 />
@@ -90,6 +92,7 @@ function getAppearance(
 interface SlotButtonProps {
   time: string;
   conflict: SlotConflict | null;
+  isCurrent: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -97,16 +100,18 @@ interface SlotButtonProps {
 function SlotButton({
   time,
   conflict,
+  isCurrent,
   isSelected,
   onPress,
 }: SlotButtonProps): ReactElement {
   const appearance = getAppearance(conflict, isSelected);
   const color = TEXT_COLORS[appearance];
+  const label = conflict?.label ?? (isCurrent ? 'Current slot' : null);
 
   return (
     <Touchable
       role="radio"
-      aria-label={joinDetails(time, conflict?.label)}
+      aria-label={joinDetails(time, label)}
       aria-checked={appearance === 'selected'}
       disabled={appearance === 'blocked'}
       onPress={onPress}
@@ -120,9 +125,9 @@ function SlotButton({
       >
         {time}
       </AppText>
-      {conflict && (
-        <AppText variant="tab" color={color} align="center" numberOfLines={1}>
-          {conflict.label}
+      {label && (
+        <AppText variant="tab" color={color} align="center">
+          {label}
         </AppText>
       )}
     </Touchable>

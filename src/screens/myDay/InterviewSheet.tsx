@@ -9,7 +9,6 @@ import { Notice } from '../../components/Notice';
 import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import type { SeekerInterview } from '../../db/seekerInterviewQueries';
-import { joinDetails } from '../../utils/joinDetails';
 import { spacing } from '../../utils/theme';
 import { useShowOnMap } from '../exhibitors/useShowOnMap';
 import { FactLine } from '../fairs/FairFacts';
@@ -44,13 +43,15 @@ export function InterviewSheet({
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const { interview, booth } = entry;
-  const { exhibitorId, exhibitorName, status } = interview;
+  const {
+    exhibitorId,
+    exhibitorName,
+    interviewerName,
+    interviewerEmail,
+    status,
+  } = interview;
   const noteText = useNote(exhibitorId).data?.text.trim();
   const location = formatLocation(entry);
-  const interviewer = joinDetails(
-    interview.interviewerName,
-    interview.interviewerEmail,
-  );
 
   function answerAndClose(answer: Answer): void {
     onClose();
@@ -125,8 +126,11 @@ export function InterviewSheet({
         {location !== '' && (
           <FactLine icon="location-outline" text={location} />
         )}
-        {interviewer !== '' && (
-          <FactLine icon="person-outline" text={interviewer} />
+        {interviewerName !== '' && (
+          <FactLine icon="person-outline" text={interviewerName} />
+        )}
+        {interviewerEmail && (
+          <FactLine icon="mail-outline" text={interviewerEmail} />
         )}
       </View>
       <View>

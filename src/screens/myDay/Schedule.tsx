@@ -12,13 +12,9 @@ import { Tag } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import { Touchable } from '../../components/Touchable';
 import type { SeekerInterview } from '../../db/seekerInterviewQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { countDaysFromToday, formatDate } from '../../utils/dateFormat';
-import {
-  colors,
-  MAX_COMPACT_FONT_SCALE,
-  radii,
-  spacing,
-} from '../../utils/theme';
+import { colors, radii, spacing } from '../../utils/theme';
 import { formatInterviewTime } from '../interviews/interviewTimes';
 import { formatLocation, getSeekerStatusTag } from './myDayText';
 import { hasEnded, isBooked } from './seekerSchedule';
@@ -88,43 +84,37 @@ function ScheduleRow({
   now,
   onPress,
 }: ScheduleRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const { startsAt, exhibitorName } = entry.interview;
   const isUpcoming = isBooked(entry) && !hasEnded(entry.interview, now);
   const color = isUpcoming ? 'heading' : 'secondary';
   const location = formatLocation(entry);
-  const width = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const time = (
+    <View style={!isLargeText && { width: TIME_COLUMN_WIDTH * fontScale }}>
+      <AppText
+        variant="label"
+        color={color}
+        style={!isBooked(entry) && styles.strikethrough}
+      >
+        {formatInterviewTime(startsAt, timeZone)}
+      </AppText>
+      {countDaysFromToday(startsAt, timeZone) !== 0 && (
+        <AppText variant="secondary">{formatDate(startsAt, timeZone)}</AppText>
+      )}
+    </View>
+  );
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={{ width }}>
-        <AppText
-          variant="label"
-          color={color}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={!isBooked(entry) && styles.strikethrough}
-        >
-          {formatInterviewTime(startsAt, timeZone)}
-        </AppText>
-        {countDaysFromToday(startsAt, timeZone) !== 0 && (
-          <AppText
-            variant="secondary"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {formatDate(startsAt, timeZone)}
-          </AppText>
-        )}
-      </View>
+      {!isLargeText && time}
       <View style={[styles.bar, isUpcoming && styles.upcomingBar]} />
       <View style={styles.text}>
-        <AppText variant="row" color={color} numberOfLines={2}>
+        {isLargeText && time}
+        <AppText variant="row" color={color}>
           {exhibitorName}
         </AppText>
-        {location !== '' && (
-          <AppText variant="secondary" numberOfLines={1}>
-            {location}
-          </AppText>
-        )}
+        {location !== '' && <AppText variant="secondary">{location}</AppText>}
         <TagList>
           <Tag {...getSeekerStatusTag(entry, now)} />
         </TagList>

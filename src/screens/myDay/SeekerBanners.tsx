@@ -12,9 +12,15 @@ import { formatInterviewTime } from '../interviews/interviewTimes';
 import {
   type ChangeDescription,
   describeInterviewChange,
+  describeRejectedEdit,
   formatLocation,
 } from './myDayText';
-import { countMinutesUntil, findDueInterview } from './seekerSchedule';
+import {
+  countMinutesUntil,
+  findDueInterview,
+  hasEnded,
+  hasRejectedEdit,
+} from './seekerSchedule';
 import { useSeekerInterviews } from './useMyDayQueries';
 
 interface Banner extends ChangeDescription {
@@ -44,6 +50,16 @@ function buildChangeBanner(
   };
 }
 
+function buildRejectionBanner(
+  entry: SeekerInterview,
+  timeZone: string,
+): Banner {
+  return {
+    ...describeRejectedEdit(entry, timeZone),
+    eventKeys: [`rejection:${entry.interview.id}:${entry.edit?.updatedAt}`],
+  };
+}
+
 function buildReminderBanner(
   entry: SeekerInterview,
   timeZone: string,
@@ -58,7 +74,7 @@ function buildReminderBanner(
   };
 }
 
-/** Announces the interview changes that arrive after it mounted, and an interview that is due. */
+/** Announces the changes that arrive after it mounted, a rejected edit and an interview that is due. */
 export function SeekerBanners(): ReactElement {
   const navigation = useNavigation();
   const { clock } = useSession();
@@ -69,7 +85,7 @@ export function SeekerBanners(): ReactElement {
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
 
   function isNewChange({ change, interview }: SeekerInterview): boolean {
-    if (change === null) {
+    if (change === null || hasEnded(interview, now)) {
       return false;
     }
     return change.receivedAt === null
@@ -85,11 +101,15 @@ export function SeekerBanners(): ReactElement {
     entry =>
       isNewChange(entry) && !dismissedKeys.includes(buildChangeKey(entry)),
   );
+  const rejectedEntries = entries.filter(
+    entry => hasRejectedEdit(entry) && !hasEnded(entry.interview, now),
+  );
   const dueEntry = findDueInterview(entries, now);
   const banners = [
     ...(changedEntries.length > 0
       ? [buildChangeBanner(changedEntries, timeZone)]
       : []),
+    ...rejectedEntries.map(entry => buildRejectionBanner(entry, timeZone)),
     ...(dueEntry ? [buildReminderBanner(dueEntry, timeZone, now)] : []),
   ].filter(({ eventKeys }) => !dismissedKeys.includes(eventKeys[0]!));
 

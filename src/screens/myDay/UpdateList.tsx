@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { MenuGroup } from '../../components/MenuGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { SeekerInterview } from '../../db/seekerInterviewQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type Tone } from '../../utils/theme';
 import { useShowOnMap } from '../exhibitors/useShowOnMap';
 import {
@@ -107,9 +108,10 @@ function UpdateRow({
   action,
   onDismiss,
 }: UpdateRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <IconBadge icon={icon} tone={tone} />
+      {!isLargeText && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="row">{title}</AppText>
         <AppText variant="secondary">{message}</AppText>
@@ -138,6 +140,10 @@ function UpdateRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
-  action: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  action: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
   dismiss: { marginHorizontal: -spacing.md },
 });

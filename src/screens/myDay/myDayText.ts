@@ -95,7 +95,11 @@ export function describeInterviewChange(
   const isAnswerVoid =
     interview.status === 'offered' && previous.status !== 'offered';
   if (!hasSameStart(previous, interview)) {
-    const message = `${exhibitorName} moved it from ${previousStart} to ${start}.`;
+    const newTime = joinDetails(
+      start,
+      previous.location === interview.location ? null : formatLocation(entry),
+    );
+    const message = `${exhibitorName} moved it from ${previousStart} to ${newTime}.`;
     return {
       icon: 'swap-horizontal',
       title: 'Interview moved',

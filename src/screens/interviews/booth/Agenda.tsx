@@ -5,7 +5,6 @@ import { getErrorMessage } from '../../../api/ApiError';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { NearSpellingNotice } from '../../../components/NearSpellingNotice';
-import { Notice } from '../../../components/Notice';
 import { ScreenList } from '../../../components/ScreenList';
 import { SkeletonList } from '../../../components/Skeleton';
 import type { InterviewEntry } from '../../../db/interviewRepository';
@@ -20,6 +19,7 @@ import { AgendaChips } from './AgendaChips';
 import { buildAgendaRows } from './agendaRows';
 import { getRejection } from './boothEntries';
 import { INTERVIEWS_OFF } from './BoothGate';
+import { getInterviewerLabel } from './boothLabels';
 import { InterviewRow } from './InterviewRow';
 import { RejectedOfferCard } from './RejectedOfferCard';
 import type { Booth } from './useBooth';
@@ -28,6 +28,7 @@ interface AgendaProps {
   booth: Booth;
   header: ReactElement;
   searchText: string;
+  onClearSearch: () => void;
   extraBottomPadding?: number;
 }
 
@@ -44,6 +45,7 @@ export function Agenda({
   booth,
   header,
   searchText,
+  onClearSearch,
   extraBottomPadding,
 }: AgendaProps): ReactElement {
   const nowMs = useNow();
@@ -60,6 +62,11 @@ export function Agenda({
     ({ interview }) =>
       !interviewer || interview.interviewerId === interviewer.id,
   );
+
+  function clearSearchAndFilter(): void {
+    onClearSearch();
+    setChosenInterviewerId(null);
+  }
 
   function renderRow(row: SectionRow<InterviewEntry>): ReactElement {
     if (row.type === 'heading') {
@@ -82,16 +89,32 @@ export function Agenda({
   }
 
   function renderEmptyState(): ReactElement {
-    if (booth.entries.length > 0) {
+    if (booth.entries.length > 0 && searchText) {
       return (
         <EmptyState
           icon="search"
           title="No interviews match."
-          message={
-            searchText
-              ? 'Check the spelling.'
-              : 'Choose Everyone to see your team’s.'
+          message="Check the spelling, or search by interviewer or location."
+          secondaryAction={{
+            label: 'Clear search and filters',
+            onPress: clearSearchAndFilter,
+          }}
+        />
+      );
+    }
+    if (booth.entries.length > 0 && interviewer) {
+      return (
+        <EmptyState
+          icon="calendar"
+          title={
+            interviewer.id === booth.user.id
+              ? 'You have no interviews yet.'
+              : `${getInterviewerLabel(interviewer, booth.user.id)} has no interviews yet.`
           }
+          secondaryAction={{
+            label: 'Show everyone’s',
+            onPress: clearSearchAndFilter,
+          }}
         />
       );
     }
@@ -107,19 +130,17 @@ export function Agenda({
         />
       );
     }
-    return (
-      <View style={styles.pending}>
-        {syncError ? (
-          <Notice
-            title="Not downloaded yet"
-            message={getErrorMessage(syncError)}
-            action={{ label: 'Retry', onPress: refresh }}
-          />
-        ) : (
-          <View style={styles.skeleton}>
-            <SkeletonList />
-          </View>
-        )}
+    return syncError ? (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title="Not downloaded yet"
+        message={getErrorMessage(syncError)}
+        secondaryAction={{ label: 'Retry', onPress: refresh }}
+      />
+    ) : (
+      <View style={styles.skeleton}>
+        <SkeletonList />
       </View>
     );
   }
@@ -161,7 +182,6 @@ function CompactSeparator(): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.xxs, paddingHorizontal: spacing.xs },
   separator: { height: 6 },
-  pending: { paddingTop: spacing.sm },
   // The list and the skeleton each apply the page margin.
-  skeleton: { marginHorizontal: -spacing.page },
+  skeleton: { paddingTop: spacing.sm, marginHorizontal: -spacing.page },
 });

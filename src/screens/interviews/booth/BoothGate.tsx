@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { IconName } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
@@ -12,6 +13,7 @@ export interface Unavailability {
   icon: IconName;
   title: string;
   message?: string;
+  secondaryAction?: Action;
 }
 
 export const ACCESS_ENDED: Unavailability = {

@@ -65,7 +65,7 @@ function AlertBanner({
     alerts.length > 1
       ? {
           title: `${alerts.length} interview updates`,
-          body: alerts.map(alert => alert.title).join(' · '),
+          body: alerts.map(alert => alert.title).join('\n'),
         }
       : newestAlert;
   return (

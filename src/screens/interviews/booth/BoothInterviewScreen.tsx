@@ -19,7 +19,11 @@ export function BoothInterviewScreen({
         ) : (
           <UnavailableScreen
             header={header}
-            reason={{ icon: 'trash', title: 'This offer was discarded.' }}
+            reason={{
+              icon: 'trash',
+              title: 'This offer was discarded.',
+              message: 'It holds no time, and the candidate never got it.',
+            }}
           />
         );
       }}

@@ -51,7 +51,7 @@ export function InterviewActions({
           onPress={() => update.mutate({ status: 'accepted' })}
         />
       )}
-      {hasUpcomingSlots && (
+      {hasUpcomingSlots && interview.cancelReason !== 'seeker_deleted' && (
         <Button
           icon="calendar-outline"
           label={holdsSlot(interview) ? 'Move or edit' : 'Offer another time'}

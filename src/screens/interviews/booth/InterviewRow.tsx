@@ -61,7 +61,7 @@ export function InterviewRow({
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
+        <AppText variant="secondary" numberOfLines={2} style={styles.detail}>
           {details}
         </AppText>
         <View style={styles.status}>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +16,7 @@ import {
   type Unavailability,
   UnavailableScreen,
 } from './BoothGate';
+import { explainCancellation } from './boothLabels';
 import { OfferFields } from './OfferFields';
 import { RejectionNotice, ScheduleNotice } from './OfferNotices';
 import type { Booth } from './useBooth';
@@ -63,8 +64,13 @@ export function OfferForm({
     if (!fair.hasInterviews) {
       return INTERVIEWS_OFF;
     }
-    if (findEntry(entries, interviewId)?.interview.status === 'canceled') {
-      return { icon: 'ban', title: 'This interview was canceled.' };
+    const interview = findEntry(entries, interviewId)?.interview;
+    if (interview?.status === 'canceled') {
+      return {
+        icon: 'ban',
+        title: 'This interview was canceled.',
+        message: explainCancellation(interview),
+      };
     }
     const otherEntry = findCurrentEntry(
       entries.filter(
@@ -78,6 +84,16 @@ export function OfferForm({
         icon: 'calendar',
         title: 'Your team has already booked this candidate.',
         message: `The interview is at ${formatInterviewStart(otherEntry.interview.startsAt, timeZone)}.`,
+        secondaryAction: {
+          label: 'Open the interview',
+          onPress: () =>
+            navigation.dispatch(
+              StackActions.replace('BoothInterview', {
+                fairId: fair.id,
+                interviewId: otherEntry.interview.id,
+              }),
+            ),
+        },
       };
     }
     return slots?.length === 0
@@ -97,7 +113,7 @@ export function OfferForm({
   const footer = (
     <>
       {selectedSlot && state.getConflict(selectedSlot) && (
-        <Notice message="The candidate was busy at this time. Offer it only if they say it works." />
+        <Notice message="The candidate was busy then. Ask first." />
       )}
       {state.saveError && (
         <Notice
@@ -128,6 +144,7 @@ export function OfferForm({
         slots={slots ?? []}
         timeZone={timeZone}
         selectedIndex={selectedSlot?.index ?? null}
+        currentIndex={state.bookedSlot?.index}
         getConflict={state.getConflict}
         onSelect={state.selectSlot}
       />

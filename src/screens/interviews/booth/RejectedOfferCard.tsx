@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Interview } from '../../../api/types';
@@ -76,13 +76,16 @@ function NearestTimes({
 }: {
   booth: Booth;
   attempt: Interview;
-}): ReactElement {
+}): ReactNode {
   const { openOffer } = useOpenOffer(attempt.fairId);
-  const { slots = [], getConflict } = useSlotAvailability(booth, {
+  const { slots, getConflict } = useSlotAvailability(booth, {
     interviewId: attempt.id,
     interviewerId: attempt.interviewerId ?? booth.user.id,
     seekerCode: attempt.isWalkUp ? null : attempt.seekerCode,
   });
+  if (!slots) {
+    return null;
+  }
   const nearestSlots = listNearestFreeSlots(
     slots,
     getConflict,
@@ -91,6 +94,11 @@ function NearestTimes({
 
   return (
     <View style={styles.times}>
+      <AppText variant="caption" style={styles.timesLabel}>
+        {nearestSlots.length > 0
+          ? 'Nearest free times'
+          : 'No time is free for both'}
+      </AppText>
       {sortBy(nearestSlots, ['startMs']).map(slot => {
         const { startsAt } = getSlotTimes(slot);
         return (
@@ -117,6 +125,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
   times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  timesLabel: { width: '100%', marginTop: spacing.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { formatCount } from '../../../utils/formatCount';
+import { spacing } from '../../../utils/theme';
 import { listRejectedEntries } from './boothEntries';
 import type { Booth } from './useBooth';
 
@@ -16,11 +18,15 @@ export function RejectedOffersNotice({
   const rejectedCount = listRejectedEntries(booth.entries).length;
   return (
     rejectedCount > 0 && (
-      <Notice
-        tone="danger"
-        message={`${formatCount(rejectedCount, 'interview')} didn’t go through.`}
-        action={{ label: 'Review', onPress: onShowAgenda }}
-      />
+      <View style={styles.container}>
+        <Notice
+          tone="danger"
+          message={`${formatCount(rejectedCount, 'interview')} didn’t go through.`}
+          action={{ label: 'Review', onPress: onShowAgenda }}
+        />
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({ container: { marginBottom: spacing.xs } });

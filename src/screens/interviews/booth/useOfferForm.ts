@@ -38,6 +38,8 @@ export interface OfferFormState extends SlotAvailability {
   initialEntry: InterviewEntry | undefined;
   interviewer: Interviewer;
   isUserNameRequired: boolean;
+  /** The slot that the interview holds before a move. */
+  bookedSlot: Slot | undefined;
   selectedSlot: Slot | undefined;
   selectSlot: (slot: Slot) => void;
   isSaving: boolean;
@@ -106,6 +108,7 @@ export function useOfferForm(
         startMs === bookedStartMs ||
         availability.slots?.some(slot => slot.index === index),
     );
+  const bookedSlot = slots?.find(({ startMs }) => startMs === bookedStartMs);
   const selectedSlot = slots && findSelectedSlot(slots);
 
   /** Until the user chooses, this is the free slot nearest to the interview's, or the first. */
@@ -120,15 +123,10 @@ export function useOfferForm(
       initialEntry &&
       (getRejection(initialEntry)?.attempt ?? initialEntry.interview);
     const targetMs = target ? Date.parse(target.startsAt) : 0;
-    const bookedSlot = candidates.find(
-      slot =>
-        slot.startMs === bookedStartMs &&
-        slot.startMs === targetMs &&
-        !getConflict(slot)?.isBlocking,
-    );
-    return (
-      bookedSlot ?? listNearestFreeSlots(candidates, getConflict, targetMs)[0]
-    );
+    return bookedSlot?.startMs === targetMs &&
+      !getConflict(bookedSlot)?.isBlocking
+      ? bookedSlot
+      : listNearestFreeSlots(candidates, getConflict, targetMs)[0];
   }
 
   const { mutateAsync: updateProfile } = useUpdateProfile();
@@ -175,6 +173,7 @@ export function useOfferForm(
     initialEntry,
     interviewer,
     isUserNameRequired,
+    bookedSlot,
     selectedSlot,
     selectSlot: slot => setChosenIndex(slot.index),
     isSaving: save.isPending || save.isSuccess,
