@@ -1,12 +1,17 @@
-import { putInterview } from '../../dev/backend/interviewWrites';
+import type { Page } from '@playwright/test';
+
+import {
+  acceptOffer,
+  getSlotStart,
+  putInterview,
+  putOffer,
+} from '../../dev/backend/interviewWrites';
 import {
   buildCandidateLink,
   createCandidate,
   getAssessmentRows,
-  getProfileCode,
   rateAndSave,
   startWalkUp,
-  syncOnServer,
 } from '../support/assessments';
 import {
   createInterviewBooth,
@@ -14,12 +19,20 @@ import {
   getAgendaRow,
   getSlot,
   offerOnServer,
-  offerSuggestedTime,
   scanLink,
   signInAtBooth,
 } from '../support/boothInterviews';
 import { pressButton, selectOption } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { dismissBanners, setFairTime } from '../support/screenSteps';
+
+async function confirmCancellation(page: Page) {
+  await pressButton(page, 'Cancel interview');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Cancel interview' })
+    .click();
+}
 
 test("a booth's agenda", async ({ api, device, page, captureScreen }) => {
   const booth = await createInterviewBooth(api);
@@ -66,7 +79,11 @@ test("a booth's agenda", async ({ api, device, page, captureScreen }) => {
   await expect(page.getByText('Mei Larsen declined')).toBeVisible();
   await captureScreen('interview-answer-banner');
 
-  await pressButton(page, 'Dismiss notification');
+  await dismissBanners(page);
+  await getAgendaRow(page, 'Mei Larsen').click();
+  await captureScreen('interview-details-declined');
+
+  await pressButton(page, 'Back');
   await getAgendaRow(page, 'Jordan Rivera').click();
   await captureScreen('interview-details');
 
@@ -82,70 +99,100 @@ test("a booth's agenda", async ({ api, device, page, captureScreen }) => {
   await captureScreen('interview-candidate');
 });
 
-test('an offer made offline', async ({ api, device, page, captureScreen }) => {
-  const booth = await createInterviewBooth(api);
-  const seeker = await createCandidate(api);
-  await signInAtBooth(device, booth);
-  await selectOption(page, 'Interviews');
-  await captureScreen('interview-agenda-empty');
-
-  await device.setOffline(true);
-  await scanLink(device, `${buildCandidateLink(seeker, booth.fair)}&busy=0.4`);
-  await pressButton(page, 'Offer an interview');
-  await selectOption(page, '9:00 AM · Candidate busy');
-  await captureScreen('interview-offer-offline');
-
-  await pressButton(page, 'Back');
-  await offerSuggestedTime(page, '9:30 AM');
-  await rateAndSave(page);
-  await expect(page.getByText('Not confirmed yet')).toBeVisible();
-  await captureScreen('interview-agenda-unconfirmed');
-
-  await offerOnServer(api, await createRivalBooth(api, booth), seeker, 1);
-  await device.setOffline(false);
-  await expect(page.getByText(/Tap to rebook/)).toBeVisible();
-  await captureScreen('interview-agenda-rejected');
-
-  await pressButton(page, 'All times');
-  await expect(getSlot(page, '9:30 AM · Candidate busy')).toBeDisabled();
-  await expect(page.getByText(/Tap to rebook/)).toBeHidden();
-  await captureScreen('interview-rebook');
-
-  await pressButton(page, 'Back');
-  await selectOption(page, 'Mine');
-  await expect(page.getByText('1 interview didn’t go through.')).toBeVisible();
-  await captureScreen('interview-rejected-notice');
-});
-
-test('no interview can be offered', async ({
+test('an agenda that is loading, searched and filtered', async ({
   api,
   device,
   page,
   captureScreen,
 }) => {
-  const booth = await createInterviewBooth(api, {
-    endsAt: '2040-04-13T17:00:00Z',
-  });
+  const booth = await createInterviewBooth(api);
+  await api.createRecruiter(booth.exhibitor, { displayName: 'Priya Nair' });
+  await offerOnServer(api, booth, 'Sam Okafor', 0);
+  await offerOnServer(api, booth, 'Mei Larsen', 4);
+  await setFairTime(page, booth.fair, 45);
+  await device.stallRequests('**/interviews*');
+  await device.signIn(booth.recruiter, booth.fair);
+  await selectOption(page, 'Interviews');
+  await captureScreen('interview-agenda-loading');
+
+  await device.failRequests('**/interviews*');
+  await device.restart();
+  await selectOption(page, 'Interviews');
+  await expect(page.getByText('Not downloaded yet')).toBeVisible();
+  await captureScreen('interview-agenda-not-downloaded');
+
+  await device.restoreRequests();
+  await device.restart();
+  await selectOption(page, 'Interviews');
+  await expect(page.getByText('Finished · Today')).toBeVisible();
+  await captureScreen('interview-agenda-today');
+
+  await selectOption(page, 'Priya Nair');
+  await captureScreen('interview-agenda-free-interviewer');
+
+  await pressButton(page, 'Show everyone’s');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('Okafir');
+  await expect(page.getByText('Mei Larsen')).toBeHidden();
+  await captureScreen('interview-agenda-near-spelling');
+
+  await page.getByRole('searchbox').fill('Zimmerman');
+  await expect(page.getByText('No interviews match.')).toBeVisible();
+  await captureScreen('interview-agenda-no-match');
+});
+
+test('the details of each status', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const booth = await createInterviewBooth(api);
   const seeker = await createCandidate(api);
-  const offers = [
-    await offerOnServer(api, booth, 'Sam Okafor', 0),
-    await offerOnServer(api, booth, 'Mei Larsen', 1),
-  ];
-  await syncOnServer(api, booth, [{ seekerCode: getProfileCode(seeker) }]);
+  const colleague = await api.createRecruiter(booth.exhibitor, {
+    displayName: 'Priya Nair',
+  });
+  const offer = await putOffer(api, booth.recruiter, seeker, {
+    startsAt: getSlotStart(booth.fair, 0),
+  });
+  await acceptOffer(api, seeker, offer);
+  await offerOnServer(api, booth, 'Sam Okafor', 1);
+  await offerOnServer(api, { ...booth, recruiter: colleague }, 'Mei Larsen', 2);
+  await api.createUserClient(colleague.token).DELETE('/me');
+  const formerSeeker = await api.createSeeker();
+  await offerOnServer(api, booth, formerSeeker, 3);
+  await api.createUserClient(formerSeeker.token).DELETE('/me');
   await signInAtBooth(device, booth);
-  await getAssessmentRows(page).click();
-  await pressButton(page, 'Offer an interview');
-  await expect(page.getByText('No time is free for both')).toBeVisible();
-  await captureScreen('interview-offer-full');
+  await selectOption(page, 'Interviews');
+
+  await getAgendaRow(page, 'Jordan Rivera').click();
+  await captureScreen('interview-details-accepted');
 
   await pressButton(page, 'Back');
-  await api.withdrawExhibitor(booth.exhibitor.id);
-  await expect(
-    page.getByText(`${offers.length} interview updates`),
-  ).toBeVisible();
-  await pressButton(page, 'Offer an interview');
-  await expect(page.getByText('Your booth access has ended.')).toBeVisible();
-  await captureScreen('interview-offer-access-ended');
+  await getAgendaRow(page, 'Mei Larsen').click();
+  await captureScreen('interview-details-canceled');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /10:30.*Canceled$/ }).click();
+  await expect(page.getByText('deleted their account')).toBeVisible();
+  await expect(page.getByText('Offer another time')).toBeHidden();
+  await captureScreen('interview-details-deleted-account');
+
+  await pressButton(page, 'Back');
+  await getAgendaRow(page, 'Sam Okafor').click();
+  await captureScreen('interview-details-walk-up');
+
+  await device.setOffline(true);
+  await confirmCancellation(page);
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await captureScreen('interview-details-unsent');
+
+  await pressButton(page, 'Back');
+  await getAgendaRow(page, 'Jordan Rivera').click();
+  await device.fillStorage();
+  await confirmCancellation(page);
+  await expect(page.getByText('Free up some storage')).toBeVisible();
+  await captureScreen('interview-details-save-error');
 });
 
 test('interviews are turned off', async ({

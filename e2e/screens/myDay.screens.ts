@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { createUniqueEmail, type Fair } from '../../dev/backend/BackendClient';
+import { createUniqueEmail } from '../../dev/backend/BackendClient';
 import {
   acceptOffer,
   getSlotStart,
@@ -15,25 +13,8 @@ import {
 } from '../../dev/demo/seedDemoDay';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { scrollToText, setFairTime } from '../support/screenSteps';
 import { EXHIBITOR_NAME, startSeeker } from '../support/seekerSteps';
-
-/** Sets the phone's clock to `minuteCount` after the fair's start. Call it before a launch. */
-function setFairTime(page: Page, fair: Fair, minuteCount: number) {
-  return page.clock.setSystemTime(
-    Date.parse(fair.startsAt) + minuteCount * 60_000,
-  );
-}
-
-async function dismissBanner(page: Page) {
-  await pressButton(page, 'Dismiss notification');
-  await expect(page.getByLabel('Dismiss notification')).toBeHidden();
-}
-
-function scrollToText(page: Page, text: string) {
-  return page
-    .getByText(text, { exact: true })
-    .evaluate(element => element.scrollIntoView({ block: 'start' }));
-}
 
 test('My Day before the fair', async ({ api, device, page, captureScreen }) => {
   const { fair, seeker, exhibitor } = await startSeeker(api, device);
@@ -51,6 +32,33 @@ test('My Day before the fair', async ({ api, device, page, captureScreen }) => {
   await device.openTab('My Day');
   await expect(page.getByText('The fair is on')).toBeVisible();
   await captureScreen('my-day-open');
+
+  await pressButton(page, 'Mark visited');
+  await expect(page.getByText('You’ve met all your favorites')).toBeVisible();
+  await captureScreen('my-day-route-done');
+});
+
+test('a day with no favorites and no interviews', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const { fair, seeker, exhibitor } = await startSeeker(api, device);
+  await setFairTime(page, fair, 20);
+  await device.restart();
+  await device.openTab('My Day');
+  await expect(page.getByText('Pick your favorites')).toBeVisible();
+  await captureScreen('my-day-open-empty');
+
+  await page.clock.fastForward('07:00:00');
+  await expect(page.getByText('Who did you meet?')).toBeVisible();
+  await captureScreen('my-day-after-empty');
+
+  await api.putNote(seeker, exhibitor.id, 'Ask about the mentor program');
+  await page.getByRole('checkbox', { name: /Followed up/ }).click();
+  await expect(page.getByText('All followed up')).toBeVisible();
+  await captureScreen('my-day-after-done');
 });
 
 test('My Day during and after the demo day', async ({
@@ -82,11 +90,16 @@ test('My Day during and after the demo day', async ({
   await expect(page.getByText('Interview in 9 minutes')).toBeVisible();
   await captureScreen('interview-reminder');
 
-  await setFairTime(page, demo.fair, 600);
-  await device.restart();
   await device.openTab('My Day');
+  await page.clock.fastForward('10:00');
+  await expect(page.getByText('Interview now')).toBeVisible();
+  await captureScreen('my-day-interview-now');
+
+  await page.clock.fastForward('07:00:00');
   await expect(page.getByText('The fair has ended')).toBeVisible();
   await captureScreen('my-day-after');
+  await scrollToText(page, 'My interviews');
+  await captureScreen('my-day-after-schedule');
 });
 
 test('the demo day is in progress', async ({
@@ -108,90 +121,6 @@ test('the demo day is in progress', async ({
   await expect(page.getByText('Next interview')).toBeVisible();
   await expect(page.getByText('Awaiting your answer')).toBeVisible();
   await captureScreen('my-day-demo');
-});
-
-test('offers and updates', async ({ api, device, page, captureScreen }) => {
-  const { fair, seeker, exhibitor } = await startSeeker(api, device);
-  await api.addFavorites(seeker, [exhibitor]);
-  const recruiter = await api.createRecruiter(exhibitor);
-  const offer = await putOffer(api, recruiter, seeker, {
-    startsAt: getSlotStart(fair, 2),
-    location: 'Table 4',
-  });
-  await expect(page.getByText('Interview offer')).toBeVisible();
-  await captureScreen('interview-offer-banner');
-  await page.getByText('Interview offer').click();
-
-  await device.setOffline(true);
-  await pressButton(page, `Accept ${EXHIBITOR_NAME}`);
-  await scrollToText(page, 'My interviews');
-  await expect(page.getByText('Not confirmed yet')).toBeVisible();
-  await captureScreen('my-day-answer-offline');
-
-  const movedOffer = await putOffer(api, recruiter, seeker, {
-    id: offer.id,
-    startsAt: getSlotStart(fair, 5),
-    location: 'Table 4',
-  });
-  await device.setOffline(false);
-  await dismissBanner(page);
-  await scrollToText(page, 'Awaiting your answer');
-  await expect(page.getByText('You accepted the old time')).toBeVisible();
-  await captureScreen('my-day-offer-moved');
-
-  await acceptOffer(api, seeker, movedOffer);
-  await api.moveExhibitor(exhibitor.id, '305');
-  await expect(page.getByText('Now at booth 305, not 101.')).toBeVisible();
-  await scrollToText(page, 'Updates');
-  await captureScreen('my-day-favorite-moved');
-
-  await api.withdrawExhibitor(exhibitor.id);
-  await dismissBanner(page);
-  await expect(page.getByText('no longer at the fair')).toBeVisible();
-  await captureScreen('my-day-withdrawn');
-});
-
-test('an interview agreed on paper', async ({
-  api,
-  demo,
-  device,
-  page,
-  captureScreen,
-}) => {
-  await seedSeekerDay(api, demo);
-  await device.signIn(demo.seeker, demo.fair);
-  await device.openTab('My Day');
-  await page.getByRole('button', { name: 'Add an interview' }).click();
-  await pressButton(page, 'Save');
-  await expect(page.getByText('Choose the exhibitor.')).toBeVisible();
-  await captureScreen('paper-interview-errors');
-
-  await pressButton(page, 'Exhibitor: Choose an exhibitor');
-  await captureScreen('paper-interview-exhibitors');
-  await page.getByRole('dialog').getByText(demo.exhibitors[42]!.name).click();
-  await page.getByRole('radio', { name: 'Busy' }).first().click();
-  await expect(page.getByText('This clashes with')).toBeVisible();
-  await captureScreen('paper-interview-clash');
-
-  await device.setOffline(true);
-  await page.getByRole('radio').first().click();
-  await pressButton(page, 'Save');
-  const recruiter = await api.createRecruiter(demo.exhibitors[1]!);
-  await putOffer(api, recruiter, demo.seeker, {
-    startsAt: getSlotStart(demo.fair, 0),
-  });
-  await device.setOffline(false);
-  await dismissBanner(page);
-  await expect(page.getByText('Interview not saved')).toBeVisible();
-  await scrollToText(page, 'Updates');
-  await captureScreen('paper-interview-refused');
-
-  await page.getByRole('button', { name: 'Edit', exact: true }).click();
-  await pressButton(page, 'Remove interview');
-  await captureScreen('paper-interview-remove');
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await expect(page.getByText('Interview removed.')).toBeVisible();
-  await expect(page.getByText('Interview not saved')).toBeHidden();
 });
 
 test('My Day while data is missing', async ({

@@ -27,7 +27,7 @@ export function createInterviewBooth(
 
 export async function createRivalBooth(
   api: BackendClient,
-  { fair }: RecruitingBooth,
+  { fair }: Pick<RecruitingBooth, 'fair'>,
 ): Promise<RecruitingBooth> {
   const { data: exhibitor } = await api.admin.POST(
     '/admin/fairs/{fair_id}/exhibitors',
