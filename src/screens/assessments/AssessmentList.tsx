@@ -15,6 +15,7 @@ import { useTextSearch } from '../../hooks/useTextSearch';
 import { formatCount } from '../../utils/formatCount';
 import { spacing } from '../../utils/theme';
 import { Agenda } from '../interviews/booth/Agenda';
+import { AgendaSummary } from '../interviews/booth/AgendaSummary';
 import { isBooked } from '../interviews/booth/boothEntries';
 import { RejectedOffersNotice } from '../interviews/booth/RejectedOffersNotice';
 import { useBooth } from '../interviews/booth/useBooth';
@@ -148,6 +149,17 @@ export function AssessmentList({
     );
   }
 
+  function renderSummary(): ReactElement | null {
+    if (showsAgenda && booth) {
+      return <AgendaSummary booth={booth} />;
+    }
+    return (
+      membership && (
+        <BoothSummary membership={membership} candidates={candidates} />
+      )
+    );
+  }
+
   const commonHeader = (
     <View style={styles.header}>
       {searchText === '' && (
@@ -158,9 +170,7 @@ export function AssessmentList({
               message="Assessments that didn’t sync stay on this phone, and you can export them."
             />
           )}
-          {membership && !isShortWindow && (
-            <BoothSummary membership={membership} candidates={candidates} />
-          )}
+          {!isShortWindow && renderSummary()}
           {!showsAgenda && <DraftList drafts={drafts} timeZone={timeZone} />}
         </>
       )}

@@ -22,7 +22,7 @@ export function BoothInterviewScreen({
             reason={{
               icon: 'trash',
               title: 'This offer was discarded.',
-              message: 'It holds no time, and the candidate never got it.',
+              message: 'The candidate never got it.',
             }}
           />
         );
