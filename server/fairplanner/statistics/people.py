@@ -5,7 +5,7 @@ from collections import Counter, defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import union
+from sqlalchemy import CompoundSelect, union
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -66,7 +66,7 @@ async def find_seeker_areas(
     session: AsyncSession, fair_id: UUID, assessed_codes: set[str]
 ) -> list[str]:
     """Return each seeker's `cert_area`. It is empty for a deleted account."""
-    active_user_ids = union(
+    active_user_ids: CompoundSelect[tuple[UUID | None]] = union(
         *(
             select(table.user_id).join(Exhibitor).where(Exhibitor.fair_id == fair_id)
             for table in (Favorite, Note, Visit)
