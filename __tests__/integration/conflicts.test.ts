@@ -3,12 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Account } from '../../dev/backend/BackendClient';
 import { deleteCursor } from '../../src/db/cursorRepository';
 import { saveNote } from '../../src/db/noteRepository';
-import {
-  backend,
-  createFairWithExhibitors,
-  type FairFixture,
-  fetchServerNotes,
-} from './support/backend';
+import { backend, type FairFixture, fetchServerNotes } from './support/backend';
+import { setUpSeeker } from './support/setUpSeeker';
 import { TestDevice } from './support/TestDevice';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -17,13 +13,8 @@ let fixture: FairFixture;
 let account: Account;
 let device: TestDevice;
 
-beforeAll(async () => {
-  fixture = await createFairWithExhibitors();
-});
-
 beforeEach(async () => {
-  account = await backend.createSeeker();
-  device = await TestDevice.signIn(account, fixture.fair);
+  ({ fixture, account, device } = await setUpSeeker());
 });
 
 afterEach(() => jest.restoreAllMocks());

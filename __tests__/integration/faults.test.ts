@@ -5,25 +5,16 @@ import { waitUntil } from '../../dev/waitUntil';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/apiClient';
 import { isConnectionError } from '../../src/api/ApiError';
 import { exhibitors } from '../../src/db/schema';
-import {
-  backend,
-  createFairWithExhibitors,
-  type FairFixture,
-  fetchServerNotes,
-} from './support/backend';
-import { TestDevice } from './support/TestDevice';
+import { backend, type FairFixture, fetchServerNotes } from './support/backend';
+import { setUpSeeker } from './support/setUpSeeker';
+import type { TestDevice } from './support/TestDevice';
 
 let fixture: FairFixture;
 let account: Account;
 let device: TestDevice;
 
-beforeAll(async () => {
-  fixture = await createFairWithExhibitors();
-});
-
 beforeEach(async () => {
-  account = await backend.createSeeker();
-  device = await TestDevice.signIn(account, fixture.fair);
+  ({ fixture, account, device } = await setUpSeeker());
 });
 
 test('a write whose response is lost after the commit is stored once', async () => {

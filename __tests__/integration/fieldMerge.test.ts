@@ -5,11 +5,8 @@ import {
   markNotificationsRead,
 } from '../../src/db/notificationRepository';
 import { listVisits, updateVisit } from '../../src/db/visitRepository';
-import {
-  backend,
-  createFairWithExhibitors,
-  type FairFixture,
-} from './support/backend';
+import { backend, type FairFixture } from './support/backend';
+import { setUpSeeker } from './support/setUpSeeker';
 import { TestDevice } from './support/TestDevice';
 
 let fixture: FairFixture;
@@ -17,13 +14,10 @@ let account: Account;
 let device: TestDevice;
 let staleDevice: TestDevice;
 
-beforeAll(async () => {
-  fixture = await createFairWithExhibitors();
-});
-
 beforeEach(async () => {
-  account = await backend.createSeeker({ profile: { certArea: 'Art' } });
-  device = await TestDevice.signIn(account, fixture.fair);
+  ({ fixture, account, device } = await setUpSeeker({
+    profile: { certArea: 'Art' },
+  }));
   staleDevice = await TestDevice.signIn(account, fixture.fair);
 });
 

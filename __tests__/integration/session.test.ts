@@ -9,24 +9,19 @@ import { assessCandidate } from './support/assessments';
 import {
   backend,
   createExpiredToken,
-  createFairWithExhibitors,
   createTokenExpiringIn,
   type FairFixture,
   fetchServerNotes,
 } from './support/backend';
+import { setUpSeeker } from './support/setUpSeeker';
 import { TestDevice } from './support/TestDevice';
 
 let fixture: FairFixture;
 let account: Account;
 let device: TestDevice;
 
-beforeAll(async () => {
-  fixture = await createFairWithExhibitors();
-});
-
 beforeEach(async () => {
-  account = await backend.createSeeker();
-  device = await TestDevice.signIn(account, fixture.fair);
+  ({ fixture, account, device } = await setUpSeeker());
 });
 
 async function restartOfflineWithExpiredToken() {

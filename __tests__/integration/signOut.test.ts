@@ -7,23 +7,18 @@ import {
 import {
   backend,
   createExpiredToken,
-  createFairWithExhibitors,
   type FairFixture,
 } from './support/backend';
-import { TestDevice } from './support/TestDevice';
+import { setUpSeeker } from './support/setUpSeeker';
+import type { TestDevice } from './support/TestDevice';
 
 let fixture: FairFixture;
 let account: Account;
 let device: TestDevice;
 let deviceToken: string;
 
-beforeAll(async () => {
-  fixture = await createFairWithExhibitors();
-});
-
 beforeEach(async () => {
-  account = await backend.createSeeker();
-  device = await TestDevice.signIn(account, fixture.fair);
+  ({ fixture, account, device } = await setUpSeeker());
   deviceToken = (await device.services.tokenStore.getToken())!;
 });
 
