@@ -38,6 +38,8 @@ test.describe('with four assessments', () => {
     await page.getByRole('checkbox', { name: 'Maybe' }).click();
 
     await expect(getAssessmentRows(page)).toHaveCount(2);
+    await expect(getAssessmentRows(page, 'Mei Larsen')).toBeVisible();
+    await expect(getAssessmentRows(page, 'Mei Okafor')).toBeVisible();
   });
 
   test('sorts by rating', async ({ page }) => {

@@ -34,14 +34,21 @@ afterEach(async () => {
   await manager.stop();
 });
 
-test('polls every 30 seconds until it is stopped', async () => {
+test('polls every 30 seconds', async () => {
   api.requests.length = 0;
 
-  await jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(api.requests).toHaveLength(2);
+});
+
+test('does not poll after it is stopped', async () => {
+  api.requests.length = 0;
+
   liveUpdates.stop();
   await jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
 
-  expect(api.requests).toHaveLength(2);
+  expect(api.requests).toHaveLength(0);
 });
 
 test('keeps the stream while polls succeed', async () => {

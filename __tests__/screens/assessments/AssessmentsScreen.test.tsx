@@ -1,4 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { storeAssessments } from '../../../src/db/assessmentSyncRepository';
@@ -8,6 +13,7 @@ import {
   buildAuthor,
   buildSeekerDetails,
 } from '../../support/assessments';
+import { buildSnapshot } from '../../support/factories';
 import { renderWithSession } from '../../support/renderWithSession';
 
 function renderList(assessments = []) {
@@ -61,14 +67,19 @@ test('shows every row again after the search is cleared', async () => {
   expect(await screen.findByText('Sam Okafor')).toBeOnTheScreen();
 });
 
-test('syncs on pull-to-refresh', async () => {
-  const { session } = await renderList([buildAssessment()]);
+test('shows a new assessment after pull-to-refresh', async () => {
+  const storedAssessment = buildAssessment();
+  const { services, session } = await renderList([storedAssessment]);
   await screen.findByText('Sam Okafor');
-  const sync = jest.spyOn(session.syncEngine, 'sync');
+  await act(() => session.syncEngine.waitUntilIdle());
+  services.api.announce({ [`assessments:${storedAssessment.exhibitorId}`]: 1 });
+  services.api.on('POST /assessments/sync', {
+    body: buildSnapshot([buildAssessment({ walkUpName: 'Mei Larsen' })]),
+  });
 
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
-  await waitFor(() => expect(sync).toHaveBeenCalledTimes(1));
+  expect(await screen.findByText('Mei Larsen')).toBeOnTheScreen();
 });
 
 test('counts people, not assessments, in the team view', async () => {

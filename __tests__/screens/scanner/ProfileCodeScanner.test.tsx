@@ -101,11 +101,12 @@ test('turns the torch on', async () => {
 });
 
 test('restarts the camera after an error', async () => {
-  const { camera } = renderScanner();
+  const { camera, onScan, showCode } = renderScanner();
   await screen.findByText(HINT);
   act(() => camera.viewProps?.onError(new Error('Camera is in use.')));
 
   await pressButton('Try again');
 
-  expect(camera.viewProps).not.toBeNull();
+  await showCode(buildAssessLink(LINK));
+  expect(onScan.mock.calls).toEqual([[LINK]]);
 });

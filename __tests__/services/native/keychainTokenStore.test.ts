@@ -22,8 +22,10 @@ jest.mock('react-native-keychain', () => {
 
 const keychainTokenStore = createKeychainTokenStore('token');
 
-test('returns the stored token', async () => {
+test("returns the stored token, which another store's does not replace", async () => {
   await keychainTokenStore.setToken('abc');
+
+  await createKeychainTokenStore('endedTokens').setToken('xyz');
 
   expect(await keychainTokenStore.getToken()).toBe('abc');
 });
