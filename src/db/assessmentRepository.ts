@@ -86,8 +86,8 @@ export async function saveAssessment(
 }
 
 /**
- * Files the assessment and its draft under `targetKey`. An assessment belongs to
- * one exhibitor for good, so the original is deleted and a copy is stored.
+ * Files the assessment and its draft under `targetKey`. An assessment's
+ * `exhibitorId` is immutable, so the original is deleted and a copy is stored.
  */
 export async function moveAssessment(
   transaction: Transaction,

@@ -73,7 +73,7 @@ export function storeAssessments(
 
 /**
  * A soft-deleted row is not listed, so its rejection would be invisible. A row
- * that is out of the user's reach just stays deleted on this phone; after any
+ * that the user cannot access stays deleted on this phone; after any
  * other rejection the server may still have it, so it is listed again.
  */
 export async function resolveRejectedDeletions(

@@ -52,7 +52,7 @@ export async function trackFavoriteChanges(
   await updateCatalog();
   const locations = await indexFavoriteLocations(transaction, fairId);
 
-  // A recorded change takes precedence, so it keeps the booth that the seeker knows.
+  // A recorded change takes precedence, so it keeps the last acknowledged booth.
   const candidates = keyBy(
     [
       ...Object.values(previousLocations).map(

@@ -15,7 +15,7 @@ import {
 } from './outboxRepository';
 import { interviewEdits, interviewers, interviews, outbox } from './schema';
 
-/** An interview as this phone knows it. */
+/** An interview as stored on this phone. */
 export interface InterviewEntry {
   /** What to show: the unsent edit, or else the server's copy. A rejected edit shows only if the server has no copy. */
   interview: Interview;
@@ -109,7 +109,7 @@ export async function saveInterview(
   await enqueueWrites(transaction, 'interview', [id]);
 }
 
-/** Gives up a rejected edit. The server's copy, if there is one, stands. */
+/** Deletes a rejected edit and keeps the server's copy, if there is one. */
 export async function discardInterviewEdit(
   transaction: Transaction,
   id: string,

@@ -1,4 +1,4 @@
-"""What a recruiter learns from a profile code."""
+"""Lookup of a seeker by profile code."""
 
 from typing import Annotated
 from uuid import UUID

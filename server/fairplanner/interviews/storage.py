@@ -85,7 +85,7 @@ async def _write_row(session: AsyncSession, interview: Interview, is_new: bool) 
 async def _store_row(
     session: AsyncSession, interview: Interview, is_new: bool, conflict_messages: Mapping[str, str]
 ) -> None:
-    """On a clash, raise its error and leave the transaction usable."""
+    """On a slot conflict, raise its error and leave the transaction usable."""
     try:
         async with session.begin_nested():
             await _write_row(session, interview, is_new)

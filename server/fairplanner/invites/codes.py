@@ -70,7 +70,7 @@ async def issue_invite_codes(
     exhibitor: Exhibitor,
     recipients: Sequence[InviteRecipient],
 ) -> list[InviteCode]:
-    """Return each recipient's code. An address that has a live one gets no new code or mail."""
+    """Return each recipient's code. An address that has a valid one gets no new code or mail."""
     await lock_fair_invites(session, exhibitor.fair_id)
     recipients_by_email = {recipient.email: recipient for recipient in recipients}
     live_codes = await session.exec(

@@ -9,7 +9,7 @@ from fairplanner.core.models import Entity, build_enum_type
 
 
 class MailStatus(StrEnum):
-    """`bounced`: the mail server refused it for good. `expired`: it was retried for too long."""
+    """`bounced`: the mail server refused it permanently. `expired`: it was retried for too long."""
 
     QUEUED = "queued"
     SENT = "sent"

@@ -56,7 +56,7 @@ async def _find_members(session: AsyncSession, fair_id: UUID) -> list[Recruiter]
 
 
 async def _find_invitees(session: AsyncSession, fair_id: UUID) -> list[Recruiter]:
-    """Return the unused and the revoked invites, live ones first and then the newest."""
+    """Return the unused and the revoked invites, valid ones first and then the newest."""
     result = await session.exec(
         select(InviteCode, Exhibitor, QueuedMail)
         .join(Exhibitor, col(Exhibitor.id) == InviteCode.exhibitor_id)

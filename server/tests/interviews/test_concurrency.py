@@ -11,7 +11,7 @@ from fairplanner.interviews import context
 SLOT_COUNT = 3
 ROUND_COUNT = 8
 HELD_STATUSES = ("offered", "accepted")
-CLASH_CODES = ("slot_taken", "already_booked")
+CONFLICT_CODES = ("slot_taken", "already_booked")
 
 
 async def create_booths(factory, fair):
@@ -72,7 +72,7 @@ async def test_no_one_is_booked_twice_and_no_offer_vanishes(calls, factory, fair
     ]:
         assert set(count_bookings(interviews, *keys).values()) == {1}
     accepted_ids = {result["id"] for result in results if result["status"] == "accepted"}
-    refused_ids = {result["id"] for result in results if result["errorCode"] in CLASH_CODES}
+    refused_ids = {result["id"] for result in results if result["errorCode"] in CONFLICT_CODES}
     assert accepted_ids == {row["id"] for row in interviews}
     assert {offer["id"] for _, _, offer in offers} == accepted_ids | refused_ids
 

@@ -17,7 +17,7 @@ const interviewColumns = {
 /** The server's copy of each interview. */
 export const interviews = sqliteTable('interviews', interviewColumns);
 
-/** The user's version, until the server accepts it. A refused move must not hide the time that stands. */
+/** The user's version, until the server accepts it. A rejected move must not hide the confirmed time. */
 export const interviewEdits = sqliteTable('interview_edits', interviewColumns);
 
 export const interviewers = sqliteTable('interviewers', {

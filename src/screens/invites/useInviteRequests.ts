@@ -115,8 +115,8 @@ export function useInviteStatusCheck(): UseQueryResult<null> {
         ...checked.map(request => refreshRequest(apiClient, request)),
       ]);
       await store.update(stored => {
-        const sentMeanwhile = differenceBy(stored, checked, getId);
-        return uniqBy([...sentMeanwhile, ...refreshed.flat(), ...own], getId);
+        const concurrentlySent = differenceBy(stored, checked, getId);
+        return uniqBy([...concurrentlySent, ...refreshed.flat(), ...own], getId);
       });
       return null;
     },

@@ -25,7 +25,7 @@ import type { Answer } from './useAnswerInterview';
 interface InterviewSheetProps {
   entry: SeekerInterview;
   /** Another interview that holds the same slot. */
-  clash: SeekerInterview | undefined;
+  conflict: SeekerInterview | undefined;
   timeZone: string;
   now: number;
   onAnswer: (answer: Answer) => void;
@@ -34,7 +34,7 @@ interface InterviewSheetProps {
 
 export function InterviewSheet({
   entry,
-  clash,
+  conflict,
   timeZone,
   now,
   onAnswer,
@@ -96,9 +96,9 @@ export function InterviewSheet({
         />
       );
     }
-    return clash ? (
+    return conflict ? (
       <Notice
-        message={`You have ${clash.interview.exhibitorName} at this time now. Ask at the booth for another time.`}
+        message={`You have ${conflict.interview.exhibitorName} at this time now. Ask at the booth for another time.`}
       />
     ) : (
       <Button

@@ -163,7 +163,7 @@ function MyDayContent({ fair, entries }: MyDayContentProps): ReactElement {
       {selectedEntry && (
         <InterviewSheet
           entry={selectedEntry}
-          clash={findConflict(entries, selectedEntry.interview)}
+          conflict={findConflict(entries, selectedEntry.interview)}
           timeZone={timeZone}
           now={now}
           onAnswer={answer => answerInterview(selectedEntry.interview, answer)}

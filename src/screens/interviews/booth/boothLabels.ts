@@ -78,7 +78,7 @@ export function formatRejectionTitle(
     : `${attempt.candidateName} wasn’t moved to ${start}`;
 }
 
-/** The server's reason, and the time that stands after a rejected change. */
+/** The server's reason, and the confirmed time after a rejected change. */
 export function formatRejectionReason(
   entry: InterviewEntry,
   { message }: Rejection,

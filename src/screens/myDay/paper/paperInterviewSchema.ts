@@ -38,13 +38,13 @@ export function buildPaperInterviewSchema(
         'You already added an interview with them. Edit that one instead.',
       );
     }
-    const clash = slot && findConflict(entries, { id: interviewId, ...slot });
+    const conflict = slot && findConflict(entries, { id: interviewId, ...slot });
     if (slot === null) {
       addIssue('slot', 'Choose a time.');
-    } else if (clash) {
+    } else if (conflict) {
       addIssue(
         'slot',
-        `This clashes with ${clash.interview.exhibitorName}. Choose another time, or ${clash.interview.isPrivate ? 'remove' : 'decline'} that interview first.`,
+        `This clashes with ${conflict.interview.exhibitorName}. Choose another time, or ${conflict.interview.isPrivate ? 'remove' : 'decline'} that interview first.`,
       );
     }
   });
