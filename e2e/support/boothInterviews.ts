@@ -13,7 +13,7 @@ import { pressButton, selectOption } from './controls';
 import type { Device } from './Device';
 
 /** Friday, April 13, 9:00 AM to 3:00 PM in Los Angeles. */
-export const FAIR_HOURS = {
+const FAIR_HOURS = {
   startsAt: '2040-04-13T16:00:00Z',
   endsAt: '2040-04-13T22:00:00Z',
 };

@@ -18,7 +18,7 @@ import type { Device } from './Device';
 import { getNoteInput, openExhibitorDetail, startSeeker } from './seekerSteps';
 
 /** An edit on one phone, and the wait until the other phone shows it. */
-export interface LiveChange {
+interface LiveChange {
   makeEdit(): Promise<void>;
   waitUntilShown(): Promise<void>;
 }

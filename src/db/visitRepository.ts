@@ -9,7 +9,7 @@ import { createEditTimestamps, pickTimestampedFields } from './fieldTimestamps';
 import { enqueueWrites } from './outboxRepository';
 import { visits } from './schema';
 
-export interface VisitEdit {
+interface VisitEdit {
   exhibitorId: string;
   isVisited?: boolean;
   isFollowedUp?: boolean;

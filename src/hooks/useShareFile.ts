@@ -1,6 +1,6 @@
 import { useServices } from '../services/ServicesContext';
 
-export interface ShareableFile {
+interface ShareableFile {
   fileName: string;
   mimeType: string;
   bytes: Uint8Array;

@@ -4,7 +4,7 @@ import { listStops } from '../db/stopRepository';
 import { findNextStop, type Stop } from '../utils/visitStops';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export interface VisitRoute {
+interface VisitRoute {
   stops: Stop[];
   /** The first stop that is not visited. */
   nextStop: Stop | undefined;

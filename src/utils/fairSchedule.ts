@@ -6,7 +6,7 @@ export function isFairUpcoming(fair: Fair): boolean {
   return Date.parse(fair.endsAt) > Date.now();
 }
 
-export type FairPhase = 'before' | 'during' | 'after';
+type FairPhase = 'before' | 'during' | 'after';
 
 export function getFairPhase(fair: Fair, now: number): FairPhase {
   if (now < Date.parse(fair.startsAt)) {

@@ -12,7 +12,7 @@ import { listSlots } from '../../../src/screens/interviews/interviewSlots';
 import { backend } from './backend';
 import { TestDevice } from './TestDevice';
 
-export function getSlotTimes(fair: Fair, slotIndex: number) {
+function getSlotTimes(fair: Fair, slotIndex: number) {
   const { startMs, endMs } = listSlots(fair)[slotIndex]!;
   return {
     startsAt: new Date(startMs).toISOString(),

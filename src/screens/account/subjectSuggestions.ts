@@ -3,7 +3,7 @@ import { resolveSubjects } from '../../utils/subjects';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-export interface SubjectSuggestion {
+interface SubjectSuggestion {
   subject: string;
   /** The certification area after choosing `subject`. */
   certArea: string;

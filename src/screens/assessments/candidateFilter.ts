@@ -15,7 +15,7 @@ export interface CandidateFilter {
   sortOrder: SortOrder;
 }
 
-export interface CertArea {
+interface CertArea {
   key: string;
   label: string;
   candidateCount: number;

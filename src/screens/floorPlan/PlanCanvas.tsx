@@ -22,7 +22,7 @@ import { findTappedPin, layOutPins, type PinScene } from './pinLayout';
 import { PinMarker } from './PinMarker';
 import { usePlanCamera } from './usePlanCamera';
 
-export interface PlanCanvasProps {
+interface PlanCanvasProps {
   imageUri: string;
   scene: PinScene;
   /** Where the camera rests, or is moving to. */

@@ -57,7 +57,7 @@ export interface PinScene {
 }
 
 /** Reanimated's guide advises no more animated views on a cheap Android phone. */
-export const MAX_MARKER_COUNT = 96;
+const MAX_MARKER_COUNT = 96;
 /** Pins are laid out this many viewport sizes around the center, so that a pan finds them ready. */
 export const OVERSCAN_FACTOR = 1.4;
 

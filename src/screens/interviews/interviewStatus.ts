@@ -17,13 +17,13 @@ export const STATUS_TAGS: Record<Interview['status'], StatusTag> = {
   canceled: { label: 'Canceled', tone: 'neutral', icon: 'ban' },
 };
 
-export const UNCONFIRMED_TAG: StatusTag = {
+const UNCONFIRMED_TAG: StatusTag = {
   label: 'Not confirmed yet',
   tone: 'warning',
   icon: 'time',
 };
 
-export const NOT_BOOKED_TAG: StatusTag = {
+const NOT_BOOKED_TAG: StatusTag = {
   label: 'Not booked',
   tone: 'danger',
   icon: 'alert-circle',

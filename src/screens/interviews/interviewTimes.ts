@@ -16,10 +16,7 @@ function isAmbiguous(timestamp: string, timeZone: string): boolean {
 }
 
 /** Whether the phone's clock shows another time than the fair's at `timestamp`. */
-export function isPhoneInOtherZone(
-  timestamp: string,
-  timeZone: string,
-): boolean {
+function isPhoneInOtherZone(timestamp: string, timeZone: string): boolean {
   const phoneZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   return formatTime(timestamp, phoneZone) !== formatTime(timestamp, timeZone);
 }

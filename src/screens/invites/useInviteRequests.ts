@@ -116,7 +116,10 @@ export function useInviteStatusCheck(): UseQueryResult<null> {
       ]);
       await store.update(stored => {
         const concurrentlySent = differenceBy(stored, checked, getId);
-        return uniqBy([...concurrentlySent, ...refreshed.flat(), ...own], getId);
+        return uniqBy(
+          [...concurrentlySent, ...refreshed.flat(), ...own],
+          getId,
+        );
       });
       return null;
     },

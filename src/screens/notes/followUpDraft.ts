@@ -1,7 +1,7 @@
 import type { FollowUp } from '../../db/followUpQueries';
 import type { SharedText } from '../../services/services';
 
-export type DraftKind = 'interview' | 'thankYou' | 'beforeFair' | 'notVisited';
+type DraftKind = 'interview' | 'thankYou' | 'beforeFair' | 'notVisited';
 
 /** Only an interview, or a visit at a fair that has started, is thanked for. */
 export function getDraftKind({

@@ -10,7 +10,7 @@ import {
 /** The plan's rectangle on the canvas, in CSS pixels. */
 export type PlanBox = Pick<DOMRect, 'x' | 'y' | 'width' | 'height'>;
 
-export interface Scene {
+interface Scene {
   pins: ReadonlyMap<string, Pin>;
   edits: Edits;
   selectedLabel: string | null;

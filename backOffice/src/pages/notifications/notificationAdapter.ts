@@ -7,7 +7,7 @@ import { convertToLocalTime } from '../../utils/localTime';
 import { decodeTarget, encodeTarget, NO_TARGET } from './targets';
 import type { Notification } from './useAdminNotifications';
 
-export interface NotificationValues extends Pick<
+interface NotificationValues extends Pick<
   Notification,
   'audience' | 'title' | 'body'
 > {

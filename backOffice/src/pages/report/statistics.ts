@@ -8,7 +8,7 @@ import type { IconName } from '../../components/Icon';
 export type Statistics = Schemas['FairStatistics'];
 export type ExhibitorStatistics = Schemas['ExhibitorStatistics'];
 
-export interface Metric {
+interface Metric {
   /** A count that the fair and each exhibitor both have. */
   key: keyof Statistics & keyof ExhibitorStatistics;
   label: string;

@@ -7,7 +7,7 @@ import type { Interviewee } from '../../../navigation/routes';
 import { getSlotTimes, type Slot } from '../interviewSlots';
 import type { Booth } from './useBooth';
 
-export interface OfferChoices {
+interface OfferChoices {
   interviewer: Interviewer;
   slot: Slot;
   location: string;

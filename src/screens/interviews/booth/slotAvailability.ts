@@ -6,7 +6,7 @@ import type { Slot } from '../interviewSlots';
 import type { SlotConflict } from '../SlotGrid';
 import { findEntry, getRejection, isBooked } from './boothEntries';
 
-export interface AvailabilityInputs {
+interface AvailabilityInputs {
   /** The booth's interviews. */
   entries: InterviewEntry[];
   /** The interview being offered or moved, which does not conflict with itself. */

@@ -38,7 +38,8 @@ export function buildPaperInterviewSchema(
         'You already added an interview with them. Edit that one instead.',
       );
     }
-    const conflict = slot && findConflict(entries, { id: interviewId, ...slot });
+    const conflict =
+      slot && findConflict(entries, { id: interviewId, ...slot });
     if (slot === null) {
       addIssue('slot', 'Choose a time.');
     } else if (conflict) {

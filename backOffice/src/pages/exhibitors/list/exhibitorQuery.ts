@@ -22,7 +22,7 @@ export const FILTERS = {
 
 const COLLATOR = new Intl.Collator('en-US', { numeric: true });
 
-export interface IndexedExhibitor {
+interface IndexedExhibitor {
   exhibitor: Exhibitor;
   searchText: string;
 }
