@@ -22,6 +22,20 @@ def enqueue_request_mail(
     )
 
 
+def enqueue_pending_request_mail(session: AsyncSession, request: InviteRequest, fair: Fair) -> None:
+    enqueue_mail(
+        session,
+        request.email,
+        f"Your Skip The Line request for {fair.name} is waiting",
+        "Hello,\n\n"
+        f"This address already has a request to recruit for {request.organization} at "
+        f"{fair.name}, so the new one was not added. You will get the organizer's answer by "
+        "e-mail.\n\n"
+        "To correct the request, write to the organizer through Contact Us in Teacher Fair "
+        "Planner. If you sent no request, you can ignore this message.\n",
+    )
+
+
 def enqueue_invite_mail(
     session: AsyncSession,
     settings: Settings,

@@ -37,6 +37,14 @@ class InviteRequest(Entity, table=True):
     created_at: datetime = Field(default_factory=get_current_time)
 
 
+class RepeatedInviteRequest(Entity, table=True):
+    """The id of a request that was sent while its address had a pending one for the fair."""
+
+    __tablename__ = "repeated_invite_request"
+
+    invite_request_id: UUID = Field(foreign_key="invite_request.id", ondelete="CASCADE", index=True)
+
+
 class InviteCode(Entity, table=True):
     __tablename__ = "invite_code"
 

@@ -17,34 +17,90 @@ from fairplanner.core.errors import (
 from fairplanner.core.safe_writes import insert_if_absent
 from fairplanner.core.settings import Settings
 from fairplanner.invites.codes import issue_invite_codes, resend_code
-from fairplanner.invites.messages import enqueue_decline_mail, enqueue_request_mail
-from fairplanner.invites.models import InviteCode, InviteRequest, InviteRequestStatus
+from fairplanner.invites.messages import (
+    enqueue_decline_mail,
+    enqueue_pending_request_mail,
+    enqueue_request_mail,
+)
+from fairplanner.invites.models import (
+    InviteCode,
+    InviteRequest,
+    InviteRequestStatus,
+    RepeatedInviteRequest,
+)
 from fairplanner.invites.schemas import (
     InviteRecipient,
     InviteRequestCreate,
     InviteRequestDetail,
+    InviteRequestReceipt,
     OwnInviteRequest,
 )
 
 
+class InviteRequestNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("invite_request_not_found", "This request does not exist.")
+
+
 async def add_request(
     session: AsyncSession, settings: Settings, values: InviteRequestCreate
-) -> InviteRequest:
+) -> InviteRequestReceipt:
+    """The caller is anonymous, so a repeated request gets the same receipt as a first one."""
     fair = await get_published_fair(session, values.fair_id)
     if not fair.has_recruiter_access:
         detail = "This fair does not take recruiter requests."
         raise InvalidInputError("recruiter_access_unavailable", detail, {"fairId": detail})
+    if receipt := await _find_receipt(session, values.id):
+        return receipt
     request = InviteRequest(**dict(values))
     if await insert_if_absent(session, request):
         enqueue_request_mail(session, settings, request, fair)
-        return request
-    if stored_request := await session.get(InviteRequest, values.id):
-        return stored_request
-    detail = (
-        "This e-mail address already has a request waiting for this fair. "
-        "Sign in with it to see the status."
+    elif pending_request := await _lock_pending_request(session, values):
+        await _add_repetition(session, values.id, pending_request, fair)
+    else:
+        # The pending request was answered or deleted after it blocked the insert.
+        return await add_request(session, settings, values)
+    return InviteRequestReceipt(id=values.id, status=InviteRequestStatus.PENDING)
+
+
+async def _lock_pending_request(
+    session: AsyncSession, values: InviteRequestCreate
+) -> InviteRequest | None:
+    result = await session.exec(
+        select(InviteRequest)
+        .where(InviteRequest.email == values.email, InviteRequest.fair_id == values.fair_id)
+        .where(InviteRequest.status == InviteRequestStatus.PENDING)
+        .with_for_update()
     )
-    raise ConflictError("invite_request_pending", detail)
+    return result.first()
+
+
+async def _add_repetition(
+    session: AsyncSession, request_id: UUID, pending_request: InviteRequest, fair: Fair
+) -> None:
+    """Only the first repetition is mailed, so that a stranger cannot flood the address."""
+    if request_id == pending_request.id:
+        return
+    repetition = RepeatedInviteRequest(id=request_id, invite_request_id=pending_request.id)
+    earlier_ids = await session.exec(
+        select(RepeatedInviteRequest.id).filter_by(invite_request_id=pending_request.id).limit(1)
+    )
+    if await insert_if_absent(session, repetition) and earlier_ids.first() is None:
+        enqueue_pending_request_mail(session, pending_request, fair)
+
+
+async def _find_receipt(session: AsyncSession, request_id: UUID) -> InviteRequestReceipt | None:
+    repetition = await session.get(RepeatedInviteRequest, request_id)
+    stored_id = repetition.invite_request_id if repetition else request_id
+    request = await session.get(InviteRequest, stored_id)
+    return InviteRequestReceipt(id=request_id, status=request.status) if request else None
+
+
+async def get_receipt(session: AsyncSession, request_id: UUID) -> InviteRequestReceipt:
+    receipt = await _find_receipt(session, request_id)
+    if receipt is None:
+        raise InviteRequestNotFoundError
+    return receipt
 
 
 async def find_own_requests(session: AsyncSession, email: str) -> list[OwnInviteRequest]:
@@ -58,13 +114,6 @@ async def find_own_requests(session: AsyncSession, email: str) -> list[OwnInvite
         OwnInviteRequest(**request.model_dump(), fair_name=fair_name)
         for request, fair_name in result
     ]
-
-
-async def get_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
-    request = await session.get(InviteRequest, request_id)
-    if request is None:
-        raise NotFoundError("invite_request_not_found", "This request does not exist.")
-    return request
 
 
 def _build_detail(request: InviteRequest, invite_code: str | None) -> InviteRequestDetail:
@@ -89,8 +138,9 @@ async def find_requests(
 
 
 async def _lock_request(session: AsyncSession, request_id: UUID) -> InviteRequest:
-    request = await get_request(session, request_id)
-    await session.refresh(request, with_for_update=True)
+    request = await session.get(InviteRequest, request_id, with_for_update=True)
+    if request is None:
+        raise InviteRequestNotFoundError
     return request
 
 

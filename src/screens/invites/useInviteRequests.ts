@@ -73,7 +73,7 @@ export function useSendInviteRequest(
       const { email, organization, fairId } = values;
       const fairName = fairs.find(({ id }) => id === fairId)?.name ?? '';
       const request = { ...receipt, email, organization, fairName };
-      await store.update(stored => uniqBy([request, ...stored], getId));
+      await store.update(stored => removeRepetitions([request, ...stored]));
     },
     onSuccess,
   });
@@ -81,6 +81,13 @@ export function useSendInviteRequest(
 
 function getId(request: InviteRequest): string {
   return request.id;
+}
+
+/** The server files a repeated request under the pending one, so two ids can name one request. */
+function removeRepetitions(requests: InviteRequest[]): InviteRequest[] {
+  return uniqBy(uniqBy(requests, getId), ({ email, fairName, status }) =>
+    [email.toLowerCase(), fairName, status].join('\n'),
+  );
 }
 
 /** Returns no request if deleting the account of its address has removed it. */
@@ -116,10 +123,11 @@ export function useInviteStatusCheck(): UseQueryResult<null> {
       ]);
       await store.update(stored => {
         const concurrentlySent = differenceBy(stored, checked, getId);
-        return uniqBy(
-          [...concurrentlySent, ...refreshed.flat(), ...own],
-          getId,
-        );
+        return removeRepetitions([
+          ...concurrentlySent,
+          ...refreshed.flat(),
+          ...own,
+        ]);
       });
       return null;
     },
