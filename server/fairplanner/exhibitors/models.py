@@ -14,4 +14,7 @@ class ImportedRow(SQLModel, table=True):
     cells: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
     """Parsed values by attribute of `ExhibitorCreate`."""
     is_removed: bool = False
-    """An import withdrew the exhibitor, so a later import may restore it."""
+    """An import withdrew the exhibitor, so a later import may restore it.
+
+    It stays set when the organizer restores the exhibitor, so that the same row does not undo that.
+    """

@@ -4,11 +4,18 @@ import re
 import unicodedata
 from difflib import SequenceMatcher
 
-_DISTRICT_ABBREVIATIONS = {"isd", "usd", "cisd", "sd"}
-# "Alder Schools" and "Alder Public School District" name one organization.
+_DISTRICT_ABBREVIATIONS = {
+    "sd": "school district",
+    "isd": "independent school district",
+    "cisd": "independent school district",
+    "usd": "unified school district",
+}
+_ORGANIZATION_WORDS = {"school", "schools", "district", "public", "unified", "independent"}
+# "Alder Schools" and "Alder Public School District" probably name one organization.
 _FILLER_WORDS = {
-    *("the", "of", "and", "at", "for", "inc", "llc", "no", "school", "schools", "district"),
-    *("public", "unified", "independent", *_DISTRICT_ABBREVIATIONS),
+    *("the", "of", "and", "at", "for", "inc", "llc", "no"),
+    *_ORGANIZATION_WORDS,
+    *_DISTRICT_ABBREVIATIONS,
 }
 # These tell "Alder High" from "Alder Middle", but say nothing without a proper name.
 _GENERIC_WORDS = {
@@ -60,6 +67,21 @@ def is_same_name(first: str, second: str) -> bool:
     first_word, second_word = (first_words - second_words).pop(), (second_words - first_words).pop()
     has_same_initial = first_word[0] == second_word[0]
     return has_same_initial and _get_ratio(first_word, second_word) >= _MIN_TYPO_RATIO
+
+
+def is_same_organization(first: str, second: str) -> bool:
+    """Like `is_same_name`, but "Lincoln School" is not "Lincoln Public School District".
+
+    A name with no such words, as "Lincoln", fits either.
+    """
+    first_words, second_words = _get_organization_words(first), _get_organization_words(second)
+    is_same_kind = first_words == second_words or not (first_words and second_words)
+    return is_same_kind and is_same_name(first, second)
+
+
+def _get_organization_words(name: str) -> set[str]:
+    expanded_name = " ".join(_DISTRICT_ABBREVIATIONS.get(word, word) for word in split_words(name))
+    return _ORGANIZATION_WORDS.intersection(expanded_name.split())
 
 
 def is_similar_name(first: str, second: str) -> bool:

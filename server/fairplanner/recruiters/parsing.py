@@ -6,6 +6,8 @@ from dataclasses import dataclass
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.exhibitors.importing.columns import EXHIBITOR_TABLE_FORMAT
+from fairplanner.exhibitors.importing.divisions import find_divisions
+from fairplanner.exhibitors.importing.entries import normalize_id
 from fairplanner.exhibitors.importing.schemas import SkippedRow
 from fairplanner.exhibitors.importing.values import parse_email, parse_short_text
 from fairplanner.invites.schemas import InviteRecipient
@@ -93,6 +95,7 @@ def parse_recruiter_list(
     """A row that cannot be read is skipped with its reason, and does not stop the others."""
     table = read_table(content, RECRUITER_TABLE_FORMAT, column_mapping, sheet_name, encoding)
     status_filter = StatusFilter(table, column_mapping, accepted_statuses)
+    divisions = find_divisions(table, "exhibitor").labels_by_row
     invitees = []
     skipped_rows = []
     for record in table.records:
@@ -101,7 +104,7 @@ def parse_recruiter_list(
             reason, status = exclusion.reason, exclusion.status
         if not reason:
             try:
-                invitees += _parse_invitees(record)
+                invitees += _parse_invitees(record, divisions.get(record.row_number))
             except InvalidInputError as error:
                 reason = error.detail
         if reason:
@@ -139,7 +142,8 @@ def _get_text(record: Record, field: str) -> str:
         return ""
 
 
-def _parse_invitees(record: Record) -> list[Invitee]:
+def _parse_invitees(record: Record, division: str | None) -> list[Invitee]:
+    """`division` is the label that the exhibitor import would append to the row's name."""
     emails = record.parse_cell("email", _parse_addresses)
     if emails is None:
         raise InvalidInputError("invalid_cell", "The row has no e-mail address.")
@@ -148,8 +152,10 @@ def _parse_invitees(record: Record) -> list[Invitee]:
         raise InvalidInputError("invalid_cell", "The row names no exhibitor.")
     employer = Employer(
         name=employer_name,
-        external_id=normalize_code(_get_text(record, "id")).removesuffix(".0"),
-        **{field: _get_text(record, field) for field in ("division", "city", "state")},
+        external_id=normalize_id(_get_text(record, "id")),
+        division=division or _get_text(record, "division"),
+        city=_get_text(record, "city"),
+        state=_get_text(record, "state"),
     )
     name_parts = f"{_get_text(record, 'firstName')} {_get_text(record, 'lastName')}"
     # With several addresses, the row does not say whose name it has.

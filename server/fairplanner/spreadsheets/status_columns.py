@@ -10,6 +10,7 @@ from fairplanner.spreadsheets.status_words import (
     NEGATIVE_WORD,
     is_admission,
     is_approved,
+    is_cross,
     is_empty_status,
     is_excluded,
 )
@@ -67,11 +68,13 @@ class StatusColumn:
     title: str
     """The header without its prefix."""
     kind: ColumnKind
+    is_cross_ambiguous: bool
+    """Other cells say yes in another way, so an X may mean no."""
 
 
 def find_status_columns(table: Table) -> list[StatusColumn]:
     return [
-        StatusColumn(index, table.headers[index], title, kind)
+        StatusColumn(index, table.headers[index], title, kind, _is_cross_ambiguous(table, index))
         for index, (prefix, title) in enumerate(split_headers(table.headers))
         if (kind := _classify_column(table, index, prefix, title))
     ]
@@ -112,6 +115,11 @@ def _classify_column(table: Table, index: int, prefix: str, title: str) -> Colum
     if _POSITIVE_HEADER.fullmatch(keyword) and (has_answers or has_approval_dates):
         return ColumnKind.POSITIVE_FLAG
     return ColumnKind.STATUS if is_mapped_status or _has_status_values(texts) else None
+
+
+def _is_cross_ambiguous(table: Table, index: int) -> bool:
+    texts = {record.row.get_cell(index) for record in table.records}
+    return any(is_approved(text) and not is_cross(text) for text in texts)
 
 
 def _has_status_values(texts: list[str]) -> bool:

@@ -19,6 +19,11 @@ _APPROVED = re.compile(
     rf"({_ADMISSION}|(un)?paid|invoiced|infull|inperson|and|on|(we|i)(will|are|am)?|attend|\d)*(by.+)?"
 )
 _EXCLUDED = re.compile(rf"{NEGATIVE_WORD}|pending|awaiting|cancel")
+_DEFINITE_CANCELLATION = re.compile(
+    r"cancel|cxl|withdr[ae]w|declined|rejected|denied|noshow|(dropped|backed|pulled|opted)out"
+    r"|(not|nolonger|wont|cant|unableto)(attend|com(e|ing)|participat|exhibit)"
+)
+_RESERVATION = re.compile(r"request|pending|may|might|possibl|likely|(not|un)(cancel|withdr)")
 _UNDECIDED = re.compile(r"tb[acd]|tobe\w+|unknown")
 _SECTION_NOUN = r"(exhibitors|employers|districts|schools|organizations|registrations)?"
 _EXCLUDED_HEADING = re.compile(rf"({NEGATIVE_WORD}|pending){_SECTION_NOUN}")
@@ -54,6 +59,30 @@ def find_refusal(text: str) -> str | None:
     """Return "declined" for a `text` that is this word or ends as "Birch (declined)" does."""
     match = _REFUSAL.search(text)
     return match[1] if match else None
+
+
+def remove_cancellation(name: str) -> str:
+    """Return "Birch" for "Birch (canceled 3/4)" and for "CANCELED - Birch"."""
+    match = _CANCELLATION.search(name) or _REFUSAL.search(name)
+    if match is None:
+        return name
+    return name[: match.start()].strip(" -([:*") or name[match.end() :]
+
+
+def is_definite_cancellation(text: str) -> bool:
+    """Whether `text` ends a registration, unlike "Waitlisted" or "Cancellation requested"."""
+    keyword = normalize_keyword(text)
+    is_uncertain = text.endswith("?") or _RESERVATION.search(keyword)
+    return bool(_DEFINITE_CANCELLATION.search(keyword)) and not is_uncertain
+
+
+def is_cross(text: str) -> bool:
+    return normalize_keyword(text) == "x"
+
+
+def is_code(text: str) -> bool:
+    """Whether `text` means yes under a question, but anything as a status: X is often canceled."""
+    return is_cross(text) or normalize_keyword(text) == "1"
 
 
 def is_no(text: str) -> bool:

@@ -18,6 +18,7 @@ from fairplanner.spreadsheets.status_columns import (
 from fairplanner.spreadsheets.table import Table
 
 _COUNT = re.compile(r"[1-9]\d?")
+_ATTENDANCE_TITLE = re.compile(r"attend|coming|going|rsvp|participat|exhibiting", re.I)
 _MAX_REMARK_LENGTH = 200
 
 
@@ -26,6 +27,8 @@ class Exclusion:
     reason: str
     status: str
     """The value that imports such rows when it is among the accepted statuses."""
+    is_cancellation: bool = False
+    """The row certainly does not attend, unlike one that is pending or has an unknown status."""
 
 
 class StatusFilter:
@@ -80,7 +83,9 @@ class StatusFilter:
             if header not in self._unrelated_headers:
                 status = status or status_words.find_refusal(text)
             if status:
-                yield Exclusion(f'{header} is "{text}".', status)
+                is_related = header not in self._unrelated_headers
+                is_definite = status_words.is_definite_cancellation(status) and "?" not in text
+                yield Exclusion(f'{header} is "{text}".', status, is_related and is_definite)
 
     def _get_other_cells(self, record: Record) -> list[tuple[str, str]]:
         if not self._is_enabled:
@@ -103,7 +108,8 @@ def _find_section_exclusions(table: Table) -> dict[int, Exclusion]:
         if is_excluded_heading or status_words.is_admission(text):
             exclusions[record.row_number] = Exclusion("The row is a heading.", f"Heading: {text}")
             reason = f'The row is under the heading "{text}".'
-            section_exclusion = Exclusion(reason, text) if is_excluded_heading else None
+            exclusion = Exclusion(reason, text, status_words.is_definite_cancellation(text))
+            section_exclusion = exclusion if is_excluded_heading else None
         elif section_exclusion:
             exclusions[record.row_number] = section_exclusion
     return exclusions
@@ -113,21 +119,33 @@ def _check_status_cell(column: StatusColumn, record: Record) -> Exclusion | None
     text = collapse_whitespace(record.row.get_cell(column.index))
     title = column.title
     reason = f'{title} is "{text}".' if text else f"{title} is empty."
-    flag_exclusion = Exclusion(reason, f"{title}: {text or 'empty'}")
+    is_cancellation = _is_cancellation(column, text)
+    flag_exclusion = Exclusion(reason, f"{title}: {text or 'empty'}", is_cancellation)
     is_empty = status_words.is_empty_status(text)
     match column.kind:
         case ColumnKind.NEGATIVE_FLAG:
             return None if is_empty or _is_negated(text, title) else flag_exclusion
         case ColumnKind.POSITIVE_FLAG:
+            if column.is_cross_ambiguous and status_words.is_cross(text):
+                return flag_exclusion
             is_date_or_count = is_date(text) or _COUNT.fullmatch(text)
             is_positive = status_words.is_approved(text) or is_date_or_count
             return None if is_positive and not status_words.is_excluded(text) else flag_exclusion
         case ColumnKind.STATUS:
-            if is_empty or status_words.is_approved(text):
+            if is_empty or (status_words.is_approved(text) and not status_words.is_code(text)):
                 return None
             if status_words.is_excluded(text):
-                return Exclusion(reason, text)
+                return Exclusion(reason, text, is_cancellation)
             return Exclusion(f'{title} is "{text}", which is not known to mean approved.', text)
+
+
+def _is_cancellation(column: StatusColumn, text: str) -> bool:
+    is_yes = status_words.is_approved(text) or is_date(text)
+    if column.kind is ColumnKind.NEGATIVE_FLAG and is_yes:
+        return status_words.is_definite_cancellation(column.title.rstrip("?"))
+    if column.kind is not ColumnKind.NEGATIVE_FLAG and status_words.is_no(text):
+        return bool(_ATTENDANCE_TITLE.search(column.title))
+    return status_words.is_definite_cancellation(text)
 
 
 def _is_negated(text: str, title: str) -> bool:

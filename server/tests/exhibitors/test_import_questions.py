@@ -45,6 +45,25 @@ async def test_possible_rename_raises_a_question(admin_client, fair, birch, line
     assert await get_candidate_ids(admin_client, fair, *lines) == [birch["id"]]
 
 
+@pytest.mark.parametrize(
+    ("old_name", "new_name", "expected_count"),
+    [
+        ("Lincoln School", "Lincoln Public School District", 1),
+        ("Lincoln ISD", "Lincoln School", 1),
+        ("Lincoln ISD", "Lincoln USD", 1),
+        ("Lincoln ISD", "Lincoln Independent School District", 0),
+    ],
+)
+async def test_id_with_another_kind_of_organization_raises_a_question(
+    admin_client, fair, old_name, new_name, expected_count
+):
+    await import_exhibitors(admin_client, fair, "Id,Name", f"1,{old_name}")
+
+    candidate_ids = await get_candidate_ids(admin_client, fair, "Id,Name", f"1,{new_name}")
+
+    assert len(candidate_ids) == expected_count
+
+
 async def test_acronym_with_a_district_abbreviation_raises_a_question(admin_client, fair):
     await import_exhibitors(admin_client, fair, "Name", "Fort Worth ISD")
 

@@ -311,3 +311,45 @@ def test_prefix_of_only_some_headers_is_ignored(prefix):
     lines = [f"Id,{prefix}Employer,{prefix}Status", "1,Alder,approved", "2,Birch,pending"]
 
     assert [entry.name for entry in parse_lines(*lines).entries] == ["Alder"]
+
+
+@pytest.mark.parametrize(
+    ("header", "first_text", "second_text"),
+    [
+        ("Address", "12 Oak St", "900 Oak St"),
+        ("Street Address", "12 Oak St", "12 Elm Rd"),
+        ("ZIP Code", "97301", "97701"),
+    ],
+)
+def test_same_name_at_two_addresses_is_two_exhibitors(header, first_text, second_text):
+    names = get_names(f"Name,{header}", f"Alder,{first_text}", f"Alder,{second_text}")
+
+    assert names == [f"Alder \N{EN DASH} {first_text}", f"Alder \N{EN DASH} {second_text}"]
+
+
+@pytest.mark.parametrize(
+    ("header", "first_text", "second_text"),
+    [
+        ("Address", "12 N. Oak St", "12 Oak Street Suite 4"),
+        ("Address", "12 Oak St", "PO Box 7 Salem"),
+        ("Address", "12 Oak St", ""),
+        ("Address", "ana1.lee@example.org", "sam2.lee@example.org"),
+        ("Registrant Address", "12 Oak St", "9 Elm Rd"),
+        ("Zip", "02134-1000", "2134"),
+    ],
+)
+def test_same_name_with_no_other_address_is_one_exhibitor(header, first_text, second_text):
+    assert get_names(f"Name,{header}", f"Alder,{first_text}", f"Alder,{second_text}") == ["Alder"]
+
+
+def test_each_repeated_name_is_split_by_the_column_in_which_it_differs():
+    names = get_names(
+        "Name,Campus,Address",
+        "Metro,North,1 Oak St",
+        "Metro,South,2 Oak St",
+        "Alder,,3 Elm Rd",
+        "Alder,,4 Elm Rd",
+    )
+
+    labels = [name.partition(" \N{EN DASH} ")[2] for name in names]
+    assert labels == ["North", "South", "3 Elm Rd", "4 Elm Rd"]

@@ -39,6 +39,22 @@ async def test_registration_export_invites_its_approved_registrants(import_list)
     assert list_reasons(report) == ['Status is "pending".']
 
 
+async def test_exhibitors_with_one_name_are_told_apart_by_address(import_list):
+    lines = [
+        "Employer,Address,Registrant Email",
+        "Lincoln,12 Oak St,ana@example.org",
+        "Lincoln,9 Elm Rd,sam@example.org",
+    ]
+    await import_list(*lines, resource="exhibitors")
+
+    report = await import_list(*lines)
+
+    assert list_invites(report) == [
+        ("ana@example.org", "Lincoln \N{EN DASH} 12 Oak St"),
+        ("sam@example.org", "Lincoln \N{EN DASH} 9 Elm Rd"),
+    ]
+
+
 async def test_invite_is_mailed(import_list, database, mail_sink, exhibitor):
     await import_list(HEADER, DANA)
     await wait_for_empty_queue(database)

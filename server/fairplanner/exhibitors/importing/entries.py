@@ -89,8 +89,12 @@ def parse_entry(record: Record, warnings: WarningLog) -> ListEntry:
     return ListEntry(record.row_number, record.parse_cell("id", _parse_id), values)
 
 
+def normalize_id(text: str) -> str:
+    return normalize_code(text).removesuffix(".0")
+
+
 def _parse_id(text: str) -> str:
-    return parsers.parse_short_text(normalize_code(text).removesuffix(".0"))
+    return parsers.parse_short_text(normalize_id(text))
 
 
 def _parse_type(record: Record, warnings: WarningLog, text: str) -> ExhibitorType:

@@ -12,8 +12,7 @@ from fairplanner.exhibitors.importing.parsing import ExhibitorList
 from fairplanner.exhibitors.importing.renames import RenameIndex
 from fairplanner.exhibitors.importing.schemas import Answer, ImportQuestion
 from fairplanner.exhibitors.importing.stored import StoredExhibitor
-from fairplanner.exhibitors.names import is_same_name
-from fairplanner.spreadsheets.cells import normalize_keyword
+from fairplanner.exhibitors.names import is_same_name, is_same_organization
 from fairplanner.spreadsheets.errors import describe_cell, quote_names
 
 
@@ -119,7 +118,7 @@ class _Matcher:
     def request_rename_confirmations(
         self, entries: Sequence[ListEntry], is_complete_list: bool
     ) -> None:
-        skipped_names = {normalize_keyword(row.name) for row in self._list.skipped_rows}
+        skipped_names = {entry.identity.name for entry in self._list.skipped_entries}
         missing_exhibitors = (
             exhibitor
             for exhibitor in self._exhibitors
@@ -148,7 +147,7 @@ class _Matcher:
                 for item in id_owner.identities
             )
         return any(map(identity.has_compatible_location, id_owner.identities)) and any(
-            is_same_name(entry.name, name) for name in id_owner.names
+            is_same_organization(entry.name, name) for name in id_owner.names
         )
 
     def _find_by_name(self, entry: ListEntry) -> list[StoredExhibitor]:

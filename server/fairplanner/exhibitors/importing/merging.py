@@ -2,86 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 
 from fairplanner.catalog.categories import sort_grade_levels
 from fairplanner.exhibitors.importing.entries import ListEntry
-from fairplanner.exhibitors.importing.identity import Identity, get_identity
 from fairplanner.exhibitors.importing.warning_log import WarningLog
-from fairplanner.spreadsheets.cells import collapse_whitespace, is_placeholder, normalize_keyword
-from fairplanner.spreadsheets.headers import split_headers
 from fairplanner.spreadsheets.records import Record
-from fairplanner.spreadsheets.table import Table
 
 ParsedRow = tuple[Record, ListEntry]
-
-_DIVISION_KEYWORDS = (
-    *("division", "campus", "branch", "department", "dept", "program", "unit", "office"),
-    *("site", "schoolsite", "location"),
-)
-# These tell two organizations with one name apart. An empty cell is unknown, not another value.
-_JURISDICTION_KEYWORDS = (
-    *("state", "statecode", "stateabbr", "stateabbreviation", "province", "country", "county"),
-    *("districtid", "ncesid", "leaid"),
-)
-_QUALIFIERS = ("", "employer", "organization", "mailing")
-_MAX_NAME_LENGTH = 200
-
-
-@dataclass(frozen=True)
-class DivisionColumn:
-    index: int
-    split_identities: set[Identity]
-    """The identities that the list has with several values in this column."""
-
-
-def find_division_column(table: Table) -> DivisionColumn | None:
-    """Return the first ignored column, such as "Division", that differs between rows of a name."""
-    titles = [
-        normalize_keyword(title).removesuffix("name") for _, title in split_headers(table.headers)
-    ]
-    for keyword in (*_DIVISION_KEYWORDS, *_JURISDICTION_KEYWORDS):
-        spellings = [qualifier + keyword for qualifier in _QUALIFIERS]
-        for index, (header, title) in enumerate(zip(table.headers, titles, strict=True)):
-            if title in spellings and header in table.ignored_columns:
-                is_empty_distinct = keyword in _DIVISION_KEYWORDS
-                if identities := _find_split_identities(table, index, is_empty_distinct):
-                    return DivisionColumn(index, identities)
-    return None
-
-
-def append_divisions(column: DivisionColumn, rows: Sequence[ParsedRow]) -> None:
-    """Append its division to each name that the list has with several divisions."""
-    # Rows that share an id are one exhibitor, so they all take the first one's division.
-    divisions_by_id: dict[str | None, str] = {}
-    for record, entry in rows:
-        division = _get_division(record, column.index)
-        if entry.external_id:
-            division = divisions_by_id.setdefault(entry.external_id, division)
-        if division and get_identity(record.cells) in column.split_identities:
-            is_full_name = normalize_keyword(division).startswith(entry.identity.name)
-            name = division if is_full_name else f"{entry.name} \N{EN DASH} {division}"
-            entry.values["name"] = name[:_MAX_NAME_LENGTH]
-
-
-def _get_division(record: Record, index: int) -> str:
-    text = collapse_whitespace(record.row.get_cell(index))
-    return "" if is_placeholder(text) else text
-
-
-def _find_split_identities(table: Table, index: int, is_empty_distinct: bool) -> set[Identity]:
-    """Skipped rows count, so that one division's cancellation does not rename the other."""
-    divisions_by_identity: dict[Identity, dict[object, str]] = defaultdict(dict)
-    for record in table.records:
-        division = normalize_keyword(_get_division(record, index))
-        if division or is_empty_distinct:
-            divisions = divisions_by_identity[get_identity(record.cells)]
-            divisions.setdefault(record.cells.get("id") or record.row_number, division)
-    return {
-        identity
-        for identity, items in divisions_by_identity.items()
-        if len(set(items.values())) > 1
-    }
 
 
 def merge_repeated_rows(rows: Sequence[ParsedRow], warnings: WarningLog) -> list[ListEntry]:

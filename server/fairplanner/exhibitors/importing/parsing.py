@@ -5,20 +5,19 @@ from dataclasses import dataclass
 
 from fairplanner.core.errors import InvalidInputError
 from fairplanner.exhibitors.importing.columns import EXHIBITOR_TABLE_FORMAT
-from fairplanner.exhibitors.importing.entries import ListEntry, parse_entry
-from fairplanner.exhibitors.importing.merging import (
-    ParsedRow,
-    append_divisions,
-    find_division_column,
-    merge_repeated_rows,
-)
+from fairplanner.exhibitors.importing.divisions import Divisions, find_divisions
+from fairplanner.exhibitors.importing.entries import ListEntry, normalize_id, parse_entry
+from fairplanner.exhibitors.importing.exclusions import SkippedEntry
+from fairplanner.exhibitors.importing.identity import get_identity
+from fairplanner.exhibitors.importing.merging import ParsedRow, merge_repeated_rows
 from fairplanner.exhibitors.importing.schemas import SkippedRow
 from fairplanner.exhibitors.importing.warning_log import WarningLog
-from fairplanner.spreadsheets.cells import collapse_whitespace, normalize_keyword
+from fairplanner.spreadsheets.cells import collapse_whitespace, is_placeholder, normalize_keyword
 from fairplanner.spreadsheets.errors import combine_cell_errors, describe_cell
 from fairplanner.spreadsheets.reader import TextEncoding
 from fairplanner.spreadsheets.records import Record
-from fairplanner.spreadsheets.statuses import StatusFilter
+from fairplanner.spreadsheets.status_words import remove_cancellation
+from fairplanner.spreadsheets.statuses import Exclusion, StatusFilter
 from fairplanner.spreadsheets.table import Table, read_table
 
 
@@ -29,6 +28,8 @@ class ExhibitorList:
     ignored_columns: list[str]
     entries: list[ListEntry]
     skipped_rows: list[SkippedRow]
+    skipped_entries: list[SkippedEntry]
+    """Which exhibitor each of `skipped_rows` names."""
     warnings: list[str]
 
 
@@ -45,13 +46,14 @@ def parse_exhibitor_list(
     if "name" not in column_mapping:
         _check_name_column(table, warnings)
     status_filter = StatusFilter(table, column_mapping, accepted_statuses)
-    rows, skipped_rows = _parse_rows(table, status_filter, warnings)
+    rows, skipped_records = _parse_rows(table, status_filter, warnings)
     _check_name_only_rows([record for record, _ in rows], warnings)
 
-    used_headers = status_filter.headers
-    if division_column := find_division_column(table):
-        append_divisions(division_column, rows)
-        used_headers.append(table.headers[division_column.index])
+    divisions = find_divisions(table, "name")
+    for record, entry in rows:
+        entry.values["name"] = divisions.build_name(entry.name, record.row_number)
+    used_headers = [*status_filter.headers, *divisions.headers]
+    skipped_rows = [_build_skipped_row(*item, divisions) for item in skipped_records]
     entries = merge_repeated_rows(rows, warnings)
     _check_contradictory_rows(entries, skipped_rows, warnings)
     first_status_column = {"status": status_filter.headers[0]} if status_filter.headers else {}
@@ -61,6 +63,7 @@ def parse_exhibitor_list(
         ignored_columns=[name for name in table.ignored_columns if name not in used_headers],
         entries=entries,
         skipped_rows=skipped_rows,
+        skipped_entries=[_build_skipped_entry(*item, divisions) for item in skipped_records],
         warnings=[*table.warnings, *warnings.get_messages()],
     )
 
@@ -88,14 +91,15 @@ def _check_name_column(table: Table, warnings: WarningLog) -> None:
 
 def _parse_rows(
     table: Table, status_filter: StatusFilter, warnings: WarningLog
-) -> tuple[list[ParsedRow], list[SkippedRow]]:
+) -> tuple[list[ParsedRow], list[tuple[Record, Exclusion | None]]]:
     """Raise one error that names every invalid name and id."""
     rows = []
-    skipped_rows = []
+    skipped_records = []
     errors = []
     for record in table.records:
-        if skipped_row := _check_skipped(record, status_filter):
-            skipped_rows.append(skipped_row)
+        exclusion = None if record.skip_reason else status_filter.find_exclusion(record)
+        if record.skip_reason or exclusion:
+            skipped_records.append((record, exclusion))
             continue
         if remark := status_filter.find_cancellation_remark(record):
             message = f'"{record.cells["name"]}" is imported. Check that it still attends.'
@@ -108,18 +112,27 @@ def _parse_rows(
             errors.append(error)
     if errors:
         raise combine_cell_errors(errors)
-    return rows, skipped_rows
+    return rows, skipped_records
 
 
-def _check_skipped(record: Record, status_filter: StatusFilter) -> SkippedRow | None:
-    name = collapse_whitespace(record.cells["name"])
-    if record.skip_reason:
-        return SkippedRow(row=record.row_number, name=name, reason=record.skip_reason)
-    if exclusion := status_filter.find_exclusion(record):
-        return SkippedRow(
-            row=record.row_number, name=name, reason=exclusion.reason, status=exclusion.status
-        )
-    return None
+def _build_skipped_row(
+    record: Record, exclusion: Exclusion | None, divisions: Divisions
+) -> SkippedRow:
+    return SkippedRow(
+        row=record.row_number,
+        name=divisions.build_name(collapse_whitespace(record.cells["name"]), record.row_number),
+        reason=exclusion.reason if exclusion else str(record.skip_reason),
+        status=exclusion.status if exclusion else None,
+    )
+
+
+def _build_skipped_entry(
+    record: Record, exclusion: Exclusion | None, divisions: Divisions
+) -> SkippedEntry:
+    cells = {field: text for field, text in record.cells.items() if not is_placeholder(text)}
+    name = divisions.build_name(remove_cancellation(record.cells["name"]), record.row_number)
+    external_id = normalize_id(cells.get("id", "")) or None
+    return SkippedEntry(external_id, get_identity(cells | {"name": name}), exclusion)
 
 
 def _check_name_only_rows(records: list[Record], warnings: WarningLog) -> None:

@@ -9,8 +9,10 @@ from pydantic.alias_generators import to_camel
 
 from fairplanner.exhibitors.importing.cell_merge import EMPTY_VALUES, MergedValues, merge_values
 from fairplanner.exhibitors.importing.entries import ListEntry
+from fairplanner.exhibitors.importing.exclusions import match_exclusions
 from fairplanner.exhibitors.importing.matching import MatchResult, match_entries
 from fairplanner.exhibitors.importing.parsing import ExhibitorList
+from fairplanner.exhibitors.importing.removals import plan_removals
 from fairplanner.exhibitors.importing.schemas import (
     Answer,
     ExhibitorChange,
@@ -23,11 +25,8 @@ from fairplanner.exhibitors.importing.schemas import (
 from fairplanner.exhibitors.importing.stored import StoredExhibitor
 from fairplanner.exhibitors.spellings import FILTER_ATTRIBUTES, SpellingIndex
 from fairplanner.floor_plans.labels import get_label_key
-from fairplanner.spreadsheets.cells import normalize_keyword
-from fairplanner.spreadsheets.errors import quote_names
 
 _JSON_NAMES = {attribute: to_camel(attribute) for attribute in EMPTY_VALUES}
-_MAX_QUOTED_NAME_COUNT = 25
 
 
 @dataclass(frozen=True)
@@ -64,18 +63,18 @@ def plan_import(
     """The plan leaves out the rows and the candidates of unanswered questions."""
     matches = match_entries(exhibitor_list, exhibitors, answers, remove_missing)
     plan = ImportPlan(matches.questions)
-    missing_exhibitors = _find_missing_exhibitors(exhibitors, matches)
-    plan.missing_count = len(missing_exhibitors)
-    skip_reasons = _find_skip_reasons(missing_exhibitors, exhibitor_list.skipped_rows)
-    if remove_missing:
-        _plan_removals(plan, missing_exhibitors, skip_reasons)
-    else:
-        plan.warnings += _describe_missing_exhibitors(missing_exhibitors, skip_reasons)
+    unmatched_exhibitors = _find_unmatched_exhibitors(exhibitors, matches)
+    exclusions = match_exclusions(exhibitor_list.skipped_entries, exhibitors)
+    removals = plan_removals(unmatched_exhibitors, exclusions, remove_missing)
+    plan.missing_count = removals.missing_count
+    plan.warnings += removals.warnings
+    for exhibitor in removals.exhibitors:
+        _plan_removal(plan, exhibitor)
 
     removed_ids = set(plan.removed_ids)
     open_rows = {question.row for question in plan.questions if question.answer is None}
     entries = [entry for entry in exhibitor_list.entries if entry.row_number not in open_rows]
-    _unify_spellings(entries, [item for item in missing_exhibitors if item.id not in removed_ids])
+    _unify_spellings(entries, [item for item in unmatched_exhibitors if item.id not in removed_ids])
     _unify_booth_labels(entries, booth_labels)
     external_ids = _assign_external_ids(entries, exhibitors, matches)
     identity_counts = Counter(
@@ -96,7 +95,7 @@ def plan_import(
     return plan
 
 
-def _find_missing_exhibitors(
+def _find_unmatched_exhibitors(
     exhibitors: Sequence[StoredExhibitor], matches: MatchResult
 ) -> list[StoredExhibitor]:
     listed_ids = {exhibitor.id for exhibitor in matches.exhibitors_by_row.values()}
@@ -106,65 +105,13 @@ def _find_missing_exhibitors(
     return [item for item in exhibitors if not item.is_deleted and item.id not in listed_ids]
 
 
-def _list_names(exhibitors: Sequence[StoredExhibitor]) -> str:
-    names = quote_names(exhibitor.name for exhibitor in exhibitors[:_MAX_QUOTED_NAME_COUNT])
-    omitted_count = len(exhibitors) - _MAX_QUOTED_NAME_COUNT
-    return f"{names} and {omitted_count} more" if omitted_count > 0 else names
-
-
-def _find_skip_reasons(
-    exhibitors: list[StoredExhibitor], skipped_rows: list[SkippedRow]
-) -> dict[StoredExhibitor, str]:
-    """Return the reason for each of `exhibitors` whose row is skipped for its status."""
-    reasons = {normalize_keyword(row.name): row.reason for row in skipped_rows if row.status}
-    return {
-        exhibitor: reasons[identity.name]
-        for exhibitor in exhibitors
-        for identity in exhibitor.identities
-        if identity.name in reasons
-    }
-
-
-def _describe_missing_exhibitors(
-    exhibitors: list[StoredExhibitor], skip_reasons: Mapping[StoredExhibitor, str]
-) -> list[str]:
-    condition = "in the app unless you remove missing exhibitors"
-    warnings = [
-        f'"{exhibitor.name}" is already listed and stays {condition}, although {reason}'
-        for exhibitor, reason in skip_reasons.items()
-    ]
-    if others := [exhibitor for exhibitor in exhibitors if exhibitor not in skip_reasons]:
-        warnings.append(f"These are not in the file, and stay {condition}: {_list_names(others)}.")
-    return warnings
-
-
-def _plan_removals(
-    plan: ImportPlan,
-    missing_exhibitors: list[StoredExhibitor],
-    skip_reasons: Mapping[StoredExhibitor, str],
-) -> None:
-    """An exhibitor with user data is removed only if its row says so, not for a missing row."""
-    protected_exhibitors = []
-    for exhibitor in missing_exhibitors:
-        if exhibitor.has_user_data and exhibitor not in skip_reasons:
-            protected_exhibitors.append(exhibitor)
-            continue
-        plan.removed_ids.append(exhibitor.id)
-        plan.changes.append(
-            ExhibitorChange(
-                action="removed",
-                name=exhibitor.name,
-                row=None,
-                exhibitor_id=exhibitor.id,
-                fields={},
-            )
+def _plan_removal(plan: ImportPlan, exhibitor: StoredExhibitor) -> None:
+    plan.removed_ids.append(exhibitor.id)
+    plan.changes.append(
+        ExhibitorChange(
+            action="removed", name=exhibitor.name, row=None, exhibitor_id=exhibitor.id, fields={}
         )
-    if protected_exhibitors:
-        plan.warnings.append(
-            "These exhibitors are not in the file, but stay because they have notes, recruiters "
-            f"or assessments: {_list_names(protected_exhibitors)}. "
-            "If one is not coming, mark it as a no-show."
-        )
+    )
 
 
 def _collect_items(values: Iterable[FieldValue]) -> list[str]:
@@ -248,7 +195,7 @@ def _plan_update(
         return
     merged = merge_values(entry, stored)
     plan.kept_edits += _describe_kept_edits(entry, merged)
-    if merged.imported_values != stored.imported_values or stored.is_deleted:
+    if merged.imported_values != stored.imported_values or stored.was_removed_by_import:
         plan.new_imported_values[stored.id] = merged.imported_values
     field_changes = _compare_values(stored.values, merged.values)
     if not field_changes and not stored.is_deleted:

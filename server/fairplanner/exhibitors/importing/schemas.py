@@ -72,7 +72,7 @@ class ImportReport(ApiSchema):
     unchanged_count: int
     removed_count: int
     missing_count: Annotated[
-        int, Field(description="Exhibitors of the fair that the file lacks or skips.")
+        int, Field(description="Exhibitors that the file lacks, or skips without canceling them.")
     ]
     questions: list[ImportQuestion]
     warnings: list[str]

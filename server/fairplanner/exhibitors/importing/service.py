@@ -134,7 +134,7 @@ async def _load_exhibitors(session: AsyncSession, fair_id: UUID) -> list[StoredE
             values={attribute: row[attribute] for attribute in EMPTY_VALUES},
             imported_values=row["cells"] or {},
             is_deleted=row["is_deleted"],
-            is_removed_by_import=bool(row["is_removed"]),
+            was_removed_by_import=bool(row["is_removed"]),
             has_user_data=row["has_user_data"],
         )
         for row in result.mappings()

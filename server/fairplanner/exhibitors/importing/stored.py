@@ -17,7 +17,8 @@ class StoredExhibitor:
     imported_values: Mapping[str, FieldValue]
     """What earlier imports read. Empty for an exhibitor that was added by hand."""
     is_deleted: bool
-    is_removed_by_import: bool
+    was_removed_by_import: bool
+    """Stays set after the organizer lists it again, until its row is imported."""
     has_user_data: bool
     """It has notes, members or assessments."""
 
@@ -26,8 +27,12 @@ class StoredExhibitor:
         return str(self.values["name"])
 
     @property
+    def is_removed_by_import(self) -> bool:
+        return self.is_deleted and self.was_removed_by_import
+
+    @property
     def is_withdrawn_by_hand(self) -> bool:
-        return self.is_deleted and not self.is_removed_by_import
+        return self.is_deleted and not self.was_removed_by_import
 
     @cached_property
     def names(self) -> set[str]:
