@@ -1,8 +1,10 @@
 """Who is invited to a fair, who has joined, and who is asking."""
 
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import CursorResult, case, func, literal, null, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor
@@ -14,91 +16,99 @@ from fairplanner.recruiters.directory import has_website_domain, load_directory
 from fairplanner.recruiters.schemas import PendingRequest, Recruiter, RecruiterStatus
 from fairplanner.users.models import User
 
-# Sent mail is purged, so an invite with no mail has been sent.
-_STATUSES_BY_MAIL_STATUS: dict[MailStatus | None, RecruiterStatus] = {
-    None: RecruiterStatus.INVITED,
-    MailStatus.SENT: RecruiterStatus.INVITED,
-    MailStatus.QUEUED: RecruiterStatus.SENDING,
-    MailStatus.BOUNCED: RecruiterStatus.BOUNCED,
-    MailStatus.EXPIRED: RecruiterStatus.BOUNCED,
+_STATUSES_BY_MAIL_STATUS = {
+    MailStatus.QUEUED.value: RecruiterStatus.SENDING.value,
+    MailStatus.BOUNCED.value: RecruiterStatus.BOUNCED.value,
+    MailStatus.EXPIRED.value: RecruiterStatus.BOUNCED.value,
 }
+_EXHIBITOR_COLUMNS = (col(Exhibitor.id), col(Exhibitor.name), col(Exhibitor.is_deleted))
 
 
-def _describe_exhibitor(exhibitor: Exhibitor) -> dict[str, object]:
-    return {
-        "exhibitor_id": exhibitor.id,
-        "exhibitor_name": exhibitor.name,
-        "is_exhibitor_withdrawn": exhibitor.is_deleted,
-    }
+class RosterEntry(NamedTuple):
+    """The fields of `Recruiter`, in the order in which the queries select them.
+
+    Rows of columns load several times faster than model instances.
+    """
+
+    exhibitor_id: UUID
+    exhibitor_name: str
+    is_exhibitor_withdrawn: bool
+    invite_code_id: UUID | None
+    name: str
+    email: str
+    status: str
+    mail_error: str | None
+    membership_id: UUID | None = None
+    account_email: str | None = None
 
 
-async def _find_members(session: AsyncSession, fair_id: UUID) -> list[Recruiter]:
-    result = await session.exec(
-        select(Membership, User, Exhibitor, InviteCode.email)
+async def _find_members(session: AsyncSession, fair_id: UUID) -> list[RosterEntry]:
+    connection = await session.connection()
+    result: CursorResult[*tuple[Any, ...]] = await connection.execute(
+        select(
+            *_EXHIBITOR_COLUMNS,
+            col(Membership.invite_code_id),
+            col(User.display_name),
+            func.coalesce(InviteCode.email, User.email),
+            literal(RecruiterStatus.JOINED.value),
+            null(),
+            col(Membership.id),
+            col(User.email),
+        )
+        .select_from(Membership)
         .join(User, col(User.id) == Membership.user_id)
         .join(Exhibitor, col(Exhibitor.id) == Membership.exhibitor_id)
         .outerjoin(InviteCode, col(InviteCode.id) == Membership.invite_code_id)
-        .where(Membership.fair_id == fair_id)
+        .where(col(Membership.fair_id) == fair_id)
     )
-    return [
-        Recruiter(
-            invite_code_id=membership.invite_code_id,
-            membership_id=membership.id,
-            name=user.display_name,
-            email=invited_email or user.email,
-            account_email=user.email,
-            status=RecruiterStatus.JOINED,
-            mail_error=None,
-            **_describe_exhibitor(exhibitor),
-        )
-        for membership, user, exhibitor, invited_email in result
-    ]
+    return [RosterEntry(*row) for row in result.all()]
 
 
-async def _find_invitees(session: AsyncSession, fair_id: UUID) -> list[Recruiter]:
+async def _find_invitees(session: AsyncSession, fair_id: UUID) -> list[RosterEntry]:
     """Return the unused and the revoked invites, valid ones first and then the newest."""
-    result = await session.exec(
-        select(InviteCode, Exhibitor, QueuedMail)
+    is_revoked = col(InviteCode.revoked_at).is_not(None)
+    # Sent mail is purged, so an invite with no mail has been sent.
+    delivery_status = case(
+        _STATUSES_BY_MAIL_STATUS, value=QueuedMail.status, else_=RecruiterStatus.INVITED.value
+    )
+    connection = await session.connection()
+    result: CursorResult[*tuple[Any, ...]] = await connection.execute(
+        select(
+            *_EXHIBITOR_COLUMNS,
+            col(InviteCode.id),
+            col(InviteCode.name),
+            col(InviteCode.email),
+            case((is_revoked, RecruiterStatus.REVOKED.value), else_=delivery_status),
+            col(QueuedMail.last_error),
+        )
+        .select_from(InviteCode)
         .join(Exhibitor, col(Exhibitor.id) == InviteCode.exhibitor_id)
         .outerjoin(QueuedMail, col(QueuedMail.id) == InviteCode.mail_id)
         .where(
-            Exhibitor.fair_id == fair_id,
-            col(InviteCode.redeemed_at).is_(None) | col(InviteCode.revoked_at).is_not(None),
+            col(Exhibitor.fair_id) == fair_id, col(InviteCode.redeemed_at).is_(None) | is_revoked
         )
-        .order_by(col(InviteCode.revoked_at).is_not(None), col(InviteCode.created_at).desc())
+        .order_by(is_revoked, col(InviteCode.created_at).desc())
     )
-    return [
-        Recruiter(
-            invite_code_id=code.id,
-            membership_id=None,
-            name=code.name,
-            email=code.email,
-            account_email=None,
-            status=(
-                RecruiterStatus.REVOKED
-                if code.revoked_at
-                else _STATUSES_BY_MAIL_STATUS[mail.status if mail else None]
-            ),
-            mail_error=mail.last_error if mail else None,
-            **_describe_exhibitor(exhibitor),
-        )
-        for code, exhibitor, mail in result
-    ]
+    return [RosterEntry(*row) for row in result.all()]
 
 
-async def find_recruiters(session: AsyncSession, fair_id: UUID) -> list[Recruiter]:
+async def find_roster(session: AsyncSession, fair_id: UUID) -> list[RosterEntry]:
     """Return every member, and one invite for each other address of an exhibitor."""
-    recruiters = await _find_members(session, fair_id)
+    entries = await _find_members(session, fair_id)
     listed_keys = {
         (member.exhibitor_id, email)
-        for member in recruiters
+        for member in entries
         for email in (member.email, member.account_email)
     }
     for invitee in await _find_invitees(session, fair_id):
         if (key := (invitee.exhibitor_id, invitee.email)) not in listed_keys:
             listed_keys.add(key)
-            recruiters.append(invitee)
-    return sorted(recruiters, key=lambda item: (item.exhibitor_name.casefold(), item.email))
+            entries.append(invitee)
+    return sorted(entries, key=lambda item: (item.exhibitor_name.casefold(), item.email))
+
+
+async def find_recruiters(session: AsyncSession, fair_id: UUID) -> list[Recruiter]:
+    return [Recruiter(**entry._asdict()) for entry in await find_roster(session, fair_id)]
 
 
 async def find_pending_requests(session: AsyncSession, fair_id: UUID) -> list[PendingRequest]:

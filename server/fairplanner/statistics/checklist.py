@@ -2,17 +2,21 @@
 
 from collections.abc import Sequence
 from enum import StrEnum
+from typing import Any, NamedTuple
+from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import CursorResult, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.models import Exhibitor, Fair
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.schemas import ApiSchema
-from fairplanner.floor_plans.layout_service import read_layout
-from fairplanner.floor_plans.schemas import Layout
-from fairplanner.recruiters.roster import find_recruiters
-from fairplanner.recruiters.schemas import Recruiter, RecruiterStatus
+from fairplanner.floor_plans.editor import find_floor_plan
+from fairplanner.floor_plans.labels import get_label_sort_key
+from fairplanner.floor_plans.models import Booth, FloorPlan
+from fairplanner.recruiters.roster import RosterEntry, find_roster
+from fairplanner.recruiters.schemas import RecruiterStatus
 from fairplanner.tips.service import find_tips
 
 MAX_LISTED_NAMES = 3
@@ -40,6 +44,14 @@ class ChecklistItem(ApiSchema):
     detail: str
 
 
+class _ExhibitorRow(NamedTuple):
+    id: UUID
+    name: str
+    logo_url: str | None
+    booth_label: str | None
+    has_pin: bool
+
+
 _Result = tuple[ChecklistStatus, str]
 
 
@@ -61,15 +73,15 @@ def _check_details(fair: Fair) -> _Result:
     return ChecklistStatus.DONE, 'The date, the venue and "About this fair" are set.'
 
 
-def _check_exhibitors(exhibitors: Sequence[Exhibitor]) -> _Result:
+def _check_exhibitors(exhibitors: Sequence[_ExhibitorRow]) -> _Result:
     if not exhibitors:
         return ChecklistStatus.MISSING, "The exhibitor list is empty."
-    if names := [exhibitor.name for exhibitor in exhibitors if not exhibitor.booth_id]:
+    if names := [exhibitor.name for exhibitor in exhibitors if not exhibitor.booth_label]:
         return ChecklistStatus.MISSING, f"No booth for {_format_names(names)}."
     return ChecklistStatus.DONE, f"{_format_count(len(exhibitors), 'exhibitor')} with a booth."
 
 
-def _check_logos(exhibitors: Sequence[Exhibitor]) -> _Result:
+def _check_logos(exhibitors: Sequence[_ExhibitorRow]) -> _Result:
     names = [exhibitor.name for exhibitor in exhibitors if not exhibitor.logo_url]
     if len(names) == len(exhibitors):
         return ChecklistStatus.SUGGESTED, "Without a logo, the app shows an exhibitor's initials."
@@ -78,18 +90,20 @@ def _check_logos(exhibitors: Sequence[Exhibitor]) -> _Result:
     return ChecklistStatus.DONE, "Every exhibitor has a logo."
 
 
-def _check_floor_plan(layout: Layout) -> _Result:
-    if layout.plan is None:
+def _check_floor_plan(plan: FloorPlan | None, exhibitors: Sequence[_ExhibitorRow]) -> _Result:
+    if plan is None:
         return ChecklistStatus.MISSING, "Without a plan, job seekers get a list of booths."
-    booths = [booth for booth in layout.booths if booth.exhibitor_names]
-    if labels := [booth.label for booth in booths if booth.position is None]:
+    unpinned_labels = {row.booth_label for row in exhibitors if row.booth_label and not row.has_pin}
+    if labels := sorted(unpinned_labels, key=get_label_sort_key):
         return ChecklistStatus.MISSING, f"No pin for booth {_format_names(labels)}."
-    if layout.plan.entrance_position is None:
+    if plan.entrance_position is None:
         return ChecklistStatus.SUGGESTED, "Set the entrance, where walking routes start."
     return ChecklistStatus.DONE, "The entrance and every exhibitor's booth have a pin."
 
 
-def _check_recruiters(exhibitors: Sequence[Exhibitor], recruiters: list[Recruiter]) -> _Result:
+def _check_recruiters(
+    exhibitors: Sequence[_ExhibitorRow], recruiters: list[RosterEntry]
+) -> _Result:
     bounced_emails = [
         recruiter.email
         for recruiter in recruiters
@@ -115,21 +129,35 @@ def _check_tips(tip_count: int) -> _Result:
     return ChecklistStatus.DONE, f"{_format_count(tip_count, 'article')} to prepare with."
 
 
-async def build_checklist(session: AsyncSession, fair: Fair) -> list[ChecklistItem]:
-    result = await session.exec(
-        select(Exhibitor)
-        .where(Exhibitor.fair_id == fair.id, ~col(Exhibitor.is_deleted))
-        .order_by(Exhibitor.name)
+async def _find_exhibitors(session: AsyncSession, fair_id: UUID) -> list[_ExhibitorRow]:
+    connection = await session.connection()
+    result: CursorResult[*tuple[Any, ...]] = await connection.execute(
+        select(
+            col(Exhibitor.id),
+            col(Exhibitor.name),
+            col(Exhibitor.logo_url),
+            col(Booth.label),
+            col(Booth.x).is_not(None),
+        )
+        .outerjoin(Booth, col(Booth.id) == Exhibitor.booth_id)
+        .where(col(Exhibitor.fair_id) == fair_id, ~col(Exhibitor.is_deleted))
+        .order_by(col(Exhibitor.name))
     )
-    exhibitors = result.all()
+    return [_ExhibitorRow(*row) for row in result.all()]
+
+
+async def build_checklist(session: AsyncSession, fair: Fair) -> list[ChecklistItem]:
+    exhibitors = await _find_exhibitors(session, fair.id)
     results = {
         ChecklistStep.DETAILS: _check_details(fair),
         ChecklistStep.EXHIBITORS: _check_exhibitors(exhibitors),
         ChecklistStep.LOGOS: _check_logos(exhibitors),
-        ChecklistStep.FLOOR_PLAN: _check_floor_plan(await read_layout(session, fair.id)),
+        ChecklistStep.FLOOR_PLAN: _check_floor_plan(
+            await find_floor_plan(session, fair.id), exhibitors
+        ),
     }
     if fair.has_recruiter_access:
-        recruiters = await find_recruiters(session, fair.id)
+        recruiters = await find_roster(session, fair.id)
         results[ChecklistStep.RECRUITERS] = _check_recruiters(exhibitors, recruiters)
     results[ChecklistStep.TIPS] = _check_tips(len(await find_tips(session, fair.id)))
     return [

@@ -1,9 +1,13 @@
 import pytest
+from sqlalchemy import event
+from sqlalchemy.orm import Mapper
 
+from fairplanner.catalog.models import Exhibitor
+from fairplanner.floor_plans.models import Booth
 from fairplanner.invites.models import InviteCode
 from fairplanner.mail.models import MailStatus, QueuedMail
 from tests.support.factories import BASE_TIMESTAMP, ONE_HOUR
-from tests.support.files import build_image
+from tests.support.files import build_csv, build_image
 from tests.support.organizer_calls import import_exhibitors, post_booth_file, put_floor_plan
 
 
@@ -78,3 +82,24 @@ async def test_bounced_invite_is_named(admin_client, factory, fair, exhibitor):
     checklist = await get_checklist(admin_client, fair)
 
     assert checklist["recruiters"] == ("missing", "No invite reached a@example.org.")
+
+
+async def test_checklist_loads_no_model_instance_per_exhibitor(admin_client, fair):
+    lines = [f"School {index},{index}" for index in range(1, 21)]
+    await import_exhibitors(admin_client, fair, "Name,Booth", *lines)
+    recipients = [f"School {index},recruiter{index}@example.org" for index in range(1, 21)]
+    content = build_csv("Employer,Email", *recipients)
+    await admin_client.post(f"/admin/fairs/{fair.id}/recruiters/import", files={"file": content})
+    loaded_types = set()
+
+    def record_load(instance, _context):
+        loaded_types.add(type(instance))
+
+    event.listen(Mapper, "load", record_load)
+    try:
+        checklist = await get_checklist(admin_client, fair)
+    finally:
+        event.remove(Mapper, "load", record_load)
+
+    assert checklist["recruiters"][0] == "done"
+    assert loaded_types.isdisjoint({Exhibitor, Booth, InviteCode})

@@ -86,7 +86,7 @@ def find_divisions(table: Table, name_field: str) -> Divisions:
     groups = [records for records in records_by_identity.values() if len(records) > 1]
     divisions = Divisions()
     for index, rule in _find_columns(table):
-        subgroups = []
+        subgroups: list[list[Record]] = []
         for records in groups:
             records_by_label = _split_group(records, index, rule)
             subgroups += records_by_label.values()

@@ -32,11 +32,11 @@ def match_exclusions(
                 exhibitors_by_name[name].append(exhibitor)
     exclusions: dict[StoredExhibitor, Exclusion] = {}
     for entry in entries:
-        exhibitor = _find_exhibitor(entry, exhibitors_by_name[entry.identity.name])
-        if exhibitor is None or entry.exclusion is None:
+        match = _find_exhibitor(entry, exhibitors_by_name[entry.identity.name])
+        if match is None or entry.exclusion is None:
             continue
-        if exhibitor not in exclusions or not entry.exclusion.is_cancellation:
-            exclusions[exhibitor] = entry.exclusion
+        if match not in exclusions or not entry.exclusion.is_cancellation:
+            exclusions[match] = entry.exclusion
     return exclusions
 
 
