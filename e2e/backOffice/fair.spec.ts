@@ -178,10 +178,10 @@ test('asks before a new date cancels booked interviews', async ({
 
 test('keeps what another tab changed in other fields', async ({
   api,
+  fair,
   office,
   page,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'details');
   await page.getByLabel('City').fill('Salem');
   await api.admin.PATCH('/admin/fairs/{fair_id}', {
@@ -199,10 +199,10 @@ test('keeps what another tab changed in other fields', async ({
 
 test('asks before it overwrites what another tab changed', async ({
   api,
+  fair,
   office,
   page,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'details');
   await page.getByLabel('Venue').fill('Hall A');
   await api.admin.PATCH('/admin/fairs/{fair_id}', {
@@ -217,8 +217,12 @@ test('asks before it overwrites what another tab changed', async ({
   expect(await findFairs(api, fair.name)).toMatchObject([{ venue: 'Hall A' }]);
 });
 
-test('asks before it leaves unsaved changes', async ({ api, office, page }) => {
-  await office.openFair(await api.createFair(), 'details');
+test('asks before it leaves unsaved changes', async ({
+  fair,
+  office,
+  page,
+}) => {
+  await office.openFair(fair, 'details');
   await page.getByLabel('Venue').fill('Hall A');
 
   await page.getByRole('link', { name: 'Tips' }).click();
@@ -229,11 +233,11 @@ test('asks before it leaves unsaved changes', async ({ api, office, page }) => {
 
 test('keeps an edit while a rejected token is replaced', async ({
   api,
+  fair,
   office,
   page,
   captureScreen,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'details');
   await page.getByLabel('Venue').fill('Hall A');
   await office.rejectToken();

@@ -5,6 +5,7 @@ import { drawBlockHall } from '../support/blockHall';
 import { expect, test } from './support/fixtures';
 import {
   clickPlan,
+  getLayout,
   getPlanPoint,
   pinBlockHall,
   savePins,
@@ -35,13 +36,6 @@ async function createFair(api: BackendClient) {
     })),
   );
   return fair;
-}
-
-async function getLayout(api: BackendClient, fair: Fair) {
-  const { data } = await api.admin.GET('/admin/fairs/{fair_id}/layout', {
-    params: { path: { fair_id: fair.id } },
-  });
-  return data!;
 }
 
 async function getFirstPosition(api: BackendClient, fair: Fair) {
@@ -77,11 +71,11 @@ test('pins a hall of 64 booths block by block', async ({
 
 test('stacks the chosen pages of a PDF', async ({
   api,
+  fair,
   captureScreen,
   office,
   page,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'floor-plan');
   await uploadPlan(page, 'rooms.pdf', TWO_PAGE_PDF);
 
@@ -94,8 +88,8 @@ test('stacks the chosen pages of a PDF', async ({
   expect(plan!.heightPx / plan!.widthPx).toBeCloseTo(800 / 600);
 });
 
-test('says why a file is no plan', async ({ api, office, page }) => {
-  await office.openFair(await api.createFair(), 'floor-plan');
+test('says why a file is no plan', async ({ fair, office, page }) => {
+  await office.openFair(fair, 'floor-plan');
 
   await uploadPlan(page, 'hall.png', Buffer.from('not an image'));
 

@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 
 test('moves a handled message out of the open ones', async ({
   api,
+  fair,
   office,
   page,
   captureScreen,
@@ -14,7 +15,7 @@ test('moves a handled message out of the open ones', async ({
       message: 'Is the north garage step-free?\nI use a <b>wheelchair</b>.',
     },
   });
-  await office.openFair(await api.createFair(), 'inbox');
+  await office.openFair(fair, 'inbox');
   await page.getByLabel('Search messages').fill(replyEmail);
   const message = page.getByRole('article');
   await expect(message).toContainText('<b>wheelchair</b>');

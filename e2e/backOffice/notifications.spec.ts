@@ -49,10 +49,10 @@ test('schedules a notification for an audience, with a target picked by name', a
 
 test('sends once when the first response is lost', async ({
   api,
+  fair,
   office,
   page,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'notifications');
   await fillNotification(page, 'Lunch');
   await office.dropWriteResponses('/admin/**');
@@ -67,11 +67,11 @@ test('sends once when the first response is lost', async ({
 });
 
 test('sends a scheduled notification early, then deletes it', async ({
-  api,
+  fair,
   office,
   page,
 }) => {
-  await office.openFair(await api.createFair(), 'notifications');
+  await office.openFair(fair, 'notifications');
   await fillNotification(page, 'Lunch');
   await page.getByText('Later').click();
   await page.getByRole('button', { name: 'Schedule' }).click();
@@ -90,10 +90,10 @@ test('sends a scheduled notification early, then deletes it', async ({
 
 test('does not send when Enter is pressed in a field', async ({
   api,
+  fair,
   office,
   page,
 }) => {
-  const fair = await api.createFair();
   await office.openFair(fair, 'notifications');
   await fillNotification(page, 'Lunch');
 
@@ -108,11 +108,11 @@ test('does not send when Enter is pressed in a field', async ({
 });
 
 test('asks before Escape discards a typed notification', async ({
-  api,
+  fair,
   office,
   page,
 }) => {
-  await office.openFair(await api.createFair(), 'notifications');
+  await office.openFair(fair, 'notifications');
   await fillNotification(page, 'Lunch');
 
   await page.keyboard.press('Escape');

@@ -54,12 +54,12 @@ test('charts and exports the totals', async ({
 });
 
 test('explains an empty report', async ({
-  api,
+  fair,
   office,
   page,
   captureScreen,
 }) => {
-  await office.openFair(await api.createFair(), 'report');
+  await office.openFair(fair, 'report');
 
   await expect(page.getByText('Nothing to report yet')).toBeVisible();
   await captureScreen('report-empty');

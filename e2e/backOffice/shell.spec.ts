@@ -52,12 +52,11 @@ test('switches between fairs', async ({ api, office, page, captureScreen }) => {
 });
 
 test('loads the fairs again after a failure', async ({
-  api,
+  fair,
   office,
   page,
   captureScreen,
 }) => {
-  const fair = await api.createFair();
   await office.failCalls('/admin/fairs');
   await office.open();
   await expect(page.getByText("Can't reach the server")).toBeVisible();
@@ -84,12 +83,11 @@ test('explains an empty list of fairs', async ({
 });
 
 test('shows the loading and error states of each page', async ({
-  api,
+  fair,
   office,
   page,
   captureScreen,
 }) => {
-  const fair = await api.createFair();
   await office.stallCalls('/admin/fairs/*/**');
   await office.openFair(fair);
   await expect(page.getByRole('status', { name: 'Loading' })).toBeVisible();

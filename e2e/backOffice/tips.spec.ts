@@ -1,12 +1,12 @@
 import { expect, test } from './support/fixtures';
 
 test('edits a tip with a preview', async ({
-  api,
+  fair,
   office,
   page,
   captureScreen,
 }) => {
-  await office.openFair(await api.createFair(), 'tips');
+  await office.openFair(fair, 'tips');
   await page.getByRole('button', { name: 'The packing list' }).click();
   await captureScreen('tips');
 
@@ -24,11 +24,11 @@ test('edits a tip with a preview', async ({
 });
 
 test('adds a formatted tip that only recruiters see', async ({
-  api,
+  fair,
   office,
   page,
 }) => {
-  await office.openFair(await api.createFair(), 'tips');
+  await office.openFair(fair, 'tips');
   await page.getByRole('button', { name: 'New tip' }).click();
   await page.getByLabel('Title').fill('Loading dock');
   await page.getByRole('dialog').getByText('Recruiters').click();
@@ -47,8 +47,8 @@ test('adds a formatted tip that only recruiters see', async ({
   await expect(page.getByRole('button', { name: 'Loading dock' })).toBeHidden();
 });
 
-test('deletes a tip', async ({ api, office, page }) => {
-  await office.openFair(await api.createFair(), 'tips');
+test('deletes a tip', async ({ fair, office, page }) => {
+  await office.openFair(fair, 'tips');
   await page.getByRole('button', { name: 'The packing list' }).click();
 
   await page.getByRole('button', { name: 'Delete' }).click();

@@ -1,5 +1,7 @@
-import { Box, Group, Text, Title } from '@mantine/core';
+import { Text, Title } from '@mantine/core';
 import type { JSX, ReactNode } from 'react';
+
+import { HeadingRow } from './HeadingRow';
 
 interface PageHeaderProps {
   title: string;
@@ -14,23 +16,16 @@ export function PageHeader({
   actions,
 }: PageHeaderProps): JSX.Element {
   return (
-    <Group justify="space-between" align="flex-start" mb="lg">
+    <HeadingRow minHeadingWidth="16rem" marginBottom="lg" actions={actions}>
       <title>{`${title} · Fair Planner`}</title>
-      <Box flex="1 1 16rem" miw={0}>
-        <Title order={1} lts={-0.5}>
-          {title}
-        </Title>
-        {description && (
-          <Text c="dimmed" mt={2}>
-            {description}
-          </Text>
-        )}
-      </Box>
-      {actions && (
-        <Group gap="xs" data-screen-only>
-          {actions}
-        </Group>
+      <Title order={1} lts={-0.5}>
+        {title}
+      </Title>
+      {description && (
+        <Text c="dimmed" mt={2}>
+          {description}
+        </Text>
       )}
-    </Group>
+    </HeadingRow>
   );
 }

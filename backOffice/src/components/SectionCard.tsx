@@ -1,5 +1,7 @@
-import { Box, Card, Group, Text, Title } from '@mantine/core';
+import { Card, Text, Title } from '@mantine/core';
 import type { JSX, ReactNode } from 'react';
+
+import { HeadingRow } from './HeadingRow';
 
 interface SectionCardProps {
   title: string;
@@ -16,21 +18,14 @@ export function SectionCard({
 }: SectionCardProps): JSX.Element {
   return (
     <Card component="section" aria-label={title}>
-      <Group justify="space-between" align="flex-start" mb="md">
-        <Box flex="1 1 12rem" miw={0}>
-          <Title order={2}>{title}</Title>
-          {description && (
-            <Text c="dimmed" size="sm" mt={2}>
-              {description}
-            </Text>
-          )}
-        </Box>
-        {actions && (
-          <Group gap="xs" data-screen-only>
-            {actions}
-          </Group>
+      <HeadingRow minHeadingWidth="12rem" marginBottom="md" actions={actions}>
+        <Title order={2}>{title}</Title>
+        {description && (
+          <Text c="dimmed" size="sm" mt={2}>
+            {description}
+          </Text>
         )}
-      </Group>
+      </HeadingRow>
       {children}
     </Card>
   );

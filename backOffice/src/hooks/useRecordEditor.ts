@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { pick, pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { useRef, useState } from 'react';
 import {
   type DefaultValues,
@@ -9,8 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { hasErrorCode } from '../api/ApiError';
-import { confirmAction } from '../components/ConfirmDialog';
+import { saveOrConfirmOverwrite } from '../utils/saveOrConfirmOverwrite';
 import { setFieldErrors } from '../utils/setFieldErrors';
 
 type Update<Fields> = Partial<Fields> & {
@@ -41,16 +41,13 @@ export interface RecordEditor<Stored, Values extends FieldValues> {
   loadRecord: (record: Stored) => void;
 }
 
-function confirmOverwrite(): Promise<boolean> {
-  return confirmAction({
-    title: 'Replace a newer change?',
-    message:
-      'Something you edited was also changed in another tab, or by someone else, after you opened it.',
-    confirmLabel: 'Save mine',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
-}
+const OVERWRITE_PROMPT = {
+  title: 'Replace a newer change?',
+  message:
+    'Something you edited was also changed in another tab, or by someone else, after you opened it.',
+  confirmLabel: 'Save mine',
+  cancelLabel: 'Keep editing',
+};
 
 /**
  * A form that creates a record, or edits `initialRecord`. Saving is safe to repeat, sends only
@@ -79,7 +76,7 @@ export function useRecordEditor<
     );
     const changes = pickBy(
       fields,
-      (value, name) => value !== storedFields[name],
+      (value, name) => !isEqual(value, storedFields[name]),
     );
     const dependentNames = Object.keys(changes).flatMap(
       name => adapter.dependentFields?.[name] ?? [],
@@ -97,20 +94,20 @@ export function useRecordEditor<
       : record;
   }
 
-  async function updateRecord(record: Stored, fields: Fields): Promise<Stored> {
+  function updateRecord(record: Stored, fields: Fields): Promise<Stored> {
     const changes = findChanges(record, fields);
     const previousValues = pick(
       record,
       Object.keys(changes) as (keyof Stored)[],
     );
-    try {
-      return await adapter.update(record.id, { ...changes, previousValues });
-    } catch (error) {
-      if (hasErrorCode(error, 'edit_conflict') && (await confirmOverwrite())) {
-        return adapter.update(record.id, changes);
-      }
-      throw error;
-    }
+    return saveOrConfirmOverwrite(
+      shouldOverwrite =>
+        adapter.update(
+          record.id,
+          shouldOverwrite ? changes : { ...changes, previousValues },
+        ),
+      OVERWRITE_PROMPT,
+    );
   }
 
   function loadRecord(record: Stored): void {
@@ -130,7 +127,7 @@ export function useRecordEditor<
     onSuccess: (record, savedValues) => {
       const editsSinceSubmit = pickBy(
         form.getValues(),
-        (value, name) => value !== savedValues[name],
+        (value, name) => !isEqual(value, savedValues[name]),
       );
       loadRecord(record);
       for (const [name, value] of Object.entries(editsSinceSubmit)) {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import type { Fair } from '../../../dev/backend/BackendClient';
 import { expectNoAxeViolations } from '../../support/accessibility';
 import { test as base, expect } from '../../support/fixtures';
 import { waitUntilSettled } from '../../support/waitUntilSettled';
@@ -8,6 +9,8 @@ import { BackOfficeTab, VIEWPORTS } from './BackOfficeTab';
 export { expect };
 
 interface BackOfficeFixtures {
+  /** A published fair with no exhibitors. */
+  fair: Fair;
   /** Owns the `page` fixture. */
   office: BackOfficeTab;
   /** Opens the back office in another browser. */
@@ -15,6 +18,8 @@ interface BackOfficeFixtures {
 }
 
 export const test = base.extend<BackOfficeFixtures>({
+  fair: async ({ api }, provide) => provide(await api.createFair()),
+
   createTab: async ({ browser, api }, provide) => {
     const tabs: BackOfficeTab[] = [];
     await provide(async () => {

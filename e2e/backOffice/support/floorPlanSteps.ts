@@ -1,10 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { BackendClient, Fair } from '../../../dev/backend/BackendClient';
 import { BLOCK_ROW_COUNT, type BlockHall } from '../../support/blockHall';
 
 interface Position {
   x: number;
   y: number;
+}
+
+export async function getLayout(api: BackendClient, fair: Fair) {
+  const { data } = await api.admin.GET('/admin/fairs/{fair_id}/layout', {
+    params: { path: { fair_id: fair.id } },
+  });
+  return data!;
 }
 
 export async function getPlanPoint(page: Page, { x, y }: Position) {

@@ -25,6 +25,12 @@ PreviousValues = Annotated[
 ]
 
 
+class EditConflictError(ConflictError):
+    def __init__(self, fields: dict[str, str] | None = None) -> None:
+        detail = "This was changed in another tab, or by someone else, after you opened it."
+        super().__init__("edit_conflict", detail, fields)
+
+
 async def insert_if_absent(session: AsyncSession, row: Entity) -> bool:
     """Insert `row` unless its id is stored, and return whether it was inserted.
 
@@ -51,5 +57,4 @@ def check_previous_values(
         if old_values.get(name) not in (previous_value, new_values.get(name))
     }
     if conflicts:
-        detail = "This was changed in another tab, or by someone else, after you opened it."
-        raise ConflictError("edit_conflict", detail, conflicts)
+        raise EditConflictError(conflicts)

@@ -41,6 +41,14 @@ IfOccupied = Annotated[
         "one's previous booth, or answer 409.",
     ),
 ]
+PreviousLogoUrl = Annotated[
+    str | None,
+    Query(
+        alias="previousLogoUrl",
+        description="Optional. The `logoUrl` that you last read, or empty for none. If the request "
+        "would replace another logo, the answer is 409 `edit_conflict`.",
+    ),
+]
 
 
 @router.get("/fairs/{fair_id}/exhibitors", response_model=Delta[ExhibitorPublic])
@@ -116,16 +124,19 @@ async def upload_logo(
     request: Request,
     session: WriteSession,
     settings: SettingsDep,
+    previous_logo_url: PreviousLogoUrl = None,
 ) -> ExhibitorWithBooth:
     """Upload or replace a logo, as PNG or JPEG."""
     content = await read_upload(file, service.MAX_LOGO_BYTES)
     logo_url = await run_while_connected(
         request, service.store_logo(settings.upload_directory, content)
     )
-    return await service.set_logo_url(session, exhibitor_id, logo_url)
+    return await service.set_logo_url(session, exhibitor_id, logo_url, previous_logo_url)
 
 
 @admin_router.delete("/exhibitors/{exhibitor_id}/logo", status_code=HTTPStatus.NO_CONTENT)
-async def delete_logo(exhibitor_id: UUID, session: WriteSession) -> None:
+async def delete_logo(
+    exhibitor_id: UUID, session: WriteSession, previous_logo_url: PreviousLogoUrl = None
+) -> None:
     """Remove a logo. The app then shows the exhibitor's initials."""
-    await service.set_logo_url(session, exhibitor_id, None)
+    await service.set_logo_url(session, exhibitor_id, None, previous_logo_url)

@@ -15,7 +15,7 @@ from fairplanner.catalog.errors import ExhibitorNotFoundError
 from fairplanner.catalog.models import Exhibitor
 from fairplanner.core.clock import get_current_time
 from fairplanner.core.errors import ConflictError
-from fairplanner.core.safe_writes import check_previous_values
+from fairplanner.core.safe_writes import EditConflictError, check_previous_values
 from fairplanner.exhibitors.models import ImportedRow
 from fairplanner.exhibitors.schemas import (
     ExhibitorCreate,
@@ -85,20 +85,15 @@ async def edit_exhibitor(
 
 async def withdraw_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> None:
     editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
-    await _clear_import_removal(session, exhibitor_id)
+    if imported_row := await session.get(ImportedRow, exhibitor_id):
+        imported_row.is_removed = False
     if not exhibitor.is_deleted:
         await withdraw_exhibitors(session, [exhibitor_id], editor.revision)
 
 
 async def restore_exhibitor(session: AsyncSession, exhibitor_id: UUID) -> ExhibitorWithBooth:
     editor, exhibitor = await _lock_exhibitor(session, exhibitor_id)
-    await _clear_import_removal(session, exhibitor_id)
     return await _save_exhibitor(session, editor, exhibitor, {"is_deleted": False})
-
-
-async def _clear_import_removal(session: AsyncSession, exhibitor_id: UUID) -> None:
-    if imported_row := await session.get(ImportedRow, exhibitor_id):
-        imported_row.is_removed = False
 
 
 async def store_logo(upload_directory: Path, content: bytes) -> str:
@@ -107,9 +102,13 @@ async def store_logo(upload_directory: Path, content: bytes) -> str:
 
 
 async def set_logo_url(
-    session: AsyncSession, exhibitor_id: UUID, logo_url: str | None
+    session: AsyncSession, exhibitor_id: UUID, logo_url: str | None, previous_logo_url: str | None
 ) -> ExhibitorWithBooth:
+    """`previous_logo_url` is "" if the caller saw no logo, and None to skip the conflict check."""
     editor, exhibitor = await _lock_listed_exhibitor(session, exhibitor_id)
+    is_stale = exhibitor.logo_url not in (previous_logo_url or None, logo_url)
+    if previous_logo_url is not None and is_stale:
+        raise EditConflictError
     changes = {"logo_url": logo_url, "logo_revision": editor.revision}
     return await _save_exhibitor(session, editor, exhibitor, changes)
 

@@ -22,6 +22,14 @@ class FloorPlanUpload(FloorPlanFile):
             "By default, the pages that show booths.",
         ),
     ] = ""
+    previous_version: Annotated[
+        int | None,
+        Field(
+            ge=0,
+            description="Optional. The `version` of the plan that you last read, or 0 for none. If "
+            "the request would replace another plan, the answer is 409 `edit_conflict`.",
+        ),
+    ] = None
 
     def parse_page_numbers(self) -> list[int]:
         if not self.page_numbers:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fairplanner.catalog.service import revise_fair
+from fairplanner.core.safe_writes import EditConflictError
 from fairplanner.floor_plans.editor import (
     FloorPlanEditor,
     find_booths,
@@ -45,6 +46,7 @@ async def replace_floor_plan(
     fair_id: UUID,
     content: bytes,
     page_numbers: list[int],
+    previous_version: int | None,
 ) -> FloorPlanReport:
     plan_file = await run_file_parser(read_plan_file, content, page_numbers)
     image_url = await store_image(upload_directory, plan_file.image)
@@ -63,6 +65,8 @@ async def replace_floor_plan(
         plan_file.label_positions,
     ):
         plan = previous
+    elif previous and previous_version not in (None, previous.version):
+        raise EditConflictError
     else:
         previous_labels = previous.label_positions if previous else {}
         plan = await _save_plan(session, editor, plan_file, image_url)

@@ -65,7 +65,12 @@ async def upload_floor_plan(
     return await run_while_connected(
         request,
         plan_service.replace_floor_plan(
-            session, settings.upload_directory, fair.id, content, form.parse_page_numbers()
+            session,
+            settings.upload_directory,
+            fair.id,
+            content,
+            form.parse_page_numbers(),
+            form.previous_version,
         ),
     )
 

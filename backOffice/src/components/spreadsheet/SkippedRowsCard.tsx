@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { ExpandableTable } from '../ExpandableTable';
+import type { Figure } from '../FigureCards';
 import { SectionCard } from '../SectionCard';
 
 const MAX_STATUS_COUNT = 20;
@@ -11,14 +12,23 @@ const MAX_STATUS_COUNT = 20;
 interface SkippedRowsCardProps {
   rows: Schemas['SkippedRow'][];
   acceptedStatuses: string[];
-  onAcceptedStatusesChange: (statuses: string[]) => void;
+  onChange: (changes: { acceptedStatuses: string[] }) => void;
+}
+
+export function buildSkippedFigure(rows: Schemas['SkippedRow'][]): Figure {
+  return {
+    label: 'Skipped',
+    value: rows.length,
+    icon: 'eye-off-outline',
+    tone: 'warning',
+  };
 }
 
 /** Lists the rows that an import leaves out, and offers to import those of a status. */
 export function SkippedRowsCard({
   rows,
   acceptedStatuses,
-  onAcceptedStatusesChange,
+  onChange,
 }: SkippedRowsCardProps): ReactNode {
   const statuses = union(acceptedStatuses, compact(rows.map(row => row.status)))
     .slice(0, MAX_STATUS_COUNT + acceptedStatuses.length)
@@ -40,7 +50,7 @@ export function SkippedRowsCard({
           mt="sm"
           label="Import anyway, if the status is"
           value={acceptedStatuses}
-          onChange={onAcceptedStatusesChange}
+          onChange={values => onChange({ acceptedStatuses: values })}
         >
           <Group gap="lg" py="xs">
             {statuses.map(status => (

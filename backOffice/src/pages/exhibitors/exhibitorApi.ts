@@ -19,12 +19,21 @@ export function useExhibitorList(fairId: string): UseQueryResult<Exhibitor[]> {
   });
 }
 
-export async function uploadLogo(
-  exhibitorId: string,
-  file: File,
+/**
+ * Uploads `file` as the logo, or removes the logo if it is null. Unless `shouldOverwrite`, fails
+ * with `edit_conflict` if the stored logo is not that of `exhibitor`.
+ */
+export async function saveLogo(
+  exhibitor: Exhibitor,
+  file: File | null,
+  shouldOverwrite = false,
 ): Promise<void> {
-  await api.PUT('/admin/exhibitors/{exhibitor_id}/logo', {
-    params: { path: { exhibitor_id: exhibitorId } },
-    ...buildMultipart({ file }),
-  });
+  const path = '/admin/exhibitors/{exhibitor_id}/logo';
+  const params = {
+    path: { exhibitor_id: exhibitor.id },
+    query: shouldOverwrite ? {} : { previousLogoUrl: exhibitor.logoUrl ?? '' },
+  };
+  await (file
+    ? api.PUT(path, { params, ...buildMultipart({ file }) })
+    : api.DELETE(path, { params }));
 }

@@ -58,7 +58,7 @@ export function FloorPlanPage(): JSX.Element {
       ),
   });
   const plan = layoutQuery.data?.plan;
-  const files = usePlanFiles(Boolean(plan));
+  const files = usePlanFiles(plan?.version ?? 0);
 
   async function replacePlan(file: File): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -20,9 +20,10 @@ interface PageChoiceDialogProps {
 }
 
 export function PageChoiceDialog({
-  choice: { file, pages },
+  choice,
   files,
 }: PageChoiceDialogProps): JSX.Element {
+  const { pages } = choice;
   const [values, setValues] = useState(() =>
     pages.filter(page => page.isDefault).map(page => String(page.number)),
   );
@@ -70,7 +71,7 @@ export function PageChoiceDialog({
           <Button
             disabled={pageNumbers.length === 0}
             loading={files.isPending}
-            onClick={() => files.uploadPages(file, pageNumbers)}
+            onClick={() => files.uploadPages(choice, pageNumbers)}
           >
             Use {formatCount(pageNumbers.length, 'page')}
           </Button>

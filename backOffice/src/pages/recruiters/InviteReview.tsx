@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import type { JSX } from 'react';
 
 import { Callout } from '../../components/Callout';
 import { ExpandableTable } from '../../components/ExpandableTable';
@@ -9,11 +9,13 @@ import {
   ImportFrame,
   type UploadProps,
 } from '../../components/spreadsheet/ImportFrame';
-import { SkippedRowsCard } from '../../components/spreadsheet/SkippedRowsCard';
-import { DEFAULT_SPREADSHEET_SETTINGS } from '../../components/spreadsheet/spreadsheetSettings';
+import {
+  buildSkippedFigure,
+  SkippedRowsCard,
+} from '../../components/spreadsheet/SkippedRowsCard';
+import { useImportChoices } from '../../components/spreadsheet/useImportChoices';
 import { WarningsCallout } from '../../components/spreadsheet/WarningsCallout';
 import { useFair } from '../../hooks/useFair';
-import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
 import { formatCount } from '../../utils/format';
 import { UnknownExhibitorsCard } from './UnknownExhibitorsCard';
 import {
@@ -21,12 +23,6 @@ import {
   type InviteReport,
   useRecruiterImport,
 } from './useRecruiterImport';
-
-const DEFAULT_CHOICES: InviteChoices = {
-  settings: DEFAULT_SPREADSHEET_SETTINGS,
-  acceptedStatuses: [],
-  assignments: {},
-};
 
 function listFigures(report: InviteReport): Figure[] {
   return [
@@ -42,12 +38,7 @@ function listFigures(report: InviteReport): Figure[] {
       icon: 'checkmark',
       tone: 'neutral',
     },
-    {
-      label: 'Skipped',
-      value: report.skippedRows.length,
-      icon: 'eye-off-outline',
-      tone: 'warning',
-    },
+    buildSkippedFigure(report.skippedRows),
   ];
 }
 
@@ -61,8 +52,9 @@ export function InviteReview({
   uploadId,
   ...upload
 }: UploadProps): JSX.Element {
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
-  useUnsavedChanges(choices !== DEFAULT_CHOICES);
+  const [choices, changeChoices] = useImportChoices<InviteChoices>({
+    assignments: {},
+  });
   const recruiterImport = useRecruiterImport(uploadId, upload.file, choices);
   const { report, confirmation } = recruiterImport;
 
@@ -87,7 +79,7 @@ export function InviteReview({
       fileLabel="Recruiter list"
       spreadsheetImport={recruiterImport}
       settings={choices.settings}
-      onSettingsChange={settings => setChoices({ ...choices, settings })}
+      onSettingsChange={settings => changeChoices({ settings })}
       summary={report && describePreview(report)}
       confirmLabel="Send invites"
       canConfirm={Boolean(report?.invitedCount)}
@@ -98,7 +90,7 @@ export function InviteReview({
         <InviteFindings
           report={report}
           choices={choices}
-          onChange={setChoices}
+          onChange={changeChoices}
         />
       )}
     </ImportFrame>
@@ -108,7 +100,7 @@ export function InviteReview({
 interface InviteFindingsProps {
   report: InviteReport;
   choices: InviteChoices;
-  onChange: (choices: InviteChoices) => void;
+  onChange: (changes: Partial<InviteChoices>) => void;
 }
 
 function InviteFindings({
@@ -123,7 +115,7 @@ function InviteFindings({
         <UnknownExhibitorsCard
           unknownExhibitors={report.unknownExhibitors}
           assignments={choices.assignments}
-          onChange={assignments => onChange({ ...choices, assignments })}
+          onChange={assignments => onChange({ assignments })}
         />
       )}
       <WarningsCallout warnings={report.warnings} />
@@ -136,9 +128,7 @@ function InviteFindings({
       <SkippedRowsCard
         rows={report.skippedRows}
         acceptedStatuses={choices.acceptedStatuses}
-        onAcceptedStatusesChange={acceptedStatuses =>
-          onChange({ ...choices, acceptedStatuses })
-        }
+        onChange={onChange}
       />
       {report.invites.length > 0 && (
         <SectionCard title="Who gets an invite">

@@ -3,8 +3,8 @@ import type { Schemas } from '../../api/types';
 import {
   buildSpreadsheetForm,
   type SpreadsheetField,
-  type SpreadsheetSettings,
 } from '../../components/spreadsheet/spreadsheetSettings';
+import type { SpreadsheetChoices } from '../../components/spreadsheet/useImportChoices';
 import {
   type SpreadsheetImport,
   useSpreadsheetImport,
@@ -13,9 +13,7 @@ import { useFair } from '../../hooks/useFair';
 
 export type InviteReport = Schemas['RecruiterImportReport'];
 
-export interface InviteChoices {
-  settings: SpreadsheetSettings;
-  acceptedStatuses: string[];
+export interface InviteChoices extends SpreadsheetChoices {
   /** Exhibitor ids by the label of an unknown exhibitor. */
   assignments: Record<string, string>;
 }

@@ -2,9 +2,10 @@ import { Button, FileButton, Group, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { JSX } from 'react';
 
-import { api } from '../../../api/client';
+import { hasErrorCode } from '../../../api/ApiError';
 import { ErrorCallout } from '../../../components/Callout';
-import { uploadLogo } from '../exhibitorApi';
+import { saveOrConfirmOverwrite } from '../../../utils/saveOrConfirmOverwrite';
+import { saveLogo } from '../exhibitorApi';
 import type { Exhibitor } from '../exhibitorFields';
 import { ExhibitorLogo } from '../ExhibitorLogo';
 
@@ -14,13 +15,16 @@ export function LogoEditor({
   exhibitor: Exhibitor;
 }): JSX.Element {
   const change = useMutation({
-    mutationFn: async (file: File | null) => {
-      await (file
-        ? uploadLogo(exhibitor.id, file)
-        : api.DELETE('/admin/exhibitors/{exhibitor_id}/logo', {
-            params: { path: { exhibitor_id: exhibitor.id } },
-          }));
-    },
+    mutationFn: (file: File | null) =>
+      saveOrConfirmOverwrite(
+        shouldOverwrite => saveLogo(exhibitor, file, shouldOverwrite),
+        {
+          title: `${file ? 'Replace' : 'Remove'} a newer logo?`,
+          message: `The logo of ${exhibitor.name} was changed in another tab, or by someone else, after you opened it.`,
+          confirmLabel: file ? 'Use mine' : 'Remove it',
+          cancelLabel: 'Keep theirs',
+        },
+      ),
   });
   return (
     <>
@@ -53,7 +57,9 @@ export function LogoEditor({
           PNG or JPEG, saved at once
         </Text>
       </Group>
-      <ErrorCallout error={change.error} />
+      {!hasErrorCode(change.error, 'edit_conflict') && (
+        <ErrorCallout error={change.error} />
+      )}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { Autocomplete, type ComboboxItem, Text } from '@mantine/core';
 import { groupBy } from 'es-toolkit/array';
-import { type JSX, useMemo, useState } from 'react';
+import { type JSX, useMemo } from 'react';
+import { useController } from 'react-hook-form';
 
-import { hasErrorCode } from '../../../api/ApiError';
 import { FormDialog } from '../../../components/FormDialog';
 import { showNotice } from '../../../components/Notices';
+import { useRecordEditor } from '../../../hooks/useRecordEditor';
 import type { Exhibitor } from '../exhibitorFields';
 import { OccupiedBoothDialog } from './OccupiedBoothDialog';
-import { type OccupiedBoothAction, useSaveExhibitor } from './useSaveExhibitor';
+import { useExhibitorAdapter } from './useExhibitorAdapter';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -22,8 +23,30 @@ export function MoveDialog({
   exhibitors,
   onClose,
 }: MoveDialogProps): JSX.Element {
-  const [boothLabel, setBoothLabel] = useState('');
-  const save = useSaveExhibitor(exhibitor);
+  const { adapter, occupiedBoothPrompt } = useExhibitorAdapter();
+  const editor = useRecordEditor(
+    {
+      ...adapter,
+      convertToValues: record => ({
+        ...adapter.convertToValues(record),
+        boothLabel: '',
+      }),
+    },
+    exhibitor,
+    saved => {
+      showNotice(
+        saved.boothLabel
+          ? `${saved.name} is now at booth ${saved.boothLabel}.`
+          : `${saved.name} now has no booth.`,
+      );
+      onClose();
+    },
+  );
+  const { field, fieldState } = useController({
+    control: editor.form.control,
+    name: 'boothLabel',
+  });
+  const boothLabel = field.value;
   const occupantsByLabel = useMemo(
     () =>
       groupBy(
@@ -50,29 +73,11 @@ export function MoveDialog({
         .slice(0, MAX_SUGGESTION_COUNT)
     : [];
 
-  function moveExhibitor(ifOccupied: OccupiedBoothAction): void {
-    save.mutate(
-      { changes: { boothLabel }, ifOccupied },
-      {
-        onSuccess: saved => {
-          showNotice(
-            saved.boothLabel
-              ? `${saved.name} is now at booth ${saved.boothLabel}.`
-              : `${saved.name} now has no booth.`,
-          );
-          onClose();
-        },
-      },
-    );
-  }
-
-  if (save.error && hasErrorCode(save.error, 'booth_occupied')) {
+  if (occupiedBoothPrompt) {
     return (
       <OccupiedBoothDialog
-        message={save.error.message}
+        prompt={occupiedBoothPrompt}
         currentBoothLabel={exhibitor.boothLabel}
-        onChoose={moveExhibitor}
-        onCancel={save.reset}
       />
     );
   }
@@ -82,10 +87,10 @@ export function MoveDialog({
       size="md"
       submitLabel="Move"
       isDirty={false}
-      isSaving={save.isPending}
+      isSaving={editor.isSaving}
       isSubmitDisabled={!searchText}
-      error={save.error}
-      onSubmit={() => moveExhibitor('refuse')}
+      error={editor.error}
+      onSubmit={editor.save}
       onClose={onClose}
     >
       <Text c="dimmed">
@@ -102,7 +107,8 @@ export function MoveDialog({
         filter={({ options }) => options as ComboboxItem[]}
         renderOption={({ option }) => describeBooth(option.value)}
         comboboxProps={{ radius: 'md', shadow: 'md', position: 'top' }}
-        onChange={setBoothLabel}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
       />
     </FormDialog>
   );

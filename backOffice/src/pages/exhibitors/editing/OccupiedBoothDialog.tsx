@@ -1,24 +1,19 @@
 import { Button, Group, Modal, Text } from '@mantine/core';
 import type { JSX } from 'react';
 
-import type { OccupiedBoothAction } from './useSaveExhibitor';
+import type { OccupiedBoothPrompt } from './useExhibitorAdapter';
 
 /** Above the form's dialog (200) and its dropdowns (300). */
 const Z_INDEX = 400;
 
 interface OccupiedBoothDialogProps {
-  /** Names the booth and its exhibitors. */
-  message: string;
+  prompt: OccupiedBoothPrompt;
   currentBoothLabel: string | null | undefined;
-  onChoose: (action: OccupiedBoothAction) => void;
-  onCancel: () => void;
 }
 
 export function OccupiedBoothDialog({
-  message,
+  prompt: { message, resolve },
   currentBoothLabel,
-  onChoose,
-  onCancel,
 }: OccupiedBoothDialogProps): JSX.Element {
   return (
     <Modal
@@ -29,7 +24,7 @@ export function OccupiedBoothDialog({
       closeOnClickOutside={false}
       closeOnEscape={false}
       zIndex={Z_INDEX}
-      onClose={onCancel}
+      onClose={() => resolve('refuse')}
     >
       <Text>
         {message}{' '}
@@ -38,13 +33,13 @@ export function OccupiedBoothDialog({
           : 'Replacing leaves them with no booth.'}
       </Text>
       <Group justify="flex-end" gap="xs" mt="xl">
-        <Button variant="default" onClick={onCancel}>
+        <Button variant="default" onClick={() => resolve('refuse')}>
           Back
         </Button>
-        <Button variant="default" onClick={() => onChoose('share')}>
+        <Button variant="default" onClick={() => resolve('share')}>
           Share the booth
         </Button>
-        <Button onClick={() => onChoose('swap')}>
+        <Button onClick={() => resolve('swap')}>
           {currentBoothLabel ? 'Swap booths' : 'Replace'}
         </Button>
       </Group>

@@ -1,6 +1,3 @@
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
-
 import type { Exhibitor, ExhibitorField } from '../exhibitorFields';
 
 export type ListField = 'subjects' | 'regions' | 'incentives';
@@ -35,14 +32,4 @@ export function getFormValues(
     contactEmail: getText('contactEmail'),
     description: getText('description'),
   };
-}
-
-export function getChangedValues(
-  values: ExhibitorFormValues,
-  initialValues: ExhibitorFormValues,
-): Partial<ExhibitorFormValues> {
-  return pickBy(
-    values,
-    (value, field) => !isEqual(value, initialValues[field]),
-  );
 }

@@ -4,7 +4,10 @@ import type { JSX } from 'react';
 import { ExpandableTable } from '../../../components/ExpandableTable';
 import { FigureCards } from '../../../components/FigureCards';
 import { SectionCard } from '../../../components/SectionCard';
-import { SkippedRowsCard } from '../../../components/spreadsheet/SkippedRowsCard';
+import {
+  buildSkippedFigure,
+  SkippedRowsCard,
+} from '../../../components/spreadsheet/SkippedRowsCard';
 import { WarningsCallout } from '../../../components/spreadsheet/WarningsCallout';
 import { formatCount } from '../../../utils/format';
 import { ChangesCard, KeptEditsCard } from './ChangeCards';
@@ -35,12 +38,7 @@ export function ImportFigures({
               icon: 'checkmark',
               tone: 'neutral',
             },
-        {
-          label: 'Skipped',
-          value: report.skippedRows.length,
-          icon: 'eye-off-outline',
-          tone: 'warning',
-        },
+        buildSkippedFigure(report.skippedRows),
       ]}
     />
   );
@@ -49,7 +47,7 @@ export function ImportFigures({
 interface ImportFindingsProps {
   report: ImportReport;
   choices: ImportChoices;
-  onChange: (choices: ImportChoices) => void;
+  onChange: (changes: Partial<ImportChoices>) => void;
 }
 
 /** The parts of a dry run's report, with those that need a decision first. */
@@ -64,7 +62,7 @@ export function ImportFindings({
         <QuestionsCard
           questions={report.questions}
           answers={choices.answers}
-          onChange={answers => onChange({ ...choices, answers })}
+          onChange={answers => onChange({ answers })}
         />
       )}
       <WarningsCallout warnings={report.warnings} />
@@ -75,7 +73,7 @@ export function ImportFindings({
             description="Those that this file lacks or skips leave the app, and their upcoming interviews are canceled."
             checked={choices.removeMissing}
             onChange={({ currentTarget: { checked } }) =>
-              onChange({ ...choices, removeMissing: checked })
+              onChange({ removeMissing: checked })
             }
           />
         </Card>
@@ -83,9 +81,7 @@ export function ImportFindings({
       <SkippedRowsCard
         rows={report.skippedRows}
         acceptedStatuses={choices.acceptedStatuses}
-        onAcceptedStatusesChange={acceptedStatuses =>
-          onChange({ ...choices, acceptedStatuses })
-        }
+        onChange={onChange}
       />
       {report.mergedRows.length > 0 && (
         <SectionCard

@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import type { JSX } from 'react';
 
 import { hasErrorCode } from '../../../api/ApiError';
 import { showNotice } from '../../../components/Notices';
@@ -6,8 +6,7 @@ import {
   ImportFrame,
   type UploadProps,
 } from '../../../components/spreadsheet/ImportFrame';
-import { DEFAULT_SPREADSHEET_SETTINGS } from '../../../components/spreadsheet/spreadsheetSettings';
-import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { useImportChoices } from '../../../components/spreadsheet/useImportChoices';
 import { formatCount } from '../../../utils/format';
 import { ImportFigures, ImportFindings } from './ImportFindings';
 import {
@@ -15,13 +14,6 @@ import {
   type ImportReport,
   useExhibitorImport,
 } from './useExhibitorImport';
-
-const DEFAULT_CHOICES: ImportChoices = {
-  settings: DEFAULT_SPREADSHEET_SETTINGS,
-  acceptedStatuses: [],
-  answers: {},
-  removeMissing: false,
-};
 
 function countOpenQuestions(report: ImportReport): number {
   return report.questions.filter(({ answer }) => answer === null).length;
@@ -41,8 +33,10 @@ export function ImportReview({
   uploadId,
   ...upload
 }: UploadProps): JSX.Element {
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
-  useUnsavedChanges(choices !== DEFAULT_CHOICES);
+  const [choices, changeChoices] = useImportChoices<ImportChoices>({
+    answers: {},
+    removeMissing: false,
+  });
   const exhibitorImport = useExhibitorImport(uploadId, upload.file, choices);
   const { preview, report, confirmation } = exhibitorImport;
 
@@ -70,9 +64,7 @@ export function ImportReview({
       fileLabel="Exhibitor list"
       spreadsheetImport={exhibitorImport}
       settings={choices.settings}
-      onSettingsChange={settings =>
-        setChoices({ ...choices, settings, answers: {} })
-      }
+      onSettingsChange={settings => changeChoices({ settings, answers: {} })}
       summary={report && describePreview(report)}
       confirmLabel="Import"
       canConfirm={report !== undefined && countOpenQuestions(report) === 0}
@@ -83,7 +75,7 @@ export function ImportReview({
         <ImportFindings
           report={report}
           choices={choices}
-          onChange={setChoices}
+          onChange={changeChoices}
         />
       )}
     </ImportFrame>

@@ -3,8 +3,8 @@ import type { Schemas } from '../../../api/types';
 import {
   buildSpreadsheetForm,
   type SpreadsheetField,
-  type SpreadsheetSettings,
 } from '../../../components/spreadsheet/spreadsheetSettings';
+import type { SpreadsheetChoices } from '../../../components/spreadsheet/useImportChoices';
 import {
   type SpreadsheetImport,
   useSpreadsheetImport,
@@ -14,9 +14,7 @@ import { FIELD_LABELS } from '../exhibitorFields';
 
 export type ImportReport = Schemas['ImportReport'];
 
-export interface ImportChoices {
-  settings: SpreadsheetSettings;
-  acceptedStatuses: string[];
+export interface ImportChoices extends SpreadsheetChoices {
   /** An exhibitor's id or "new", by row number. */
   answers: Record<number, string>;
   removeMissing: boolean;

@@ -37,14 +37,13 @@ export function LogoAssignments({
       .map(item => ({ value: item.id, label: formatNameWithLocation(item) }));
   }, [exhibitors, exhibitorIds]);
 
-  const items = files.map((file, index) => ({
-    file,
-    index,
-    exhibitorId: exhibitorIds[index],
-    outcome: outcomes.get(file),
-  }));
-  const assignments = items.flatMap(({ file, exhibitorId }) =>
-    exhibitorId ? [{ file, exhibitorId }] : [],
+  const items = files.map((file, index) => {
+    const exhibitorId = exhibitorIds[index];
+    const exhibitor = exhibitorId ? exhibitorsById[exhibitorId] : undefined;
+    return { file, index, exhibitor, outcome: outcomes.get(file) };
+  });
+  const assignments = items.flatMap(({ file, exhibitor }) =>
+    exhibitor ? [{ file, exhibitor }] : [],
   );
   const unsavedAssignments = assignments.filter(
     ({ file }) => !outcomes.get(file)?.isSaved,
@@ -90,11 +89,11 @@ export function LogoAssignments({
   return (
     <Stack>
       <SimpleGrid minColWidth="19rem" spacing="sm">
-        {sortedItems.map(({ file, index, exhibitorId, outcome }) => (
+        {sortedItems.map(({ file, index, exhibitor, outcome }) => (
           <LogoCard
             key={index}
             file={file}
-            exhibitor={exhibitorId ? exhibitorsById[exhibitorId] : undefined}
+            exhibitor={exhibitor}
             options={options}
             outcome={outcome}
             isLocked={mutation.isPending}

@@ -2,14 +2,15 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Semaphore } from 'es-toolkit/promise';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../../api/ApiError';
-import { uploadLogo } from '../exhibitorApi';
+import { getErrorMessage, hasErrorCode } from '../../../api/ApiError';
+import { saveLogo } from '../exhibitorApi';
+import type { Exhibitor } from '../exhibitorFields';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
 export interface LogoAssignment {
   file: File;
-  exhibitorId: string;
+  exhibitor: Exhibitor;
 }
 
 export type UploadOutcome =
@@ -21,6 +22,13 @@ interface LogoUploads {
   mutation: UseMutationResult<boolean, Error, LogoAssignment[]>;
 }
 
+/** The list reloads after a conflict, so a second upload replaces the newer logo. */
+function describeFailure(error: unknown): string {
+  return hasErrorCode(error, 'edit_conflict')
+    ? 'Its logo was just changed elsewhere. Upload again to replace that one.'
+    : getErrorMessage(error);
+}
+
 export function useLogoUploads(): LogoUploads {
   const [outcomes, setOutcomes] = useState(new Map<File, UploadOutcome>());
 
@@ -30,13 +38,13 @@ export function useLogoUploads(): LogoUploads {
     );
     const semaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
     const results = await Promise.all(
-      assignments.map(async ({ file, exhibitorId }) => {
+      assignments.map(async ({ file, exhibitor }) => {
         await semaphore.acquire();
-        const outcome = await uploadLogo(exhibitorId, file).then(
+        const outcome = await saveLogo(exhibitor, file).then(
           (): UploadOutcome => ({ isSaved: true }),
           (error): UploadOutcome => ({
             isSaved: false,
-            errorMessage: getErrorMessage(error),
+            errorMessage: describeFailure(error),
           }),
         );
         semaphore.release();
