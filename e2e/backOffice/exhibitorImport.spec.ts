@@ -165,7 +165,7 @@ test('uploads logos matched by name and by hand, after a failure', async ({
   await captureScreen('exhibitor-logos');
   await page.getByPlaceholder('Choose an exhibitor').fill('birch');
   await page.getByRole('option', { name: BIRCH }).click();
-  await office.failCalls('/admin/**/logo');
+  await office.failCalls('/admin/**/logo?*');
   await page.getByRole('button', { name: 'Upload 3 logos' }).click();
   await expect(page.getByText('3 logos could not be saved.')).toBeVisible();
   await captureScreen('exhibitor-logos-failed');
