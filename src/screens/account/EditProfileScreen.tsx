@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { FormTextField } from '../../components/FormTextField';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useSnackbar } from '../../components/Snackbar';
 import { StackHeader } from '../../components/StackHeader';
@@ -70,7 +70,7 @@ export function EditProfileScreen({
       contentStyle={styles.content}
     >
       {isRestored && <RestoredDraftNotice />}
-      <RequestErrorNotice error={updateProfile.error} onRetry={submitProfile} />
+      {updateProfile.isError && <SaveErrorNotice />}
       <FormTextField
         control={control}
         name="displayName"

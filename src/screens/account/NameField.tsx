@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormTextField } from '../../components/FormTextField';
-import { RequestErrorNotice } from '../../components/RequestErrorNotice';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import type { NameForm } from './useNameForm';
 
 export function NameField({ form }: { form: NameForm }): ReactElement {
@@ -16,7 +16,7 @@ export function NameField({ form }: { form: NameForm }): ReactElement {
         returnKeyType="done"
         onSubmitEditing={form.submitName}
       />
-      <RequestErrorNotice error={form.saveError} onRetry={form.submitName} />
+      {form.saveError && <SaveErrorNotice />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Card } from '../../../components/Card';
 import { CharacterCounter } from '../../../components/CharacterCounter';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
-import { Notice } from '../../../components/Notice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSnackbar } from '../../../components/Snackbar';
@@ -85,12 +85,7 @@ export function AssessmentEditor({
   // The invalid field may be scrolled out of view, so its message is repeated here.
   const footer = (
     <>
-      {editor.hasWriteFailed && (
-        <Notice
-          tone="danger"
-          message="Couldn’t save on this phone. Free up some storage and try again."
-        />
-      )}
+      {editor.hasWriteFailed && <SaveErrorNotice />}
       {validationMessage && (
         <AppText aria-hidden variant="label" color="danger" align="center">
           {validationMessage}

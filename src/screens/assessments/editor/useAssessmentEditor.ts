@@ -158,6 +158,7 @@ export function useAssessmentEditor(
         writeRestoration(deletion).catch(() =>
           showSnackbar({
             message: 'Couldn’t restore the assessment.',
+            extraBottomOffset: FLOATING_BUTTON_INSET,
             action: { label: 'Retry', onPress: undoDeletion },
           }),
         );
@@ -178,7 +179,10 @@ export function useAssessmentEditor(
     return runClosingWrite(async () => {
       const targetKey = { id: generateUuid(), fairId, exhibitorId };
       await writeMove({ id: key.id, targetKey });
-      showSnackbar({ message: `Moved to ${fairName}.` });
+      showSnackbar({
+        message: `Moved to ${fairName}.`,
+        extraBottomOffset: FLOATING_BUTTON_INSET,
+      });
       reopenEditor(targetKey.id);
     });
   }

@@ -162,6 +162,7 @@ export function Agenda({
               visibleEntries={entries}
               interviewer={interviewer}
               onSelectInterviewer={setChosenInterviewerId}
+              extraBottomOffset={extraBottomPadding}
             />
           )}
           {search.isApproximate && <NearSpellingNotice query={searchText} />}

@@ -22,6 +22,8 @@ interface AgendaChipsProps {
   visibleEntries: InterviewEntry[];
   interviewer: Interviewer | undefined;
   onSelectInterviewer: (interviewerId: string | null) => void;
+  /** The height of what floats above the tab bar. */
+  extraBottomOffset?: number;
 }
 
 export function AgendaChips({
@@ -29,6 +31,7 @@ export function AgendaChips({
   visibleEntries,
   interviewer,
   onSelectInterviewer,
+  extraBottomOffset,
 }: AgendaChipsProps): ReactElement {
   const { membership, interviewers, user, timeZone } = booth;
   const shareFile = useShareFile();
@@ -47,7 +50,10 @@ export function AgendaChips({
         ),
       }),
     onError: () =>
-      showSnackbar({ message: 'Couldn’t share the agenda. Try again.' }),
+      showSnackbar({
+        message: 'Couldn’t share the agenda. Try again.',
+        extraBottomOffset,
+      }),
   });
 
   return (

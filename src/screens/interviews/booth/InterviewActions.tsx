@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Interview } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { Notice } from '../../../components/Notice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { holdsSlot } from '../interviewSlots';
 import { formatInterviewStart } from '../interviewTimes';
 import { useSaveInterview } from '../useInterviews';
@@ -39,12 +39,7 @@ export function InterviewActions({
 
   return (
     <>
-      {update.isError && (
-        <Notice
-          tone="danger"
-          message="Couldn’t save on this phone. Free up some storage and try again."
-        />
-      )}
+      {update.isError && <SaveErrorNotice />}
       {isUndelivered(interview) && (
         <Button
           label="Agreed in person"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { spacing } from '../../../utils/theme';
 import { getSlotTimes, type Slot } from '../interviewSlots';
@@ -115,12 +116,7 @@ export function OfferForm({
       {selectedSlot && state.getConflict(selectedSlot) && (
         <Notice message="The candidate was busy then. Ask first." />
       )}
-      {state.saveError && (
-        <Notice
-          tone="danger"
-          message="Couldn’t save on this phone. Free up some storage and try again."
-        />
-      )}
+      {state.saveError && <SaveErrorNotice />}
       <Button
         label={getSubmitLabel()}
         isDisabled={!selectedSlot}

@@ -10,7 +10,7 @@ import { FieldError } from '../../../components/FieldError';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { QueryContent } from '../../../components/QueryContent';
-import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { useSnackbar } from '../../../components/Snackbar';
@@ -115,6 +115,9 @@ function PaperInterviewForm({
           {slot.fieldState.error?.message && (
             <FieldError message={slot.fieldState.error.message} />
           )}
+          {(saveMutation.isError || removeMutation.isError) && (
+            <SaveErrorNotice />
+          )}
           <Button
             label="Save"
             isLoading={saveMutation.isPending}
@@ -124,10 +127,6 @@ function PaperInterviewForm({
       }
       contentStyle={styles.content}
     >
-      <RequestErrorNotice
-        error={saveMutation.error ?? removeMutation.error}
-        onRetry={submitForm}
-      />
       <AppText variant="secondary">
         Recruiters see only that you’re busy at this time.
       </AppText>
