@@ -153,45 +153,55 @@ test('of two offline offers for one slot, the second is rebooked in two taps', a
     ]);
 });
 
-test("a colleague's interview is moved, shared and canceled", async ({
-  api,
-  device,
-  page,
-}) => {
-  const booth = await createInterviewBooth(api);
-  await api.createRecruiter(booth.exhibitor, { displayName: 'Priya Nair' });
-  await offerOnServer(api, booth, await createCandidate(api), 0);
-  await signInAtBooth(device, booth);
-  await selectOption(page, 'Interviews');
+test.describe('an offer on the agenda', () => {
+  test.beforeEach(async ({ api, device, page }) => {
+    const booth = await createInterviewBooth(api);
+    await api.createRecruiter(booth.exhibitor, { displayName: 'Priya Nair' });
+    await offerOnServer(api, booth, await createCandidate(api), 0);
+    await signInAtBooth(device, booth);
+    await selectOption(page, 'Interviews');
+  });
 
-  await getAgendaRow(page, 'Jordan Rivera').click();
-  await pressButton(page, 'Move or edit');
-  await selectOption(page, 'Priya Nair');
-  await selectOption(page, '1:30 PM');
-  await pressButton(page, 'Move to Fri, Apr 13, 1:30 PM');
-  await expect(page.getByText('1:30 PM – 2:00 PM')).toBeVisible();
-  await pressButton(page, 'Back');
-  await expect(getAgendaRow(page, 'Jordan Rivera')).toContainText(
-    'Awaiting answer',
-  );
-  await pressButton(page, 'Share the agenda');
-  expect((await parseSharedCsv(device))[1]).toEqual([
-    'Fri, Apr 13, 2040',
-    expect.stringMatching(/^1:30\sPM$/),
-    expect.stringMatching(/^2:00\sPM$/),
-    'Priya Nair',
-    'Jordan Rivera',
-    'Table 4',
-    'Awaiting answer',
-  ]);
+  test('is moved to a colleague and a later time', async ({ page }) => {
+    await getAgendaRow(page, 'Jordan Rivera').click();
+    await pressButton(page, 'Move or edit');
+    await selectOption(page, 'Priya Nair');
+    await selectOption(page, '1:30 PM');
+    await pressButton(page, 'Move to Fri, Apr 13, 1:30 PM');
+    await expect(page.getByText('1:30 PM – 2:00 PM')).toBeVisible();
+    await pressButton(page, 'Back');
 
-  await getAgendaRow(page, 'Jordan Rivera').click();
-  await pressButton(page, 'Cancel interview');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Cancel interview' })
-    .click();
-  await expect(page.getByText('Your team canceled it.')).toBeVisible();
+    await expect(getAgendaRow(page, 'Jordan Rivera')).toContainText(
+      'Priya Nair',
+    );
+    await expect(getAgendaRow(page, 'Jordan Rivera')).toContainText(
+      'Awaiting answer',
+    );
+  });
+
+  test('is in the shared file', async ({ device, page }) => {
+    await pressButton(page, 'Share the agenda');
+
+    expect((await parseSharedCsv(device))[1]).toEqual([
+      'Fri, Apr 13, 2040',
+      expect.stringMatching(/^9:00\sAM$/),
+      expect.stringMatching(/^9:30\sAM$/),
+      'Dana Whitfield',
+      'Jordan Rivera',
+      'Table 4',
+      'Awaiting answer',
+    ]);
+  });
+
+  test('is canceled after a confirmation', async ({ page }) => {
+    await getAgendaRow(page, 'Jordan Rivera').click();
+    await pressButton(page, 'Cancel interview');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Cancel interview' })
+      .click();
+    await expect(page.getByText('Your team canceled it.')).toBeVisible();
+  });
 });
 
 test('a walk-up is booked before the assessment is saved, and the location is remembered', async ({

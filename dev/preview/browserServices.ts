@@ -80,6 +80,9 @@ export async function createBrowserServices({
       setCameraAccess: access => {
         camera.access = access;
       },
+      disableFileSharing: () => {
+        shareSheet.isAvailable = false;
+      },
       setConnected: isConnected => networkMonitor.setConnected(isConnected),
     },
   };

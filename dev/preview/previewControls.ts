@@ -19,6 +19,7 @@ export interface PreviewControls {
   /** Holds the image at `imageUrl` in front of the camera. */
   showImageToCamera: (imageUrl: string) => Promise<void>;
   setCameraAccess: (access: CameraState['access']) => void;
+  disableFileSharing: () => void;
   setConnected: (isConnected: boolean) => void;
 }
 

@@ -7,8 +7,12 @@ import type {
 export class FakeShareSheet implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];
   readonly sharedTexts: SharedText[] = [];
+  isAvailable = true;
 
   async shareFile(file: SharedFile): Promise<void> {
+    if (!this.isAvailable) {
+      throw new Error('The share sheet is unavailable.');
+    }
     this.sharedFiles.push(file);
   }
 

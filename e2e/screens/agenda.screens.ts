@@ -127,6 +127,11 @@ test('an agenda that is loading, searched and filtered', async ({
   await expect(page.getByText('Finished · Today')).toBeVisible();
   await captureScreen('interview-agenda-today');
 
+  await device.disableFileSharing();
+  await pressButton(page, 'Share the agenda');
+  await expect(page.getByText('Couldn’t share the agenda.')).toBeVisible();
+  await captureScreen('interview-agenda-share-error');
+
   await selectOption(page, 'Priya Nair');
   await captureScreen('interview-agenda-free-interviewer');
 

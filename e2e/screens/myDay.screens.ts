@@ -11,6 +11,7 @@ import {
   seedEndedFair,
   seedSeekerDay,
 } from '../../dev/demo/seedDemoDay';
+import { createInterviewBooth } from '../support/boothInterviews';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { scrollToText, setFairTime } from '../support/screenSteps';
@@ -36,6 +37,20 @@ test('My Day before the fair', async ({ api, device, page, captureScreen }) => {
   await pressButton(page, 'Mark visited');
   await expect(page.getByText('You’ve met all your favorites')).toBeVisible();
   await captureScreen('my-day-route-done');
+});
+
+test('My Day on the morning of the fair', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const { fair } = await createInterviewBooth(api);
+  await setFairTime(page, fair, -95);
+  await device.signIn(await api.createSeeker(), fair);
+  await device.openTab('My Day');
+  await expect(page.getByText(/^In 1 h \d+ min$/)).toBeVisible();
+  await captureScreen('my-day-same-day');
 });
 
 test('a day with no favorites and no interviews', async ({
@@ -169,4 +184,16 @@ test('a thank-you asks for a missing name', async ({
   await device.openTab('My Day');
   await pressButton(page, `Thank-you draft for ${EXHIBITOR_NAME}`);
   await captureScreen('follow-up-name');
+
+  const nameInput = page.getByRole('textbox', { name: 'Full name' });
+  await pressButton(page, 'Open draft');
+  await expect(page.getByText(/^Enter your/)).toBeVisible();
+  await captureScreen('follow-up-name-missing');
+
+  await device.setOffline(true);
+  await device.fillStorage();
+  await nameInput.fill('Maya Ortiz');
+  await pressButton(page, 'Open draft');
+  await expect(page.getByText('Couldn’t save on this phone')).toBeVisible();
+  await captureScreen('follow-up-name-save-error');
 });

@@ -3,6 +3,7 @@ import { seedSeekerDay } from '../../dev/demo/seedDemoDay';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { dismissBanners, scrollToText } from '../support/screenSteps';
+import { EXHIBITOR_NAME, startSeeker } from '../support/seekerSteps';
 
 test('an interview agreed on paper', async ({
   api,
@@ -57,4 +58,49 @@ test('an interview agreed on paper', async ({
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(page.getByText('Interview removed.')).toBeVisible();
   await expect(page.getByText('Interview not saved')).toBeHidden();
+});
+
+test('a paper interview that cannot be saved', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  async function openExhibitorSheet() {
+    await page.getByRole('button', { name: 'Add an interview' }).click();
+    await pressButton(page, 'Exhibitor: Choose an exhibitor');
+  }
+
+  async function saveInterview() {
+    await page.getByRole('dialog').getByText(EXHIBITOR_NAME).click();
+    await page
+      .getByRole('radio')
+      .filter({ hasNotText: 'Busy' })
+      .first()
+      .click();
+    await pressButton(page, 'Save');
+  }
+
+  await startSeeker(api, device);
+  await device.openTab('My Day');
+  await openExhibitorSheet();
+  await page.getByRole('searchbox').fill('Cedra');
+  await expect(page.getByText(/“Cedra”/)).toBeVisible();
+  await captureScreen('paper-interview-near-spelling');
+
+  await device.setOffline(true);
+  await device.fillStorage();
+  await saveInterview();
+  await expect(page.getByText('Couldn’t save on this phone')).toBeVisible();
+  await captureScreen('paper-interview-save-error');
+
+  await device.restart();
+  await device.openTab('My Day');
+  await openExhibitorSheet();
+  await saveInterview();
+  await expect(page.getByText('Interview saved.')).toBeVisible();
+  await openExhibitorSheet();
+  await saveInterview();
+  await expect(page.getByText('You already added an interview')).toBeVisible();
+  await captureScreen('paper-interview-duplicate');
 });

@@ -138,3 +138,27 @@ test('no account has the code', async ({
   await getAgendaRow(page, 'Sam Okafor').click();
   await captureScreen('interview-details-code-not-found');
 });
+
+test('an offer loses the only slot', async ({
+  api,
+  device,
+  page,
+  captureScreen,
+}) => {
+  const booth = await createInterviewBooth(api, {
+    interviewsEndAt: '2040-04-13T16:30:00Z',
+  });
+  const seeker = await createCandidate(api);
+  await signInAtBooth(device, booth);
+  await selectOption(page, 'Interviews');
+  await device.setOffline(true);
+  await scanLink(device, buildCandidateLink(seeker, booth.fair));
+  await offerSuggestedTime(page, '9:00 AM');
+  await rateAndSave(page);
+
+  await offerOnServer(api, await createRivalBooth(api, booth), seeker, 0);
+  await device.setOffline(false);
+  await expect(page.getByText('No time is free for both')).toBeVisible();
+  await dismissBanners(page);
+  await captureScreen('interview-agenda-no-free-time');
+});

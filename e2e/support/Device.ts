@@ -135,6 +135,12 @@ export class Device {
     );
   }
 
+  async disableFileSharing() {
+    await this.page.evaluate(() =>
+      window.previewControls!.disableFileSharing(),
+    );
+  }
+
   async setOffline(isOffline: boolean) {
     this.isOffline = isOffline;
     const apiGlob = `${this.api.connection.apiUrl}/**`;
