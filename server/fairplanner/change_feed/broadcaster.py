@@ -14,6 +14,7 @@ from fairplanner.catalog.versions import get_notification_scope_id
 from fairplanner.change_feed.fair_states import FairState, FairStateReader
 from fairplanner.change_feed.subscriptions import ScopeIndex, Subscription, WakeQueue
 from fairplanner.change_feed.user_states import load_user_states
+from fairplanner.core.batch_loader import BATCH_INTERVAL_SECONDS
 from fairplanner.core.database import Database
 from fairplanner.sync.listener import RETRY_SECONDS, listen_for_changes
 from fairplanner.sync.revisions import GLOBAL_SCOPE_ID
@@ -82,6 +83,7 @@ class FeedBroadcaster:
             try:
                 await self._refresh_fair_states()
                 await self._refresh_user_states()
+                await asyncio.sleep(BATCH_INTERVAL_SECONDS)
             except Exception:
                 logger.exception("Reading the feed failed; retrying in %d s", RETRY_SECONDS)
                 await asyncio.sleep(RETRY_SECONDS)
